@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">NotesQuizLearning</string>
+</resources>
