@@ -1,0 +1,16 @@
+export const isLongerThan = (text: string, limit: number): boolean =>
+  text.length > limit && [...text.normalize('NFC').trim()].length > limit;
+
+// U+2800, the blank Braille pattern, is a symbol that draws nothing.
+export const hasVisibleCharacter = (text: string): boolean =>
+  /[^\p{Z}\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
+
+/** Going through upper case also unites ß with ss, and ı with i. */
+export const foldCase = (text: string): string =>
+  text.toLowerCase().toUpperCase().toLowerCase().replace(/ς/g, 'σ');
+
+/** NUL and half a surrogate pair do not survive a trip through SQLite's UTF-8. */
+export const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
+
+/** Orders ids, days and instants by code unit, the same in every locale. */
+export const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

@@ -1,0 +1,13 @@
+import type * as Twin from './fonts';
+import { CSS_SERIF } from './theme';
+
+const REM = 16;
+
+export const serif: typeof Twin.serif = CSS_SERIF;
+
+// react-native-web accepts CSS lengths, which React Native's style types cannot express.
+export const textLength: typeof Twin.textLength = points =>
+  `${points / REM}rem` as unknown as number;
+
+export const textScale: typeof Twin.textScale = () =>
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / REM;
