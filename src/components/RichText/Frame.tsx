@@ -1,0 +1,43 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { FrameComponent } from './frameTypes';
+import { pageHtml } from './page.generated';
+
+const SOURCE = { html: pageHtml };
+
+export const Frame: FrameComponent = ({ ref, onMessage }) => {
+  const webView = useRef<WebView>(null);
+  const [restarts, setRestarts] = useState(0);
+  const restart = (): void => setRestarts(count => count + 1);
+
+  useImperativeHandle(ref, () => ({
+    post(message) {
+      // Android shows the keyboard only for a focused view.
+      if (message.type === 'focus') webView.current?.requestFocus();
+      webView.current?.postMessage(JSON.stringify(message));
+    },
+  }));
+
+  return (
+    <WebView
+      key={restarts}
+      ref={webView}
+      source={SOURCE}
+      style={styles.frame}
+      onMessage={event => onMessage(JSON.parse(event.nativeEvent.data))}
+      // A URL outside this list would be handed to the OS, so all are let through to be refused.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      setSupportMultipleWindows={false}
+      allowsLinkPreview={false}
+      onContentProcessDidTerminate={restart}
+      onRenderProcessGone={restart}
+      keyboardDisplayRequiresUserAction={false}
+      hideKeyboardAccessoryView
+      textZoom={100}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ frame: { backgroundColor: 'transparent' } });

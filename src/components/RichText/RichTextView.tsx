@@ -1,0 +1,17 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Frame } from './Frame';
+import { usePage } from './usePage';
+
+/** Shows a body. Changing `html` reuses the running page. */
+export function RichTextView({ html }: { html: string }): ReactNode {
+  const { frame, post, load } = usePage();
+
+  useLayoutEffect(() => post({ type: 'show', html, editable: false }), [post, html]);
+
+  return (
+    <Frame
+      ref={frame}
+      onMessage={({ type }) => type === 'ready' && load({ html, editable: false })}
+    />
+  );
+}

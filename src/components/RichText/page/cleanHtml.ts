@@ -1,0 +1,48 @@
+import { MATH_TYPES, UNREAD_ELEMENTS } from '../../../models/html';
+import { lowered, raised } from '../../../models/scripts';
+
+/** Wider or taller cells would only make the table's layout slow. */
+const MAX_SPAN = 50;
+
+function formulaFor(math: Element): Element | undefined {
+  const latex = math.querySelector('annotation[encoding="application/x-tex"]')?.textContent;
+  if (!latex) return;
+  const block = math.getAttribute('display') === 'block';
+  const formula = math.ownerDocument.createElement(block ? 'div' : 'span');
+  formula.dataset.type = block ? MATH_TYPES.block : MATH_TYPES.inline;
+  formula.dataset.latex = latex;
+  return formula;
+}
+
+/**
+ * Parses untrusted HTML in a document that runs and loads nothing. The editor's schema then keeps
+ * only what it knows; this first rescues the meaning that the schema would lose.
+ */
+export function cleanHtml(html: string): HTMLElement {
+  const { body } = new DOMParser().parseFromString(html, 'text/html');
+  const each = (selector: string, change: (element: Element) => void): void =>
+    body.querySelectorAll(selector).forEach(change);
+
+  // Web pages hold a formula's source beside one or two drawings of it.
+  each('math', math => {
+    const formula = formulaFor(math);
+    if (formula) (math.closest('.katex, .mwe-math-element') ?? math).replaceWith(formula);
+  });
+  each(UNREAD_ELEMENTS.join(), element => element.remove());
+  each('table > caption', caption => {
+    const paragraph = body.ownerDocument.createElement('div');
+    paragraph.append(...caption.childNodes);
+    caption.parentElement?.before(paragraph);
+    caption.remove();
+  });
+  // Code takes no other format.
+  each(':is(pre, code) sup', sup => sup.replaceWith(raised(sup.textContent)));
+  each(':is(pre, code) sub', sub => sub.replaceWith(lowered(sub.textContent)));
+  for (const span of ['colspan', 'rowspan']) {
+    each(`[${span}]`, cell => {
+      const size = parseInt(cell.getAttribute(span) ?? '', 10) || 1;
+      cell.setAttribute(span, String(Math.min(Math.max(size, 1), MAX_SPAN)));
+    });
+  }
+  return body;
+}

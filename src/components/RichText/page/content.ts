@@ -1,0 +1,15 @@
+import { getHTMLFromFragment } from '@tiptap/core';
+import { DOMParser, type Node, type Schema } from '@tiptap/pm/model';
+import { cleanHtml } from './cleanHtml';
+
+export const parseBody = (html: string, schema: Schema): Node =>
+  DOMParser.fromSchema(schema).parse(cleanHtml(html), { preserveWhitespace: true });
+
+/** Leaves out empty paragraphs at the end, such as the one that the editor keeps after a table. */
+export function serializeBody(doc: Node): string {
+  let { content } = doc;
+  while (content.lastChild?.type.name === 'paragraph' && content.lastChild.childCount === 0) {
+    content = content.cut(0, content.size - content.lastChild.nodeSize);
+  }
+  return getHTMLFromFragment(content, doc.type.schema);
+}

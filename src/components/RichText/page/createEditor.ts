@@ -1,0 +1,82 @@
+import { Editor, Extension } from '@tiptap/core';
+import { Subscript } from '@tiptap/extension-subscript';
+import { Superscript } from '@tiptap/extension-superscript';
+import { Placeholder } from '@tiptap/extensions';
+import type { Node } from '@tiptap/pm/model';
+import { EditorState, Plugin } from '@tiptap/pm/state';
+import { Decoration, DecorationSet } from '@tiptap/pm/view';
+import { StarterKit } from '@tiptap/starter-kit';
+import { strings } from '../../../shared/strings';
+import { closeFormula, openFormula, selectedFormula } from './formulaEditing';
+import { limits } from './limits';
+import { formulaOf, mathNodes } from './mathNodes';
+import { paste } from './paste';
+import { tableNodes } from './tableNodes';
+
+/** Puts bullets and quote bars on the side where a block's text starts, without storing that. */
+const blockDirection = new Plugin({
+  props: {
+    decorations({ doc }) {
+      const blocks: Decoration[] = [];
+      doc.forEach((node, at) => {
+        if (!node.isAtom) blocks.push(Decoration.node(at, at + node.nodeSize, { dir: 'auto' }));
+      });
+      return DecorationSet.create(doc, blocks);
+    },
+  },
+});
+
+const NotionBehaviour = Extension.create({
+  name: 'notion',
+  priority: 1000,
+  addProseMirrorPlugins: () => [paste, limits, blockDirection],
+  addKeyboardShortcuts: () => ({
+    Enter: ({ editor }) => {
+      if (!selectedFormula(editor.state)) return false;
+      openFormula(editor);
+      return true;
+    },
+  }),
+});
+
+export function createEditor(element: HTMLElement): Editor {
+  const editor: Editor = new Editor({
+    element,
+    editable: false,
+    extensions: [
+      StarterKit.configure({ link: false }),
+      Placeholder.configure({
+        placeholder: ({ editor: { isEmpty } }) => (isEmpty ? strings.editor.bodyPlaceholder : ''),
+      }),
+      Subscript,
+      Superscript,
+      ...tableNodes,
+      ...mathNodes,
+      NotionBehaviour,
+    ],
+    // Markdown's other shortcuts would eat the signs in `a * b * c` or `> 5`.
+    enableInputRules: ['heading', 'bulletList', 'orderedList'],
+    enablePasteRules: false,
+    editorProps: {
+      handleClickOn(view, _, node, at, __, direct) {
+        if (!view.editable || !direct || !formulaOf(node)) return false;
+        editor.commands.setNodeSelection(at);
+        openFormula(editor);
+        return true;
+      },
+    },
+    onFocus: () => closeFormula(editor, true),
+  });
+  return editor;
+}
+
+/** Replaces the document and its undo history. */
+export function showDocument(editor: Editor, doc: Node, editable: boolean): void {
+  const attributes: Record<string, string> = editable
+    ? { role: 'textbox', 'aria-multiline': 'true', 'aria-label': strings.editor.body }
+    : { role: 'article' };
+  editor.setOptions({ editable, editorProps: { ...editor.options.editorProps, attributes } });
+  editor.view.updateState(EditorState.create({ doc, plugins: editor.state.plugins }));
+  // Lets the editor add its paragraph after a closing table or formula.
+  if (editable) editor.view.dispatch(editor.state.tr.setMeta('addToHistory', false));
+}

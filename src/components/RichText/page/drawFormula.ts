@@ -1,0 +1,39 @@
+import katex from 'katex';
+import 'katex/contrib/mhchem';
+import { MAX_FORMULA_LENGTH } from '../../../models/notion';
+import type { Formula } from '../protocol';
+
+const KATEX_EXPANSIONS = 1000;
+const MAX_EXPANDED_LENGTH = 100_000;
+const DEFINES_MACRO = /\\([egx]?def|(re)?newcommand|providecommand)(?![a-z])/i;
+// KaTeX builds every column that `alignat` announces, used or not.
+const ENDLESS_COLUMNS = /align(ed)?at\*?\s*\}\s*\{(?!\s*\d{1,2}\s*\})/;
+
+function typeset(element: HTMLElement, { latex, block }: Formula): void {
+  if (latex.length > MAX_FORMULA_LENGTH || ENDLESS_COLUMNS.test(latex)) {
+    throw new RangeError('The formula is too large to draw');
+  }
+  katex.render(latex, element, {
+    displayMode: block,
+    strict: 'ignore',
+    maxSize: 40,
+    // Each use of a macro can add as much again as the whole source.
+    maxExpand: DEFINES_MACRO.test(latex)
+      ? Math.min(KATEX_EXPANSIONS, MAX_EXPANDED_LENGTH / latex.length)
+      : KATEX_EXPANSIONS,
+  });
+}
+
+/** The typeset formula or, if that fails for any reason, its source in red. */
+export function drawFormula(formula: Formula): HTMLElement {
+  const element = document.createElement(formula.block ? 'div' : 'span');
+  element.className = 'formula scrolls';
+  element.dir = 'ltr';
+  try {
+    typeset(element, formula);
+  } catch {
+    element.classList.add('invalid');
+    element.textContent = formula.latex;
+  }
+  return element;
+}

@@ -1,0 +1,166 @@
+@import 'katex/dist/katex.css';
+
+html {
+  color-scheme: light dark;
+  -webkit-text-size-adjust: 100%;
+}
+
+body {
+  margin: 0;
+  background: transparent;
+  color: var(--ink);
+  caret-color: var(--accent);
+  font-size: 1.125rem;
+  line-height: 1.5;
+}
+
+.tiptap {
+  box-sizing: border-box;
+  min-height: 100vh;
+  padding: 12px 20px 24px;
+  outline: none;
+  overflow-wrap: break-word;
+}
+
+.tiptap > :first-child {
+  margin-top: 0;
+}
+
+:is(p, h1, h2, h3, h4, h5, h6) {
+  margin: 0 0 0.6em;
+  unicode-bidi: plaintext;
+}
+
+:is(h1, h2, h3, h4, h5, h6) {
+  margin-top: 0.9em;
+  font-size: 1em;
+  line-height: 1.25;
+}
+
+h1 {
+  font-size: 1.35em;
+}
+
+h2 {
+  font-size: 1.15em;
+}
+
+:is(ul, ol) {
+  margin: 0 0 0.6em;
+  padding-inline-start: 1.4em;
+}
+
+li > :is(p, ul, ol) {
+  margin-bottom: 0.15em;
+}
+
+blockquote {
+  margin: 0 0 0.6em;
+  padding-inline-start: 0.8em;
+  border-inline-start: 3px solid var(--accent);
+  color: var(--pencil);
+}
+
+/* Deeper levels would leave no room for their text. */
+:is(li, blockquote)
+  :is(li, blockquote)
+  :is(li, blockquote)
+  :is(li, blockquote)
+  :is(li, blockquote)
+  :is(ul, ol, blockquote) {
+  padding-inline-start: 0;
+  border: 0;
+}
+
+:is(code, .invalid) {
+  font:
+    0.85em ui-monospace,
+    monospace;
+}
+
+hr {
+  border: 0;
+  border-top: 1px solid var(--rule);
+}
+
+.scrolls {
+  max-width: 100%;
+  overflow: auto hidden;
+  scrollbar-width: thin;
+}
+
+.table {
+  margin-bottom: 0.8em;
+}
+
+table {
+  min-width: 100%;
+  border-collapse: collapse;
+  font-size: 0.9em;
+}
+
+:is(td, th) {
+  min-width: 3.5em;
+  padding: 0.5em 0.6em;
+  border: 1px solid color-mix(in srgb, var(--pencil) 45%, transparent);
+  overflow-wrap: normal;
+  text-align: start;
+  vertical-align: top;
+}
+
+:is(td, th) > :last-child {
+  margin-bottom: 0;
+}
+
+th,
+.selectedCell {
+  background: var(--wash);
+}
+
+/* The height is capped, and the overflow clipped, as \raisebox can reach any distance. */
+.formula {
+  box-sizing: border-box;
+  max-height: 60em;
+  border-radius: 4px;
+  white-space: normal;
+}
+
+span.formula {
+  display: inline-flex;
+  padding: 0.2em 0.12em;
+}
+
+div.formula {
+  margin-bottom: 0.6em;
+  padding: 0.4em 0.2em;
+}
+
+.formula .katex {
+  position: relative;
+  font-size: 1.1em;
+}
+
+.formula .katex-display {
+  margin: 0;
+}
+
+.invalid {
+  color: var(--danger);
+  overflow-wrap: anywhere;
+}
+
+[contenteditable='true'] .formula {
+  cursor: pointer;
+}
+
+[contenteditable='true'] .ProseMirror-selectednode {
+  background: var(--wash);
+}
+
+.is-editor-empty:first-child::before {
+  content: attr(data-placeholder);
+  float: inline-start;
+  height: 0;
+  color: var(--pencil);
+  pointer-events: none;
+}

@@ -1,0 +1,90 @@
+import { strings } from '../../shared/strings';
+import { pageHtml } from './page.generated';
+import type { FromPage, ToPage } from './protocol';
+
+// The page takes some 200 ms to start, so one iframe is started early and lent to each screen.
+
+export interface Holder {
+  slot: HTMLElement;
+  receive(message: FromPage): void;
+}
+
+// Browsers send no event when a frame's process dies or hangs.
+const PING_INTERVAL_MS = 1000;
+const MISSED_PINGS_LIMIT = 4;
+
+/** The last one has the frame; the others are on screens beneath it. */
+const holders: Holder[] = [];
+let ready = false;
+let missedPings = 0;
+
+const parking = document.body.appendChild(document.createElement('div'));
+parking.inert = true;
+parking.ariaHidden = 'true';
+parking.style.cssText = 'position: fixed; inset: 0; visibility: hidden';
+
+let frame = parking.appendChild(createFrame());
+
+function createFrame(): HTMLIFrameElement {
+  const iframe = document.createElement('iframe');
+  iframe.title = strings.editor.frame;
+  iframe.sandbox.add('allow-scripts');
+  iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; border: 0';
+  iframe.srcdoc = pageHtml;
+  return iframe;
+}
+
+const post = (message: ToPage): void =>
+  frame.contentWindow?.postMessage(JSON.stringify(message), '*');
+
+function restartIn(parent: HTMLElement): void {
+  ready = false;
+  missedPings = 0;
+  frame.remove();
+  frame = parent.appendChild(createFrame());
+}
+
+function handOver(): void {
+  const holder = holders.at(-1);
+  const parent = holder?.slot ?? parking;
+  // Only moveBefore keeps a moved frame running.
+  if (!('moveBefore' in Element.prototype && frame.isConnected && parent.isConnected)) {
+    return restartIn(parent);
+  }
+  parent.moveBefore(frame, null);
+  if (!ready) return;
+  post({ type: 'show', html: '', editable: false });
+  holder?.receive({ type: 'ready' });
+}
+
+addEventListener('message', ({ source, data }) => {
+  if (source !== frame.contentWindow) return;
+  const message: FromPage = JSON.parse(data);
+  ready = true;
+  missedPings = 0;
+  holders.at(-1)?.receive(message);
+});
+
+setInterval(() => {
+  const holder = holders.at(-1);
+  if (!holder || !ready) return;
+  if (missedPings++ < MISSED_PINGS_LIMIT) post({ type: 'ping' });
+  else restartIn(holder.slot);
+}, PING_INTERVAL_MS);
+
+/** Takes the frame, and returns the function that gives it back. */
+export function holdFrame(holder: Holder): () => void {
+  holders.push(holder);
+  handOver();
+  return () => {
+    const hadFrame = holders.at(-1) === holder;
+    holders.splice(holders.indexOf(holder), 1);
+    if (hadFrame) handOver();
+  };
+}
+
+export function postAs(holder: Holder | null, message: ToPage): void {
+  if (holder !== holders.at(-1)) return;
+  if (message.type === 'focus') frame.focus();
+  post(message);
+}

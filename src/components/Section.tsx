@@ -1,0 +1,15 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../shared/theme';
+import { Text } from './Text';
+
+export const Section = ({ title, children }: PropsWithChildren<{ title: string }>): ReactNode => (
+  <View style={styles.section}>
+    <Text variant="heading" level={2}>
+      {title}
+    </Text>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({ section: { gap: space.s } });

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { serif, textLength } from '../shared/fonts';
+import { themedStyles } from './theme';
+
+const size = (font: number, line: number): TextStyle => ({
+  fontSize: textLength(font),
+  lineHeight: textLength(line),
+});
+
+export const typography = StyleSheet.create({
+  display: { ...size(32, 40), fontFamily: serif, fontWeight: '700' },
+  title: { ...size(24, 31), fontFamily: serif, fontWeight: '700' },
+  heading: { ...size(18, 25), fontFamily: serif, fontWeight: '700' },
+  body: size(16, 22),
+  label: { ...size(16, 22), fontWeight: '600' },
+  small: size(14, 20),
+  caption: size(12, 16),
+  /** For labels in columns that cannot widen, such as tabs. It ignores the system's text size. */
+  fixed: { fontSize: 12, lineHeight: 16 },
+  centered: { textAlign: 'center' },
+});
+
+export type Tone = 'ink' | 'pencil' | 'accent' | 'onAccent' | 'danger' | 'paper';
+
+interface Props extends TextProps {
+  variant?: Exclude<keyof typeof typography, 'centered'>;
+  tone?: Tone;
+  centered?: boolean;
+  /** Makes the text a heading for screen readers. */
+  level?: 1 | 2;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  centered,
+  level,
+  style,
+  ...props
+}: Props): ReactNode {
+  const tones = useTones();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      allowFontScaling={variant !== 'fixed'}
+      {...props}
+      style={[typography[variant], tones[tone], centered && typography.centered, style]}
+    />
+  );
+}
+
+const useTones = themedStyles(colors => ({
+  ink: { color: colors.ink },
+  pencil: { color: colors.pencil },
+  accent: { color: colors.accent },
+  onAccent: { color: colors.onAccent },
+  danger: { color: colors.danger },
+  paper: { color: colors.paper },
+}));
