@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { fileURLToPath } from 'node:url';
+import sirv from 'sirv';
+
+const DIST = fileURLToPath(new URL('../dist', import.meta.url));
+
+/** Serves the built app to this machine only. Resolves to the server and its address. */
+export async function serveApp(port) {
+  const files = sirv(DIST, {
+    single: true,
+    ignores: '^/assets/',
+    etag: true,
+    setHeaders(response, path) {
+      const hashed = path.startsWith('/assets/');
+      response.setHeader('Cache-Control', hashed ? 'max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('X-Frame-Options', 'DENY');
+    },
+  });
+  const server = createServer(files).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return { server, origin: `http://127.0.0.1:${server.address().port}` };
+}

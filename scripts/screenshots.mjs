@@ -1,0 +1,27 @@
+// Photographs every screen, light and dark: node scripts/screenshots.mjs FOLDER
+import { chromium } from '@playwright/test';
+import { serveApp } from '../bin/server.mjs';
+import { App } from '../e2e/app.mjs';
+import { tour } from '../e2e/tour.mjs';
+import { NOW } from '../test/records.mjs';
+import { launchOptions, PHONE } from './chromium.mjs';
+
+const ANIMATION_MS = 300;
+
+const [folder = 'test-results/screens'] = process.argv.slice(2);
+const { server, origin } = await serveApp(0);
+const browser = await chromium.launch(launchOptions());
+try {
+  for (const colorScheme of ['light', 'dark']) {
+    const page = await browser.newPage({ viewport: PHONE, deviceScaleFactor: 2, colorScheme });
+    page.on('pageerror', console.error);
+    await page.clock.setSystemTime(NOW);
+    await tour(new App(page, origin), async name => {
+      await page.waitForTimeout(ANIMATION_MS);
+      await page.screenshot({ path: `${folder}/${name}-${colorScheme}.png` });
+    });
+  }
+} finally {
+  await browser.close();
+  server.close();
+}

@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { Missing } from '../components/Missing';
+import { Screen } from '../components/Screen';
+import { useColors, useScheme } from '../components/theme';
+import type { StackParams, StackProps, TabParams } from '../screens/routes';
+import { strings } from '../shared/strings';
+import { linking } from './linking';
+import * as screens from './screens';
+import { TabBar } from './TabBar';
+
+// Off by default in a browser, where the keyboard could then wander into the hidden tabs.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+const NO_HEADER = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => strings.appName };
+
+const Tabs = (): ReactNode => (
+  <Tab.Navigator
+    screenOptions={NO_HEADER}
+    detachInactiveScreens
+    tabBar={props => <TabBar {...props} />}
+  >
+    <Tab.Screen name="Calendar" component={screens.CalendarScreen} />
+    <Tab.Screen name="Notions" component={screens.NotionsScreen} />
+    <Tab.Screen name="QuizSetup" component={screens.QuizSetupScreen} />
+    <Tab.Screen name="Statistics" component={screens.StatisticsScreen} />
+    <Tab.Screen name="Settings" component={screens.SettingsScreen} />
+  </Tab.Navigator>
+);
+
+const NotFound = ({ navigation }: StackProps<'NotFound'>): ReactNode => (
+  <Screen title={strings.appName} back={{ onPress: navigation.goBack }}>
+    <Missing title={strings.failure.missingPage} />
+  </Screen>
+);
+
+export function Navigator(): ReactNode {
+  const { paper } = useColors();
+  const dark = useScheme() === 'dark';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: paper } }),
+    [dark, paper],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Day" component={screens.DayScreen} />
+        <Stack.Screen name="NewNotion" component={screens.EditorScreen} />
+        <Stack.Screen name="EditNotion" component={screens.EditorScreen} />
+        <Stack.Screen name="Notion" component={screens.NotionScreen} />
+        <Stack.Screen name="Categories" component={screens.CategoriesScreen} />
+        {/* Without the back swipe, dragging a wide table cannot end the quiz. */}
+        <Stack.Screen
+          name="Quiz"
+          component={screens.QuizScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="QuizResult" component={screens.QuizResultScreen} />
+        <Stack.Screen name="NotFound" component={NotFound} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

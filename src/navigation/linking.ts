@@ -1,0 +1,35 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { StackParams } from '../screens/routes';
+import { isDay } from '../shared/days';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Calendar: '',
+          Notions: 'notions',
+          QuizSetup: 'quiz',
+          Statistics: 'statistics',
+          Settings: 'settings',
+        },
+      },
+      Day: 'day/:day',
+      NewNotion: 'new',
+      Notion: 'notions/:id',
+      EditNotion: 'notions/:id/edit',
+      Categories: 'categories',
+      Quiz: 'quiz/:id',
+      QuizResult: 'quiz/:id/result',
+      NotFound: '*',
+    },
+  },
+  getStateFromPath(path, options) {
+    const state = getStateFromPath(path, options);
+    const { name, params } = state?.routes.at(-1) ?? {};
+    const isNoDay = name === 'Day' && !isDay((params as StackParams['Day']).day);
+    return isNoDay ? getStateFromPath('/not-found', options) : state;
+  },
+};

@@ -1,0 +1,81 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActivityQuery } from '../../api/endpoints/journal';
+import { useToday } from '../../api/useToday';
+import { AddButton } from '../../components/AddButton';
+import { Button, IconButton } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { currentStreak } from '../../models/activity';
+import { dayLabels } from '../../shared/dayLabels';
+import { monthOf, shiftMonth, type Day } from '../../shared/days';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+import type { TabProps } from '../routes';
+import { MonthGrid } from './MonthGrid';
+import { Streak } from './Streak';
+import { TodayNote } from './TodayNote';
+
+export function CalendarScreen({ navigation }: TabProps): ReactNode {
+  const today = useToday();
+  const query = useActivityQuery();
+  const activity = query.data;
+  const streak = useMemo(() => activity && currentStreak(activity, today), [activity, today]);
+
+  // Counted from today, so that the calendar follows it into a new month.
+  const [monthsAway, setMonthsAway] = useState(0);
+  const month = monthOf(shiftMonth(today, monthsAway));
+  const turn = (months: number): void => setMonthsAway(away => away + months);
+  const openDay = useCallback((day: Day) => navigation.navigate('Day', { day }), [navigation]);
+
+  return (
+    <Screen
+      scrolls
+      title={strings.calendar.title}
+      actions={streak !== undefined && <Streak days={streak} />}
+      floating={<AddButton onPress={() => navigation.navigate('NewNotion')} />}
+    >
+      <View style={styles.month}>
+        <View style={styles.controls}>
+          <Text variant="heading" level={2} aria-live="polite" style={styles.name}>
+            {dayLabels.monthAndYear(month.first)}
+          </Text>
+          <View style={styles.buttons}>
+            {monthsAway !== 0 && (
+              <Button
+                kind="quiet"
+                label={strings.calendar.today}
+                onPress={() => setMonthsAway(0)}
+              />
+            )}
+            <IconButton
+              label={strings.calendar.previousMonth}
+              glyph={ChevronLeft}
+              onPress={() => turn(-1)}
+            />
+            <IconButton
+              label={strings.calendar.nextMonth}
+              glyph={ChevronRight}
+              onPress={() => turn(1)}
+            />
+          </View>
+        </View>
+        <MonthGrid month={month} today={today} activity={activity} onOpen={openDay} onTurn={turn} />
+      </View>
+      <Loaded query={query}>{loaded => <TodayNote activity={loaded} today={today} />}</Loaded>
+    </Screen>
+  );
+}
+
+// Wider than the page's margins, so that seven touch targets fit the narrowest phone.
+const BLEED = 14;
+
+const styles = StyleSheet.create({
+  month: { gap: space.s, marginHorizontal: -BLEED },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingStart: BLEED },
+  name: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row' },
+});

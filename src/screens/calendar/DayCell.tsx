@@ -1,0 +1,67 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { dotLevel, type DotLevel } from '../../models/activity';
+import { dayLabels } from '../../shared/dayLabels';
+import type { Day } from '../../shared/days';
+import { strings } from '../../shared/strings';
+import { RADIUS, space } from '../../shared/theme';
+
+// The size grows with the strength of the ink, so that no level depends on colour alone.
+const DOTS: Record<DotLevel, { width: number; height: number; opacity: number } | null> = {
+  0: null,
+  1: { width: 6, height: 6, opacity: 0.6 },
+  2: { width: 9, height: 9, opacity: 0.8 },
+  3: { width: 12, height: 12, opacity: 1 },
+};
+
+interface Props {
+  day: Day;
+  today: Day;
+  /** Undefined until the journal has loaded. */
+  count: number | undefined;
+  onOpen(day: Day): void;
+}
+
+export const DayCell = memo(function DayCell({ day, today, count, onOpen }: Props): ReactNode {
+  const styles = useStyles();
+  const isToday = day === today;
+  const level = dotLevel(count ?? 0);
+  const date = dayLabels.full(day);
+
+  return (
+    <Touchable
+      testID={`day-${day}`}
+      label={count === undefined ? date : `${date}, ${strings.notionCount(count)}`}
+      {...(isToday && { 'aria-current': 'date', accessibilityHint: strings.calendar.today })}
+      onPress={() => onOpen(day)}
+      style={[styles.cell, isToday && styles.today]}
+    >
+      <Text
+        variant={isToday ? 'label' : 'body'}
+        tone={isToday ? 'accent' : day > today ? 'pencil' : 'ink'}
+        maxFontSizeMultiplier={2}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      <View style={styles.dotBox}>
+        {level > 0 && <View testID={`dot-${level}`} style={[styles.dot, DOTS[level]]} />}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    paddingVertical: space.s,
+    borderRadius: RADIUS,
+  },
+  today: { backgroundColor: colors.wash, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
+  dotBox: { height: 16, justifyContent: 'center' },
+  dot: { borderRadius: 6, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,40 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useCallback, type ReactNode } from 'react';
+import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/endpoints/journal';
+import { useToday } from '../../api/useToday';
+import { AddButton } from '../../components/AddButton';
+import { EmptyState } from '../../components/EmptyState';
+import { NotionList } from '../../components/NotionList';
+import { Screen } from '../../components/Screen';
+import { dayLabels } from '../../shared/dayLabels';
+import { strings } from '../../shared/strings';
+import type { StackProps } from '../routes';
+
+export function DayScreen({ navigation, route }: StackProps<'Day'>): ReactNode {
+  const { day } = route.params;
+  const today = useToday();
+  const notions = useNotionsInfiniteQuery({ day });
+  const { data: categories } = useCategoriesQuery();
+  const open = useCallback((id: string) => navigation.navigate('Notion', { id }), [navigation]);
+
+  return (
+    <Screen
+      title={dayLabels.full(day)}
+      back={{ onPress: navigation.goBack }}
+      floating={<AddButton onPress={() => navigation.navigate('NewNotion', { from: day })} />}
+    >
+      <NotionList
+        query={notions}
+        categories={categories}
+        onOpen={open}
+        empty={
+          <EmptyState
+            glyph={NotebookPen}
+            title={strings.calendar.dayEmpty}
+            hint={day === today ? strings.calendar.todayHint : strings.calendar.dayHint}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../components/theme';
+import type { Activity } from '../../models/activity';
+import { dayLabels } from '../../shared/dayLabels';
+import { weeksCovering, type Day, type DayRange } from '../../shared/days';
+import { space } from '../../shared/theme';
+import { deviceWeekStart } from '../../shared/weekStart';
+import { DayCell } from './DayCell';
+
+const SWIPE_START = 16;
+const SWIPE_DISTANCE = 40;
+
+interface Props {
+  month: DayRange;
+  today: Day;
+  activity: Activity | undefined;
+  onOpen(day: Day): void;
+  onTurn(months: 1 | -1): void;
+}
+
+export function MonthGrid({ month, today, activity, onOpen, onTurn }: Props): ReactNode {
+  const styles = useStyles();
+  const weeks = weeksCovering(month, deviceWeekStart());
+  const swipe = usePanGesture({
+    testID: 'month-swipe',
+    runOnJS: true,
+    activeOffsetX: [-SWIPE_START, SWIPE_START],
+    failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
+    onDeactivate: ({ translationX, canceled }) => {
+      if (!canceled && Math.abs(translationX) > SWIPE_DISTANCE) onTurn(translationX < 0 ? 1 : -1);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View>
+        <View aria-hidden style={styles.week}>
+          {weeks[0]?.map((day, column) => (
+            <Text key={column} variant="fixed" tone="pencil" centered style={styles.weekday}>
+              {dayLabels.weekday(day)}
+            </Text>
+          ))}
+        </View>
+        {weeks.map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map(day =>
+              day < month.first || day > month.last ? (
+                <View key={day} style={styles.blank} />
+              ) : (
+                <DayCell
+                  key={day}
+                  day={day}
+                  today={today}
+                  count={activity && (activity[day] ?? 0)}
+                  onOpen={onOpen}
+                />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  week: {
+    flexDirection: 'row',
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  weekday: { flex: 1, paddingBottom: space.xs },
+  blank: { flex: 1 },
+}));

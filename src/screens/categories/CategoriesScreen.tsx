@@ -1,0 +1,81 @@
+import Tags from 'lucide-react-native/icons/tags';
+import { useState, type ReactNode } from 'react';
+import { useReorderCategoriesMutation } from '../../api/endpoints/categories';
+import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/Toast';
+import { UNCATEGORIZED, type CountedCategory } from '../../models/category';
+import { strings } from '../../shared/strings';
+import type { StackProps } from '../routes';
+import { CategoryActions } from './CategoryActions';
+import { CategoryForm } from './CategoryForm';
+import { CategoryList } from './CategoryList';
+
+type OpenSheet =
+  { kind: 'form'; category?: CountedCategory } | { kind: 'actions'; category: CountedCategory };
+
+export function CategoriesScreen({ navigation }: StackProps<'Categories'>): ReactNode {
+  const query = useCategoriesQuery();
+  const [reorder, { error }] = useReorderCategoriesMutation();
+  const toast = useToast();
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const close = (): void => setSheet(undefined);
+  const all = query.data ?? [];
+  const ids = all.map(({ id }) => id).filter(id => id !== UNCATEGORIZED);
+
+  async function move({ id, name }: CountedCategory, place: number): Promise<void> {
+    close();
+    const order = ids.filter(other => other !== id);
+    order.splice(place, 0, id);
+    if (!(await reorder(order)).error) toast(strings.categories.moved(name, place + 1));
+  }
+
+  return (
+    <Screen
+      title={strings.categories.title}
+      back={{ onPress: navigation.goBack }}
+      footer={
+        <>
+          <Notice message={error?.message} />
+          <Button label={strings.categories.create} onPress={() => setSheet({ kind: 'form' })} />
+        </>
+      }
+    >
+      <Loaded query={query}>
+        {categories => (
+          <CategoryList
+            // After a failed reorder, the rows must go back to the stored order.
+            key={String(Boolean(error))}
+            categories={categories}
+            onReorder={reorder}
+            onEdit={category => setSheet({ kind: 'form', category })}
+            onActions={category => setSheet({ kind: 'actions', category })}
+          >
+            {ids.length === 0 && (
+              <EmptyState
+                glyph={Tags}
+                title={strings.categories.empty}
+                hint={strings.categories.emptyHint}
+              />
+            )}
+          </CategoryList>
+        )}
+      </Loaded>
+      {sheet?.kind === 'form' && (
+        <CategoryForm category={sheet.category} all={all} onClose={close} />
+      )}
+      {sheet?.kind === 'actions' && (
+        <CategoryActions
+          category={sheet.category}
+          order={ids}
+          onMove={place => move(sheet.category, place)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

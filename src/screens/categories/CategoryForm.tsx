@@ -1,0 +1,96 @@
+import { useFormik } from 'formik';
+import Check from 'lucide-react-native/icons/check';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSaveCategoryMutation } from '../../api/endpoints/categories';
+import { Button, IconButton } from '../../components/Button';
+import { CATEGORY_ICONS } from '../../components/categoryIcons';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { CATEGORY_COLORS, newLook, type Category, type CategoryLook } from '../../models/category';
+import { categorySchema } from '../../models/schemas';
+import { strings } from '../../shared/strings';
+import { space, TOUCH_TARGET } from '../../shared/theme';
+
+const Choices = ({ label, children }: PropsWithChildren<{ label: string }>): ReactNode => (
+  <View style={styles.group}>
+    <Text variant="small" tone="pencil">
+      {label}
+    </Text>
+    <View role="radiogroup" aria-label={label} style={styles.choices}>
+      {children}
+    </View>
+  </View>
+);
+
+interface Props {
+  /** Undefined for a new category. */
+  category: Category | undefined;
+  all: Category[];
+  onClose(): void;
+}
+
+export function CategoryForm({ category, all, onClose }: Props): ReactNode {
+  const [save, { error }] = useSaveCategoryMutation();
+  const { name, color, icon } = category ?? newLook(all);
+  const form = useFormik<CategoryLook>({
+    initialValues: { name, color, icon },
+    validationSchema: categorySchema(all, category?.id),
+    async onSubmit(look) {
+      if (!(await save({ id: category?.id, look })).error) onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={category ? strings.categories.edit : strings.categories.create}
+      holdsInput={form.dirty}
+      onClose={onClose}
+    >
+      <Field
+        label={strings.categories.name}
+        value={form.values.name}
+        onChangeText={form.handleChange('name')}
+        onSubmitEditing={form.submitForm}
+        error={form.submitCount > 0 ? form.errors.name : undefined}
+        autoFocus={!category}
+      />
+      <Choices label={strings.categories.color}>
+        {Object.entries(CATEGORY_COLORS).map(([label, hex]) => (
+          <Touchable
+            key={hex}
+            label={label}
+            choice={{ role: 'radio', chosen: hex === form.values.color }}
+            onPress={() => form.setFieldValue('color', hex)}
+            style={[styles.swatch, { backgroundColor: hex }]}
+          >
+            {hex === form.values.color && <Icon glyph={Check} color="white" />}
+          </Touchable>
+        ))}
+      </Choices>
+      <Choices label={strings.categories.icon}>
+        {[...CATEGORY_ICONS].map(([label, glyph]) => (
+          <IconButton
+            key={label}
+            label={label}
+            glyph={glyph}
+            choice={{ role: 'radio', chosen: label === form.values.icon }}
+            onPress={() => form.setFieldValue('icon', label)}
+          />
+        ))}
+      </Choices>
+      <Notice message={error?.message} />
+      <Button label={strings.save} disabled={form.isSubmitting} onPress={form.submitForm} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m + 4, rowGap: space.s },
+  swatch: { alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_TARGET / 2 },
+});

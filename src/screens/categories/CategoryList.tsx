@@ -1,0 +1,118 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { IconButton } from '../../components/Button';
+import { categoryGlyph } from '../../components/categoryIcons';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { UNCATEGORIZED, type CountedCategory } from '../../models/category';
+import { strings } from '../../shared/strings';
+import { space, TOUCH_TARGET } from '../../shared/theme';
+
+function Summary({ category }: { category: CountedCategory }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Icon glyph={categoryGlyph(category)} size={24} color={category.color} />
+      <View style={styles.text}>
+        <Text variant="label">{category.name}</Text>
+        <Text variant="small" tone="pencil">
+          {strings.notionCount(category.notionCount)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+interface Props extends PropsWithChildren {
+  categories: CountedCategory[];
+  onReorder(ids: string[]): void;
+  onEdit(category: CountedCategory): void;
+  onActions(category: CountedCategory): void;
+}
+
+/** The learner's categories, which can be dragged, then Uncategorized, which cannot. */
+export function CategoryList({
+  categories,
+  onReorder,
+  onEdit,
+  onActions,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const builtIn = categories.find(({ id }) => id === UNCATEGORIZED);
+
+  return (
+    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+      <Sortable.Grid
+        data={categories.filter(category => category !== builtIn)}
+        keyExtractor={({ id }) => id}
+        customHandle
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        overDrag="vertical"
+        itemEntering={null}
+        itemExiting={null}
+        scrollableRef={scroller}
+        onDragEnd={({ data }) => onReorder(data.map(({ id }) => id))}
+        renderItem={({ item }) => (
+          <View testID="category-row" style={styles.row}>
+            <Sortable.Handle>
+              <View testID="drag-handle" style={styles.handle}>
+                <Icon glyph={GripVertical} size={20} tone="pencil" />
+              </View>
+            </Sortable.Handle>
+            <Touchable label={null} onPress={() => onEdit(item)} style={styles.summary}>
+              <Summary category={item} />
+            </Touchable>
+            <IconButton
+              label={strings.categories.actions(item.name)}
+              glyph={Ellipsis}
+              onPress={() => onActions(item)}
+            />
+          </View>
+        )}
+      />
+      {builtIn && (
+        <View testID="category-row" style={styles.row}>
+          <View style={styles.handle} />
+          <View accessible style={styles.summary}>
+            <Summary category={builtIn} />
+          </View>
+        </View>
+      )}
+      {children}
+    </Animated.ScrollView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  content: { flexGrow: 1, paddingHorizontal: space.s },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.paper,
+  },
+  handle: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.m,
+  },
+  text: { flex: 1 },
+}));

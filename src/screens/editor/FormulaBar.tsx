@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import type { Command, Formula } from '../../components/RichText/protocol';
+import { Segmented } from '../../components/Segmented';
+import { themedStyles } from '../../components/theme';
+import { MAX_FORMULA_LENGTH } from '../../models/notion';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+
+interface Props {
+  formula: Formula;
+  onChange(formula: Formula): void;
+  send(command: Command): void;
+}
+
+/** Edits a formula's source, while the page above draws the formula in its place. */
+export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
+  const styles = useStyles();
+  const tooLong = formula.latex.length > MAX_FORMULA_LENGTH;
+
+  function update(changes: Partial<Formula>): void {
+    onChange({ ...formula, ...changes });
+    send({ type: 'setFormula', formula: { ...formula, ...changes } });
+  }
+
+  return (
+    <View role="group" aria-label={strings.editor.math} style={styles.bar}>
+      <Field
+        label={strings.editor.latex}
+        placeholder={strings.editor.latexExample}
+        value={formula.latex}
+        onChangeText={latex => update({ latex })}
+        error={tooLong ? strings.editor.formulaTooLong(MAX_FORMULA_LENGTH) : undefined}
+        multiline
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        // On iOS this keyboard types a plain ' where the others curl it.
+        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+        style={styles.source}
+      />
+      <View style={styles.controls}>
+        <Segmented
+          label={strings.editor.mathLayout}
+          options={[false, true]}
+          value={formula.block}
+          nameOf={block => (block ? strings.editor.block : strings.editor.inline)}
+          onChange={block => update({ block })}
+        />
+        <View style={styles.buttons}>
+          <Button
+            kind="quiet"
+            label={strings.cancel}
+            onPress={() => send({ type: 'closeFormula', keep: false })}
+          />
+          <Button
+            label={strings.done}
+            disabled={tooLong}
+            onPress={() => {
+              // Text that was selected becomes the formula, even if it was not edited.
+              update({});
+              send({ type: 'closeFormula', keep: true });
+            }}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+  },
+  source: { maxHeight: 110, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.s,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+}));

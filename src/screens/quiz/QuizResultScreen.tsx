@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useQuizQuery, useRetryForgottenMutation } from '../../api/endpoints/quiz';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Missing } from '../../components/Missing';
+import { Notice } from '../../components/Notice';
+import { NotionRow } from '../../components/NotionRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { cardsWith } from '../../models/quiz';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+import type { StackProps } from '../routes';
+
+const DOUBLE_TAP_MS = 350;
+
+/** The buttons appear where "Knew it" was, so at first a tap on them is the rest of a double tap. */
+function useSettled(): boolean {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return settled;
+}
+
+function Score({ knew, forgot }: { knew: number; forgot: number }): ReactNode {
+  const { allKnown, noneAnswered, score, toRevisit } = strings.quiz;
+  const total = knew + forgot;
+  return (
+    <View style={styles.score}>
+      <Text variant="display" tone="accent">
+        {score(knew, total)}
+      </Text>
+      <ProgressBar label={strings.quiz.knew} fraction={total && knew / total} />
+      <Text tone="pencil">
+        {forgot > 0 ? toRevisit(forgot) : total > 0 ? allKnown : noneAnswered}
+      </Text>
+    </View>
+  );
+}
+
+export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>): ReactNode {
+  const query = useQuizQuery(route.params.id);
+  const { data: categories } = useCategoriesQuery();
+  const [retryForgotten, { error, isLoading }] = useRetryForgottenMutation();
+  const forgotten = query.data ? cardsWith(query.data, 'forgot') : [];
+  const settled = useSettled();
+
+  async function retry(): Promise<void> {
+    const { data: id } = await retryForgotten(route.params.id);
+    if (id) navigation.replace('Quiz', { id });
+  }
+
+  return (
+    <Screen
+      scrolls
+      title={strings.quiz.resultTitle}
+      back={{ onPress: navigation.goBack }}
+      footer={
+        <>
+          <Notice message={error?.message} />
+          {forgotten.length > 0 && (
+            <Button
+              kind="secondary"
+              label={strings.quiz.retryForgotten}
+              disabled={!settled || isLoading}
+              onPress={retry}
+            />
+          )}
+          <Button
+            label={strings.done}
+            disabled={!settled}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
+          />
+        </>
+      }
+    >
+      <Loaded query={query}>
+        {quiz =>
+          quiz ? (
+            <Score knew={cardsWith(quiz, 'knew').length} forgot={forgotten.length} />
+          ) : (
+            <Missing title={strings.quiz.missing} />
+          )
+        }
+      </Loaded>
+      {forgotten.length > 0 && (
+        <Section title={strings.quiz.forgotten}>
+          {forgotten.map(card => (
+            <NotionRow
+              key={card.id}
+              notion={card}
+              categories={categories}
+              onOpen={id => navigation.navigate('Notion', { id })}
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { gap: space.m, paddingVertical: space.m },
+});

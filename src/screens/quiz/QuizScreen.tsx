@@ -1,0 +1,124 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCategoriesQuery, useNotionQuery } from '../../api/endpoints/journal';
+import {
+  useAbandonQuizMutation,
+  useAnswerCardMutation,
+  useQuizQuery,
+} from '../../api/endpoints/quiz';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Missing } from '../../components/Missing';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { cardsWith, type AnswerResult, type Card, type Quiz } from '../../models/quiz';
+import { strings } from '../../shared/strings';
+import { space, TOUCH_TARGET } from '../../shared/theme';
+import type { StackProps } from '../routes';
+import { Flashcard } from './Flashcard';
+
+const answeredIn = (quiz: Quiz): number => quiz.cards.length - cardsWith(quiz, null).length;
+
+function Question({ quiz, card }: { quiz: Quiz; card: Card }): ReactNode {
+  const { data: categories } = useCategoriesQuery();
+  const { currentData, ...notion } = useNotionQuery(card.id);
+  const [answerCard, { error }] = useAnswerCardMutation();
+  const [revealedId, setRevealedId] = useState<string>();
+  const revealed = revealedId === card.id;
+  const answeredId = useRef<string>(undefined);
+
+  async function answer(result: AnswerResult): Promise<void> {
+    if (answeredId.current === card.id) return;
+    answeredId.current = card.id;
+    const outcome = await answerCard({ sessionId: quiz.id, notionId: card.id, result });
+    if (outcome.error) answeredId.current = undefined;
+  }
+
+  return (
+    <View style={styles.question}>
+      <ProgressBar label={strings.quiz.progress} fraction={answeredIn(quiz) / quiz.cards.length} />
+      <Flashcard
+        title={card.title}
+        category={categories?.find(({ id }) => id === card.categoryId)}
+        notion={{ ...notion, data: currentData }}
+        revealed={revealed}
+        onReveal={() => setRevealedId(card.id)}
+      />
+      <Notice message={error?.message} />
+      {/* Beside the card, never where it is: a second tap on either must not hit the other. */}
+      <View style={styles.answers}>
+        {revealed ? (
+          <>
+            <Button
+              kind="secondary"
+              label={strings.quiz.forgot}
+              onPress={() => answer('forgot')}
+              style={styles.answer}
+            />
+            <Button
+              label={strings.quiz.knew}
+              onPress={() => answer('knew')}
+              style={styles.answer}
+            />
+          </>
+        ) : (
+          <Text variant="small" tone="pencil" centered style={styles.hint}>
+            {strings.quiz.recallHint}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode {
+  const { id } = route.params;
+  const query = useQuizQuery(id);
+  const [abandon] = useAbandonQuizMutation();
+  const quiz = query.data;
+  const card = quiz?.status === 'active' ? cardsWith(quiz, null)[0] : undefined;
+  const inProgress = card !== undefined;
+  const over = Boolean(quiz) && !inProgress;
+  const answered = quiz ? answeredIn(quiz) : 0;
+
+  useEffect(() => {
+    if (over) navigation.replace('QuizResult', { id });
+  }, [over, navigation, id]);
+
+  useEffect(
+    () => (inProgress ? navigation.addListener('beforeRemove', () => abandon()) : undefined),
+    [inProgress, navigation, abandon],
+  );
+
+  const quit = (): void =>
+    answered > 0 ? navigation.replace('QuizResult', { id }) : navigation.goBack();
+
+  return (
+    <Screen
+      title={
+        quiz && card ? strings.quiz.position(answered + 1, quiz.cards.length) : strings.quiz.title
+      }
+      back={{ onPress: quit, label: strings.quiz.quit, glyph: X }}
+    >
+      <Loaded query={query}>
+        {loaded =>
+          loaded ? (
+            card && <Question quiz={loaded} card={card} />
+          ) : (
+            <Missing title={strings.quiz.missing} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flex: 1, gap: space.l, paddingHorizontal: space.l, paddingBottom: space.l },
+  answers: { flexDirection: 'row', gap: space.m, minHeight: TOUCH_TARGET + space.m },
+  answer: { flex: 1, paddingHorizontal: space.s },
+  hint: { flex: 1, alignSelf: 'center' },
+});

@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Day } from '../shared/days';
+
+// Params are only ids and dates, so that every screen can be rebuilt from its URL.
+
+export type TabParams = {
+  Calendar: undefined;
+  Notions: undefined;
+  QuizSetup: undefined;
+  Statistics: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Day: { day: Day };
+  /** `from` is the day that was being viewed. */
+  NewNotion: { from?: Day } | undefined;
+  EditNotion: { id: string };
+  Notion: { id: string };
+  Categories: undefined;
+  Quiz: { id: string };
+  QuizResult: { id: string };
+  NotFound: undefined;
+};
+
+export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export interface TabProps {
+  navigation: Pick<NativeStackNavigationProp<StackParams>, 'navigate'>;
+}

@@ -1,0 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useBackUpMutation, useRestoreMutation } from '../../api/endpoints/data';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { strings } from '../../shared/strings';
+
+const words = strings.settings;
+
+export function BackupSection(): ReactNode {
+  const [backUp, backingUp] = useBackUpMutation();
+  const [restore, restoring] = useRestoreMutation();
+  const [progress, setProgress] = useState<{ label: string; fraction: number }>();
+  const [outcome, setOutcome] = useState<{ message?: string; kind: 'problem' | 'info' }>();
+  const busy = backingUp.isLoading || restoring.isLoading;
+
+  useFocusEffect(useCallback(() => () => setOutcome(undefined), []));
+
+  const reportAs = (label: string) => (fraction: number) => setProgress({ label, fraction });
+
+  async function runBackUp(): Promise<void> {
+    const { data, error } = await backUp(reportAs(words.backingUp));
+    if (error) setOutcome({ kind: 'problem', message: error.message });
+    else if (data !== null) setOutcome({ kind: 'info', message: words.backedUp(data) });
+  }
+
+  async function runRestore(): Promise<void> {
+    const { data, error } = await restore(reportAs(words.restoring));
+    if (error) setOutcome({ kind: 'problem', message: strings.backup.notRestored(error.message) });
+    else if (data)
+      setOutcome({ kind: 'info', message: words.restored(data.notions, data.conflicts) });
+  }
+
+  async function run(job: () => Promise<void>): Promise<void> {
+    setOutcome(undefined);
+    await job();
+    setProgress(undefined);
+  }
+
+  return (
+    <Section title={words.backup}>
+      <Text variant="small" tone="pencil">
+        {words.onlyCopy}
+      </Text>
+      <View>
+        <Row
+          label={words.backUp}
+          hint={words.backUpHint}
+          glyph={Download}
+          disabled={busy}
+          onPress={() => run(runBackUp)}
+        />
+        <Row
+          label={words.restore}
+          hint={words.restoreHint}
+          glyph={Upload}
+          disabled={busy}
+          onPress={() => run(runRestore)}
+        />
+      </View>
+      {progress && (
+        <>
+          <Notice kind="info" message={progress.label} />
+          <ProgressBar {...progress} />
+        </>
+      )}
+      <Notice message={outcome?.message} kind={outcome?.kind} />
+    </Section>
+  );
+}

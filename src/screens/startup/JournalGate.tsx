@@ -1,0 +1,33 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useJournalOpening } from '../../api/useJournalOpening';
+import { FailureState } from '../../components/Loaded';
+import { strings } from '../../shared/strings';
+
+/** Long enough for the first screen to be filled and painted. */
+const START_MS = 150;
+
+interface Props extends PropsWithChildren {
+  /** For work that can wait until the app has started. */
+  onStarted(): void;
+}
+
+/** Shows the app while the journal opens, and only the cause if it cannot be opened. */
+export function JournalGate({ onStarted, children }: Props): ReactNode {
+  const { isOpen, failure, retry } = useJournalOpening();
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const timer = setTimeout(onStarted, START_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, onStarted]);
+
+  if (failure === undefined) return children;
+  return (
+    <View role="main" style={styles.page}>
+      <FailureState pageTitle={strings.failure.openTitle} message={failure} onRetry={retry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

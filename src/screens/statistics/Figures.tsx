@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../components/theme';
+import type { Statistics } from '../../models/statistics';
+import { textScale } from '../../shared/fonts';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+
+const COLUMN = 100;
+
+function figuresOf(statistics: Statistics): [name: string, value: string][] {
+  const { period, total, added, activeDays, elapsedDays, accuracy } = statistics;
+  const names = strings.statistics;
+  return [
+    [names.total, String(total)],
+    [names.added(period), String(added)],
+    [names.activeDays, names.activeOf(activeDays, elapsedDays)],
+    [names.accuracy, accuracy === null ? names.noAnswers : strings.percent(accuracy)],
+    [names.currentStreak, strings.dayCount(statistics.currentStreak)],
+    [names.bestStreak, strings.dayCount(statistics.bestStreak)],
+  ];
+}
+
+export function Figures({ statistics }: { statistics: Statistics }): ReactNode {
+  const styles = useStyles();
+  const width = { minWidth: COLUMN * textScale() };
+  return (
+    <View role="list" style={styles.figures}>
+      {figuresOf(statistics).map(([name, value]) => (
+        <View key={name} accessible role="listitem" style={[styles.figure, width]}>
+          <Text variant="small" tone="pencil">
+            {name}
+          </Text>
+          <Text variant="title">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, marginTop: -space.s },
+  figure: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

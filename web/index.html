@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Notes Quiz Learning</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#f8f4eb, #191816);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#27488f, #9fb8f2);
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px light-dark(#f8f4eb, #191816);
+      }
+      :is(input, textarea):focus-visible {
+        box-shadow: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Notes Quiz Learning needs JavaScript.</noscript>
+    <div id="root"></div>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>
