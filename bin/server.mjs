@@ -6,8 +6,8 @@ import sirv from 'sirv';
 const DIST = fileURLToPath(new URL('../dist', import.meta.url));
 
 /** Serves the built app to this machine only. Resolves to the server and its address. */
-export async function serveApp(port) {
-  const files = sirv(DIST, {
+export async function serveApp(port, folder = DIST) {
+  const files = sirv(folder, {
     single: true,
     ignores: '^/assets/',
     etag: true,

@@ -10,7 +10,11 @@ import { NotionRow } from './NotionRow';
 const ROWS_ON_A_SCREEN = 8;
 
 interface Props {
-  query: Query<{ pages: NotionSummary[][] }> & { hasNextPage: boolean; fetchNextPage(): unknown };
+  query: Query<{ pages: NotionSummary[][] }> & {
+    isFetching: boolean;
+    hasNextPage: boolean;
+    fetchNextPage(): unknown;
+  };
   /** When this changes, the list goes back to its top. */
   subject?: string;
   categories: Category[] | undefined;
@@ -29,6 +33,8 @@ export function NotionList({ query, subject, empty, ...row }: Props): ReactNode 
       {({ pages }) => (
         <FlatList
           ref={list}
+          testID="notion-list"
+          aria-busy={query.isFetching}
           data={pages.flat()}
           renderItem={({ item }) => <NotionRow notion={item} {...row} />}
           keyExtractor={({ id }) => id}
