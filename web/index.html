@@ -23,6 +23,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#27488f, #9fb8f2);
         outline-offset: -2px;

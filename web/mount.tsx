@@ -1,4 +1,8 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../App';
+
+// Off by default in a browser, where the keyboard could then wander into the hidden tabs.
+enableScreens();
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);

@@ -21,7 +21,8 @@ export const journalApi = createApi({
 
 export const outcomeOf = <T>(work: Promise<T>): Promise<Outcome<T>> =>
   work.then(
-    data => ({ data }),
+    // RTK Query takes undefined for a mistake, so work without a result gives null.
+    data => ({ data: (data ?? null) as T }),
     error => ({ error: { message: describeFailure(error) } }),
   );
 

@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { hasBody } from '../models/notion';
 import { strings } from '../shared/strings';
 import { space } from '../shared/theme';
+import type { Ground } from './RichText/protocol';
 import { RichTextView } from './RichText/RichTextView';
 import { Text } from './Text';
 
+interface Props {
+  notion?: { preview: string; bodyHtml: string } | null;
+  ground?: Ground;
+}
+
 /** A notion's body, or word that it has none. Without a notion, it waits blank and ready. */
-export function NotionBody({
-  notion,
-}: {
-  notion?: Parameters<typeof hasBody>[0] | null;
-}): ReactNode {
+export function NotionBody({ notion, ground }: Props): ReactNode {
   return (
     <View style={styles.body}>
       {notion && !hasBody(notion) && (
@@ -19,7 +21,7 @@ export function NotionBody({
           {strings.notions.noBody}
         </Text>
       )}
-      <RichTextView html={notion?.bodyHtml ?? ''} />
+      <RichTextView html={notion?.bodyHtml ?? ''} ground={ground} />
     </View>
   );
 }

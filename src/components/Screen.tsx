@@ -52,7 +52,7 @@ export function Screen({
         >
           {title}
         </Text>
-        {actions}
+        <View style={styles.actions}>{actions}</View>
       </View>
       <KeyboardArea>
         <View style={styles.fill}>
@@ -88,6 +88,7 @@ const useStyles = themedStyles(colors => ({
   tabHeader: { paddingStart: space.l, paddingTop: space.l },
   title: { flexGrow: 1, flexBasis: '35%' },
   tabTitle: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: space.xs },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.l, padding: space.l, paddingTop: space.s },
   footer: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },

@@ -3,15 +3,18 @@ import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from '
 import { serif, textLength } from '../shared/fonts';
 import { themedStyles } from './theme';
 
-const size = (font: number, line: number): TextStyle => ({
-  fontSize: textLength(font),
-  lineHeight: textLength(line),
+/** Large type grows less than the rest, or one word would be wider than the screen. */
+export const MAX_SCALES: Record<string, number> = { display: 1.3, title: 1.4, heading: 1.7 };
+
+const size = (font: number, line: number, maxScale?: number): TextStyle => ({
+  fontSize: textLength(font, maxScale),
+  lineHeight: textLength(line, maxScale),
 });
 
 export const typography = StyleSheet.create({
-  display: { ...size(32, 40), fontFamily: serif, fontWeight: '700' },
-  title: { ...size(24, 31), fontFamily: serif, fontWeight: '700' },
-  heading: { ...size(18, 25), fontFamily: serif, fontWeight: '700' },
+  display: { ...size(32, 40, MAX_SCALES.display), fontFamily: serif, fontWeight: '700' },
+  title: { ...size(24, 31, MAX_SCALES.title), fontFamily: serif, fontWeight: '700' },
+  heading: { ...size(18, 25, MAX_SCALES.heading), fontFamily: serif, fontWeight: '700' },
   body: size(16, 22),
   label: { ...size(16, 22), fontWeight: '600' },
   small: size(14, 20),
@@ -44,6 +47,7 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       allowFontScaling={variant !== 'fixed'}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...props}
       style={[typography[variant], tones[tone], centered && typography.centered, style]}
     />

@@ -6,6 +6,7 @@ const APOSTROPHES = /[‘’‚‛ʼʻ′´`＇]/g;
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible joiners. Marks
 // that spell another syllable, as in Hindi, Thai or Japanese, are not accents and stay.
 const IGNORED =
+  // eslint-disable-next-line no-misleading-character-class -- each mark is meant by itself
   /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\ufe20-\ufe2f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|\u0640|\p{Default_Ignorable_Code_Point}/gu;
 
 /** Letters that Unicode does not decompose, though readers take them for variants. */

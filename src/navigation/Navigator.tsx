@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { Missing } from '../components/Missing';
 import { Screen } from '../components/Screen';
 import { useColors, useScheme } from '../components/theme';
@@ -11,9 +10,6 @@ import { strings } from '../shared/strings';
 import { linking } from './linking';
 import * as screens from './screens';
 import { TabBar } from './TabBar';
-
-// Off by default in a browser, where the keyboard could then wander into the hidden tabs.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();

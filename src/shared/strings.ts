@@ -119,7 +119,6 @@ export const strings = {
     one: 'Notion',
     search: 'Search',
     clearSearch: 'Clear search',
-    searchHint: 'Search titles and text',
     empty: 'No notions yet.',
     emptyHint: 'Everything you write down will be listed here.',
     noMatch: 'No notions match.',
@@ -216,14 +215,15 @@ export const strings = {
   settings: {
     title: 'Settings',
     backup: 'Backup',
-    onlyCopy: 'This device holds the only copy of your journal. Back it up now and then.',
-    categoriesHint: 'Name, colour and order your subjects',
+    aboutBackup:
+      'This device holds the only copy of your journal, so back it up now and then. Restore adds what a backup holds, and removes nothing.',
+    journal: 'Journal',
+    device: 'This device',
+    aboutDevice: 'There is no account, and the app sends nothing anywhere.',
     backUp: 'Back up',
-    backUpHint: 'Save everything to one file',
     backingUp: 'Backing up…',
     backedUp: (count: number): string => `Backed up ${notions(count)}`,
     restore: 'Restore',
-    restoreHint: 'Add what a backup file holds; nothing is removed',
     restoring: 'Restoring…',
     restored: (count: number, conflicts: number): string =>
       `Restored ${notions(count)}` +
@@ -231,7 +231,6 @@ export const strings = {
         ? `, including ${counted('conflict copy', 'conflict copies')(conflicts)}`
         : ''),
     erase: 'Delete my data',
-    eraseHint: 'Remove everything from this device',
     eraseMessage:
       'Every notion, category, draft and quiz on this device will be gone for good. Backup files are not touched.',
     eraseWord: 'DELETE',

@@ -11,5 +11,6 @@ export async function eraseJournal(sql: Sql): Promise<void> {
     await sql.run('DELETE FROM categories WHERE id <> ?', [UNCATEGORIZED]);
     await sql.run('UPDATE categories SET notionCount = 0');
   });
-  await sql.run('VACUUM');
+  // This only gives the space back, so the deletion stands whether or not it succeeds.
+  await sql.run('VACUUM').catch(() => undefined);
 }

@@ -44,6 +44,15 @@ export type Command =
   | { type: 'setFormula'; formula: Formula }
   | { type: 'closeFormula'; keep: boolean };
 
+/** The colour that the text stands on. */
+export type Ground = 'paper' | 'card';
+
+export interface Look {
+  scheme: Scheme;
+  ground: Ground;
+  textScale: number;
+}
+
 export interface PageDocument {
   html: string;
   editable: boolean;
@@ -52,7 +61,7 @@ export interface PageDocument {
 export type ToPage =
   | Command
   | ({ type: 'show' } & PageDocument)
-  | { type: 'look'; scheme: Scheme; textScale: number }
+  | ({ type: 'look' } & Look)
   /** Ends any composition, then asks for the content. */
   | { type: 'snapshot' }
   | { type: 'ping' };

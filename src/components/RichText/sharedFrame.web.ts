@@ -28,6 +28,8 @@ let frame = parking.appendChild(createFrame());
 function createFrame(): HTMLIFrameElement {
   const iframe = document.createElement('iframe');
   iframe.title = strings.editor.frame;
+  // Left unset, a closing dialog would set it to -1, out of the keyboard's reach.
+  iframe.tabIndex = 0;
   iframe.sandbox.add('allow-scripts');
   iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; border: 0';
   iframe.srcdoc = pageHtml;

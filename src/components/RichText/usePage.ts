@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { textScale } from '../../shared/fonts';
 import { useScheme } from '../theme';
 import type { FrameHandle } from './frameTypes';
-import type { PageDocument, ToPage } from './protocol';
+import type { Ground, PageDocument, ToPage } from './protocol';
 
 interface Page {
   frame: RefObject<FrameHandle | null>;
@@ -11,13 +11,13 @@ interface Page {
   load(document: PageDocument): void;
 }
 
-export function usePage(): Page {
+export function usePage(ground: Ground = 'paper'): Page {
   const frame = useRef<FrameHandle>(null);
   const scheme = useScheme();
   const post = useCallback((message: ToPage) => frame.current?.post(message), []);
   const postLook = useCallback(
-    () => post({ type: 'look', scheme, textScale: textScale() }),
-    [post, scheme],
+    () => post({ type: 'look', scheme, ground, textScale: textScale() }),
+    [post, scheme, ground],
   );
 
   useEffect(postLook, [postLook]);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Input } from '../../components/Field';
-import { typography } from '../../components/Text';
+import { MAX_SCALES, typography } from '../../components/Text';
 import { strings } from '../../shared/strings';
 
 interface Props {
@@ -16,7 +16,9 @@ export const TitleInput = ({ value, autoFocus, onChange, onNext }: Props): React
     label={strings.editor.title}
     placeholder={strings.editor.title}
     value={value}
-    onChangeText={onChange}
+    onChangeText={text => onChange(text.replace(/[\r\n]+/g, ' '))}
+    multiline
+    maxFontSizeMultiplier={MAX_SCALES.title}
     autoFocus={autoFocus}
     enterKeyHint="next"
     submitBehavior="submit"

@@ -17,7 +17,7 @@ export const SearchField = ({ value, onChange }: Props): ReactNode => (
   <View style={styles.field}>
     <Input
       label={strings.notions.search}
-      placeholder={strings.notions.searchHint}
+      placeholder={strings.notions.search}
       value={value}
       onChangeText={onChange}
       enterKeyHint="search"

@@ -56,7 +56,7 @@ export function Flashcard({ title, category, notion, revealed, onReveal }: Props
         </BodyHeader>
       )}
       <View aria-hidden={!revealed} style={styles.back}>
-        <NotionBody notion={revealed ? notion.data : null} />
+        <NotionBody ground="card" notion={revealed ? notion.data : null} />
       </View>
       {!revealed && (
         <ScrollView

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
+import { Sheet } from '../../components/Sheet';
 import { strings } from '../../shared/strings';
 
 const words = strings.settings;
@@ -44,31 +44,16 @@ export function BackupSection(): ReactNode {
   }
 
   return (
-    <Section title={words.backup}>
-      <Text variant="small" tone="pencil">
-        {words.onlyCopy}
-      </Text>
+    <Section title={words.backup} about={words.aboutBackup}>
       <View>
-        <Row
-          label={words.backUp}
-          hint={words.backUpHint}
-          glyph={Download}
-          disabled={busy}
-          onPress={() => run(runBackUp)}
-        />
-        <Row
-          label={words.restore}
-          hint={words.restoreHint}
-          glyph={Upload}
-          disabled={busy}
-          onPress={() => run(runRestore)}
-        />
+        <Row label={words.backUp} glyph={Download} disabled={busy} onPress={() => run(runBackUp)} />
+        <Row label={words.restore} glyph={Upload} disabled={busy} onPress={() => run(runRestore)} />
       </View>
+      {/* A dialog, since every other screen would have to wait for the journal. */}
       {progress && (
-        <>
-          <Notice kind="info" message={progress.label} />
+        <Sheet title={progress.label}>
           <ProgressBar {...progress} />
-        </>
+        </Sheet>
       )}
       <Notice message={outcome?.message} kind={outcome?.kind} />
     </Section>

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { strings } from '../../shared/strings';
 import type { TabProps } from '../routes';
 import { BackupSection } from './BackupSection';
@@ -12,20 +13,17 @@ export function SettingsScreen({ navigation }: TabProps): ReactNode {
   const [erasing, setErasing] = useState(false);
   return (
     <Screen scrolls title={strings.settings.title}>
-      <Row
-        label={strings.categories.title}
-        hint={strings.settings.categoriesHint}
-        glyph={Tags}
-        onPress={() => navigation.navigate('Categories')}
-      />
+      <Section title={strings.settings.journal}>
+        <Row
+          label={strings.categories.title}
+          glyph={Tags}
+          onPress={() => navigation.navigate('Categories')}
+        />
+      </Section>
       <BackupSection />
-      <Row
-        danger
-        label={strings.settings.erase}
-        hint={strings.settings.eraseHint}
-        glyph={Trash}
-        onPress={() => setErasing(true)}
-      />
+      <Section title={strings.settings.device} about={strings.settings.aboutDevice}>
+        <Row danger label={strings.settings.erase} glyph={Trash} onPress={() => setErasing(true)} />
+      </Section>
       {erasing && <EraseSheet onClose={() => setErasing(false)} />}
     </Screen>
   );

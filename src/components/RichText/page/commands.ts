@@ -47,7 +47,7 @@ export function runCommand(editor: Editor, command: Command): void {
       editor
         .chain()
         .setTextSelection(editor.state.selection.to)
-        .insertTable({ rows: command.rows, cols: command.columns, withHeaderRow: command.rows > 1 })
+        .insertTable({ rows: command.rows, cols: command.columns, withHeaderRow: false })
         .run();
       break;
   }

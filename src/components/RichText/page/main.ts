@@ -1,5 +1,5 @@
-import { CSS_SERIF, palettes, type Scheme } from '../../../shared/theme';
-import type { PageDocument } from '../protocol';
+import { CSS_SERIF, palettes } from '../../../shared/theme';
+import type { Look, PageDocument } from '../protocol';
 import { listen, send } from './bridge';
 import { runCommand } from './commands';
 import { parseBody } from './content';
@@ -11,8 +11,9 @@ const editor = createEditor(document.body);
 let reporter: Reporter | undefined;
 let shown: PageDocument | undefined;
 
-function applyLook(scheme: Scheme, textScale: number): void {
+function applyLook({ scheme, ground, textScale }: Look): void {
   const { style } = document.documentElement;
+  style.background = palettes[scheme][ground];
   style.font = `${textScale * 100}% ${CSS_SERIF}`;
   for (const [name, color] of Object.entries(palettes[scheme]))
     style.setProperty(`--${name}`, color);
@@ -49,7 +50,7 @@ addEventListener('resize', () => {
 listen(message => {
   switch (message.type) {
     case 'look':
-      return applyLook(message.scheme, message.textScale);
+      return applyLook(message);
     case 'show':
       return show(message);
     case 'snapshot':

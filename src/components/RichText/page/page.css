@@ -7,7 +7,6 @@ html {
 
 body {
   margin: 0;
-  background: transparent;
   color: var(--ink);
   caret-color: var(--accent);
   font-size: 1.125rem;
