@@ -29,11 +29,11 @@ export class App {
   }
 
   async pickFile(file) {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.press('Restore');
-    await (
-      await chooser
-    ).setFiles(
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press('Restore'),
+    ]);
+    await chooser.setFiles(
       typeof file === 'string'
         ? file
         : { name: 'backup.json', mimeType: 'application/json', buffer: file },
@@ -49,7 +49,9 @@ export class App {
   }
 
   async downloadBackup() {
-    await this.open('/settings');
+    // Through the tab where there is one, as a reload would cut off a write in progress.
+    const tabs = await this.page.getByRole('tablist').isVisible();
+    await (tabs ? this.tab('Settings') : this.open('/settings'));
     const download = this.page.waitForEvent('download');
     await this.press('Back up');
     return JSON.parse(await readFile(await (await download).path(), 'utf8'));

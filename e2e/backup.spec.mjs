@@ -1,0 +1,71 @@
+import { truncate, writeFile } from 'node:fs/promises';
+import { backupOf, category, notion, quizOn, TODAY } from '../test/records.mjs';
+import { expect, test } from './test.mjs';
+
+const medicine = category('Médecine', { color: '#abc', icon: 'unknown', position: 0 });
+const card = notion('Ménière qzj', {
+  categoryId: medicine.id,
+  bodyHtml: '<p>"内耳" \\ qzj\n😀</p>',
+});
+const journal = {
+  categories: [medicine],
+  notions: [card],
+  quizzes: [quizOn(TODAY, [card, 'knew'])],
+};
+const file = backupOf(journal);
+
+test('a re-saved file restores the same, once, and is backed up as it came', async ({ app }) => {
+  const resaved = Buffer.from(`\ufeff${JSON.stringify(file, null, 4).replace(/\n/g, '\r\n')}`);
+  await app.open('/settings');
+  await app.pickFile(resaved);
+  await expect(app.text('Restored 1 notion')).toBeVisible();
+  await app.pickFile(resaved);
+  await expect(app.text('Restored 0 notions')).toBeVisible();
+  expect(await app.downloadBackup()).toEqual({ ...file, exportedAt: expect.any(String) });
+});
+
+test('a bad file is refused with its cause, and nothing changes', async ({ app }, testInfo) => {
+  const huge = testInfo.outputPath('huge.json');
+  await writeFile(huge, '{');
+  await truncate(huge, 400_000_001);
+  await app.open('/settings');
+  for (const [bad, cause] of [
+    [huge, /400 MB/],
+    [Buffer.from(JSON.stringify(file).slice(0, -9)), /cut short/],
+    [Buffer.from(JSON.stringify({ ...file, version: 2 })), /newer version/],
+    [Buffer.from(JSON.stringify(file), 'latin1'), /not UTF-8/],
+  ]) {
+    await app.pickFile(bad);
+    await expect(app.alert).toHaveText(cause);
+  }
+  expect((await app.downloadBackup()).notions).toEqual([]);
+});
+
+async function storageHolds(page, text) {
+  return page.evaluate(async wanted => {
+    async function holds(entry) {
+      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      for await (const child of entry.values()) if (await holds(child)) return true;
+      return false;
+    }
+    return holds(await navigator.storage.getDirectory());
+  }, text);
+}
+
+test('"Delete my data" leaves no text in the browser’s storage', async ({ app, page }) => {
+  await app.seed(journal);
+  await app.press('Add notion');
+  await app.field('Title').fill('Draft qzj');
+  await expect.poll(() => storageHolds(page, 'Draft qzj')).toBe(true);
+
+  page.on('dialog', dialog => dialog.accept());
+  await app.open('/settings');
+  await app.press('Delete my data');
+  await expect(app.button('Delete everything')).toBeDisabled();
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.press('Delete everything');
+  await expect(app.text('Your data was deleted')).toBeVisible();
+  expect(await storageHolds(page, 'qzj')).toBe(false);
+  await app.tab('Calendar');
+  await expect(app.text('Add your first notion.')).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import { notion, quizOn, TODAY } from '../test/records.mjs';
+import { expect, test } from './test.mjs';
+
+const onDays = (...days) =>
+  days.map((day, at) => notion(`Notion ${at}`, { localDate: `2027-03-${day}` }));
+
+test('a new install has the prompt, no streak and no statistics', async ({ app }) => {
+  await app.open('/');
+  await expect(app.text('Add your first notion.')).toBeVisible();
+  await expect(app.streak).toHaveText('0 day streak');
+  await app.tab('Statistics');
+  await expect(app.text('No data yet.')).toBeVisible();
+});
+
+test('notions on the last three days make a streak of 3, with dots by count', async ({ app }) => {
+  await app.seed({ notions: onDays('08', '09', '09', '10', '10', '10', '10') });
+  await expect(app.streak).toHaveText('3 day streak');
+  await expect(app.day('2027-03-08').getByTestId('dot-1')).toBeVisible();
+  await expect(app.day('2027-03-09').getByTestId('dot-2')).toBeVisible();
+  await expect(app.day(TODAY).getByTestId('dot-3')).toBeVisible();
+  await expect(app.day('2027-03-07')).toHaveAccessibleName('Sunday, March 7, 2027, 0 notions');
+});
+
+test('a swipe and the arrows turn the month, and a swipe opens no day', async ({ app }) => {
+  await app.open('/');
+  await app.drag(await app.centerOf(app.day('2027-03-12')), [-150, 0]);
+  await expect(app.text('April 2027')).toBeVisible();
+  await app.drag(await app.centerOf(app.day('2027-04-12')), [150, 0]);
+  await expect(app.text('March 2027')).toBeVisible();
+  await app.press('Previous month');
+  await expect(app.text('February 2027')).toBeVisible();
+  await app.press('Today');
+  await expect(app.day(TODAY)).toBeVisible();
+});
+
+test('saving from a past day adds to today, and says so', async ({ app }) => {
+  await app.open('/day/2027-03-02');
+  await app.press('Add notion');
+  await app.field('Title').fill('Late');
+  await app.save();
+  await expect(app.text('Added to today')).toBeVisible();
+  await expect(app.text('Nothing added on this day.')).toBeVisible();
+  await app.press('Back');
+  await expect(app.day(TODAY)).toHaveAccessibleName(/ 1 notion$/);
+});
+
+test('at midnight today, the streak and the due count move on', async ({ app, page }) => {
+  const notions = onDays('08', '09');
+  await app.seed({ notions, quizzes: [quizOn(TODAY, [notions[0], 'forgot'])] });
+  await expect(app.streak).toHaveText('2 day streak');
+  await app.tab('Quiz');
+  await expect(app.text('1 card due')).toBeVisible();
+
+  await page.clock.fastForward('12:00:00');
+  await expect(app.text('2 cards due')).toBeVisible();
+  await app.tab('Calendar');
+  await expect(app.day('2027-03-11')).toHaveAttribute('aria-current', 'date');
+  await expect(app.streak).toHaveText('0 day streak');
+});
+
+for (const [locale, column, activeDays] of [
+  ['en-US', 0, '2 of 2'],
+  ['fr-FR', 6, '1 of 1'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test(`1 August 2027 is in column ${column}, and week statistics agree`, async ({
+      app,
+      page,
+    }) => {
+      await page.clock.setSystemTime('2027-08-02T12:00:00Z');
+      await app.seed({
+        notions: ['01', '02'].map(day => notion(day, { localDate: `2027-08-${day}` })),
+      });
+      const [x] = await app.centerOf(app.day('2027-08-01'));
+      expect(Math.floor((x / 390) * 7)).toBe(column);
+      await app.tab('Statistics');
+      await expect(app.item('Active days')).toContainText(activeDays);
+    });
+  });
+}
+
+test.describe('with other digits, a day ahead of UTC', () => {
+  test.use({ locale: 'ar-EG', timezoneId: 'Pacific/Kiritimati' });
+
+  test('the stored day is the local one, in ASCII', async ({ app }) => {
+    await app.startNotion('Salam');
+    await app.save();
+    expect((await app.downloadBackup()).notions[0].localDate).toBe('2027-03-11');
+  });
+});
+
+for (const path of ['/day/2027-02-30', '/notions/gone', '/notions/gone/edit', '/quiz/gone']) {
+  test(`${path} says that nothing is there`, async ({ app }) => {
+    await app.open(path);
+    await expect(app.text(/not exist|no longer exists/)).toBeVisible();
+  });
+}

@@ -1,0 +1,151 @@
+import { category, notion, tableOf, TODAY } from '../test/records.mjs';
+import { expect, test } from './test.mjs';
+
+test('a notion with a bold word and a table is on the calendar after a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await app.press('Add notion');
+  await app.field('Title').fill('Photosynthesis');
+  await app.body.click();
+  await page.keyboard.type('Needs ');
+  await app.press('Bold');
+  await expect(app.button('Bold')).toHaveAttribute('aria-pressed', 'true');
+  await page.keyboard.type('light');
+  await app.press('Table', 'Fewer rows', 'Insert table');
+  await expect(app.button('Add row')).toBeVisible();
+  await page.keyboard.type('Stage');
+  await app.save();
+
+  await page.reload();
+  await expect(app.day(TODAY).getByTestId('dot-1')).toBeVisible();
+  await app.day(TODAY).click();
+  await expect(app.rows).toHaveText(/Photosynthesis.*Needs light · Stage/);
+  await app.rows.click();
+  await expect(app.article.locator('strong')).toHaveText('light');
+  await expect(app.article.locator('tr')).toHaveText(['Stage', '']);
+});
+
+test('each block format applies, and shows as active', async ({ app, page }) => {
+  await app.startNotion('Formats');
+  await page.keyboard.type('a * b * c');
+  for (const [name, tag] of [
+    ['Heading 1', 'h1'],
+    ['Heading 2', 'h2'],
+    ['Bullet list', 'ul'],
+    ['Numbered list', 'ol'],
+    ['Blockquote', 'blockquote'],
+  ]) {
+    await app.press(name);
+    await expect(app.body.locator(tag)).toHaveText('a * b * c');
+    await expect(app.button(name)).toHaveAttribute('aria-pressed', 'true');
+    await app.press(name);
+    await expect(app.body.locator(tag)).toHaveCount(0);
+  }
+});
+
+test('a blank title and a long one are refused, and nothing is cut', async ({ app }) => {
+  await app.startNotion('   ');
+  await app.press('Save');
+  await expect(app.alert).toHaveText('Title required');
+  await app.field('Title').fill('a'.repeat(201));
+  await app.press('Save');
+  await expect(app.alert).toHaveText(/at most 200/);
+  await expect(app.field('Title')).toHaveValue('a'.repeat(201));
+});
+
+test('typing past the body limit is refused at Save, and the text stays', async ({ app, page }) => {
+  await app.startNotion('Long');
+  await app.paste({ plain: 'a'.repeat(102_393) });
+  await page.keyboard.type('b');
+  await app.press('Save');
+  await expect(app.alert).toHaveText(/at most 100 KB/);
+  await app.body.press('Control+End');
+  await app.body.press('Backspace');
+  await app.save();
+  expect((await app.downloadBackup()).notions[0].bodyHtml).toHaveLength(102_400);
+});
+
+test('rows and columns come and go, up to 10 x 10', async ({ app }) => {
+  await app.startNotion('Table');
+  await app.press('Table', ...Array(6).fill('More rows'), ...Array(7).fill('More columns'));
+  await expect(app.button('More columns')).toBeDisabled();
+  await app.press('Insert table', 'Add row', 'Add row');
+  await expect(app.alert).toHaveText(/10 × 10/);
+  await app.press('Add column');
+  await expect(app.alert).toHaveText(/10 × 10/);
+  await expect(app.body.locator('td, th')).toHaveCount(100);
+  await app.press('Remove row', 'Remove column');
+  await expect(app.body.locator('td, th')).toHaveCount(81);
+  await app.press('Remove table');
+  await expect(app.body.locator('table')).toHaveCount(0);
+});
+
+test('a draft survives the app ending, and counts only once saved', async ({ app, page }) => {
+  await app.seed({ categories: [category('Biology')] });
+  await app.startNotion('Nephron');
+  await page.keyboard.type('one\ntwo\nthree');
+  await app.press(/^Change category/);
+  await app.choose('Biology');
+  await page.waitForTimeout(1000);
+
+  page.on('dialog', dialog => dialog.accept());
+  await app.open('/');
+  await expect(app.streak).toHaveText('0 day streak');
+  await app.press('Add notion');
+  await expect(app.field('Title')).toHaveValue('Nephron');
+  await expect(app.body.locator('p')).toHaveText(['one', 'two', 'three']);
+  await expect(app.button('Change category: Biology')).toBeVisible();
+  await app.save();
+  await expect(app.streak).toHaveText('1 day streak');
+  await app.press('Add notion');
+  await expect(app.field('Title')).toHaveValue('');
+});
+
+test('leaving with edits asks first, by the button and by the browser', async ({ app, page }) => {
+  await app.seed({ notions: [notion('Osmosis', { bodyHtml: '<p>Water</p>' })] });
+  await app.openNotion('Osmosis');
+  await app.press('Edit');
+  await app.body.fill('Changed');
+  await app.press('Back', 'Keep editing');
+  await page.evaluate(() => history.back());
+  await app.press('Keep editing');
+  await expect(page).toHaveURL(/edit$/);
+  await expect(app.body).toHaveText('Changed');
+
+  await app.press('Back', 'Discard');
+  await expect(app.article).toHaveText('Water');
+  await app.press('Edit');
+  await expect(app.body).toHaveText('Water');
+});
+
+test('opening a notion and touching nothing changes nothing', async ({ app }) => {
+  const untouched = notion('Odd', { bodyHtml: `<ul><li>bare</li></ul>${tableOf([['a']])}` });
+  await app.seed({ notions: [untouched] });
+  await app.openNotion('Odd');
+  await app.press('Edit');
+  await app.body.getByText('bare').click();
+  await app.press('Back', 'Edit');
+  await expect(app.body).toBeVisible();
+  await app.save();
+  expect((await app.downloadBackup()).notions).toEqual([untouched]);
+});
+
+test('Save keeps a syllable that is still being composed', async ({ app, page }) => {
+  await app.startNotion('Hangul');
+  await page.keyboard.insertText('한');
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Input.imeSetComposition', { text: '글', selectionStart: 1, selectionEnd: 1 });
+  // Not a real click, which would end the composition by moving the focus.
+  await app.button('Save').dispatchEvent('click');
+  await expect(app.button('Save')).toBeHidden();
+  expect((await app.downloadBackup()).notions[0].bodyHtml).toBe('<p>한글</p>');
+});
+
+test('a double tap on Save stores one notion', async ({ app }) => {
+  await app.startNotion('Once');
+  await app.button('Save').dblclick();
+  await expect(app.button('Save')).toBeHidden();
+  expect((await app.downloadBackup()).notions).toHaveLength(1);
+});

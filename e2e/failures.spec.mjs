@@ -1,0 +1,130 @@
+import { chromium } from '@playwright/test';
+import { launchOptions, PHONE } from '../scripts/chromium.mjs';
+import { backupOf, notion } from '../test/records.mjs';
+import { App } from './app.mjs';
+import { expect, test } from './test.mjs';
+
+const journal = { notions: [notion('Kept')] };
+
+async function expectRetryToWork(app) {
+  await app.press('Retry');
+  await expect(app.rows).toHaveText([/Kept/]);
+}
+
+test('when SQLite fails to start once, Retry shows everything', async ({ app, context }) => {
+  await app.seed(journal);
+  await context.route('**/*.wasm', route => route.abort());
+  await app.open('/notions');
+  await expect(app.alert).toContainText('could not be opened');
+  await context.unroute('**/*.wasm');
+  await expectRetryToWork(app);
+});
+
+test('an open that fails inside the storage layer erases nothing', async ({ app, context }) => {
+  await app.seed(journal);
+  // The one failure for which sqlite-wasm would, by default, delete its folder.
+  await context.route('**/opsqlite-web.worker-*', async route => {
+    const breakReads = `FileSystemSyncAccessHandle.prototype.read = () => { throw new Error('Bad sector') };`;
+    const response = await route.fetch();
+    await route.fulfill({ response, body: breakReads + (await response.text()) });
+  });
+  await app.open('/notions');
+  await expect(app.alert).toContainText('Bad sector');
+  await context.unroute('**/opsqlite-web.worker-*');
+  await expectRetryToWork(app);
+});
+
+test('a second tab says so, and works once the first is closed', async ({
+  app,
+  context,
+  origin,
+}) => {
+  await app.seed(journal);
+  const second = new App(await context.newPage(), origin);
+  await second.open('/notions');
+  await expect(second.alert).toContainText('open in another tab');
+  await app.page.close();
+  await expectRetryToWork(second);
+});
+
+test('of two tabs that open at once, one gets the whole journal', async ({
+  app,
+  context,
+  origin,
+}) => {
+  await app.seed(journal);
+  await app.page.close();
+  const tabs = [new App(await context.newPage(), origin), new App(await context.newPage(), origin)];
+  await Promise.all(tabs.map(tab => tab.open('/notions')));
+  const shown = await Promise.all(tabs.map(tab => tab.rows.or(tab.alert).textContent()));
+  expect(shown.sort()).toEqual([
+    expect.stringMatching(/^Kept/),
+    expect.stringMatching(/another tab/),
+  ]);
+});
+
+test('an editor frame that dies comes back with its text', async ({ app, page }) => {
+  await app.startNotion('Nephron');
+  await page.keyboard.type('Filters blood');
+  await page.waitForTimeout(500);
+  // A hang, since Playwright gives up on the whole page when one frame's process crashes.
+  await app.body.evaluate(
+    () =>
+      void setTimeout(() => {
+        for (;;);
+      }),
+  );
+
+  await app.press('Save');
+  await expect(app.alert).toContainText('The editor stopped');
+  await expect(app.body).toHaveText('Filters blood');
+  await app.save();
+  expect((await app.downloadBackup()).notions).toMatchObject([
+    { bodyHtml: '<p>Filters blood</p>' },
+  ]);
+});
+
+test('a full disk fails an open, a restore and a save, says so, and loses nothing', async ({
+  origin,
+}, testInfo) => {
+  // Quotas apply only to a profile on disk.
+  const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+    ...launchOptions(),
+    viewport: PHONE,
+  });
+  const app = new App(context.pages()[0], origin);
+  const cdp = await context.newCDPSession(app.page);
+  const limit = quotaSize => cdp.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
+  const text = Array.from({ length: 15_000 }, (_, at) => at).join(' ');
+  await app.seed(journal);
+
+  await limit(1);
+  await app.open('/settings');
+  await expect(app.alert).toHaveText(/could not be opened.*storage is full/);
+
+  await limit(undefined);
+  await app.press('Retry');
+  await app.tab('Calendar');
+  await expect(app.streak).toBeVisible();
+  await limit(1);
+  await app.tab('Settings');
+  const large = Array.from({ length: 30 }, () => notion('Large', { bodyHtml: text }));
+  await app.pickFile(Buffer.from(JSON.stringify(backupOf({ notions: large }))));
+  await expect(app.alert).toHaveText(/Nothing was restored.*storage is full/);
+
+  await app.tab('Calendar');
+  await app.press('Add notion');
+  await app.field('Title').fill('Patient');
+  await app.paste({ plain: text });
+  await app.press('Save');
+  await expect(app.alert).toHaveText(/Not saved.*storage is full/);
+  await expect(app.body).toHaveText(text);
+
+  await limit(undefined);
+  await app.save();
+  expect((await app.downloadBackup()).notions.map(({ title }) => title).sort()).toEqual([
+    'Kept',
+    'Patient',
+  ]);
+  await context.close();
+});

@@ -1,0 +1,113 @@
+import { category, notion } from '../test/records.mjs';
+import { expect, test } from './test.mjs';
+
+const fill = (group, count) =>
+  Array.from({ length: count }, (_, at) => notion(`${group.name} ${at}`, { categoryId: group.id }));
+const categoryRows = app => app.page.getByTestId('category-row');
+
+for (const [choice, left] of [
+  ['Move notions to Uncategorized', 3],
+  ['Delete notions too', 0],
+]) {
+  test(`deleting a category with "${choice}"`, async ({ app }) => {
+    const history = category('History');
+    await app.seed({ categories: [history], notions: fill(history, 3) });
+    await app.tab('Notions');
+    await app.choose('History');
+    await app.press('Categories', 'Actions for History', 'Delete', choice);
+    await expect(categoryRows(app)).toHaveText([`Uncategorized${left} notions`]);
+    await app.press('Back');
+    await expect(app.rows.filter({ hasText: 'Uncategorized' })).toHaveCount(left);
+  });
+}
+
+test('categories are created, renamed and dragged into order', async ({ app, page }) => {
+  await app.open('/categories');
+  for (const name of ['Art', 'Law', 'Maths']) {
+    await app.press('New category');
+    await app.field('Name').fill(name);
+    await app.save();
+  }
+  await app.press(/^Law/);
+  await app.field('Name').fill('ART');
+  await app.press('Save');
+  await expect(app.alert).toHaveText(/already a category/);
+  await app.field('Name').fill('Tax');
+  await app.save();
+
+  await app.drag(await app.centerOf(page.getByTestId('drag-handle').first()), [0, 150]);
+  await expect(categoryRows(app)).toHaveText([/Tax/, /Maths/, /Art/, /Uncategorized/]);
+  await app.press('Actions for Maths', 'Move up');
+  await expect(app.text('Maths is now number 1')).toBeVisible();
+  await page.reload();
+  await expect(categoryRows(app)).toHaveText([/Maths/, /Tax/, /Art/, /Uncategorized/]);
+});
+
+test('search narrows as it is typed, and follows edits and deletes', async ({ app }) => {
+  const titles = ['C++ templates', 'Vitamin C', 'Crohn’s disease', 'Ménière disease'];
+  await app.seed({
+    notions: [
+      ...titles.map(title => notion(title)),
+      notion('Heart', { bodyHtml: '心脏把血液送到全身' }),
+    ],
+  });
+  await app.tab('Notions');
+  for (const [query, found] of [
+    ['C++', /C\+\+/],
+    ["crohn's", /Crohn/],
+    ['全身 心脏', /Heart/],
+    ['MENIERE', /Ménière/],
+  ]) {
+    await app.field('Search').fill(query);
+    await expect(app.rows).toHaveText([found]);
+  }
+
+  await app.rows.click();
+  await app.press('Edit');
+  await app.field('Title').fill('Vertigo');
+  await app.save();
+  await app.press('Back');
+  await expect(app.text('No notions match.')).toBeVisible();
+  await app.field('Search').fill('vertigo');
+  await app.rows.click();
+  await app.press('Delete', 'Delete notion', 'Clear search');
+  await expect(app.rows).toHaveCount(4);
+});
+
+test('a long list scrolls to its end, holds few rows, and keeps its place', async ({
+  app,
+  page,
+}) => {
+  const law = category('Law');
+  await app.seed({ categories: [law], notions: fill(law, 200) });
+  await app.tab('Notions');
+  await app.rows.first().hover();
+  const oldest = app.rows.filter({ hasText: /^Law 0/ });
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(oldest).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+  expect(await app.rows.count()).toBeLessThan(100);
+  await oldest.click();
+  await app.press('Back');
+  await expect(oldest).toBeInViewport();
+});
+
+test('four notions in Science and one in Languages are 80% and 20%', async ({ app }) => {
+  const [science, languages] = [category('Science'), category('Languages')];
+  await app.seed({
+    categories: [science, languages],
+    notions: [...fill(science, 4), ...fill(languages, 1)],
+  });
+  await app.tab('Statistics');
+  await expect(app.item('Science')).toHaveText('Science80%');
+  await expect(app.item('Languages')).toHaveText('Languages20%');
+
+  await app.tab('Notions');
+  await app.rows.filter({ hasText: 'Languages 0' }).click();
+  await app.press(/^Change category/);
+  await app.choose('Science');
+  await app.press('Back');
+  await app.tab('Statistics');
+  await expect(app.item('Science')).toHaveText('Science100%');
+});

@@ -1,0 +1,27 @@
+import { test as base, expect } from '@playwright/test';
+import { serveApp } from '../bin/server.mjs';
+import { NOW } from '../test/records.mjs';
+import { App } from './app.mjs';
+
+export { expect };
+
+/** Each test gets the production build, an empty journal and a clock that starts at NOW. */
+export const test = base.extend({
+  origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
+    async ({}, provide) => {
+      const { server, origin } = await serveApp(0);
+      await provide(origin);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async app({ page, origin }, provide) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error));
+    await page.clock.setSystemTime(NOW);
+    await provide(new App(page, origin));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,4 @@
+export function seededRandom(seed) {
+  let state = seed;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
