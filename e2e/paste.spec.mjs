@@ -10,6 +10,14 @@ const CLEANED = {
     '<ol><li>one</li><ul><li>inner</li></ul><li>two</li></ol>',
     '<ol><li><p>one</p><ul><li><p>inner</p></li></ul></li><li><p>two</p></li></ol>',
   ],
+  'a list that skips a level': [
+    '<ul><ol><li>deep</li></ol></ul>',
+    '<ol><li><p>deep</p></li></ol>',
+  ],
+  'indented markup from Google Docs': [
+    '<b id="docs-internal-guid-1" style="font-weight:normal"><p><span style="white-space:pre-wrap">one\n\t\ttwo</span></p></b>',
+    '<p>one two</p>',
+  ],
   'a word processor’s list paragraphs': [
     '<style>p{margin:0}</style><p style="mso-list:l0 level1">· one<o:p></o:p></p><p style="mso-list:l0 level1">· two</p>',
     '<p>· one</p><p>· two</p>',

@@ -35,6 +35,16 @@ export function cleanHtml(html: string): HTMLElement {
     caption.parentElement?.before(paragraph);
     caption.remove();
   });
+  // A list that skips a level has no item to nest under, and would be given an empty one.
+  each(':is(ul, ol) > :is(ul, ol):first-child', inner => {
+    const outer = inner.parentElement;
+    outer?.before(inner);
+    if (outer?.childElementCount === 0) outer.remove();
+  });
+  // Google Docs marks all white space as meant, but breaks its lines only with <br>.
+  each('[id^="docs-internal-guid"] span:not(:has(*))', span => {
+    span.textContent = span.textContent.replace(/\s*\n\s*/g, ' ');
+  });
   // Code takes no other format.
   each(':is(pre, code) sup', sup => sup.replaceWith(raised(sup.textContent)));
   each(':is(pre, code) sub', sub => sub.replaceWith(lowered(sub.textContent)));
