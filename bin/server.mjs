@@ -17,7 +17,12 @@ export async function serveApp(port, folder = DIST) {
       response.setHeader('X-Frame-Options', 'DENY');
     },
   });
-  const server = createServer(files).listen(port, '127.0.0.1');
+  const server = createServer((request, response) => {
+    // To a browser, localhost is another site, with another journal.
+    const { port: actual } = server.address();
+    if (request.headers.host !== `localhost:${actual}`) return files(request, response);
+    response.writeHead(307, { Location: `http://127.0.0.1:${actual}${request.url}` }).end();
+  }).listen(port, '127.0.0.1');
   await once(server, 'listening');
   return { server, origin: `http://127.0.0.1:${server.address().port}` };
 }

@@ -10,10 +10,7 @@ const CLEANED = {
     '<ol><li>one</li><ul><li>inner</li></ul><li>two</li></ol>',
     '<ol><li><p>one</p><ul><li><p>inner</p></li></ul></li><li><p>two</p></li></ol>',
   ],
-  'a list that skips a level': [
-    '<ul><ol><li>deep</li></ol></ul>',
-    '<ol><li><p>deep</p></li></ol>',
-  ],
+  'a list that skips a level': ['<ul><ol><li>deep</li></ol></ul>', '<ol><li><p>deep</p></li></ol>'],
   'indented markup from Google Docs': [
     '<b id="docs-internal-guid-1" style="font-weight:normal"><p><span style="white-space:pre-wrap">one\n\t\ttwo</span></p></b>',
     '<p>one two</p>',

@@ -20,3 +20,9 @@ test('a screen’s URL gets the app, and a missing asset does not', async ({ ori
   );
   expect((await request.get(`${origin}/assets/gone.js`)).status()).toBe(404);
 });
+
+test('localhost leads to the one address that has the journal', async ({ origin, request }) => {
+  const headers = { host: `localhost:${new URL(origin).port}` };
+  const response = await request.get(`${origin}/notions`, { headers, maxRedirects: 0 });
+  expect(response.headers().location).toBe(`${origin}/notions`);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Category } from '../models/category';
 import { strings } from '../shared/strings';
 import { space, TOUCH_TARGET } from '../shared/theme';
@@ -16,7 +16,12 @@ interface Props {
 }
 
 /** "All" and a pill for each category. The parent lays them out. */
-export function CategoryFilter({ categories, chosenIds, multiple, onChange }: Props): ReactNode {
+export const CategoryFilter = memo(function CategoryFilter({
+  categories,
+  chosenIds,
+  multiple,
+  onChange,
+}: Props): ReactNode {
   const styles = useStyles();
 
   const toggled = (id: string): string[] => {
@@ -42,7 +47,7 @@ export function CategoryFilter({ categories, chosenIds, multiple, onChange }: Pr
       </Touchable>
     );
   });
-}
+});
 
 const useStyles = themedStyles(colors => ({
   pill: {

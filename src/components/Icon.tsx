@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Tone } from './Text';
 import { useColors } from './theme';
 
@@ -14,7 +14,12 @@ interface Props {
 }
 
 /** Always decoration: whatever holds it carries the label. */
-export function Icon({ glyph: Drawing, size = 22, tone = 'ink', color }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 22,
+  tone = 'ink',
+  color,
+}: Props): ReactNode {
   const colors = useColors();
   return <Drawing aria-hidden size={size} color={color ?? colors[tone]} strokeWidth={1.8} />;
-}
+});

@@ -37,12 +37,13 @@ export function NotionList({ query, subject, empty, ...row }: Props): ReactNode 
           aria-busy={query.isFetching}
           data={pages.flat()}
           renderItem={({ item }) => <NotionRow notion={item} {...row} />}
-          keyExtractor={({ id }) => id}
+          // By place, so that each keystroke of a search refills the rows and builds none.
+          keyExtractor={(_, place) => String(place)}
           ListEmptyComponent={empty}
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
           onEndReachedThreshold={1}
           initialNumToRender={ROWS_ON_A_SCREEN}
-          windowSize={5}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />

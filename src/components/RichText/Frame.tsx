@@ -3,8 +3,12 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { FrameComponent } from './frameTypes';
 import { pageHtml } from './page.generated';
+import type { ToPage } from './protocol';
 
 const SOURCE = { html: pageHtml };
+
+/** These come from another field or a dialog. Android shows the keyboard only for a focused view. */
+const TAKES_FOCUS: ToPage['type'][] = ['focus', 'closeFormula', 'insertTable'];
 
 export const Frame: FrameComponent = ({ ref, onMessage }) => {
   const webView = useRef<WebView>(null);
@@ -13,8 +17,7 @@ export const Frame: FrameComponent = ({ ref, onMessage }) => {
 
   useImperativeHandle(ref, () => ({
     post(message) {
-      // Android shows the keyboard only for a focused view.
-      if (message.type === 'focus') webView.current?.requestFocus();
+      if (TAKES_FOCUS.includes(message.type)) webView.current?.requestFocus();
       webView.current?.postMessage(JSON.stringify(message));
     },
   }));
