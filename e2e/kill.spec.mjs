@@ -136,7 +136,7 @@ test(`${KILLS} kills lose nothing confirmed, and leave nothing half done`, async
       () => {},
     );
     action.start().catch(() => {});
-    await sleep(random() ** 2 * 2 * action.ms);
+    await sleep(random() * 2 * action.ms);
     await kill();
 
     ({ app, kill } = await launch(profile, origin));

@@ -23,6 +23,7 @@ const CLEANED = {
     '<table width="900"><caption>Doses</caption><col width="700"><tr><td width="700">a</td><td>b</td></tr></table>',
     `<p>Doses</p>${tableOf([['a', 'b']])}`,
   ],
+  'rows without their table': ['<tr><td>1</td><td>2</td></tr>', tableOf([['1', '2']])],
   'a formula from a web page': [
     '<p>So <span class="katex"><math><semantics><mi>x</mi><annotation encoding="application/x-tex">x^2</annotation></semantics></math><span>x2</span></span></p>',
     `<p>So ${inlineMath('x^2')}</p>`,

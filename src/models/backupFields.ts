@@ -32,7 +32,8 @@ const oneOf =
   value =>
     options.find(option => option === value);
 
-const id = text(value => value !== '' && value.length <= 100);
+// Ids go into URLs as they are.
+const id = text(value => /^[\w-]{1,100}$/.test(value));
 const day = text(isDay);
 
 const ids: Reader<string[]> = value =>

@@ -8,10 +8,17 @@ const FORMULAS = new Set<string | undefined>(Object.values(MATH_TYPES));
 const LINE_BREAKERS =
   /^(p|div|h[1-6r]|br|li|[uod]l|d[dt]|blockquote|pre|table|caption|tr|section|article|header|footer|figure|figcaption)$/;
 
+type Shift = (text: string) => string;
+
+function shiftOf(tag: string, style = ''): Shift | undefined {
+  const position = /vertical-align:\s*(su[pb])/.exec(style)?.[1] ?? tag;
+  return position === 'sup' ? raised : position === 'sub' ? lowered : undefined;
+}
+
 /** A body as plain text: a line for each block, a tab between cells, formulas as their source. */
 export function bodyText(bodyHtml: string): string {
   const pieces: string[] = [];
-  const starts: number[] = [];
+  const open: { start: number; shift?: Shift }[] = [];
   let cellDepth = 0;
 
   const separate = (tag: string, step: 1 | -1): void => {
@@ -26,17 +33,16 @@ export function bodyText(bodyHtml: string): string {
   new Parser({
     onopentag(tag, attributes) {
       separate(tag, 1);
-      starts.push(pieces.length);
+      open.push({ start: pieces.length, shift: shiftOf(tag, attributes.style) });
       if (FORMULAS.has(attributes['data-type'])) {
         pieces.push(` ${attributes['data-latex']?.replace(/\s+/g, ' ') ?? ''} `);
       }
     },
     ontext: text => void pieces.push(text.replace(/[\t\n\r]/g, ' ')),
     onclosetag(tag) {
-      const start = starts.pop() ?? pieces.length;
+      const { start = pieces.length, shift } = open.pop() ?? {};
       if (UNREAD.has(tag)) pieces.length = start;
-      else if (tag === 'sup') pieces.push(raised(pieces.splice(start).join('')));
-      else if (tag === 'sub') pieces.push(lowered(pieces.splice(start).join('')));
+      else if (shift) pieces.push(shift(pieces.splice(start).join('')));
       separate(tag, -1);
     },
   }).end(bodyHtml);

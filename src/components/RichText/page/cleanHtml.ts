@@ -4,6 +4,9 @@ import { lowered, raised } from '../../../models/scripts';
 /** Wider or taller cells would only make the table's layout slow. */
 const MAX_SPAN = 50;
 
+/** Spreadsheets may copy rows without their table, and the parser would run the cells together. */
+const BARE_CELLS = /^\s*(<meta[^>]*>\s*)*<(t[rdh]|tbody|thead|col|colgroup)[\s>]/i;
+
 function formulaFor(math: Element): Element | undefined {
   const latex = math.querySelector('annotation[encoding="application/x-tex"]')?.textContent;
   if (!latex) return;
@@ -19,7 +22,8 @@ function formulaFor(math: Element): Element | undefined {
  * only what it knows; this first rescues the meaning that the schema would lose.
  */
 export function cleanHtml(html: string): HTMLElement {
-  const { body } = new DOMParser().parseFromString(html, 'text/html');
+  const markup = BARE_CELLS.test(html) ? `<table>${html}</table>` : html;
+  const { body } = new DOMParser().parseFromString(markup, 'text/html');
   const each = (selector: string, change: (element: Element) => void): void =>
     body.querySelectorAll(selector).forEach(change);
 
