@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { seed } from '../../../test/journal';
+import { launch, see, tap, type } from '../../../test/phone';
+import { category, notion } from '../../../test/records.mjs';
+import { disk } from '../../../test/standIns/opSqlite';
+
+const stored = () =>
+  disk
+    .rows('SELECT name, color, icon FROM categories WHERE deletedAt IS NULL ORDER BY position')
+    .slice(1);
+
+test('a category is created, moved and deleted', async () => {
+  const history = category('History');
+  await seed({ categories: [history], notions: [notion('Rome', { categoryId: history.id })] });
+  await launch();
+  await tap('Settings', 'tab');
+  await tap('Categories');
+
+  await tap('New category');
+  await type('Name', 'history');
+  await tap('Save');
+  await see(/already a category/);
+  await type('Name', 'Law');
+  await tap('Teal', 'radio');
+  await tap('law', 'radio');
+  await tap('Save');
+  await tap('Actions for Law');
+  await tap('Move up');
+  expect(stored()).toMatchObject([
+    { name: 'Law', color: '#23918C', icon: 'law' },
+    { name: 'History' },
+  ]);
+
+  await tap('Actions for History');
+  await tap('Delete');
+  await tap('Move notions to Uncategorized');
+  expect(screen.queryByText('History')).toBeNull();
+  expect(screen.getAllByTestId('category-row').at(-1)).toHaveTextContent('Uncategorized1 notion');
+});

@@ -1,0 +1,28 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../App';
+import { disconnect } from '../src/api/database/connection';
+import { NOW } from './records.mjs';
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(`${NOW.slice(0, 10)}T12:00`) }));
+afterEach(() => jest.useRealTimers());
+
+export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the app as after a kill: nothing is kept but the disk. */
+export async function launch() {
+  disconnect();
+  await render(<App />);
+  await wait(200);
+}
+
+export async function tap(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+  await wait(0);
+}
+
+export async function type(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  await wait(0);
+}
+
+export const see = async text => expect(await screen.findByText(text)).toBeOnTheScreen();

@@ -1,0 +1,33 @@
+import { execFileSync } from 'node:child_process';
+import { buildSync } from 'esbuild';
+
+/** Clock changes at midnight, by half an hour, and offsets at both extremes. */
+export const ZONES = [
+  'America/Santiago',
+  'America/New_York',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
+
+export const dayIn = (timeZone, instant) =>
+  new Date(instant).toLocaleDateString('en-CA', { timeZone });
+
+/**
+ * Maps inputs through `expression` in a process that really is in the zone, since a Jest test
+ * cannot change its own. The expression is a function, and can use the exports of `modules`.
+ */
+export function mapInZone(zone, modules, expression, inputs) {
+  const contents = `
+    Object.assign(globalThis, ${modules.map(path => `require('./src/${path}')`).join()});
+    const inputs = JSON.parse(require('node:fs').readFileSync(0));
+    console.log(JSON.stringify(inputs.map(${expression})));`;
+  const [{ text }] = buildSync({
+    stdin: { contents, resolveDir: process.cwd() },
+    bundle: true,
+    platform: 'node',
+    write: false,
+  }).outputFiles;
+  const options = { input: JSON.stringify(inputs), env: { ...process.env, TZ: zone } };
+  return JSON.parse(execFileSync(process.execPath, ['-e', text], options));
+}
