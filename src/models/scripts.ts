@@ -2,13 +2,14 @@
 const PLAIN = '0123456789+-−=()';
 const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾';
 const LOWERED = '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎';
+const SHIFTABLE = /^[\d+\-−=()\s]*$/;
 
 const shiftTo =
   (alphabet: string, marker: string) =>
-  (text: string): string => {
-    const shifted = [...text].map(char => (char === ' ' ? char : alphabet[PLAIN.indexOf(char)]));
-    return shifted.every(Boolean) ? shifted.join('') : marker + text;
-  };
+  (text: string): string =>
+    SHIFTABLE.test(text)
+      ? text.replace(/\S/g, char => alphabet.charAt(PLAIN.indexOf(char)))
+      : marker + text;
 
 export const raised = shiftTo(RAISED, '^');
 export const lowered = shiftTo(LOWERED, '_');

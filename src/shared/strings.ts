@@ -51,7 +51,7 @@ export const strings = {
     dayHint: 'A new notion is always dated today.',
     todayCount: (count: number): string => `${notions(count)} added today`,
     today: 'Today',
-    todayDone: 'Your streak is safe. A quiz will make it stick.',
+    todayDone: 'Your streak is safe. A quiz helps you remember.',
   },
 
   editor: {

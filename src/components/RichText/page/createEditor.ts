@@ -13,13 +13,18 @@ import { formulaOf, mathNodes } from './mathNodes';
 import { paste } from './paste';
 import { tableNodes } from './tableNodes';
 
+/** Only blocks that have such letters are marked, as marking thousands slows each keystroke. */
+const RIGHT_TO_LEFT =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
 /** Puts bullets and quote bars on the side where a block's text starts, without storing that. */
 const blockDirection = new Plugin({
   props: {
     decorations({ doc }) {
       const blocks: Decoration[] = [];
       doc.forEach((node, at) => {
-        if (!node.isAtom) blocks.push(Decoration.node(at, at + node.nodeSize, { dir: 'auto' }));
+        if (RIGHT_TO_LEFT.test(node.textContent))
+          blocks.push(Decoration.node(at, at + node.nodeSize, { dir: 'auto' }));
       });
       return DecorationSet.create(doc, blocks);
     },

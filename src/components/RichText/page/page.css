@@ -1,6 +1,7 @@
 @import 'katex/dist/katex.css';
 
 html {
+  --grid: color-mix(in srgb, var(--pencil) 45%, transparent);
   color-scheme: light dark;
   -webkit-text-size-adjust: 100%;
 }
@@ -94,14 +95,20 @@ hr {
 
 table {
   min-width: 100%;
-  border-collapse: collapse;
+  /* Not collapsed borders, whose cost is rows times columns even where there are no cells. */
+  border-spacing: 0;
+  border: solid var(--grid);
+  border-block-width: 1px 0;
+  border-inline-width: 1px 0;
   font-size: 0.9em;
 }
 
 :is(td, th) {
   min-width: 3.5em;
   padding: 0.5em 0.6em;
-  border: 1px solid color-mix(in srgb, var(--pencil) 45%, transparent);
+  border: solid var(--grid);
+  border-block-width: 0 1px;
+  border-inline-width: 0 1px;
   overflow-wrap: normal;
   text-align: start;
   vertical-align: top;
