@@ -70,7 +70,7 @@ test('search narrows as it is typed, and follows edits and deletes', async ({ ap
   await expect(app.text('No notions match.')).toBeVisible();
   await app.field('Search').fill('vertigo');
   await app.rows.click();
-  await app.press('Delete', 'Delete notion', 'Clear search');
+  await app.press('Delete', 'Delete notion', 'Clear');
   await expect(app.rows).toHaveCount(4);
 });
 

@@ -101,3 +101,15 @@ test.describe('at 360 points', () => {
     await expect(table).toBeVisible();
   });
 });
+
+test('a browser that cannot move a running frame starts a new one', async ({ app, page }) => {
+  await page.addInitScript(() => delete Element.prototype.moveBefore);
+  await app.seed({ notions: [notion('Osmosis', { bodyHtml: '<p>Water</p>' })] });
+  await app.openNotion('Osmosis');
+  await expect(app.article).toHaveText('Water');
+  await app.press('Edit');
+  await app.body.fill('Solvent');
+  await expect(app.alert).toBeHidden();
+  await app.save();
+  await expect(app.article).toHaveText('Solvent');
+});

@@ -66,7 +66,7 @@ export const elapsedRange = (choice: PeriodChoice): DayRange => ({
 });
 
 /** Whole percentages that add up to 100: the largest remainders are rounded up. */
-export function toSlices(tallies: CategoryTally[]): Slice[] {
+function toSlices(tallies: CategoryTally[]): Slice[] {
   const total = sum(tallies.map(({ count }) => count));
   const slices = tallies.map(tally => ({
     ...tally,

@@ -118,7 +118,7 @@ export const strings = {
     title: 'Notions',
     one: 'Notion',
     search: 'Search',
-    clearSearch: 'Clear search',
+    clearSearch: 'Clear',
     empty: 'No notions yet.',
     emptyHint: 'Everything you write down will be listed here.',
     noMatch: 'No notions match.',
