@@ -131,12 +131,13 @@ test(`${KILLS} kills lose nothing confirmed, and leave nothing half done`, async
   for (let round = 0; round < KILLS; round++) {
     const action = await ACTIONS[round % ACTIONS.length](app, round);
     let confirmed = false;
-    action.confirmed.waitFor().then(
+    const confirmation = action.confirmed.waitFor().then(
       () => (confirmed = true),
       () => {},
     );
     action.start().catch(() => {});
-    await sleep(random() * 2 * action.ms);
+    // Every third kill waits for the confirmation, which a slow machine would otherwise never reach.
+    await (round % 3 === 2 ? confirmation : sleep(random() * 2 * action.ms));
     await kill();
 
     ({ app, kill } = await launch(profile, origin));
