@@ -32,7 +32,7 @@ async function poise(app, name) {
 // it on screen, and what it adds to the tally.
 const ACTIONS = [
   async function save(app, round) {
-    await app.startNotion(`Saved ${round}`);
+    await app.startNotion(`Saved #${round}.`);
     await app.body.fill('findable');
     return {
       start: await poise(app, 'Save'),
@@ -80,10 +80,10 @@ async function tally(app) {
   await app.tab('Statistics');
   await expect(app.item('Total notions')).toHaveText(`Total notions${notions.length}`);
   await app.tab('Notions');
-  await app.field('Search').fill('saved findable');
-  await expect(app.rows).toHaveCount(
-    notions.filter(({ title }) => title.startsWith('Saved')).length,
-  );
+  for (const { title } of notions.filter(saved => saved.title.startsWith('Saved'))) {
+    await app.field('Search').fill(`${title} findable`);
+    await expect(app.rows).toContainText([title]);
+  }
   await app.tab('Quiz');
   const due = parseInt(await app.text(/cards? due/).textContent(), 10);
   return {
