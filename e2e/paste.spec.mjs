@@ -59,6 +59,12 @@ test('raised and lowered text keeps its meaning, in the row too', async ({ app }
   await expect(app.article.locator('sup, sub')).toHaveText(['9', '2']);
 });
 
+test('text that stands loose beside a skipped list level is kept', async ({ app }) => {
+  await app.startNotion('Pasted');
+  await app.paste({ html: '<ul><ol><li>deep</li></ol>loose</ul>' });
+  await expect(app.body).toHaveText(/deep.*loose/);
+});
+
 test('a picture is left out with a word', async ({ app }) => {
   await app.startNotion('Pasted');
   await app.paste({ html: '<p>Cell<img src="cell.png"></p>' });

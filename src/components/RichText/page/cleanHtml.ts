@@ -43,7 +43,7 @@ export function cleanHtml(html: string): HTMLElement {
   each(':is(ul, ol) > :is(ul, ol):first-child', inner => {
     const outer = inner.parentElement;
     outer?.before(inner);
-    if (outer?.childElementCount === 0) outer.remove();
+    if (outer?.innerHTML.trim() === '') outer.remove();
   });
   // Google Docs marks all white space as meant, but breaks its lines only with <br>.
   each('[id^="docs-internal-guid"] span:not(:has(*))', span => {
