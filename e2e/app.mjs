@@ -98,6 +98,13 @@ export class App {
     return [x + width / 2, y + height / 2];
   }
 
+  async doubleTap(name) {
+    const point = await this.centerOf(this.button(name));
+    await this.page.mouse.click(...point);
+    await this.page.waitForTimeout(80);
+    await this.page.mouse.click(...point);
+  }
+
   async drag([x, y], [right, down]) {
     const { mouse } = this.page;
     await mouse.move(x, y);

@@ -23,6 +23,7 @@ function batchNamed(name) {
 
 /** Holds a button down, so that letting go starts the write at a known moment. */
 async function poise(app, name) {
+  await expect(app.button(name)).toBeEnabled();
   await app.button(name).hover();
   await app.page.mouse.down();
   return () => app.page.mouse.up();

@@ -21,6 +21,17 @@ for (const [choice, left] of [
   });
 }
 
+test('a double tap on Delete only asks', async ({ app }) => {
+  const history = category('History');
+  await app.seed({ categories: [history], notions: fill(history, 3) });
+  await app.open('/categories');
+  await app.press('Actions for History');
+  await app.doubleTap('Delete');
+  await expect(app.button('Delete notions too')).toBeEnabled();
+  await app.press('Cancel');
+  await expect(categoryRows(app)).toHaveText([/History3 notions/, /Uncategorized/]);
+});
+
 test('categories are created, renamed and dragged into order', async ({ app, page }) => {
   await app.open('/categories');
   for (const name of ['Art', 'Law', 'Maths']) {

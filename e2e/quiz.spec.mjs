@@ -4,13 +4,6 @@ import { expect, test } from './test.mjs';
 const cards = (...titles) =>
   titles.map(title => notion(title, { bodyHtml: `<p>Back of ${title}</p>` }));
 
-async function doubleTap(app, name) {
-  const point = await app.centerOf(app.button(name));
-  await app.page.mouse.click(...point);
-  await app.page.waitForTimeout(80);
-  await app.page.mouse.click(...point);
-}
-
 test('without notions, Start is disabled and says why', async ({ app }) => {
   await app.open('/quiz');
   await expect(app.text('Add notions to build a quiz.')).toBeVisible();
@@ -70,7 +63,7 @@ test('a double tap only reveals, or answers once, with no glimpse of the next ba
   await app.seed({ notions: cards('A', 'B') });
   await app.tab('Quiz');
   await app.press('Start');
-  await doubleTap(app, 'Show answer');
+  await app.doubleTap('Show answer');
   await expect(app.article).toHaveText('Back of A');
   await app.article.evaluate(article => {
     window.seen = '';
@@ -81,13 +74,13 @@ test('a double tap only reveals, or answers once, with no glimpse of the next ba
     });
   });
 
-  await doubleTap(app, 'Knew it');
+  await app.doubleTap('Knew it');
   await expect(app.text('Card 2 of 2')).toBeVisible();
   await expect(app.button('Show answer')).toBeVisible();
   expect(await app.frame.locator('body').evaluate(() => window.seen)).toBe('');
 
   await app.press('Show answer');
-  await doubleTap(app, 'Knew it');
+  await app.doubleTap('Knew it');
   await expect(app.text('You knew every card.')).toBeVisible();
   expect((await app.downloadBackup()).quizAnswers).toHaveLength(2);
 });

@@ -101,6 +101,7 @@ export async function tour(app, visit) {
   await app.press('Actions for Maths');
   await stop('category-actions', app.button('Move up'));
   await app.press('Delete');
+  await expect(app.button('Delete notions too')).toBeEnabled();
   await stop('category-delete', app.button('Delete notions too'));
   await app.press('Cancel', 'New category');
   await stop('category-form', app.field('Name'));

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
+import { useSettled } from '../../components/useSettled';
 import type { CountedCategory } from '../../models/category';
 import { strings } from '../../shared/strings';
 
@@ -23,6 +24,7 @@ export function CategoryActions({ category, order, onMove, onClose }: Props): Re
   const { id, name, notionCount } = category;
   const [deleting, setDeleting] = useState(false);
   const [remove, { error, isLoading }] = useDeleteCategoryMutation();
+  const settled = useSettled(deleting);
   const place = order.indexOf(id);
 
   async function deleteWith(notions: 'move' | 'delete'): Promise<void> {
@@ -59,18 +61,17 @@ export function CategoryActions({ category, order, onMove, onClose }: Props): Re
       onClose={onClose}
     >
       <Notice message={error?.message} />
-      {/* Not last: that is where a second tap on Delete would land. */}
       {holdsNotions && (
         <Button
           kind="danger"
           label={strings.categories.deleteNotions}
-          disabled={isLoading}
+          disabled={!settled || isLoading}
           onPress={() => deleteWith('delete')}
         />
       )}
       <Button
         label={holdsNotions ? strings.categories.moveNotions : strings.categories.deleteEmpty}
-        disabled={isLoading}
+        disabled={!settled || isLoading}
         onPress={() => deleteWith('move')}
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
 import { useQuizQuery, useRetryForgottenMutation } from '../../api/endpoints/quiz';
@@ -11,22 +11,11 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useSettled } from '../../components/useSettled';
 import { cardsWith } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
-
-const DOUBLE_TAP_MS = 350;
-
-/** The buttons appear where "Knew it" was, so at first a tap on them is the rest of a double tap. */
-function useSettled(): boolean {
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return settled;
-}
 
 function Score({ knew, forgot }: { knew: number; forgot: number }): ReactNode {
   const { allKnown, noneAnswered, score, toRevisit } = strings.quiz;
@@ -49,6 +38,7 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
   const { data: categories } = useCategoriesQuery();
   const [retryForgotten, { error, isLoading }] = useRetryForgottenMutation();
   const forgotten = query.data ? cardsWith(query.data, 'forgot') : [];
+  // The buttons stand where "Knew it" was.
   const settled = useSettled();
 
   async function retry(): Promise<void> {
