@@ -11,7 +11,7 @@ import {
 } from './quiz';
 import { storable } from './text';
 
-// Plain functions and not yup, which takes too long over the 600,000 records of a large backup.
+// Plain functions and not yup, which would add seconds over the 600,000 records of a large backup.
 
 /** Gives a field's value as the journal stores it, or undefined when it is not valid. */
 type Reader<T> = (value: unknown) => T | undefined;

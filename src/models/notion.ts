@@ -15,6 +15,12 @@ export interface Notion {
 /** What the learner edits, and so what a draft holds. */
 export type NotionContent = Pick<Notion, 'title' | 'bodyHtml' | 'categoryId'>;
 
+/** Content for the notion `id` or, without an id, for a new one. */
+export interface NotionEdit {
+  id?: string;
+  content: NotionContent;
+}
+
 /** A notion as lists show it, without its body. */
 export interface NotionSummary extends Pick<Notion, 'id' | 'title' | 'categoryId' | 'localDate'> {
   preview: string;

@@ -5,7 +5,7 @@ import { journalApi, writing } from '../store';
 export const { useSaveCategoryMutation, useReorderCategoriesMutation, useDeleteCategoryMutation } =
   journalApi.injectEndpoints({
     endpoints: build => ({
-      saveCategory: build.mutation<string, { id?: string; look: CategoryLook }>({
+      saveCategory: build.mutation<void, { id?: string; look: CategoryLook }>({
         queryFn: writing(saveCategory),
         invalidatesTags: ['categories'],
       }),

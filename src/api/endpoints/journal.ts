@@ -13,7 +13,7 @@ import {
 } from '../queries/notionReads';
 import { journalApi, reading } from '../store';
 
-export type { NotionFilter, StoredNotion };
+export type { StoredNotion };
 
 /** The reads that most screens share. */
 export const { useActivityQuery, useCategoriesQuery, useNotionQuery, useNotionsInfiniteQuery } =

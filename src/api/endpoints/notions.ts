@@ -1,14 +1,8 @@
-import type { NotionContent } from '../../models/notion';
+import type { NotionContent, NotionEdit } from '../../models/notion';
 import { discardDraft, getDraft, keepDraft } from '../queries/drafts';
 import { getNotion } from '../queries/notionReads';
 import { deleteNotions, moveNotions, saveNotion } from '../queries/notionWrites';
 import { journalApi, reading, writing } from '../store';
-
-/** Without an id, the notion is a new one. */
-interface Edit {
-  id?: string;
-  content: NotionContent;
-}
 
 export interface EditorStart {
   saved: NotionContent | null;
@@ -32,7 +26,7 @@ export const {
         draft: await getDraft(sql, id),
       })),
     }),
-    saveNotion: build.mutation<string, Edit>({
+    saveNotion: build.mutation<void, NotionEdit>({
       queryFn: writing(saveNotion),
       invalidatesTags: ['notions'],
     }),
@@ -46,7 +40,7 @@ export const {
       queryFn: writing((sql, id, now) => deleteNotions(sql, { by: 'id', value: id }, now)),
       invalidatesTags: ['notions'],
     }),
-    keepDraft: build.mutation<void, Edit>({ queryFn: writing(keepDraft) }),
+    keepDraft: build.mutation<void, NotionEdit>({ queryFn: writing(keepDraft) }),
     discardDraft: build.mutation<void, { id?: string }>({
       queryFn: writing((sql, { id }) => discardDraft(sql, id)),
     }),

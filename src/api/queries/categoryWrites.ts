@@ -25,7 +25,7 @@ export async function saveCategory(
   sql: Sql,
   { id, look }: { id?: string; look: CategoryLook },
   now: Date,
-): Promise<string> {
+): Promise<void> {
   const categories = await listCategories(sql);
   const valid = categorySchema(categories, id).validateSync(look);
   const origin = categories.find(category => category.id === id) ?? {
@@ -34,7 +34,6 @@ export async function saveCategory(
     createdAt: now.toISOString(),
   };
   await putCategories(sql, [{ ...origin, ...valid, updatedAt: now.toISOString() }]);
-  return origin.id;
 }
 
 export const reorderCategories = (sql: Sql, ids: string[], now: Date): Promise<void> =>

@@ -1,4 +1,4 @@
-import type { NotionContent } from '../../models/notion';
+import type { NotionContent, NotionEdit } from '../../models/notion';
 import type { Sql } from '../database/sql';
 
 /** Each notion has a slot for one draft, and so has the notion that is not yet saved. */
@@ -8,10 +8,7 @@ export const getDraft = async (sql: Sql, id: string | undefined): Promise<Notion
   (await sql.get('SELECT title, bodyHtml, categoryId FROM drafts WHERE slot = ?', [slotOf(id)])) ??
   null;
 
-export const keepDraft = (
-  sql: Sql,
-  { id, content }: { id?: string; content: NotionContent },
-): Promise<void> =>
+export const keepDraft = (sql: Sql, { id, content }: NotionEdit): Promise<void> =>
   sql.run('REPLACE INTO drafts (slot, title, bodyHtml, categoryId) VALUES (?, ?, ?, ?)', [
     slotOf(id),
     content.title,

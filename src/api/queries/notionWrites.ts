@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { bodyText, previewOf } from '../../models/bodyText';
 import { UNCATEGORIZED } from '../../models/category';
 import { unreviewed } from '../../models/leitner';
-import { sameContent, type Notion, type NotionContent } from '../../models/notion';
+import { sameContent, type Notion, type NotionEdit } from '../../models/notion';
 import { notionSchema } from '../../models/schemas';
 import { fold } from '../../models/search';
 import { localDay } from '../../shared/days';
@@ -48,12 +48,8 @@ async function dropBodies(sql: Sql, keyCondition: string, param: string): Promis
   await sql.run(`DELETE FROM bodies WHERE key ${keyCondition}`, [param]);
 }
 
-/** Saves the editor's content and drops its draft. Without an id it is a new notion. */
-export async function saveNotion(
-  sql: Sql,
-  { id, content }: { id?: string; content: NotionContent },
-  now: Date,
-): Promise<string> {
+/** Saves the editor's content and drops its draft. */
+export async function saveNotion(sql: Sql, { id, content }: NotionEdit, now: Date): Promise<void> {
   const valid = notionSchema.validateSync(content);
   const saved = { ...valid, categoryId: await liveCategoryId(sql, valid.categoryId) };
   const existing = id === undefined ? null : await getNotion(sql, id);
@@ -63,7 +59,6 @@ export async function saveNotion(
     await putNotions(sql, [{ ...origin, ...saved, updatedAt: now.toISOString() }]);
   }
   await discardDraft(sql, id);
-  return origin.id;
 }
 
 /** Picks live notions: one by its id, or all of a category. */
