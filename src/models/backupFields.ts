@@ -9,7 +9,7 @@ import {
   type QuizAnswer,
   type QuizSession,
 } from './quiz';
-import { storable } from './text';
+import { storable } from './text/characters';
 
 // Plain functions and not yup, which would add seconds over the 600,000 records of a large backup.
 

@@ -1,6 +1,6 @@
 import type { Day } from '../shared/days';
 import { notionsIn, type CountedCategory } from './category';
-import { compare } from './text';
+import { compare } from './text/characters';
 
 export interface Candidate {
   id: string;

@@ -1,5 +1,5 @@
 import { strings } from '../shared/strings';
-import { foldCase, hasVisibleCharacter, isLongerThan } from './text';
+import { foldCase, hasVisibleCharacter, isLongerThan } from './text/characters';
 
 export interface Category {
   id: string;

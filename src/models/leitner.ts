@@ -1,6 +1,6 @@
 import { shiftDay, type Day } from '../shared/days';
 import type { QuizAnswer } from './quiz';
-import { compare } from './text';
+import { compare } from './text/characters';
 
 export interface ReviewState {
   box: number;

@@ -1,6 +1,6 @@
 import type { Day } from '../shared/days';
 import { strings } from '../shared/strings';
-import { hasVisibleCharacter, isLongerThan } from './text';
+import { hasVisibleCharacter, isLongerThan } from './text/characters';
 
 export interface Notion {
   id: string;

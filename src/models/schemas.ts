@@ -2,7 +2,7 @@ import { object, string, type ObjectSchema, type StringSchema } from 'yup';
 import { strings } from '../shared/strings';
 import { nameKey, nameProblem, type Category, type CategoryLook } from './category';
 import { bodyProblem, titleProblem, type NotionContent } from './notion';
-import { storable } from './text';
+import { storable } from './text/characters';
 
 const text = (
   problemWith: (value: string) => string | undefined,

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { themedStyles } from '../components/theme';
-import { Touchable } from '../components/Touchable';
+import { Touchable } from '../components/controls/Touchable';
 import type { TabParams } from '../screens/routes';
 import { strings } from '../shared/strings';
 import { space } from '../shared/theme';

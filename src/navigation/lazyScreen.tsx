@@ -1,5 +1,5 @@
 import { useEffect, useState, type FunctionComponent, type ReactNode } from 'react';
-import { FailureState } from '../components/Loaded';
+import { FailureState } from '../components/feedback/Loaded';
 import { strings } from '../shared/strings';
 
 const loaders: (() => Promise<unknown>)[] = [];

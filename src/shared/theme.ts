@@ -1,6 +1,6 @@
 export interface Colors {
   paper: string;
-  card: string;
+  surface: string;
   rule: string;
   ink: string;
   pencil: string;
@@ -16,7 +16,7 @@ export type Scheme = 'light' | 'dark';
 export const palettes: Record<Scheme, Colors> = {
   light: {
     paper: '#F8F4EB',
-    card: '#FFFDF8',
+    surface: '#FFFDF8',
     rule: '#E2DACA',
     ink: '#24211C',
     pencil: '#675F52',
@@ -28,7 +28,7 @@ export const palettes: Record<Scheme, Colors> = {
   },
   dark: {
     paper: '#191816',
-    card: '#242320',
+    surface: '#242320',
     rule: '#393631',
     ink: '#EFE9DD',
     pencil: '#ABA394',

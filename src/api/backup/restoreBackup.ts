@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import type { Backup } from '../../models/backup';
 import { mergeCategories, mergeNotion } from '../../models/merge';
 import type { Notion } from '../../models/notion';
-import { compare } from '../../models/text';
+import { compare } from '../../models/text/characters';
 import type { Sql } from '../database/sql';
 import { appendAnswers } from '../queries/answers';
 import { listCategories } from '../queries/categoryReads';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { journal, trickyText } from '../../../test/arbitraries';
 import { change, listAll, reinstall, save, seed, titles } from '../../../test/journal';
 import { inlineMath, notion, tableOf } from '../../../test/records.mjs';
-import { bodyText } from '../../models/bodyText';
-import { fold } from '../../models/search';
+import { bodyText } from '../../models/body/bodyText';
+import { fold } from '../../models/text/search';
 import { deleteNotions } from './notionWrites';
 
 const NOTIONS = {

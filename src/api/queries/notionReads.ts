@@ -1,5 +1,5 @@
 import type { Notion, NotionSummary } from '../../models/notion';
-import { searchTerms } from '../../models/search';
+import { searchTerms } from '../../models/text/search';
 import type { Day } from '../../shared/days';
 import { IN_LIST, type Param, type Sql } from '../database/sql';
 import { gramQuery } from './grams';

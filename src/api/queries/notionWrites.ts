@@ -1,10 +1,10 @@
 import { v4 as uuid } from 'uuid';
-import { bodyText, previewOf } from '../../models/bodyText';
+import { bodyText, previewOf } from '../../models/body/bodyText';
 import { UNCATEGORIZED } from '../../models/category';
 import { unreviewed } from '../../models/leitner';
 import { sameContent, type Notion, type NotionEdit } from '../../models/notion';
 import { notionSchema } from '../../models/schemas';
-import { fold } from '../../models/search';
+import { fold } from '../../models/text/search';
 import { localDay } from '../../shared/days';
 import { IN_LIST, insertAll, type Sql } from '../database/sql';
 import { liveCategoryId } from './categoryReads';

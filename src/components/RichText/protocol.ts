@@ -45,7 +45,7 @@ export type Command =
   | { type: 'closeFormula'; keep: boolean };
 
 /** The colour that the text stands on. */
-export type Ground = 'paper' | 'card';
+export type Ground = 'paper' | 'surface';
 
 export interface Look {
   scheme: Scheme;

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
 import { dotLevel, type DotLevel } from '../../models/activity';
 import { dayLabels } from '../../shared/dayLabels';
 import type { Day } from '../../shared/days';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ADD_BUTTON_CLEARANCE } from '../../components/AddButton';
+import { ADD_BUTTON_CLEARANCE } from '../../components/controls/AddButton';
 import { Text } from '../../components/Text';
 import type { Activity } from '../../models/activity';
 import type { Day } from '../../shared/days';

@@ -4,11 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeleteCategoryMutation } from '../../api/endpoints/categories';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
-import { useSettled } from '../../components/useSettled';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Row } from '../../components/controls/Row';
+import { Sheet } from '../../components/layout/Sheet';
+import { useSettled } from '../../components/controls/useSettled';
 import type { CountedCategory } from '../../models/category';
 import { strings } from '../../shared/strings';
 

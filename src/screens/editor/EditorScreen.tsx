@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
 import { useEditorStartQuery } from '../../api/endpoints/notions';
-import { Loaded } from '../../components/Loaded';
-import { Missing } from '../../components/Missing';
-import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Missing } from '../../components/feedback/Missing';
+import { Screen } from '../../components/layout/Screen';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 import { NotionForm } from './NotionForm';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
+import { Button } from '../../components/controls/Button';
+import { Field } from '../../components/controls/Field';
 import type { Command, Formula } from '../../components/RichText/protocol';
-import { Segmented } from '../../components/Segmented';
+import { Segmented } from '../../components/controls/Segmented';
 import { themedStyles } from '../../components/theme';
 import { MAX_FORMULA_LENGTH } from '../../models/notion';
 import { strings } from '../../shared/strings';
@@ -78,7 +78,7 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: space.s,
     borderTopWidth: 1,
     borderColor: colors.rule,
-    backgroundColor: colors.card,
+    backgroundColor: colors.surface,
   },
   source: { maxHeight: 110, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
   controls: {

@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
 import type { EditorStart } from '../../api/endpoints/notions';
 import { useToday } from '../../api/useToday';
-import { BodyHeader } from '../../components/BodyHeader';
-import { Button } from '../../components/Button';
-import { CategoryPicker } from '../../components/CategoryPicker';
-import { Notice } from '../../components/Notice';
+import { BodyHeader } from '../../components/layout/BodyHeader';
+import { Button } from '../../components/controls/Button';
+import { CategoryPicker } from '../../components/category/CategoryPicker';
+import { Notice } from '../../components/feedback/Notice';
 import type { Command, Cursor, Formula } from '../../components/RichText/protocol';
 import {
   RichTextEditor,
   type RichTextEditorHandle,
 } from '../../components/RichText/RichTextEditor';
-import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
-import { useToast } from '../../components/Toast';
+import { Screen } from '../../components/layout/Screen';
+import { Sheet } from '../../components/layout/Sheet';
+import { useToast } from '../../components/feedback/Toast';
 import type { Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
 import { FormulaBar } from './FormulaBar';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Input } from '../../components/Field';
+import { Input } from '../../components/controls/Field';
 import { MAX_SCALES, typography } from '../../components/Text';
 import { strings } from '../../shared/strings';
 

@@ -10,7 +10,7 @@ import Table from 'lucide-react-native/icons/table';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { keepsFocus } from '../../components/accessibility';
-import { Button, IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import type { Glyph } from '../../components/Icon';
 import {
   FORMATS,
@@ -104,6 +104,6 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(colors => ({
-  strip: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
+  strip: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   tools: { flexGrow: 1, justifyContent: 'space-around', paddingVertical: space.xs },
 }));

@@ -7,13 +7,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type { StoredNotion } from '../../api/endpoints/journal';
-import { BodyHeader } from '../../components/BodyHeader';
-import { CategoryChip } from '../../components/CategoryChip';
-import { Loaded, type Query } from '../../components/Loaded';
-import { NotionBody } from '../../components/NotionBody';
+import { BodyHeader } from '../../components/layout/BodyHeader';
+import { CategoryChip } from '../../components/category/CategoryChip';
+import { Loaded, type Query } from '../../components/feedback/Loaded';
+import { NotionBody } from '../../components/notion/NotionBody';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
 import type { Category } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { RADIUS, space } from '../../shared/theme';
@@ -56,7 +56,7 @@ export function Flashcard({ title, category, notion, revealed, onReveal }: Props
         </BodyHeader>
       )}
       <View aria-hidden={!revealed} style={styles.back}>
-        <NotionBody ground="card" notion={revealed ? notion.data : null} />
+        <NotionBody ground="surface" notion={revealed ? notion.data : null} />
       </View>
       {!revealed && (
         <ScrollView
@@ -87,12 +87,12 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.rule,
     borderRadius: 2 * RADIUS,
-    backgroundColor: colors.card,
+    backgroundColor: colors.surface,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.08)',
   },
   back: { flex: 1 },
   backTitle: { paddingVertical: space.m },
-  cover: { backgroundColor: colors.card },
+  cover: { backgroundColor: colors.surface },
   fill: { flexGrow: 1, justifyContent: 'center' },
   question: { alignItems: 'center', gap: space.m, paddingHorizontal: space.l, paddingVertical: 80 },
   front: { position: 'absolute', inset: 0, justifyContent: 'flex-end', padding: space.l },

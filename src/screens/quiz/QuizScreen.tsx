@@ -7,12 +7,12 @@ import {
   useAnswerCardMutation,
   useQuizQuery,
 } from '../../api/endpoints/quiz';
-import { Button } from '../../components/Button';
-import { Loaded } from '../../components/Loaded';
-import { Missing } from '../../components/Missing';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Missing } from '../../components/feedback/Missing';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
 import { cardsWith, type AnswerResult, type Card, type Quiz } from '../../models/quiz';
 import { strings } from '../../shared/strings';

@@ -3,12 +3,12 @@ import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBackUpMutation, useRestoreMutation } from '../../api/endpoints/data';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
+import { useBackUpMutation, useRestoreMutation } from '../../api/endpoints/backup';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Row } from '../../components/controls/Row';
+import { Section } from '../../components/layout/Section';
+import { Sheet } from '../../components/layout/Sheet';
 import { strings } from '../../shared/strings';
 
 const words = strings.settings;

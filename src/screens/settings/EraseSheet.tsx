@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useEraseMutation } from '../../api/endpoints/data';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
-import { useToast } from '../../components/Toast';
+import { useEraseMutation } from '../../api/endpoints/backup';
+import { Button } from '../../components/controls/Button';
+import { Field } from '../../components/controls/Field';
+import { Sheet } from '../../components/layout/Sheet';
+import { useToast } from '../../components/feedback/Toast';
 import { strings } from '../../shared/strings';
 
 const words = strings.settings;

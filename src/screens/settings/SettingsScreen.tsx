@@ -1,9 +1,9 @@
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { Row } from '../../components/controls/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { strings } from '../../shared/strings';
 import type { TabProps } from '../routes';
 import { BackupSection } from './BackupSection';

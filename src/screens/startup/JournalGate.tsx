@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournalOpening } from '../../api/useJournalOpening';
-import { FailureState } from '../../components/Loaded';
+import { FailureState } from '../../components/feedback/Loaded';
 import { strings } from '../../shared/strings';
 
 /** Long enough for the first screen to be filled and painted. */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
 import { Text, typography } from '../../components/Text';
 import { useColors } from '../../components/theme';
 import type { Bar, Period, Statistics } from '../../models/statistics';

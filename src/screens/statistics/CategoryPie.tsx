@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { ColorDot } from '../../components/CategoryChip';
-import { Section } from '../../components/Section';
+import { ColorDot } from '../../components/category/CategoryChip';
+import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
 import { useColors } from '../../components/theme';
 import type { Statistics } from '../../models/statistics';

@@ -1,6 +1,6 @@
 import { Node } from '@tiptap/core';
 import type { Node as DocNode, Schema } from '@tiptap/pm/model';
-import { MATH_TYPES } from '../../../models/html';
+import { MATH_TYPES } from '../../../models/body/html';
 import type { Formula } from '../protocol';
 import { drawFormula } from './drawFormula';
 

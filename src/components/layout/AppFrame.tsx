@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, palettes } from '../../shared/theme';
+import { KeyboardRoot } from './KeyboardArea';
+import { SchemeContext } from '../theme';
+import { ToastProvider } from '../feedback/Toast';
+
+/** What every screen stands in: the colour scheme, the centred column and the platform's roots. */
+export function AppFrame({ children }: PropsWithChildren): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <SchemeContext value={scheme}>
+      <GestureHandlerRootView style={[styles.page, { backgroundColor: palettes[scheme].paper }]}>
+        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+        <SafeAreaProvider>
+          <KeyboardRoot>
+            <View style={styles.column}>
+              <ToastProvider>{children}</ToastProvider>
+            </View>
+          </KeyboardRoot>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+});

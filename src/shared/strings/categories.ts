@@ -1,0 +1,27 @@
+import { notionCount } from './counting';
+
+export const categories = {
+  title: 'Categories',
+  one: 'Category',
+  change: (name: string): string => `Change category: ${name}`,
+  create: 'New category',
+  edit: 'Edit category',
+  name: 'Name',
+  color: 'Colour',
+  icon: 'Icon',
+  nameRequired: 'Name required',
+  nameTooLong: (limit: number): string => `A name can have at most ${limit} characters.`,
+  nameTaken: (name: string): string => `There is already a category named “${name}”.`,
+  empty: 'No categories yet.',
+  emptyHint: 'Group notions by subject, then filter or be quizzed by it.',
+  pickerHint: 'Create categories in Notions or Settings.',
+  actions: (name: string): string => `Actions for ${name}`,
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  moved: (name: string, place: number): string => `${name} is now number ${place}`,
+  deleteTitle: (name: string): string => `Delete “${name}”?`,
+  deleteMessage: (count: number): string => `It holds ${notionCount(count)}.`,
+  moveNotions: 'Move notions to Uncategorized',
+  deleteNotions: 'Delete notions too',
+  deleteEmpty: 'Delete category',
+} as const;

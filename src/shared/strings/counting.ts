@@ -1,0 +1,10 @@
+export const number = (value: number): string => value.toLocaleString('en-US');
+
+export const counted =
+  (one: string, many = `${one}s`) =>
+  (count: number): string =>
+    `${count} ${count === 1 ? one : many}`;
+
+export const notionCount = counted('notion');
+export const dayCount = counted('day');
+export const cardCount = counted('card');

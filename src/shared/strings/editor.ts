@@ -1,0 +1,61 @@
+import { number } from './counting';
+
+export const editor = {
+  newTitle: 'New notion',
+  editTitle: 'Edit notion',
+  title: 'Title',
+  body: 'Body',
+  frame: 'Notion text',
+  bodyPlaceholder: 'What did you learn?',
+  titleRequired: 'Title required',
+  titleTooLong: (limit: number): string => `A title can have at most ${limit} characters.`,
+  bodyTooLarge: (kilobytes: number): string =>
+    `A body can hold at most ${kilobytes} KB. Shorten it, or split it into two notions.`,
+  notSaved: (cause = ''): string => `Not saved. ${cause}`,
+  draftNotKept: (cause: string): string => `The draft is not being kept. ${cause}`,
+  draftRestored: 'Your unsaved draft is back.',
+  addedToToday: 'Added to today',
+  restarted: 'The editor stopped and was restarted with your text. Check your last words.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'They have not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  toolbar: 'Formatting',
+  formats: {
+    heading1: 'Heading 1',
+    heading2: 'Heading 2',
+    bold: 'Bold',
+    italic: 'Italic',
+    bulletList: 'Bullet list',
+    orderedList: 'Numbered list',
+    blockquote: 'Blockquote',
+  },
+  table: 'Table',
+  tableEdits: {
+    addRow: 'Add row',
+    addColumn: 'Add column',
+    removeRow: 'Remove row',
+    removeColumn: 'Remove column',
+    removeTable: 'Remove table',
+  },
+  tableSize: 'Table size',
+  tableLimit: (limit: number): string => `Up to ${limit} × ${limit}.`,
+  insertTable: 'Insert table',
+  rows: { label: 'Rows', fewer: 'Fewer rows', more: 'More rows' },
+  columns: { label: 'Columns', fewer: 'Fewer columns', more: 'More columns' },
+  tableTooLarge: (limit: number): string =>
+    `Tables are limited to ${limit} × ${limit}. Nothing was added.`,
+  math: 'Math',
+  latex: 'LaTeX',
+  latexExample: '\\frac{a}{b}',
+  mathLayout: 'Layout',
+  inline: 'Inline',
+  block: 'Block',
+  formulaTooLong: (limit: number): string =>
+    `A formula can have at most ${number(limit)} characters.`,
+  pasteTooLarge: (kilobytes: number): string =>
+    `That is too large: a body can hold at most ${kilobytes} KB. Nothing was pasted.`,
+  nestedTooDeeply: (limit: number): string =>
+    `Lists and quotes can be nested at most ${limit} deep. Nothing was added.`,
+  picturesLeftOut: 'A notion cannot hold pictures, so they were left out.',
+} as const;

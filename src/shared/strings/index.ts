@@ -1,0 +1,39 @@
+import { account } from './account';
+import { backup } from './backup';
+import { calendar } from './calendar';
+import { categories } from './categories';
+import { common } from './common';
+import { editor } from './editor';
+import { exporting } from './exporting';
+import { failure } from './failure';
+import { importing } from './importing';
+import { memory } from './memory';
+import { notions } from './notions';
+import { paste } from './paste';
+import { quiz } from './quiz';
+import { reminder } from './reminder';
+import { settings } from './settings';
+import { startup } from './startup';
+import { statistics } from './statistics';
+import { sync } from './sync';
+
+export const strings = {
+  ...common,
+  account,
+  backup,
+  calendar,
+  categories,
+  editor,
+  exporting,
+  failure,
+  importing,
+  memory,
+  notions,
+  paste,
+  quiz,
+  reminder,
+  settings,
+  startup,
+  statistics,
+  sync,
+} as const;

@@ -1,0 +1,33 @@
+import { cardCount, notionCount } from './counting';
+
+export const quiz = {
+  title: 'Quiz',
+  due: (count: number): string => `${cardCount(count)} due`,
+  outOf: (count: number): string => `of ${notionCount(count)}`,
+  size: 'Cards',
+  source: 'Source',
+  modes: { due: 'Due first', random: 'Random' },
+  modeHints: {
+    due: 'The longest overdue come first, then those you know least.',
+    random: 'Every notion has the same chance.',
+  },
+  willHave: (count: number): string => `This quiz will have ${cardCount(count)}.`,
+  start: 'Start',
+  empty: 'Add notions to build a quiz.',
+  emptyHint: 'Each one becomes a card: its title in front, its body behind.',
+  missing: 'This quiz no longer exists.',
+  quit: 'Quit quiz',
+  progress: 'Progress',
+  position: (card: number, total: number): string => `Card ${card} of ${total}`,
+  showAnswer: 'Show answer',
+  recallHint: 'Recall it, then tap the card.',
+  knew: 'Knew it',
+  forgot: 'Forgot',
+  resultTitle: 'Quiz result',
+  score: (knew: number, total: number): string => `${knew} of ${total}`,
+  allKnown: 'You knew every card.',
+  noneAnswered: 'No cards were answered.',
+  toRevisit: (count: number): string => `${cardCount(count)} to look at again.`,
+  forgotten: 'Forgotten',
+  retryForgotten: 'Retry forgotten',
+} as const;

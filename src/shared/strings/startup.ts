@@ -1,0 +1,1 @@
+export const startup = {} as const;
