@@ -1,7 +1,9 @@
 import { isDay } from '../shared/days';
-import { isHexColor, nameProblem, UNCATEGORIZED, type Category } from './category';
+import { nameProblem } from './limits';
+import { isHexColor, UNCATEGORIZED, type Category } from './category';
 import { withoutCopySuffix } from './merge';
-import { bodyProblem, titleProblem, type Notion } from './notion';
+import { bodyProblem, titleProblem } from './limits';
+import { type Notion } from './notion';
 import {
   ANSWER_RESULTS,
   QUIZ_MODES,

@@ -1,5 +1,4 @@
-import { strings } from '../shared/strings';
-import { foldCase, hasVisibleCharacter, isLongerThan } from './text/characters';
+import { foldCase } from './text/characters';
 
 export interface Category {
   id: string;
@@ -20,8 +19,6 @@ export interface CountedCategory extends Category {
 /** The id of the built-in category, which cannot be edited, moved or deleted. */
 export const UNCATEGORIZED = 'uncategorized';
 
-export const MAX_NAME_LENGTH = 40;
-
 export const CATEGORY_COLORS = {
   Red: '#CF4B3F',
   Orange: '#D0722A',
@@ -36,11 +33,6 @@ export const CATEGORY_COLORS = {
   Rose: '#D15B86',
   Brown: '#9A6F52',
 } as const;
-
-export function nameProblem(name: string): string | undefined {
-  if (!hasVisibleCharacter(name)) return strings.categories.nameRequired;
-  if (isLongerThan(name, MAX_NAME_LENGTH)) return strings.categories.nameTooLong(MAX_NAME_LENGTH);
-}
 
 /** Two names are the same when their keys are. */
 export const nameKey = (name: string): string => foldCase(name.trim()).normalize('NFC');

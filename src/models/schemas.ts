@@ -1,7 +1,9 @@
 import { object, string, type ObjectSchema, type StringSchema } from 'yup';
 import { strings } from '../shared/strings';
-import { nameKey, nameProblem, type Category, type CategoryLook } from './category';
-import { bodyProblem, titleProblem, type NotionContent } from './notion';
+import { nameProblem } from './limits';
+import { nameKey, type Category, type CategoryLook } from './category';
+import { bodyProblem, titleProblem } from './limits';
+import { type NotionContent } from './notion';
 import { storable } from './text/characters';
 
 const text = (

@@ -17,3 +17,8 @@ export const UNREAD_ELEMENTS: readonly string[] = [
 ];
 
 export const MATH_TYPES = { inline: 'inline-math', block: 'block-math' } as const;
+
+/** Marks a hidden part, whose id it holds: on each span of its text, or on a formula. */
+export const HIDDEN_ATTRIBUTE = 'data-hidden';
+export const PART_ID_LENGTH = 8;
+export const PART_ID = new RegExp(`^[a-z\\d]{${PART_ID_LENGTH}}$`);

@@ -5,7 +5,7 @@ import { Field } from '../../components/controls/Field';
 import type { Command, Formula } from '../../components/RichText/protocol';
 import { Segmented } from '../../components/controls/Segmented';
 import { themedStyles } from '../../components/theme';
-import { MAX_FORMULA_LENGTH } from '../../models/notion';
+import { MAX_FORMULA_LENGTH } from '../../models/limits';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/Text';
-import { MAX_TABLE_SIZE } from '../../models/notion';
+import { MAX_TABLE_SIZE } from '../../models/limits';
 import { strings } from '../../shared/strings';
 import { TOUCH_TARGET } from '../../shared/theme';
 

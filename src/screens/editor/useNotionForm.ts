@@ -5,7 +5,8 @@ import {
   type EditorStart,
 } from '../../api/endpoints/notions';
 import { UNCATEGORIZED } from '../../models/category';
-import { bodyProblem, sameContent, titleProblem, type NotionContent } from '../../models/notion';
+import { bodyProblem, titleProblem } from '../../models/limits';
+import { sameContent, type NotionContent } from '../../models/notion';
 import { strings } from '../../shared/strings';
 import { useDraft } from './useDraft';
 import { useLeaving, type Leaving } from './useLeaving';

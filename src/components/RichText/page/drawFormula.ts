@@ -1,6 +1,6 @@
 import katex from 'katex';
 import 'katex/contrib/mhchem';
-import { MAX_FORMULA_LENGTH } from '../../../models/notion';
+import { MAX_FORMULA_LENGTH } from '../../../models/limits';
 import type { Formula } from '../protocol';
 
 const KATEX_EXPANSIONS = 1000;

@@ -6,7 +6,7 @@ import {
   MAX_BODY_KILOBYTES,
   MAX_NESTING,
   MAX_TABLE_SIZE,
-} from '../../../models/notion';
+} from '../../../models/limits';
 import { strings } from '../../../shared/strings';
 import { notify } from './bridge';
 import { serializeBody } from './content';

@@ -1,5 +1,5 @@
 import { Plugin } from '@tiptap/pm/state';
-import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES, MAX_NESTING } from '../../../models/notion';
+import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES, MAX_NESTING } from '../../../models/limits';
 import { strings } from '../../../shared/strings';
 import { notify } from './bridge';
 import { cleanHtml } from './cleanHtml';
