@@ -103,14 +103,21 @@ export const TOMBSTONE_FIELDS = {
 export type Kind = keyof typeof FIELDS;
 export const KINDS = Object.keys(FIELDS) as Kind[];
 
-type Records = { [K in Kind]: v.InferOutput<v.ObjectSchema<(typeof FIELDS)[K], undefined>> };
-export type RecordOf<K extends Kind> = Records[K];
+type Decodes<Fields extends v.ObjectEntries> = v.InferOutput<v.ObjectSchema<Fields, undefined>>;
 
-export type Category = RecordOf<'categories'>;
-export type Notion = RecordOf<'notions'>;
-export type QuizSession = RecordOf<'quizSessions'>;
-export type QuizAnswer = RecordOf<'quizAnswers'>;
-export type Setting = RecordOf<'settings'>;
+export type Category = Decodes<typeof category>;
+export type Notion = Decodes<typeof notion>;
+export type QuizSession = Decodes<typeof quizSession>;
+export type QuizAnswer = Decodes<typeof quizAnswer>;
+export type Setting = Decodes<typeof setting>;
+
+export type RecordOf<K extends Kind> = {
+  settings: Setting;
+  categories: Category;
+  notions: Notion;
+  quizSessions: QuizSession;
+  quizAnswers: QuizAnswer;
+}[K];
 
 /** A record of any kind, perhaps one that only a later version knows. */
 export interface AnyRecord {
