@@ -53,9 +53,6 @@ export const editor = {
   block: 'Block',
   formulaTooLong: (limit: number): string =>
     `A formula can have at most ${number(limit)} characters.`,
-  pasteTooLarge: (kilobytes: number): string =>
-    `That is too large: a body can hold at most ${kilobytes} KB. Nothing was pasted.`,
   nestedTooDeeply: (limit: number): string =>
     `Lists and quotes can be nested at most ${limit} deep. Nothing was added.`,
-  picturesLeftOut: 'A notion cannot hold pictures, so they were left out.',
 } as const;

@@ -1,6 +1,6 @@
 import { getHTMLFromFragment } from '@tiptap/core';
 import { DOMParser, type Node, type Schema } from '@tiptap/pm/model';
-import { cleanHtml } from './cleanHtml';
+import { cleanHtml } from './paste/cleanHtml';
 
 export const parseBody = (html: string, schema: Schema): Node =>
   DOMParser.fromSchema(schema).parse(cleanHtml(html), { preserveWhitespace: true });

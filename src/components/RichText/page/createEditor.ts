@@ -10,7 +10,7 @@ import { strings } from '../../../shared/strings';
 import { closeFormula, openFormula, selectedFormula } from './formulaEditing';
 import { limits } from './limits';
 import { formulaOf, mathNodes } from './mathNodes';
-import { paste } from './paste';
+import { pasteExtensions } from './paste/extensions';
 import { tableNodes } from './tableNodes';
 
 /** Only blocks that have such letters are marked, as marking thousands slows each keystroke. */
@@ -34,7 +34,7 @@ const blockDirection = new Plugin({
 const NotionBehaviour = Extension.create({
   name: 'notion',
   priority: 1000,
-  addProseMirrorPlugins: () => [paste, limits, blockDirection],
+  addProseMirrorPlugins: () => [limits, blockDirection],
   addKeyboardShortcuts: () => ({
     Enter: ({ editor }) => {
       if (!selectedFormula(editor.state)) return false;
@@ -57,6 +57,7 @@ export function createEditor(element: HTMLElement): Editor {
       Superscript,
       ...tableNodes,
       ...mathNodes,
+      ...pasteExtensions,
       NotionBehaviour,
     ],
     // Markdown's other shortcuts would eat the signs in `a * b * c` or `> 5`.

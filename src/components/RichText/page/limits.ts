@@ -44,7 +44,7 @@ function problemWith({ before, doc }: Transaction): string | undefined {
     return strings.editor.nestedTooDeeply(MAX_NESTING);
   }
   if (doc.nodeSize - before.nodeSize > BULK_GROWTH && bodyProblem(serializeBody(doc))) {
-    return strings.editor.pasteTooLarge(MAX_BODY_KILOBYTES);
+    return strings.paste.tooLarge(MAX_BODY_KILOBYTES);
   }
 }
 

@@ -1,4 +1,5 @@
 @import 'katex/dist/katex.css';
+@import './paste/paste.css';
 
 html {
   --grid: color-mix(in srgb, var(--pencil) 45%, transparent);

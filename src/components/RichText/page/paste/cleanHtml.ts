@@ -1,5 +1,5 @@
-import { MATH_TYPES, UNREAD_ELEMENTS } from '../../../models/body/html';
-import { lowered, raised } from '../../../models/text/raisedAndLowered';
+import { MATH_TYPES, UNREAD_ELEMENTS } from '../../../../models/body/html';
+import { lowered, raised } from '../../../../models/text/raisedAndLowered';
 
 /** Wider or taller cells would only make the table's layout slow. */
 const MAX_SPAN = 50;

@@ -1,7 +1,7 @@
 import { Plugin } from '@tiptap/pm/state';
-import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES, MAX_NESTING } from '../../../models/limits';
-import { strings } from '../../../shared/strings';
-import { notify } from './bridge';
+import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES, MAX_NESTING } from '../../../../models/limits';
+import { strings } from '../../../../shared/strings';
+import { notify } from '../bridge';
 import { cleanHtml } from './cleanHtml';
 
 // Bounds far past any body, checked before the work that would freeze the page. The exact limits
@@ -11,7 +11,7 @@ const MAX_TAGS = 100_000;
 const MAX_CONTAINER_DEPTH = 100;
 const MAX_LINES = MAX_BODY_BYTES / '<p></p>'.length;
 
-const TOO_LARGE = strings.editor.pasteTooLarge(MAX_BODY_KILOBYTES);
+const TOO_LARGE = strings.paste.tooLarge(MAX_BODY_KILOBYTES);
 
 function markupProblem(html: string): string | undefined {
   if (html.length > MAX_HTML_LENGTH) return TOO_LARGE;
@@ -37,9 +37,9 @@ function admit(data: DataTransfer): boolean {
   if (!problem && html) {
     const body = cleanHtml(html);
     problem = textProblem(body.textContent.replace(/\s+/g, ' '));
-    if (body.querySelector('img')) notify(strings.editor.picturesLeftOut);
+    if (body.querySelector('img')) notify(strings.paste.picturesLeftOut);
   }
-  if (!html && !text && data.files.length > 0) problem = strings.editor.picturesLeftOut;
+  if (!html && !text && data.files.length > 0) problem = strings.paste.picturesLeftOut;
   if (problem) notify(problem);
   return !problem;
 }
@@ -50,7 +50,7 @@ function refuse(event: Event, data: DataTransfer | null): boolean {
   return true;
 }
 
-export const paste: Plugin = new Plugin({
+export const pastePlugin: Plugin = new Plugin({
   props: {
     handleDOMEvents: {
       paste: (_, event) => refuse(event, event.clipboardData),

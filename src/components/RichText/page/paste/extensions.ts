@@ -1,0 +1,11 @@
+import { Extension, type Extensions } from '@tiptap/core';
+import { pastePlugin } from './pastePlugin';
+
+const Paste = Extension.create({
+  name: 'notionPaste',
+  priority: 1000,
+  addProseMirrorPlugins: () => [pastePlugin],
+});
+
+/** Pasting, and the content that comes only from a paste. */
+export const pasteExtensions: Extensions = [Paste];
