@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const { devDependencies } = require('./package.json');
+
 const ESM_PACKAGES = [
   '(@|jest-)?react-native[^/]*',
   '@react-navigation',
@@ -10,7 +13,26 @@ const ESM_PACKAGES = [
   'entities',
   'dom[^/]+',
   'uuid',
+  'valibot',
+  '@noble',
+  'ts-fsrs',
+  'dequal',
+  'marked',
+  'fflate',
+  'axios',
+  'mathml-to-latex',
 ];
+
+const bareName = name => name.replace(/^@.*\/|^react-native-|\.js$|-/g, '').toLowerCase();
+
+/** test/standIns/notifyKit.js stands in for react-native-notify-kit, and so on by name. */
+const standIns = Object.fromEntries(
+  readdirSync(`${__dirname}/test/standIns`).flatMap(file =>
+    Object.keys(devDependencies)
+      .filter(name => bareName(name) === bareName(file))
+      .map(name => [`^${name}$`, `<rootDir>/test/standIns/${file}`]),
+  ),
+);
 
 const project = (displayName, platform, testMatch) => ({
   displayName,
@@ -25,8 +47,7 @@ const project = (displayName, platform, testMatch) => ({
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     '^react-native-linear-gradient$': '<rootDir>/src/screens/statistics/noGradient.ts',
-    '^@op-engineering/op-sqlite$': '<rootDir>/test/standIns/opSqlite.js',
-    '^react-native-webview$': '<rootDir>/test/standIns/webView.js',
+    ...standIns,
     '^(@react-native-documents/picker|react-native-file-access)$':
       '<rootDir>/test/standIns/files.js',
   },
