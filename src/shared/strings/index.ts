@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { calendar } from './calendar';
 import { categories } from './categories';
 import { common } from './common';
+import { credentials } from './credentials';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { failure } from './failure';
@@ -23,6 +24,7 @@ export const strings = {
   backup,
   calendar,
   categories,
+  credentials,
   editor,
   exporting,
   failure,
