@@ -1,17 +1,45 @@
-// The document picker and the file library, over files in memory.
+// The document picker and the file library, over files in memory, with their native code's quirks.
 import { Platform } from 'react-native';
 
-export const device = {
+const fresh = () => ({
+  /** Bytes by path or content URI. */
   files: new Map(),
-  /** What the learner picks next, or null to cancel. */
+  /** What the learner picks next: { text or bytes, name, size }, or null to cancel. */
   picked: null,
-  /** What the learner last saved. */
+  /** What the learner last saved: { name, mimeType, bytes, text }. */
   saved: null,
   cancelsSave: false,
-  wipe() {
-    Object.assign(this, { files: new Map(), picked: null, saved: null, cancelsSave: false });
-  },
-};
+  /** How many bytes the app's storage holds. */
+  capacity: Infinity,
+});
+
+export const device = { ...fresh(), wipe: () => Object.assign(device, fresh()) };
+
+/** An Android provider may serve a file through a pipe, which gives this much at each read. */
+const PIPE_BYTES = 65_536;
+
+const onIos = () => Platform.OS === 'ios';
+const isContent = path => path.startsWith('content://');
+const toPath = uri => (uri.startsWith('file://') ? decodeURIComponent(new URL(uri).pathname) : uri);
+const within = path => [...device.files.keys()].filter(file => `${file}/`.startsWith(`${path}/`));
+
+function bytesOf(uri) {
+  const bytes = device.files.get(toPath(uri));
+  if (!bytes) throw new Error(`'${uri}' does not exist.`);
+  return bytes;
+}
+
+/** Stores as much as fits, and says whether all did. */
+function store(path, bytes) {
+  device.files.delete(path);
+  let free = device.capacity;
+  for (const [other, { length }] of device.files) if (!isContent(other)) free -= length;
+  device.files.set(path, bytes.subarray(0, Math.max(free, 0)));
+  return bytes.length <= free;
+}
+
+const diskFull = () =>
+  new Error(onIos() ? 'Failed to write. Le volume est plein.' : 'ENOSPC (No space left on device)');
 
 export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
 export const types = { allFiles: '*/*' };
@@ -22,19 +50,20 @@ const cancelled = () =>
 
 export async function pick() {
   if (!device.picked) throw cancelled();
-  const { text, size = text.length } = device.picked;
-  const path = Platform.OS === 'ios' ? '/inbox/my backup.json' : 'content://documents/1';
-  device.files.set(path, text);
-  return [{ uri: Platform.OS === 'ios' ? encodeURI(`file://${path}`) : path, size }];
+  const bytes = Buffer.from(device.picked.bytes ?? device.picked.text);
+  const { name = 'my backup.json', size = bytes.length } = device.picked;
+  const uri = onIos() ? `file:///inbox/${encodeURIComponent(name)}` : 'content://documents/1';
+  device.files.set(toPath(uri), bytes);
+  return [{ uri, name, size }];
 }
 
-export async function saveDocuments({ sourceUris: [uri], fileName }) {
+export async function saveDocuments({ sourceUris: [uri], fileName, mimeType }) {
   if (device.cancelsSave) throw cancelled();
-  device.saved = { name: fileName, text: device.files.get(decodeURI(uri).replace('file://', '')) };
-  return [{ uri: 'content://documents/2', name: fileName, error: null }];
+  const bytes = bytesOf(uri);
+  const name = onIos() ? toPath(uri).split('/').at(-1) : fileName;
+  device.saved = { name, mimeType, bytes, text: bytes.toString() };
+  return [{ uri: 'content://documents/2', name, error: null }];
 }
-
-const within = path => [...device.files.keys()].filter(file => file.startsWith(path));
 
 export const Dirs = { CacheDir: '/cache' };
 
@@ -42,8 +71,38 @@ export const FileSystem = {
   mkdir: async path => path,
   exists: async path => within(path).length > 0,
   unlink: async path => within(path).forEach(file => device.files.delete(file)),
-  stat: async path => ({ size: Buffer.byteLength(device.files.get(path)) }),
-  writeFile: async (path, text) => void device.files.set(path, text),
-  appendFile: async (path, text) => void device.files.set(path, device.files.get(path) + text),
-  readFile: async (path, encoding) => Buffer.from(device.files.get(path)).toString(encoding),
+  stat: async path => ({ size: bytesOf(path).length }),
+
+  async writeFile(path, data, encoding) {
+    if (!store(path, Buffer.from(data, encoding))) throw diskFull();
+  },
+
+  async concatFiles(source, target) {
+    const fitted = store(target, Buffer.concat([bytesOf(target), bytesOf(source)]));
+    // iOS does not look at the result of its writes.
+    if (!fitted && !onIos()) throw diskFull();
+    return bytesOf(source).length;
+  },
+
+  async cp(source, target) {
+    if (!store(target, bytesOf(source))) throw diskFull();
+  },
+
+  async mv(source, target) {
+    device.files.set(target, bytesOf(source));
+    device.files.delete(toPath(source));
+  },
+
+  async readFileChunk(path, offset, length, encoding) {
+    const read = bytesOf(path).subarray(offset, offset + length);
+    if (onIos()) return read.toString(encoding);
+    // Android reads once into a buffer of `length` zeros, and returns all of it.
+    return Buffer.concat([isContent(path) ? read.subarray(0, PIPE_BYTES) : read], length).toString(
+      encoding,
+    );
+  },
+
+  readFile: async (path, encoding) => bytesOf(path).toString(encoding),
+  appendFile: async (path, text) =>
+    void store(path, Buffer.concat([bytesOf(path), Buffer.from(text)])),
 };

@@ -1,0 +1,40 @@
+import type { Files, PickedFile } from './types';
+
+const DOWNLOAD_GRACE_MS = 60_000;
+
+// The browser reads and writes the files itself, so the app never has a copy on disk.
+const nothingToRemove = (): Promise<void> => Promise.resolve();
+
+const asPicked = (file: File): PickedFile => ({
+  name: file.name,
+  size: file.size,
+  read: async (offset, length) =>
+    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  release: nothingToRemove,
+});
+
+export const files: Files = {
+  pick: () =>
+    new Promise(resolve => {
+      const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+      input.onchange = input.oncancel = () => {
+        const file = input.files?.[0];
+        input.remove();
+        resolve(file ? asPicked(file) : null);
+      };
+      document.body.append(input);
+      input.click();
+    }),
+
+  async save(name, mimeType, produce) {
+    const parts: Blob[] = [];
+    await produce(async data => void parts.push(new Blob([data as BlobPart])));
+    const file = new Blob(parts, { type: mimeType });
+    const href = URL.createObjectURL(file);
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+    return { size: file.size, confirmed: false };
+  },
+
+  discardCopies: nothingToRemove,
+};
