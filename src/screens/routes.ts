@@ -18,8 +18,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Day: { day: Day };
-  /** `from` is the day that was being viewed. */
-  NewNotion: { from?: Day } | undefined;
+  /** `from` is the day that was being viewed, and `categoryId` the category to start in. */
+  NewNotion: { from?: Day; categoryId?: string } | undefined;
   EditNotion: { id: string };
   Notion: { id: string };
   Categories: undefined;
