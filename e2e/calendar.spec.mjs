@@ -1,5 +1,8 @@
 import { notion, quizOn, TODAY } from '../test/records.mjs';
+import { advanceClock, setClock } from './clock.mjs';
 import { expect, test } from './test.mjs';
+
+const HOUR = 3_600_000;
 
 const onDays = (...days) =>
   days.map((day, at) => notion(`Notion ${at}`, { localDate: `2027-03-${day}` }));
@@ -51,7 +54,7 @@ test('at midnight today, the streak and the due count move on', async ({ app, pa
   await app.tab('Quiz');
   await expect(app.text('1 card due')).toBeVisible();
 
-  await page.clock.fastForward('12:00:00');
+  await advanceClock(page, 12 * HOUR);
   await expect(app.text('2 cards due')).toBeVisible();
   await app.tab('Calendar');
   await expect(app.day('2027-03-11')).toHaveAttribute('aria-current', 'date');
@@ -69,7 +72,7 @@ for (const [locale, column, activeDays] of [
       app,
       page,
     }) => {
-      await page.clock.setSystemTime('2027-08-02T12:00:00Z');
+      await setClock(page, '2027-08-02T12:00:00Z');
       await app.seed({
         notions: ['01', '02'].map(day => notion(day, { localDate: `2027-08-${day}` })),
       });
@@ -97,3 +100,58 @@ for (const path of ['/day/2027-02-30', '/notions/gone', '/notions/gone/edit', '/
     await expect(app.text(/not exist|no longer exists/)).toBeVisible();
   });
 }
+
+// Each starts at 23:30 before the day on which the zone's clocks change.
+for (const [timezoneId, start, [before, change, after], hours] of [
+  ['America/Los_Angeles', '2027-03-13T23:30-08:00', ['03-13', '03-14', '03-15'], 23],
+  ['America/Havana', '2027-11-06T23:30-04:00', ['11-06', '11-07', '11-08'], 25],
+  ['Pacific/Auckland', '2027-04-03T23:30+13:00', ['04-03', '04-04', '04-05'], 25],
+  ['Asia/Beirut', '2027-03-27T23:30+02:00', ['03-27', '03-28', '03-29'], 23],
+]) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test(`a day of ${hours} hours is one day, for the streak and the quiz`, async ({
+      app,
+      page,
+    }) => {
+      const expectToday = day =>
+        expect(app.day(`2027-${day}`)).toHaveAttribute('aria-current', 'date');
+      await setClock(page, start);
+      const eve = notion('Eve', { localDate: `2027-${before}` });
+      await app.seed({ notions: [eve] });
+      await expectToday(before);
+
+      await advanceClock(page, hours * HOUR);
+      await expectToday(change);
+      await app.press('Add notion');
+      await app.field('Title').fill('Late');
+      await app.save();
+      await expect(app.day(`2027-${change}`)).toHaveAccessibleName(/ 1 notion$/);
+      await expect(app.streak).toHaveText('2 day streak');
+      await app.tab('Quiz');
+      await app.press('Start', 'Show answer', 'Forgot');
+      await app.press('Show answer', 'Forgot', 'Done');
+      await app.tab('Quiz');
+      await expect(app.text('0 cards due')).toBeVisible();
+
+      await advanceClock(page, HOUR);
+      await expect(app.text('2 cards due')).toBeVisible();
+      await app.tab('Calendar');
+      await expectToday(after);
+    });
+  });
+}
+
+test('the test clock keeps subclasses of Date, which the day arithmetic uses', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  const seen = await page.evaluate(() => {
+    class Subclass extends Date {}
+    const now = new Subclass();
+    return [now instanceof Subclass, now.toISOString().slice(0, 10)];
+  });
+  expect(seen).toEqual([true, TODAY]);
+});

@@ -1,4 +1,5 @@
 import { category, notion, quizOn } from '../test/records.mjs';
+import { setClock } from './clock.mjs';
 import { expect, test } from './test.mjs';
 
 const cards = (...titles) =>
@@ -27,7 +28,7 @@ test('"Knew it" at box 2 makes the card due in four days, and then in eight', as
       [lastDayOff, '0 cards due'],
       [dueDay, '1 card due'],
     ]) {
-      await page.clock.setSystemTime(`2027-03-${day}T12:00:00Z`);
+      await setClock(page, `2027-03-${day}T12:00:00Z`);
       await app.open('/quiz');
       await expect(app.text(due)).toBeVisible();
     }

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { serveApp } from '../bin/server.mjs';
 import { NOW } from '../test/records.mjs';
 import { App } from './app.mjs';
+import { setClock } from './clock.mjs';
 
 export { expect };
 
@@ -20,7 +21,7 @@ export const test = base.extend({
   async app({ page, origin }, provide) {
     const errors = [];
     page.on('pageerror', error => errors.push(error));
-    await page.clock.setSystemTime(NOW);
+    await setClock(page, NOW);
     await provide(new App(page, origin));
     expect(errors).toEqual([]);
   },

@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 import { serveApp } from '../bin/server.mjs';
 import { App } from '../e2e/app.mjs';
+import { setClock } from '../e2e/clock.mjs';
 import { tour } from '../e2e/tour.mjs';
 import { NOW } from '../test/records.mjs';
 import { launchOptions, PHONE } from './chromium.mjs';
@@ -15,7 +16,7 @@ try {
   for (const colorScheme of ['light', 'dark']) {
     const page = await browser.newPage({ viewport: PHONE, deviceScaleFactor: 2, colorScheme });
     page.on('pageerror', console.error);
-    await page.clock.setSystemTime(NOW);
+    await setClock(page, NOW);
     await tour(new App(page, origin), async name => {
       await page.waitForTimeout(ANIMATION_MS);
       await page.screenshot({ path: `${folder}/${name}-${colorScheme}.png` });
