@@ -3,7 +3,7 @@ import { MATH_TYPES, UNREAD_ELEMENTS } from './html';
 import { lowered, raised } from '../text/raisedAndLowered';
 
 const PREVIEW = /^.{0,160}/u;
-const UNREAD = new Set(UNREAD_ELEMENTS);
+const UNREAD = new Set([...UNREAD_ELEMENTS, 'rp']);
 const FORMULAS = new Set<string | undefined>(Object.values(MATH_TYPES));
 const LINE_BREAKERS =
   /^(p|div|h[1-6r]|br|li|[uod]l|d[dt]|blockquote|pre|table|caption|tr|section|article|header|footer|figure|figcaption)$/;
@@ -15,37 +15,54 @@ function shiftOf(tag: string, style = ''): Shift | undefined {
   return position === 'sup' ? raised : position === 'sub' ? lowered : undefined;
 }
 
-/** A body as plain text: a line for each block, a tab between cells, formulas as their source. */
-export function bodyText(bodyHtml: string): string {
+/**
+ * A body as plain text: a line for each block, a tab between cells, and formulas as their source
+ * unless `writeFormula` is given. Ruby readings follow their block, so that they split no word.
+ */
+export function bodyText(bodyHtml: string, writeFormula = (latex: string) => latex): string {
   const pieces: string[] = [];
-  const open: { start: number; shift?: Shift }[] = [];
+  const open: { tag: string; start: number; shift?: Shift }[] = [];
   let cellDepth = 0;
+  let readings = '';
+
+  const endBlock = (separator: string): void => {
+    if (readings.trim()) pieces.push(` (${readings.trim()})`);
+    readings = '';
+    pieces.push(separator);
+  };
 
   const separate = (tag: string, step: 1 | -1): void => {
     if (tag === 'td' || tag === 'th') {
       cellDepth += step;
-      pieces.push('\t');
+      endBlock('\t');
     } else if (LINE_BREAKERS.test(tag)) {
-      pieces.push(cellDepth > 0 ? ' ' : '\n');
+      endBlock(cellDepth > 0 ? ' ' : '\n');
     }
   };
 
   new Parser({
     onopentag(tag, attributes) {
       separate(tag, 1);
-      open.push({ start: pieces.length, shift: shiftOf(tag, attributes.style) });
+      open.push({ tag, start: pieces.length, shift: shiftOf(tag, attributes.style) });
       if (FORMULAS.has(attributes['data-type'])) {
-        pieces.push(` ${attributes['data-latex']?.replace(/\s+/g, ' ') ?? ''} `);
+        pieces.push(` ${writeFormula(attributes['data-latex']?.replace(/\s+/g, ' ') ?? '')} `);
       }
     },
-    ontext: text => void pieces.push(text.replace(/[\t\n\r]/g, ' ')),
+    ontext(text) {
+      // Readings that touch spell one word. Other text between them parts them.
+      if (readings && !readings.endsWith(' ') && !open.some(({ tag }) => tag === 'ruby'))
+        readings += ' ';
+      pieces.push(text.replace(/[\t\n\r]/g, ' '));
+    },
     onclosetag(tag) {
       const { start = pieces.length, shift } = open.pop() ?? {};
       if (UNREAD.has(tag)) pieces.length = start;
+      else if (tag === 'rt') readings += pieces.splice(start).join('');
       else if (shift) pieces.push(shift(pieces.splice(start).join('')));
       separate(tag, -1);
     },
   }).end(bodyHtml);
+  endBlock('');
 
   return pieces
     .join('')
