@@ -21,15 +21,16 @@ for (const [choice, left] of [
   });
 }
 
-test('a double tap on Delete only asks', async ({ app }) => {
-  const history = category('History');
-  await app.seed({ categories: [history], notions: fill(history, 3) });
+test('on a small phone, the reason for refusing a name is in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.seed({ categories: [category('Art')] });
   await app.open('/categories');
-  await app.press('Actions for History');
-  await app.doubleTap('Delete');
-  await expect(app.button('Delete notions too')).toBeEnabled();
-  await app.press('Cancel');
-  await expect(categoryRows(app)).toHaveText([/History3 notions/, /Uncategorized/]);
+  await app.press('New category');
+  await app.field('Name').fill('art');
+  for (let tries = 0; tries < 2; tries++) {
+    await app.press('Save');
+    await expect(app.alert).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('categories are created, renamed and dragged into order', async ({ app, page }) => {

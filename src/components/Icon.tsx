@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import type { Tone } from './Text';
 import { useColors } from './theme';
 
@@ -13,6 +14,8 @@ interface Props {
   color?: string;
 }
 
+const POINTS_SIDEWAYS = /^(Chevron|Arrow)(Left|Right)$/;
+
 /** Always decoration: whatever holds it carries the label. */
 export const Icon = memo(function Icon({
   glyph: Drawing,
@@ -21,5 +24,10 @@ export const Icon = memo(function Icon({
   color,
 }: Props): ReactNode {
   const colors = useColors();
-  return <Drawing aria-hidden size={size} color={color ?? colors[tone]} strokeWidth={1.8} />;
+  const icon = <Drawing aria-hidden size={size} color={color ?? colors[tone]} strokeWidth={1.8} />;
+  // In a right-to-left layout, back is to the right.
+  const mirrored = I18nManager.isRTL && POINTS_SIDEWAYS.test(Drawing.displayName ?? '');
+  return mirrored ? <View style={styles.mirrored}>{icon}</View> : icon;
 });
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, space, TOUCH_TARGET } from '../../shared/theme';
 import { Notice } from '../feedback/Notice';
@@ -7,6 +7,7 @@ import { themedStyles, useColors } from '../theme';
 
 interface InputProps extends TextInputProps {
   label: string;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 /** A text box whose label only screen readers get. */

@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 import { TOUCH_TARGET } from '../../shared/theme';
 import { choiceProps, type ChoiceRole } from '../accessibility';
+import { useWaitProps } from './tapGuard/pointer';
+import { useTapGuard } from './tapGuard/useTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. With null, it reads the text inside. */
@@ -19,20 +21,33 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** The base of everything that is tapped: labelled, big enough, and dimmed while pressed. */
-export function Touchable({ label, choice, style, onPress, ...props }: TouchableProps): ReactNode {
+/** The base of everything that is tapped: labelled, big enough, and safe from double taps. */
+export function Touchable({
+  label,
+  choice,
+  style,
+  onPress,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
+  const guard = useTapGuard(label, onPress);
+  const waitProps = useWaitProps(guard.id);
   return (
     <Pressable
       role="button"
       aria-label={label ?? undefined}
-      onPress={() => onPress()}
-      {...(choice && choiceProps(choice.role, choice.chosen, onPress))}
+      onPress={guard.onPress}
+      // False would override the wait's aria-disabled.
+      disabled={disabled || undefined}
+      {...waitProps}
+      // Pressable answers Space itself, and a second handler would undo a tick.
+      {...(choice && choiceProps(choice.role, choice.chosen, () => undefined))}
       {...props}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
     />
   );

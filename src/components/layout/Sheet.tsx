@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import type { ComponentRef, PropsWithChildren, ReactNode, Ref } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../shared/strings';
 import { COLUMN_WIDTH, RADIUS, space } from '../../shared/theme';
-import { Button } from '../controls/Button';
+import { Button, IconButton } from '../controls/Button';
+import { useTapGuard } from '../controls/tapGuard/useTapGuard';
 import { KeyboardArea } from './KeyboardArea';
 import { Text } from '../Text';
 import { themedStyles } from '../theme';
@@ -12,6 +14,9 @@ interface Props extends PropsWithChildren {
   title: string;
   message?: string;
   closeLabel?: string;
+  /** For a menu or a long list: the way out is beside the title, not below the content. */
+  closesAtTop?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   /** Keeps a stray tap outside from closing the sheet, for when that would lose typed text. */
   holdsInput?: boolean;
   /** Without it, the sheet cannot be closed. */
@@ -23,6 +28,8 @@ export function Sheet({
   title,
   message,
   closeLabel = strings.cancel,
+  closesAtTop,
+  scrollRef,
   holdsInput,
   onClose,
   children,
@@ -30,6 +37,7 @@ export function Sheet({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const close = (): void => onClose?.();
+  const outside = useTapGuard(null, close);
   return (
     <Modal
       transparent
@@ -43,20 +51,26 @@ export function Sheet({
           <View
             style={styles.outside}
             onStartShouldSetResponder={() => !holdsInput}
-            onResponderRelease={close}
+            onResponderRelease={outside.onPress}
           />
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={styles.sheet}
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.m }]}
           >
-            <Text variant="title" level={2}>
-              {title}
-            </Text>
+            <View style={styles.header}>
+              <Text variant="title" level={2} style={styles.title}>
+                {title}
+              </Text>
+              {onClose && closesAtTop && (
+                <IconButton label={closeLabel} glyph={X} onPress={close} />
+              )}
+            </View>
             {message && <Text tone="pencil">{message}</Text>}
             {children}
-            {onClose && <Button kind="quiet" label={closeLabel} onPress={close} />}
+            {onClose && !closesAtTop && <Button kind="quiet" label={closeLabel} onPress={close} />}
           </ScrollView>
         </KeyboardArea>
       </View>
@@ -72,9 +86,12 @@ const useStyles = themedStyles(colors => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    borderTopStartRadius: 2 * RADIUS,
-    borderTopEndRadius: 2 * RADIUS,
+    // Android's ScrollView ignores the start and end radii.
+    borderTopLeftRadius: 2 * RADIUS,
+    borderTopRightRadius: 2 * RADIUS,
     backgroundColor: colors.surface,
   },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  title: { flex: 1 },
   content: { gap: space.m, padding: space.l },
 }));

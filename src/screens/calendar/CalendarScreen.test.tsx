@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, I18nManager } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getCountry } from 'react-native-localize';
 import { seed } from '../../../test/journal';
@@ -35,6 +35,16 @@ test('a swipe turns the month', async () => {
   await launch();
   await act(() => fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: -90 }]));
   expect(screen.getByTestId('day-2027-04-01')).toBeOnTheScreen();
+});
+
+test('right to left, the swipe and the arrows are mirrored', async () => {
+  const direction = jest.replaceProperty(I18nManager, 'isRTL', true);
+  await launch();
+  await act(() => fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: 90 }]));
+  const arrow = screen.getByRole('button', { name: 'Next month' }).children[0];
+  direction.restore();
+  expect(screen.getByTestId('day-2027-04-01')).toBeOnTheScreen();
+  expect(arrow).toHaveStyle({ transform: [{ scaleX: -1 }] });
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
@@ -30,7 +30,8 @@ export function MonthGrid({ month, today, activity, onOpen, onTurn }: Props): Re
     activeOffsetX: [-SWIPE_START, SWIPE_START],
     failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
     onDeactivate: ({ translationX, canceled }) => {
-      if (!canceled && Math.abs(translationX) > SWIPE_DISTANCE) onTurn(translationX < 0 ? 1 : -1);
+      const forward = I18nManager.isRTL ? translationX : -translationX;
+      if (!canceled && Math.abs(forward) > SWIPE_DISTANCE) onTurn(forward > 0 ? 1 : -1);
     },
   });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { seed } from '../../../test/journal';
-import { launch, see, tap, type, wait } from '../../../test/phone';
+import { launch, see, tap, type } from '../../../test/phone';
 import { category, notion } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 
@@ -33,7 +33,6 @@ test('a category is created, moved and deleted', async () => {
 
   await tap('Actions for History');
   await tap('Delete');
-  await wait(400);
   await tap('Move notions to Uncategorized');
   expect(screen.queryByText('History')).toBeNull();
   expect(screen.getAllByTestId('category-row').at(-1)).toHaveTextContent('Uncategorized1 notion');

@@ -8,7 +8,6 @@ import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/controls/Row';
 import { Sheet } from '../../components/layout/Sheet';
-import { useSettled } from '../../components/controls/useSettled';
 import type { CountedCategory } from '../../models/category';
 import { strings } from '../../shared/strings';
 
@@ -24,7 +23,6 @@ export function CategoryActions({ category, order, onMove, onClose }: Props): Re
   const { id, name, notionCount } = category;
   const [deleting, setDeleting] = useState(false);
   const [remove, { error, isLoading }] = useDeleteCategoryMutation();
-  const settled = useSettled(deleting);
   const place = order.indexOf(id);
 
   async function deleteWith(notions: 'move' | 'delete'): Promise<void> {
@@ -32,8 +30,9 @@ export function CategoryActions({ category, order, onMove, onClose }: Props): Re
   }
 
   if (!deleting) {
+    // Delete is the lowest row, so what comes up under the finger is the next sheet's Cancel.
     return (
-      <Sheet title={name} onClose={onClose}>
+      <Sheet closesAtTop title={name} onClose={onClose}>
         <View>
           <Row
             label={strings.categories.moveUp}
@@ -65,13 +64,13 @@ export function CategoryActions({ category, order, onMove, onClose }: Props): Re
         <Button
           kind="danger"
           label={strings.categories.deleteNotions}
-          disabled={!settled || isLoading}
+          disabled={isLoading}
           onPress={() => deleteWith('delete')}
         />
       )}
       <Button
         label={holdsNotions ? strings.categories.moveNotions : strings.categories.deleteEmpty}
-        disabled={!settled || isLoading}
+        disabled={isLoading}
         onPress={() => deleteWith('move')}
       />
     </Sheet>

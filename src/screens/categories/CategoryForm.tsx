@@ -1,7 +1,13 @@
 import { useFormik } from 'formik';
 import Check from 'lucide-react-native/icons/check';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  useEffect,
+  useRef,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSaveCategoryMutation } from '../../api/endpoints/categories';
 import { Button, IconButton } from '../../components/controls/Button';
 import { CATEGORY_ICONS } from '../../components/category/categoryIcons';
@@ -45,8 +51,16 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
     },
   });
 
+  // On a small phone, the name has scrolled away by the time that Save is in view.
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const nameError = form.submitCount > 0 ? form.errors.name : undefined;
+  useEffect(() => {
+    if (nameError) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [nameError, form.submitCount]);
+
   return (
     <Sheet
+      scrollRef={scroller}
       title={category ? strings.categories.edit : strings.categories.create}
       holdsInput={form.dirty}
       onClose={onClose}
@@ -56,7 +70,7 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
         value={form.values.name}
         onChangeText={form.handleChange('name')}
         onSubmitEditing={form.submitForm}
-        error={form.submitCount > 0 ? form.errors.name : undefined}
+        error={nameError}
         autoFocus={!category}
       />
       <Choices label={strings.categories.color}>

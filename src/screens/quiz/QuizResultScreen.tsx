@@ -11,7 +11,6 @@ import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
-import { useSettled } from '../../components/controls/useSettled';
 import { cardsWith } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
@@ -38,8 +37,6 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
   const { data: categories } = useCategoriesQuery();
   const [retryForgotten, { error, isLoading }] = useRetryForgottenMutation();
   const forgotten = query.data ? cardsWith(query.data, 'forgot') : [];
-  // The buttons stand where "Knew it" was.
-  const settled = useSettled();
 
   async function retry(): Promise<void> {
     const { data: id } = await retryForgotten(route.params.id);
@@ -58,13 +55,12 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
             <Button
               kind="secondary"
               label={strings.quiz.retryForgotten}
-              disabled={!settled || isLoading}
+              disabled={isLoading}
               onPress={retry}
             />
           )}
           <Button
             label={strings.done}
-            disabled={!settled}
             onPress={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
           />
         </>

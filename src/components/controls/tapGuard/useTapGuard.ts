@@ -1,0 +1,30 @@
+import { useId } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { announceWait, tapOf } from './pointer';
+import { isDoubleTap, type Tap } from './tap';
+
+let last: { tap: Tap; id: string } | undefined;
+
+function admit(event: GestureResponderEvent, id: string): boolean {
+  const tap = tapOf(event);
+  if (!tap) return true;
+  if (last && last.id !== id && isDoubleTap(last.tap, tap)) return false;
+  last = { tap, id };
+  announceWait(tap, id);
+  return true;
+}
+
+interface TapGuard {
+  id: string;
+  onPress(event: GestureResponderEvent): void;
+}
+
+/**
+ * Drops the second half of a double tap when it lands on another control than the first did: on
+ * what the first brought up. A control whose label changed is another one. Repeated taps on one
+ * control, taps elsewhere and keys all pass.
+ */
+export function useTapGuard(label: string | null, act: () => void): TapGuard {
+  const id = `${useId()} ${label}`;
+  return { id, onPress: event => void (admit(event, id) && act()) };
+}
