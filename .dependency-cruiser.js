@@ -1,5 +1,6 @@
 // App.tsx -> navigation -> screens -+-> components -+-> models -> shared
-//                                   +-> api --------+
+//                                   +-> api --------+      ^
+//                                                        server
 const MAY_NOT_IMPORT = {
   screens: 'navigation',
   components: 'navigation|screens|api',
@@ -38,20 +39,31 @@ module.exports = {
       packages('@reduxjs|react-redux|@react-navigation'),
     ),
     rule('models-are-pure', { path: '^src/models/' }, packages('react[^/]*|@op-engineering|uuid')),
-    rule('source-imports-no-tests', { path: '^src/' }, { path: '^(test|e2e|bench)/' }),
+    rule(
+      'server-shares-only-rules',
+      { path: '^server/' },
+      { path: '^(App\\.tsx|web/|src/)', pathNot: '^src/(models|shared)/' },
+    ),
+    rule(
+      'server-is-not-native',
+      { path: '^server/' },
+      { ...packages('@?react[^/]*|@op-engineering'), reachable: true },
+    ),
+    rule('app-imports-no-server', { path: '^(App\\.tsx|src/)' }, { path: '^server/' }),
+    rule('source-imports-no-tests', { path: '^(src|server)/' }, { path: '^(test|e2e|bench)/' }),
     rule('no-cycles', {}, { circular: true }),
     rule('all-imports-resolve', {}, { couldNotResolve: true }),
   ],
   allowed: [
     {
-      from: { path: '^(App\\.tsx|src/(api|components|models|navigation|screens|shared)/)' },
+      from: { path: '^(App\\.tsx|server/|src/(api|components|models|navigation|screens|shared)/)' },
       to: {},
     },
   ],
   allowedSeverity: 'error',
   options: {
     doNotFollow: { path: 'node_modules|\\.generated\\.js$' },
-    exclude: { path: '\\.test\\.' },
+    exclude: { path: '\\.test\\.|^server/tests/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

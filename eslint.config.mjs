@@ -16,7 +16,7 @@ const NOT_IN_HERMES = ['Locale', 'Segmenter', 'PluralRules', 'RelativeTimeFormat
 );
 
 export default defineConfig(
-  { ignores: ['dist', 'test-results', 'android', 'ios', '**/*.generated.js'] },
+  { ignores: ['build', 'dist', 'test-results', 'android', 'ios', '**/*.generated.js'] },
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],

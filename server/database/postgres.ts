@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { logFailure } from '../log';
+import type { Database, Queries, Relay } from './types';
+
+const CHANNEL = 'account_changed';
+const RECONNECT_MS = 1000;
+/** Any number that no other program on this database locks. */
+const LAYOUT_LOCK = 4827;
+
+const ignore = (): void => {};
+
+// Revisions and sizes stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Lost news is harmless: it holds a pull back only until its wait is over. */
+class NotifyRelay implements Relay {
+  private readonly sender = randomUUID();
+  private client?: pg.Client;
+  private retry?: NodeJS.Timeout;
+  private isClosed = false;
+
+  constructor(private readonly config: pg.ClientConfig) {}
+
+  // Outside the change's transaction, where NOTIFY would make all commits take turns.
+  send(accountId: string): void {
+    const payload = `${this.sender} ${accountId}`;
+    this.client?.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(ignore);
+  }
+
+  listen(listener: (accountId?: string) => void): void {
+    const client = (this.client = new pg.Client(this.config));
+    client.on('error', ignore);
+    client.on('notification', ({ payload = '' }) => {
+      const [sender, accountId] = payload.split(' ');
+      if (sender !== this.sender) listener(accountId);
+    });
+    client.once('end', () => {
+      if (!this.isClosed) this.retry = setTimeout(() => this.listen(listener), RECONNECT_MS);
+    });
+    client
+      .connect()
+      .then(() => client.query(`listen ${CHANNEL}`))
+      .then(() => listener())
+      .catch(() => client.end());
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    clearTimeout(this.retry);
+    await this.client?.end();
+  }
+}
+
+export function openPostgres(connectionString: string): Database {
+  const config = { connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 };
+  // A process that hangs in a transaction must not keep its account locked.
+  const pool = new pg.Pool({ ...config, idle_in_transaction_session_timeout: 60_000 });
+  pool.on('error', error => logFailure('A database connection', error));
+  // A connection in use reports its loss through its query, and would also end the process.
+  pool.on('connect', client => client.on('error', ignore));
+
+  const db: Queries = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const relay = new NotifyRelay(config);
+  return {
+    db,
+    keyType: 'text collate "C"',
+    relay,
+    lockLayout: transaction =>
+      sql`select pg_advisory_xact_lock(${LAYOUT_LOCK})`.execute(transaction),
+    // Its files are left to autovacuum.
+    scrub: async () => {},
+    async close() {
+      await relay.close();
+      await db.destroy();
+    },
+  };
+}

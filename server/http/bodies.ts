@@ -1,0 +1,90 @@
+import { isUtf8 } from 'node:buffer';
+import { finished } from 'node:stream';
+import { gunzipSync } from 'node:zlib';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import { checkJsonShape } from './jsonShape';
+import { Refusal, tooLarge } from './refusal';
+
+/** The limit of every body but a push. */
+export const SMALL_BODY_BYTES = 16_000;
+/** What larger bodies may add up to while they are being received and stored. */
+const BYTES_IN_FLIGHT = 80_000_000;
+
+// Synchronous, so that only one body is ever being inflated.
+function inflate(request: FastifyRequest, raw: Buffer): Buffer {
+  const encoding = request.headers['content-encoding']?.toLowerCase() ?? 'identity';
+  if (encoding === 'identity') return raw;
+  if (encoding !== 'gzip') throw new Refusal('unsupportedType', 'The encoding must be gzip.');
+  const { bodyLimit } = request.routeOptions;
+  try {
+    return gunzipSync(raw, { maxOutputLength: bodyLimit, chunkSize: 64 * 1024 });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE') throw tooLarge(bodyLimit);
+    throw new Refusal('invalid', 'The body is not valid gzip.');
+  }
+}
+
+function parse(bytes: Buffer): unknown {
+  if (bytes.length === 0) return;
+  if (!isUtf8(bytes)) throw new Refusal('invalid', 'The body is not UTF-8.');
+  const text = bytes.toString();
+  checkJsonShape(text);
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new Refusal('invalid', 'The body is not valid JSON.');
+  }
+}
+
+function validate(schema: v.GenericSchema, input: unknown): { value: unknown } | { error: Error } {
+  const { success, output, issues } = v.safeParse(schema, input ?? {}, {
+    abortEarly: true,
+    message: 'It is missing or not valid.',
+  });
+  if (success) return { value: output };
+  const field = v.getDotPath(issues[0]) ?? 'The body';
+  return { error: new Refusal('invalid', `${field}: ${issues[0].message}`) };
+}
+
+/** Reads JSON bodies within a cap on memory, and checks them with the routes' valibot schemas. */
+export function readBodies(app: FastifyInstance): void {
+  let bytesInFlight = 0;
+  const responses = new WeakMap<FastifyRequest, NodeJS.WritableStream>();
+
+  function reserve(request: FastifyRequest, bytes: number): void {
+    if (bytes <= SMALL_BODY_BYTES) return;
+    if (bytesInFlight + bytes > BYTES_IN_FLIGHT) {
+      throw new Refusal('unavailable', 'The server is busy. Try again.', 1);
+    }
+    bytesInFlight += bytes;
+    finished(responses.get(request)!, () => (bytesInFlight -= bytes));
+  }
+
+  app.addHook('preParsing', async (request, reply) => {
+    const { bodyLimit } = request.routeOptions;
+    const { 'content-length': length = 0, 'transfer-encoding': isChunked } = request.headers;
+    responses.set(request, reply.raw);
+    if (Number(length) > bodyLimit) throw tooLarge(bodyLimit);
+    reserve(request, isChunked ? bodyLimit : Number(length));
+  });
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'buffer' },
+    async (request: FastifyRequest, raw: Buffer) => {
+      const bytes = inflate(request, raw);
+      reserve(request, bytes.length - raw.length);
+      return parse(bytes);
+    },
+  );
+
+  app.setValidatorCompiler<v.GenericSchema>(
+    ({ schema }) =>
+      input =>
+        validate(schema, input),
+  );
+  // Reply schemas serve the OpenAPI description only.
+  app.setSerializerCompiler(() => data => JSON.stringify(data));
+}

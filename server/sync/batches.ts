@@ -1,0 +1,44 @@
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { KINDS } from '../../src/models/records';
+import type { Queries, StoredRecord } from '../database/types';
+import { toWire } from './revisions';
+
+export type RecordFilter = (
+  where: ExpressionBuilder<{ records: StoredRecord }, 'records'>,
+) => Expression<SqlBool>;
+
+const kindOrder = (kind: string): number => (KINDS as string[]).indexOf(kind);
+
+/** The JSON of each batch. The database joins the stored texts, and nothing parses them. */
+export async function readBatches(
+  db: Queries,
+  accountId: string,
+  filter: RecordFilter,
+): Promise<string[]> {
+  const batches = await db
+    .selectFrom('records')
+    .select([
+      'revision',
+      'kind',
+      sql<string | null>`string_agg(json, ',')`.as('records'),
+      sql<string | null>`string_agg(case when json is null then id end, ',')`.as('purged'),
+    ])
+    .where('accountId', '=', accountId)
+    .where(filter)
+    .groupBy(['revision', 'kind'])
+    .execute();
+
+  return batches
+    .sort((a, b) => a.revision - b.revision || kindOrder(a.kind) - kindOrder(b.kind))
+    .map(({ kind, revision, records, purged }) =>
+      withJson(
+        { kind, revision: toWire(revision), purged: purged?.split(',') ?? [] },
+        'records',
+        records === null ? [] : [records],
+      ),
+    );
+}
+
+/** The JSON of an object with one more field: a list whose items are JSON already. */
+export const withJson = (fields: object, name: string, items: string[]): string =>
+  `${JSON.stringify(fields).slice(0, -1)},"${name}":[${items.join()}]}`;
