@@ -19,7 +19,7 @@ function shiftOf(tag: string, style = ''): Shift | undefined {
  * A body as plain text: a line for each block, a tab between cells, and formulas as their source
  * unless `writeFormula` is given. Ruby readings follow their block, so that they split no word.
  */
-export function bodyText(bodyHtml: string, writeFormula = (latex: string) => latex): string {
+export function bodyText(bodyHtml: string, writeFormula = (latex: string) => ` ${latex} `): string {
   const pieces: string[] = [];
   const open: { tag: string; start: number; shift?: Shift }[] = [];
   let cellDepth = 0;
@@ -45,7 +45,7 @@ export function bodyText(bodyHtml: string, writeFormula = (latex: string) => lat
       separate(tag, 1);
       open.push({ tag, start: pieces.length, shift: shiftOf(tag, attributes.style) });
       if (FORMULAS.has(attributes['data-type'])) {
-        pieces.push(` ${writeFormula(attributes['data-latex']?.replace(/\s+/g, ' ') ?? '')} `);
+        pieces.push(writeFormula(attributes['data-latex']?.replace(/\s+/g, ' ') ?? ''));
       }
     },
     ontext(text) {

@@ -1,1 +1,90 @@
-export const importing = {} as const;
+import { counted, notionCount, number } from './counting';
+
+const rowCount = counted('row');
+
+const SEPARATOR_NAMES: Record<string, string> = {
+  '': 'None',
+  '\t': 'Tab',
+  ',': 'Comma',
+  ';': 'Semicolon',
+  '|': 'Vertical bar',
+  ' - ': 'Hyphen',
+  ' – ': 'Dash',
+  ' — ': 'Long dash',
+  ' = ': 'Equals sign',
+  ': ': 'Colon',
+};
+
+export const importing = {
+  title: 'Import',
+  fromFile: 'From a file',
+  aboutFile:
+    'A CSV or TSV from a spreadsheet, or Anki’s “Notes in Plain Text”. Pictures, audio and .apkg files cannot be imported yet.',
+  chooseFile: 'Choose file',
+  fromRows: 'Or paste rows',
+  aboutRows: 'One notion on each line: its title, then a tab, a comma or a dash, then its body.',
+  rows: 'Rows',
+  rowsExample: 'el perro, the dog\nel gato, the cat',
+  pastedRows: 'Pasted rows',
+  preview: 'Preview',
+  startOver: 'Another list',
+  cardOf: (place: number, count: number): string => `${place} of ${number(count)}`,
+  previous: 'Previous notion',
+  next: 'Next notion',
+  columns: 'Columns',
+  titleColumn: 'Title',
+  bodyColumn: 'Body',
+  noColumn: 'None',
+  column: (place: number): string => `Column ${place}`,
+  separator: 'Separator',
+  separatorName: (separator: string): string => SEPARATOR_NAMES[separator] ?? separator,
+  choice: (label: string, value: string): string => `${label}: ${value}`,
+  header: 'First row is a header',
+  studying: 'Studying',
+  decks: 'Decks become categories',
+  bothWays: 'Both ways',
+  aboutBothWays: 'Also ask for each title from its body.',
+  pace: 'New each day',
+  paceName: (perDay: number): string => (Number.isFinite(perDay) ? `${perDay}` : 'All at once'),
+  lastDue: (date: string): string => `The last ones are first due on ${date}.`,
+  duplicates: (count: number): string => `${counted('duplicate')(count)} skipped.`,
+  media: (count: number): string =>
+    `Pictures and audio cannot be imported yet, and are left out of ${notionCount(count)}.`,
+  tags: 'Anki’s tags are left out.',
+  otherColumns: (count: number): string =>
+    `${counted('other column is', 'other columns are')(count)} left out.`,
+  leftOut: (count: number): string => `${rowCount(count)} left out`,
+  line: (line: number, cause: string): string => `Line ${line}: ${cause}`,
+  showMore: 'Show more',
+  nothingNew: 'Nothing new to import.',
+  nothingNewHint: 'Check the columns below, or choose another list.',
+  start: (count: number): string => `Import ${notionCount(count)}`,
+  importing: 'Importing',
+  notImported: (cause = ''): string => `Nothing was imported. ${cause}`,
+  imported: (count: number): string => `Imported ${notionCount(count)}.`,
+  undo: 'Undo',
+  undoing: 'Undoing the import',
+  undone: (count: number): string => `Removed ${notionCount(count)}.`,
+  kept: (count: number): string => `Kept ${notionCount(count)} that you had changed since.`,
+  refused: {
+    empty: 'The list has no rows.',
+    tooLarge: (megabytes: number): string =>
+      `The list is too large: the limit is ${megabytes} MB. Import it in parts.`,
+    tooManyRows: (limit: number): string =>
+      `The list has more than ${number(limit)} rows. Import it in parts.`,
+    tooManyColumns: (limit: number): string =>
+      `The list has more than ${limit} columns. It needs one row for each notion.`,
+    notUtf8:
+      'The file is not UTF-8 text. From a spreadsheet, save it as “CSV UTF-8”; from Anki, export “Notes in Plain Text”. Or copy its rows and paste them here.',
+  },
+  unusable: {
+    aboveTable: 'it stands above the table.',
+    openQuote: 'a quotation mark is never closed.',
+    controlCharacter: 'it holds characters that are not text.',
+    tooWide: 'it has too many columns. Put quotes around text that holds the separator.',
+    noTitle: 'it has no title.',
+    onlyMedia: 'its title has no text, and pictures and audio cannot be imported yet.',
+    longTitle: (limit: number): string => `its title is longer than ${limit} characters.`,
+    largeBody: (kilobytes: number): string => `its body is larger than ${kilobytes} KB.`,
+  },
+} as const;

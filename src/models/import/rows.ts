@@ -1,0 +1,94 @@
+import Papa from 'papaparse';
+
+export interface Row {
+  /** Where the row begins in the file, counted from 1. */
+  line: number;
+  cells: string[];
+  hasOpenQuote: boolean;
+}
+
+/** Stands for a list of one column. */
+export const NO_SEPARATOR = '';
+export const TAB = '\t';
+/** Separators of a list that a person typed. It has two columns, and its quotes are text. */
+export const PROSE_SEPARATORS = [' - ', ' – ', ' — ', ' = ', ': '];
+
+/** More would not fit in a body, and would overflow the stack of the pattern that counts them. */
+const MAX_QUOTES = 100_000;
+/** An empty cell, or the line under the header of a Markdown table. */
+const RULE = /^(:?-{3,}:?)?$/;
+
+const lineBreaksIn = (text: string): number => text.split('\n').length - 1;
+
+/**
+ * Makes the quoting strict. A person puts a space before a quoted cell, and Google Sheets does not
+ * escape `"To be" speech`; a CSV parser would split the first, and run on for lines from the second.
+ */
+function requote(text: string, separator: string, hasComments: boolean): [string, Set<number>] {
+  const end = `\\u${separator.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const padding = separator === ' ' ? '' : ' *';
+  const cell = `(^|[\\n${end}])${padding}(?:("[^"]*(?:""[^"]*){0,${MAX_QUOTES}}")${padding}(?![^\\n${end}])|("[^\\n${end}]*))`;
+  const comment = hasComments ? '(?<![^\\n])#[^\\n]*|' : '';
+
+  const openQuotes = new Set<number>();
+  let [line, counted] = [1, 0];
+  const strict = text.replace(
+    new RegExp(comment + cell, 'g'),
+    (_, before = '', quoted = '', typed: string | undefined, at: number) => {
+      if (typed === undefined) return before + quoted;
+      line += lineBreaksIn(text.slice(counted, at + before.length));
+      counted = at + before.length;
+      if (typed.split('"').length % 2 === 0) openQuotes.add(line);
+      return `${before}"${typed.replaceAll('"', '""')}"`;
+    },
+  );
+  return [strict, openQuotes];
+}
+
+function splitOnce(line: string, separator: string): string[] {
+  const at = separator === NO_SEPARATOR ? -1 : line.indexOf(separator);
+  return at < 0 ? [line] : [line.slice(0, at), line.slice(at + separator.length)];
+}
+
+interface Options {
+  hasComments: boolean;
+  /** Reading stops after this many rows. */
+  limit: number;
+}
+
+/** The rows that hold something, with their cells trimmed. Lines must end in `\n` alone. */
+export function readRows(text: string, separator: string, { hasComments, limit }: Options): Row[] {
+  const isProse = PROSE_SEPARATORS.includes(separator);
+  // A spreadsheet quotes the cells of a single column too.
+  const delimiter = separator === NO_SEPARATOR || isProse ? '\0' : separator;
+  const [strict, openQuotes] = isProse ? [text] : requote(text, delimiter, hasComments);
+
+  const rows: Row[] = [];
+  let line = 1;
+  Papa.parse<string[]>(strict, {
+    delimiter,
+    newline: '\n',
+    fastMode: isProse || undefined,
+    step({ data }, parser) {
+      const pieces = delimiter === separator ? data : splitOnce(data.join('\0'), separator);
+      const cells = pieces.map(cell => cell.trim());
+      const first = line;
+      let hasOpenQuote = false;
+      for (const last = line + lineBreaksIn(data.join('')); line <= last; line++) {
+        hasOpenQuote ||= openQuotes?.has(line) ?? false;
+      }
+      if (!cells.every(cell => RULE.test(cell))) rows.push({ line: first, cells, hasOpenQuote });
+      if (rows.length >= limit) parser.abort();
+    },
+  });
+  return rows;
+}
+
+export const filledCells = ({ cells }: Row): number => cells.filter(Boolean).length;
+
+/** The number that occurs most often; of two that tie, the one that came first. */
+export function commonest(numbers: number[]): number {
+  const counts = new Map<number, number>();
+  for (const each of numbers) counts.set(each, (counts.get(each) ?? 0) + 1);
+  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0] ?? 0;
+}
