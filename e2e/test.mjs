@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { serveApp } from '../bin/server.mjs';
+import { startServer } from '../test/server.mjs';
 import { NOW } from '../test/records.mjs';
 import { App } from './app.mjs';
 import { setClock } from './clock.mjs';
@@ -11,9 +11,9 @@ export const test = base.extend({
   origin: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
     async ({}, provide) => {
-      const { server, origin } = await serveApp(0);
-      await provide(origin);
-      server.close();
+      const server = await startServer();
+      await provide(server.origin);
+      await server.dispose();
     },
     { scope: 'worker' },
   ],
