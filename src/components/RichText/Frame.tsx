@@ -3,12 +3,9 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { FrameComponent } from './frameTypes';
 import { pageHtml } from './page.generated';
-import type { ToPage } from './protocol';
+import { takesFocus } from './protocol';
 
 const SOURCE = { html: pageHtml };
-
-/** These come from another field or a dialog. Android shows the keyboard only for a focused view. */
-const TAKES_FOCUS: ToPage['type'][] = ['focus', 'closeFormula', 'insertTable'];
 
 export const Frame: FrameComponent = ({ ref, onMessage }) => {
   const webView = useRef<WebView>(null);
@@ -17,7 +14,8 @@ export const Frame: FrameComponent = ({ ref, onMessage }) => {
 
   useImperativeHandle(ref, () => ({
     post(message) {
-      if (TAKES_FOCUS.includes(message.type)) webView.current?.requestFocus();
+      // The page cannot take the keyboard from a native field by itself.
+      if (takesFocus(message)) webView.current?.requestFocus();
       webView.current?.postMessage(JSON.stringify(message));
     },
   }));

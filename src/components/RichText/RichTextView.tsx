@@ -1,18 +1,49 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { strings } from '../../shared/strings';
+import { useToast } from '../feedback/Toast';
 import { Frame } from './Frame';
-import type { Ground } from './protocol';
+import type { Asked, FromPage, Ground, PageDocument } from './protocol';
 import { usePage } from './usePage';
 
-/** Shows a body. Changing `html` reuses the running page. */
-export function RichTextView({ html, ground }: { html: string; ground?: Ground }): ReactNode {
+const OPENS_OUTSIDE = /^(https?|mailto):/i;
+
+export interface RichTextViewProps {
+  html: string;
+  ground?: Ground;
+  /** Shows the body as the card of one hidden part. */
+  asked?: Asked;
+  /** Sets a short body large and in the middle, as on a flashcard. */
+  centered?: boolean;
+  /** A tap that is no scroll, selection or link. */
+  onTap?(): void;
+}
+
+/** Shows a body. Changing any prop reuses the running page. */
+export function RichTextView({
+  html,
+  ground,
+  asked,
+  centered,
+  onTap,
+}: RichTextViewProps): ReactNode {
   const { frame, post, load } = usePage(ground);
-
-  useLayoutEffect(() => post({ type: 'show', html, editable: false }), [post, html]);
-
-  return (
-    <Frame
-      ref={frame}
-      onMessage={({ type }) => type === 'ready' && load({ html, editable: false })}
-    />
+  const toast = useToast();
+  const { part, revealed = false } = asked ?? {};
+  const document = useMemo<PageDocument>(
+    () => ({ html, editable: false, centered, asked: part ? { part, revealed } : undefined }),
+    [html, centered, part, revealed],
   );
+
+  useLayoutEffect(() => post({ type: 'show', ...document }), [post, document]);
+
+  function receive(message: FromPage): void {
+    if (message.type === 'ready') load(document);
+    if (message.type === 'tap') onTap?.();
+    if (message.type === 'link' && OPENS_OUTSIDE.test(message.url)) {
+      Linking.openURL(message.url).catch(() => toast(strings.editor.linkNotOpened));
+    }
+  }
+
+  return <Frame ref={frame} onMessage={receive} />;
 }

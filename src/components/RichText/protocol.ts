@@ -10,10 +10,12 @@ export const FORMATS = [
   'bulletList',
   'orderedList',
   'blockquote',
+  'code',
 ] as const;
 export type Format = (typeof FORMATS)[number];
 
 export const TABLE_EDITS = [
+  'nextCell',
   'addRow',
   'addColumn',
   'removeRow',
@@ -27,14 +29,30 @@ export interface Formula {
   block: boolean;
 }
 
+/** `here` is the selection or, without one, the hidden part or the word at the cursor. */
+export type HideScope = 'here' | 'cell' | 'column' | 'item' | 'items';
+
+export interface HideChoice {
+  scope: HideScope;
+  /** All of it is hidden already, so choosing it shows it again. */
+  hidden: boolean;
+}
+
 /** What is at the cursor. */
 export interface Cursor {
   formats: Format[];
   inTable: boolean;
+  /** Narrowest first. */
+  hideChoices: HideChoice[];
+  canUndo: boolean;
+  canRedo: boolean;
 }
 
 export type Command =
   | { type: 'focus' }
+  | { type: 'undo' }
+  | { type: 'redo' }
+  | { type: 'hide'; scope: HideScope }
   | { type: 'format'; format: Format }
   | { type: 'insertTable'; rows: number; columns: number }
   | { type: 'editTable'; edit: TableEdit }
@@ -53,9 +71,17 @@ export interface Look {
   textScale: number;
 }
 
+/** A card of one hidden part. All parts are covered, but for that one once it is revealed. */
+export interface Asked {
+  part: string;
+  revealed: boolean;
+}
+
 export interface PageDocument {
   html: string;
   editable: boolean;
+  asked?: Asked;
+  centered?: boolean;
 }
 
 export type ToPage =
@@ -76,4 +102,25 @@ export type FromPage =
   /** A formula was opened, or with null, closed. */
   | { type: 'formula'; formula: Formula | null }
   | { type: 'notice'; message: string }
+  // The next three come only from a page that is not editable.
+  | { type: 'tap' }
+  | { type: 'link'; url: string }
+  | { type: 'key'; key: Record<string, string | boolean> }
   | { type: 'pong' };
+
+const TAKES_FOCUS: Record<Command['type'], boolean> = {
+  focus: true,
+  undo: true,
+  redo: true,
+  hide: true,
+  format: true,
+  insertTable: true,
+  editTable: true,
+  openFormula: false,
+  setFormula: false,
+  closeFormula: true,
+};
+
+/** Whether typing goes on in the page after this message, wherever the focus was before. */
+export const takesFocus = ({ type }: ToPage): boolean =>
+  type in TAKES_FOCUS && TAKES_FOCUS[type as Command['type']];

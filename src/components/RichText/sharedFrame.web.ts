@@ -1,6 +1,6 @@
 import { strings } from '../../shared/strings';
 import { pageHtml } from './page.generated';
-import type { FromPage, ToPage } from './protocol';
+import { takesFocus, type FromPage, type ToPage } from './protocol';
 
 // The page takes some 200 ms to start, so one iframe is started early and lent to each screen.
 
@@ -17,6 +17,7 @@ const MISSED_PINGS_LIMIT = 4;
 const holders: Holder[] = [];
 let ready = false;
 let missedPings = 0;
+let missedPingsLimit = MISSED_PINGS_LIMIT;
 
 const parking = document.body.appendChild(document.createElement('div'));
 parking.inert = true;
@@ -49,6 +50,7 @@ function restartIn(parent: HTMLElement): void {
 function handOver(): void {
   const holder = holders.at(-1);
   const parent = holder?.slot ?? parking;
+  missedPingsLimit = MISSED_PINGS_LIMIT;
   // Only moveBefore keeps a moved frame running.
   if (!('moveBefore' in Element.prototype && frame.isConnected && parent.isConnected)) {
     return restartIn(parent);
@@ -64,14 +66,22 @@ addEventListener('message', ({ source, data }) => {
   const message: FromPage = JSON.parse(data);
   ready = true;
   missedPings = 0;
-  holders.at(-1)?.receive(message);
+  // Keys stay inside a frame, where the app's shortcuts would not hear them.
+  if (message.type === 'key') {
+    const key = { ...message.key, bubbles: true, cancelable: true };
+    document.body.dispatchEvent(new KeyboardEvent('keydown', key));
+  } else {
+    holders.at(-1)?.receive(message);
+  }
 });
 
 setInterval(() => {
   const holder = holders.at(-1);
   if (!holder || !ready) return;
-  if (missedPings++ < MISSED_PINGS_LIMIT) post({ type: 'ping' });
-  else restartIn(holder.slot);
+  if (missedPings++ < missedPingsLimit) return post({ type: 'ping' });
+  // The page may only have been slow, and would then be just as slow again.
+  missedPingsLimit *= 4;
+  restartIn(holder.slot);
 }, PING_INTERVAL_MS);
 
 /** Takes the frame, and returns the function that gives it back. */
@@ -87,6 +97,6 @@ export function holdFrame(holder: Holder): () => void {
 
 export function postAs(holder: Holder | null, message: ToPage): void {
   if (holder !== holders.at(-1)) return;
-  if (message.type === 'focus') frame.focus();
+  if (takesFocus(message)) frame.focus();
   post(message);
 }

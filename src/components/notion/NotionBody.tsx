@@ -1,32 +1,43 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasBody } from '../../models/notion';
+import { bodyText } from '../../models/body/bodyText';
+import { hiddenParts } from '../../models/body/hiddenParts';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
-import type { Ground } from '../RichText/protocol';
-import { RichTextView } from '../RichText/RichTextView';
+import { RichTextView, type RichTextViewProps } from '../RichText/RichTextView';
 import { Text } from '../Text';
 
-interface Props {
-  notion?: { preview: string; bodyHtml: string } | null;
-  ground?: Ground;
+interface Props extends Omit<RichTextViewProps, 'html'> {
+  /** Without it, the page waits blank and ready. */
+  bodyHtml: string | undefined;
 }
 
-/** A notion's body, or word that it has none. Without a notion, it waits blank and ready. */
-export function NotionBody({ notion, ground }: Props): ReactNode {
+function captionOf(bodyHtml: string): string | undefined {
+  const { length } = hiddenParts(bodyHtml);
+  if (length > 0) return strings.editor.makesCards(length);
+  if (!/<table/i.test(bodyHtml) && bodyText(bodyHtml) === '') return strings.notions.noBody;
+}
+
+/** A notion's body, under word of how many cards it makes or that it is empty. */
+export function NotionBody({ bodyHtml, ...props }: Props): ReactNode {
+  const isAsked = props.asked !== undefined;
+  const caption = useMemo(
+    () => (bodyHtml === undefined || isAsked ? undefined : captionOf(bodyHtml)),
+    [bodyHtml, isAsked],
+  );
   return (
     <View style={styles.body}>
-      {notion && !hasBody(notion) && (
-        <Text tone="pencil" style={styles.none}>
-          {strings.notions.noBody}
+      {caption && (
+        <Text variant="small" tone="pencil" centered={props.centered} style={styles.caption}>
+          {caption}
         </Text>
       )}
-      <RichTextView html={notion?.bodyHtml ?? ''} ground={ground} />
+      <RichTextView html={bodyHtml ?? ''} {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  none: { paddingHorizontal: space.l, paddingTop: space.m },
+  caption: { paddingHorizontal: space.l, paddingTop: space.m },
 });

@@ -92,7 +92,9 @@ test('the page may navigate nowhere', async () => {
 
 test('the toolbar shows the active formats and sends commands', async () => {
   await write('A', '');
-  await act(() => page.send({ type: 'cursor', cursor: { formats: ['bold'], inTable: false } }));
+  await act(() =>
+    page.send({ type: 'cursor', cursor: { formats: ['bold'], inTable: false, hideChoices: [] } }),
+  );
   expect(screen.getByRole('button', { name: 'Bold' })).toBeSelected();
   await tap('Table');
   await tap('More columns');

@@ -37,7 +37,13 @@ export function NotionForm({ id, from, title, start }: Props): ReactNode {
   const { data: categories = [] } = useCategoriesQuery();
   const form = useNotionForm(id, start);
   const editor = useRef<RichTextEditorHandle>(null);
-  const [cursor, setCursor] = useState<Cursor>({ formats: [], inTable: false });
+  const [cursor, setCursor] = useState<Cursor>({
+    formats: [],
+    inTable: false,
+    hideChoices: [],
+    canUndo: false,
+    canRedo: false,
+  });
   const [formula, setFormula] = useState<Formula | null>(null);
 
   function send(command: Command): void {

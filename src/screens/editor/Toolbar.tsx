@@ -1,27 +1,30 @@
 import Bold from 'lucide-react-native/icons/bold';
+import Code from 'lucide-react-native/icons/code';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heading1 from 'lucide-react-native/icons/heading-1';
 import Heading2 from 'lucide-react-native/icons/heading-2';
 import Italic from 'lucide-react-native/icons/italic';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Quote from 'lucide-react-native/icons/quote';
+import Redo from 'lucide-react-native/icons/redo-2';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Table from 'lucide-react-native/icons/table';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { keepsFocus } from '../../components/accessibility';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import type { Glyph } from '../../components/Icon';
 import {
-  FORMATS,
   TABLE_EDITS,
   type Command,
   type Cursor,
   type Format,
 } from '../../components/RichText/protocol';
-import { themedStyles } from '../../components/theme';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
+import { HideOffer } from './HideOffer';
+import { Strip } from './Strip';
 import { TableSizeSheet } from './TableSizeSheet';
 
 const GLYPHS: Record<Format, Glyph> = {
@@ -32,23 +35,8 @@ const GLYPHS: Record<Format, Glyph> = {
   bulletList: List,
   orderedList: ListOrdered,
   blockquote: Quote,
+  code: Code,
 };
-
-function Strip({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
-  const styles = useStyles();
-  return (
-    <View role="toolbar" aria-label={label} {...keepsFocus} style={styles.strip}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.tools}
-      >
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
 
 interface Props {
   cursor: Cursor;
@@ -57,9 +45,38 @@ interface Props {
 
 export function Toolbar({ cursor, send }: Props): ReactNode {
   const [sizingTable, setSizingTable] = useState(false);
+  // The offer belongs to one cursor, and ends when the page reports another.
+  const [offeredAt, setOfferedAt] = useState<Cursor>();
+  const offering = offeredAt === cursor;
+  const [narrowest, ...wider] = cursor.hideChoices;
+
+  function hide(): void {
+    const isPlain = narrowest?.scope === 'here' && wider.length === 0;
+    if (isPlain) send({ type: 'hide', scope: 'here' });
+    else setOfferedAt(offering ? undefined : cursor);
+  }
+
+  const formatButton = (format: Format): ReactNode => (
+    <IconButton
+      label={strings.editor.formats[format]}
+      glyph={GLYPHS[format]}
+      choice={{ role: 'toggle', chosen: cursor.formats.includes(format) }}
+      onPress={() => send({ type: 'format', format })}
+    />
+  );
+
   return (
     <>
-      {cursor.inTable && (
+      {offering && (
+        <HideOffer
+          choices={cursor.hideChoices}
+          onChoose={scope => {
+            setOfferedAt(undefined);
+            send({ type: 'hide', scope });
+          }}
+        />
+      )}
+      {cursor.inTable && !offering && (
         <Strip label={strings.editor.table}>
           {TABLE_EDITS.map(edit => (
             <Button
@@ -71,27 +88,55 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
           ))}
         </Strip>
       )}
-      <Strip label={strings.editor.toolbar}>
-        {FORMATS.map(format => (
+      <Strip
+        label={strings.editor.toolbar}
+        start={
           <IconButton
-            key={format}
-            label={strings.editor.formats[format]}
-            glyph={GLYPHS[format]}
-            choice={{ role: 'toggle', chosen: cursor.formats.includes(format) }}
-            onPress={() => send({ type: 'format', format })}
+            label={strings.editor.undo}
+            glyph={Undo}
+            disabled={!cursor.canUndo}
+            onPress={() => send({ type: 'undo' })}
           />
-        ))}
+        }
+        end={
+          <>
+            <IconButton
+              label={strings.editor.math}
+              glyph={Sigma}
+              onPress={() => send({ type: 'openFormula' })}
+            />
+            <Button
+              kind={narrowest?.hidden ? 'primary' : 'quiet'}
+              label={strings.editor.hide}
+              glyph={EyeOff}
+              choice={{ role: 'toggle', chosen: narrowest?.hidden ?? false }}
+              onPress={hide}
+              style={styles.hide}
+            />
+          </>
+        }
+      >
+        {cursor.canRedo && (
+          <IconButton
+            label={strings.editor.redo}
+            glyph={Redo}
+            onPress={() => send({ type: 'redo' })}
+          />
+        )}
+        {formatButton('bold')}
+        {formatButton('bulletList')}
         <IconButton
           label={strings.editor.table}
           glyph={Table}
           disabled={cursor.inTable}
           onPress={() => setSizingTable(true)}
         />
-        <IconButton
-          label={strings.editor.math}
-          glyph={Sigma}
-          onPress={() => send({ type: 'openFormula' })}
-        />
+        {formatButton('italic')}
+        {formatButton('orderedList')}
+        {formatButton('heading1')}
+        {formatButton('heading2')}
+        {formatButton('blockquote')}
+        {formatButton('code')}
       </Strip>
       {sizingTable && (
         <TableSizeSheet
@@ -103,7 +148,4 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  strip: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
-  tools: { flexGrow: 1, justifyContent: 'space-around', paddingVertical: space.xs },
-}));
+const styles = StyleSheet.create({ hide: { gap: space.xs, paddingHorizontal: space.s } });

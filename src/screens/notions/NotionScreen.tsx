@@ -81,7 +81,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
           notion ? (
             <>
               <Details notion={notion} />
-              <NotionBody notion={notion} />
+              <NotionBody bodyHtml={notion.bodyHtml} />
             </>
           ) : (
             !removal.isSuccess && <Missing title={strings.notions.missing} />

@@ -56,7 +56,11 @@ export function Flashcard({ title, category, notion, revealed, onReveal }: Props
         </BodyHeader>
       )}
       <View aria-hidden={!revealed} style={styles.back}>
-        <NotionBody ground="surface" notion={revealed ? notion.data : null} />
+        <NotionBody
+          ground="surface"
+          centered
+          bodyHtml={revealed ? notion.data?.bodyHtml : undefined}
+        />
       </View>
       {!revealed && (
         <ScrollView

@@ -1,4 +1,4 @@
-import { number } from './counting';
+import { cardCount, number } from './counting';
 
 export const editor = {
   newTitle: 'New notion',
@@ -29,9 +29,35 @@ export const editor = {
     bulletList: 'Bullet list',
     orderedList: 'Numbered list',
     blockquote: 'Blockquote',
+    code: 'Code',
   },
+  undo: 'Undo',
+  redo: 'Redo',
+  hide: 'Hide',
+  whatToHide: 'What to hide',
+  hideScopes: {
+    here: 'This word',
+    cell: 'This cell',
+    column: 'Whole column',
+    item: 'This item',
+    items: 'Every item',
+  },
+  unhideScopes: {
+    here: 'Unhide this',
+    cell: 'Unhide cell',
+    column: 'Unhide column',
+    item: 'Unhide item',
+    items: 'Unhide every item',
+  },
+  nothingToHide: 'Select words or a formula, then tap Hide. Each hidden part becomes a card.',
+  cards: cardCount,
+  makesCards: (count: number): string => `Makes ${cardCount(count)}, one for each hidden part.`,
+  askedPart: 'The part to recall',
+  coveredPart: 'Another hidden part',
+  linkNotOpened: 'No app on this device opens that link.',
   table: 'Table',
   tableEdits: {
+    nextCell: 'Next cell',
     addRow: 'Add row',
     addColumn: 'Add column',
     removeRow: 'Remove row',

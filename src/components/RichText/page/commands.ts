@@ -1,8 +1,25 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
+import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
 import { FORMATS, type Command, type Cursor, type Format, type TableEdit } from '../protocol';
-import { closeFormula, openFormula, setFormula } from './formulaEditing';
+import { hideChoices, toggleHidden } from './hiding/hide';
+import { closeFormula, openFormula, setFormula } from './math/formulaEditing';
 
-const CHANGES: Record<Format | TableEdit, (chain: ChainedCommands) => ChainedCommands> = {
+/** An empty line becomes a block of code. Anywhere else, code is a format like bold. */
+function toggleCode(chain: ChainedCommands, editor: Editor): ChainedCommands {
+  const { empty, $from } = editor.state.selection;
+  const startsBlock = empty && $from.depth === 1 && $from.parent.childCount === 0;
+  return startsBlock || editor.isActive('codeBlock') ? chain.toggleCodeBlock() : chain.toggleCode();
+}
+
+/** Goes to the end of the next cell's text, so that typing cannot replace it. */
+const nextCell = (chain: ChainedCommands, editor: Editor): ChainedCommands =>
+  (editor.can().goToNextCell() ? chain : chain.addRowAfter())
+    .goToNextCell()
+    .command(({ tr, commands }) => commands.setTextSelection(tr.selection.to));
+
+type Change = (chain: ChainedCommands, editor: Editor) => ChainedCommands;
+
+const CHANGES: Record<Format | TableEdit, Change> = {
   heading1: chain => chain.toggleHeading({ level: 1 }),
   heading2: chain => chain.toggleHeading({ level: 2 }),
   bold: chain => chain.toggleBold(),
@@ -10,6 +27,8 @@ const CHANGES: Record<Format | TableEdit, (chain: ChainedCommands) => ChainedCom
   bulletList: chain => chain.toggleBulletList(),
   orderedList: chain => chain.toggleOrderedList(),
   blockquote: chain => chain.toggleBlockquote(),
+  code: toggleCode,
+  nextCell,
   addRow: chain => chain.addRowAfter(),
   addColumn: chain => chain.addColumnAfter(),
   removeRow: chain => chain.deleteRow(),
@@ -20,12 +39,19 @@ const CHANGES: Record<Format | TableEdit, (chain: ChainedCommands) => ChainedCom
 const isActive = (editor: Editor, format: Format): boolean =>
   format.startsWith('heading')
     ? editor.isActive('heading', { level: Number(format.at(-1)) })
-    : editor.isActive(format);
+    : editor.isActive(format) || (format === 'code' && editor.isActive('codeBlock'));
 
 export const cursorOf = (editor: Editor): Cursor => ({
   formats: FORMATS.filter(format => isActive(editor, format)),
   inTable: editor.isActive('table'),
+  hideChoices: hideChoices(editor.state),
+  canUndo: undoDepth(editor.state) > 0,
+  canRedo: redoDepth(editor.state) > 0,
 });
+
+/** Starts a change that Undo takes back by itself, without the typing before it. */
+const step = (editor: Editor): ChainedCommands =>
+  editor.chain().command(({ tr }) => Boolean(closeHistory(tr)));
 
 export function runCommand(editor: Editor, command: Command): void {
   switch (command.type) {
@@ -36,18 +62,24 @@ export function runCommand(editor: Editor, command: Command): void {
     case 'closeFormula':
       closeFormula(editor, command.keep);
       break;
+    case 'undo':
+    case 'redo':
+      editor.commands[command.type]();
+      break;
+    case 'hide':
+      toggleHidden(editor, command.scope);
+      break;
     case 'format':
-      CHANGES[command.format](editor.chain()).run();
+      CHANGES[command.format](step(editor), editor).run();
       break;
     case 'editTable':
-      CHANGES[command.edit](editor.chain()).run();
+      CHANGES[command.edit](step(editor), editor).run();
       break;
     case 'insertTable':
       // After the selection: the table is an addition, and must not replace selected text.
-      editor
-        .chain()
+      step(editor)
         .setTextSelection(editor.state.selection.to)
-        .insertTable({ rows: command.rows, cols: command.columns, withHeaderRow: false })
+        .insertTable({ rows: command.rows, cols: command.columns, withHeaderRow: command.rows > 1 })
         .run();
       break;
   }

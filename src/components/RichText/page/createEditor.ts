@@ -7,9 +7,14 @@ import { EditorState, Plugin } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import { StarterKit } from '@tiptap/starter-kit';
 import { strings } from '../../../shared/strings';
-import { closeFormula, openFormula, selectedFormula } from './formulaEditing';
+import { codeNodes } from './codeNodes';
+import { Cover } from './hiding/covers';
+import { Hidden } from './hiding/parts';
+import { pastedParts } from './hiding/pastedParts';
+import { typingAtEdges } from './hiding/typing';
 import { limits } from './limits';
-import { formulaOf, mathNodes } from './mathNodes';
+import { closeFormula, openFormula, selectedFormula } from './math/formulaEditing';
+import { formulaOf, mathNodes } from './math/mathNodes';
 import { pasteExtensions } from './paste/extensions';
 import { tableNodes } from './tableNodes';
 
@@ -34,7 +39,7 @@ const blockDirection = new Plugin({
 const NotionBehaviour = Extension.create({
   name: 'notion',
   priority: 1000,
-  addProseMirrorPlugins: () => [limits, blockDirection],
+  addProseMirrorPlugins: () => [limits, blockDirection, pastedParts, typingAtEdges],
   addKeyboardShortcuts: () => ({
     Enter: ({ editor }) => {
       if (!selectedFormula(editor.state)) return false;
@@ -49,12 +54,15 @@ export function createEditor(element: HTMLElement): Editor {
     element,
     editable: false,
     extensions: [
-      StarterKit.configure({ link: false }),
+      StarterKit.configure({ link: false, code: false, codeBlock: false }),
       Placeholder.configure({
         placeholder: ({ editor: { isEmpty } }) => (isEmpty ? strings.editor.bodyPlaceholder : ''),
       }),
       Subscript,
       Superscript,
+      Hidden,
+      Cover,
+      ...codeNodes,
       ...tableNodes,
       ...mathNodes,
       ...pasteExtensions,
@@ -71,8 +79,12 @@ export function createEditor(element: HTMLElement): Editor {
         return true;
       },
     },
-    onFocus: () => closeFormula(editor, true),
   });
+  // Going back to the text keeps an open formula. Focus alone does not say so: a phone gives the
+  // page the focus while Cancel is still on its way.
+  for (const action of ['mousedown', 'keydown', 'beforeinput', 'paste', 'cut', 'drop']) {
+    element.addEventListener(action, () => closeFormula(editor, true), { capture: true });
+  }
   return editor;
 }
 

@@ -4,7 +4,9 @@ import { listen, send } from './bridge';
 import { runCommand } from './commands';
 import { parseBody } from './content';
 import { createEditor, showDocument } from './createEditor';
-import { forgetFormula } from './formulaEditing';
+import { covered } from './hiding/covers';
+import { forgetFormula } from './math/formulaEditing';
+import { layOut, relayInput, scrollToAsked } from './reading';
 import { createReporter, type Reporter } from './reporter';
 
 const editor = createEditor(document.body);
@@ -13,36 +15,34 @@ let shown: PageDocument | undefined;
 
 function applyLook({ scheme, ground, textScale }: Look): void {
   const { style } = document.documentElement;
-  style.background = palettes[scheme][ground];
+  style.setProperty('--ground', palettes[scheme][ground]);
   style.font = `${textScale * 100}% ${CSS_SERIF}`;
   for (const [name, color] of Object.entries(palettes[scheme]))
     style.setProperty(`--${name}`, color);
 }
 
-/** A keyboard can scroll only what it can focus. */
-function markScrollers(): void {
-  if (editor.isEditable) return;
-  const scrollers = [...document.querySelectorAll<HTMLElement>('.scrolls')];
-  for (const wide of scrollers.filter(box => box.scrollWidth > box.clientWidth)) wide.tabIndex = 0;
-}
-
-function show({ html, editable }: PageDocument): void {
-  if (!editable && shown?.editable === false && shown.html === html) return;
-  shown = { html, editable };
+function show(next: PageDocument): void {
+  const { html, editable, asked } = next;
+  if (!editable && JSON.stringify(next) === JSON.stringify(shown)) return;
+  const isSameCard = asked && shown?.html === html && shown.asked?.part === asked.part;
+  shown = next;
   reporter?.stop();
   reporter = undefined;
   forgetFormula();
-  showDocument(editor, parseBody(html, editor.schema), editable);
-  scrollTo(0, 0);
+  const doc = parseBody(html, editor.schema);
+  layOut(doc, next);
+  showDocument(editor, asked ? covered(doc, asked) : doc, editable);
+  if (!isSameCard) scrollTo(0, 0);
+  scrollToAsked();
   if (editable) reporter = createReporter(editor, html);
   reporter?.report();
-  requestAnimationFrame(markScrollers);
 }
 
+relayInput(() => !editor.isEditable);
 editor.on('transaction', () => reporter?.report());
 
 addEventListener('resize', () => {
-  markScrollers();
+  scrollToAsked();
   // The keyboard has opened, and may have covered the cursor.
   if (editor.isFocused && editor.isEditable) editor.commands.scrollIntoView();
 });

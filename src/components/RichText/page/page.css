@@ -1,8 +1,10 @@
 @import 'katex/dist/katex.css';
+@import './hiding/hiding.css';
 @import './paste/paste.css';
 
 html {
   --grid: color-mix(in srgb, var(--pencil) 45%, transparent);
+  background: var(--ground);
   color-scheme: light dark;
   -webkit-text-size-adjust: 100%;
 }
@@ -21,6 +23,15 @@ body {
   padding: 12px 20px 24px;
   outline: none;
   overflow-wrap: break-word;
+}
+
+.short .tiptap {
+  display: grid;
+  grid-template-columns: 100%;
+  align-content: center;
+  font-size: 1.45em;
+  line-height: 1.35;
+  text-align: center;
 }
 
 .tiptap > :first-child {
@@ -73,10 +84,24 @@ blockquote {
   border: 0;
 }
 
-:is(code, .invalid) {
+:is(code, .source) {
   font:
     0.85em ui-monospace,
     monospace;
+}
+
+pre {
+  margin: 0 0 0.6em;
+  padding: 0.5em 0.7em;
+  border: 1px solid var(--rule);
+  border-radius: 8px;
+  tab-size: 4;
+}
+
+:not(pre) > code {
+  padding: 0.1em 0.25em;
+  border-radius: 4px;
+  background: color-mix(in srgb, var(--rule) 60%, transparent);
 }
 
 hr {
@@ -85,9 +110,34 @@ hr {
 }
 
 .scrolls {
+  display: flex;
   max-width: 100%;
   overflow: auto hidden;
   scrollbar-width: thin;
+}
+
+.scrolls > * {
+  flex-grow: 1;
+}
+
+/* It lies over the edge and takes no room, so showing it changes no size. */
+.has-more::after {
+  content: '›';
+  content: '›' / '';
+  position: sticky;
+  inset-inline-end: 0;
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 20px;
+  margin-inline-start: -20px;
+  background: var(--ground);
+  box-shadow:
+    0 0 0 4px var(--ground),
+    0 0 10px 10px var(--ground);
+  color: var(--accent);
+  font: 700 24px/1 system-ui;
+  pointer-events: none;
 }
 
 .table {
@@ -95,7 +145,6 @@ hr {
 }
 
 table {
-  min-width: 100%;
   /* Not collapsed borders, whose cost is rows times columns even where there are no cells. */
   border-spacing: 0;
   border: solid var(--grid);
@@ -151,9 +200,13 @@ div.formula {
   margin: 0;
 }
 
+.source {
+  color: var(--pencil);
+  overflow-wrap: anywhere;
+}
+
 .invalid {
   color: var(--danger);
-  overflow-wrap: anywhere;
 }
 
 [contenteditable='true'] .formula {
@@ -162,6 +215,10 @@ div.formula {
 
 [contenteditable='true'] .ProseMirror-selectednode {
   background: var(--wash);
+}
+
+.ProseMirror-gapcursor::after {
+  border-color: var(--accent) !important;
 }
 
 .is-editor-empty:first-child::before {

@@ -1,8 +1,9 @@
 import { Node } from '@tiptap/core';
 import type { Node as DocNode, Schema } from '@tiptap/pm/model';
-import { MATH_TYPES } from '../../../models/body/html';
-import type { Formula } from '../protocol';
-import { drawFormula } from './drawFormula';
+import { MATH_TYPES } from '../../../../models/body/html';
+import type { Formula } from '../../protocol';
+import { partAttribute } from '../hiding/parts';
+import { formulaView } from './formulaView';
 
 function mathNode(block: boolean): Node {
   const type = block ? MATH_TYPES.block : MATH_TYPES.inline;
@@ -13,16 +14,18 @@ function mathNode(block: boolean): Node {
     atom: true,
     addAttributes: () => ({
       latex: { default: '', parseHTML: element => element.dataset.latex, rendered: false },
+      ...(block && partAttribute),
     }),
     parseHTML: () => [{ tag: `[data-type="${type}"]`, priority: 60 }],
-    renderHTML: ({ node }) => [
+    renderHTML: ({ node, HTMLAttributes }) => [
       block ? 'div' : 'span',
-      { 'data-type': type, 'data-latex': node.attrs.latex },
+      { 'data-type': type, 'data-latex': node.attrs.latex, ...HTMLAttributes },
     ],
     renderText: ({ node }) => node.attrs.latex,
     addNodeView:
       () =>
-      ({ node }) => ({ dom: drawFormula({ latex: node.attrs.latex, block }) }),
+      ({ node }) =>
+        formulaView({ latex: node.attrs.latex, block }, node.attrs.part),
   });
 }
 
@@ -31,5 +34,7 @@ export const mathNodes: Node[] = [mathNode(false), mathNode(true)];
 export const formulaOf = ({ type, attrs, isBlock }: DocNode): Formula | null =>
   type.name.endsWith('Math') ? { latex: attrs.latex, block: isBlock } : null;
 
-export const nodeOf = ({ latex, block }: Formula, schema: Schema): DocNode =>
-  schema.node(block ? 'blockMath' : 'inlineMath', { latex });
+export const nodeOf = ({ latex, block }: Formula, part: string | null, schema: Schema): DocNode =>
+  block
+    ? schema.node('blockMath', { latex, part })
+    : schema.node('inlineMath', { latex }, [], part ? [schema.mark('hidden', { part })] : []);

@@ -1,7 +1,7 @@
 import katex from 'katex';
 import 'katex/contrib/mhchem';
-import { MAX_FORMULA_LENGTH } from '../../../models/limits';
-import type { Formula } from '../protocol';
+import { MAX_FORMULA_LENGTH } from '../../../../models/limits';
+import type { Formula } from '../../protocol';
 
 const KATEX_EXPANSIONS = 1000;
 const MAX_EXPANDED_LENGTH = 100_000;
@@ -24,16 +24,13 @@ function typeset(element: HTMLElement, { latex, block }: Formula): void {
   });
 }
 
-/** The typeset formula or, if that fails for any reason, its source in red. */
-export function drawFormula(formula: Formula): HTMLElement {
-  const element = document.createElement(formula.block ? 'div' : 'span');
-  element.className = 'formula scrolls';
-  element.dir = 'ltr';
+/** Fills the element with the typeset formula or, if that fails for any reason, its source in red. */
+export function drawFormula(element: HTMLElement, formula: Formula): void {
+  element.className = '';
   try {
     typeset(element, formula);
   } catch {
-    element.classList.add('invalid');
+    element.className = 'source invalid';
     element.textContent = formula.latex;
   }
-  return element;
 }

@@ -1,0 +1,163 @@
+import { blockMath, inlineMath, notion, tableOf } from '../test/records.mjs';
+import { expect, test } from './test.mjs';
+
+const hidden = (id, html) => `<span data-hidden="${id}">${html}</span>`;
+const CAPITALS = tableOf([
+  ['Country', 'Capital'],
+  ['France', 'Paris'],
+  ['Peru', 'Lima'],
+  ['India', 'New Delhi'],
+  ['Kenya', 'Nairobi'],
+]).replace(/<td>(<p>(Country|Capital)<\/p>)<\/td>/g, '<th>$1</th>');
+
+async function edit(app, bodyHtml) {
+  await app.seed({ notions: [notion('Facts', { bodyHtml })] });
+  await app.openNotion('Facts');
+  await app.press('Edit');
+  await expect(app.body).toBeVisible();
+}
+
+/** Selects `words` or, with an offset, puts the cursor that far into them. */
+async function select(app, words, offset) {
+  await app.body.focus();
+  await app.body.evaluate(
+    async (body, [words, offset]) => {
+      const texts = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
+      while (texts.nextNode() && !texts.currentNode.data.includes(words));
+      const text = texts.currentNode;
+      const at = text.data.indexOf(words);
+      getSelection().setBaseAndExtent(
+        text,
+        at + (offset ?? 0),
+        text,
+        at + (offset ?? words.length),
+      );
+      document.dispatchEvent(new Event('selectionchange'));
+    },
+    [words, offset],
+  );
+}
+
+const partsIn = app => app.body.locator('[data-hidden]');
+const idsIn = app => partsIn(app).evaluateAll(all => all.map(part => part.dataset.hidden));
+
+test('three taps make four cards of a table, and its header stays', async ({ app }) => {
+  await edit(app, CAPITALS);
+  await app.body.getByText('Lima').click();
+  await app.press('Hide', 'Whole column');
+  await expect(partsIn(app)).toHaveText(['Paris', 'Lima', 'New Delhi', 'Nairobi']);
+  expect(new Set(await idsIn(app)).size).toBe(4);
+  await expect(app.body).toBeFocused();
+
+  await app.press('Hide', 'Unhide column');
+  await expect(partsIn(app)).toHaveCount(0);
+  await app.press('Undo');
+  await expect(partsIn(app)).toHaveCount(4);
+  await app.save();
+  await expect(app.text('Makes 4 cards, one for each hidden part.')).toBeVisible();
+  await expect(app.article.locator('[data-hidden]')).toHaveCount(4);
+});
+
+test('every item becomes a card, and one that was hidden keeps its id', async ({ app }) => {
+  await edit(
+    app,
+    `<ol><li><p>Prophase</p><ul><li><p>condense</p></li></ul></li><li><p>${hidden('aaaaaaaa', 'Meta')}phase <strong>plate</strong></p></li><li><p></p></li></ol>`,
+  );
+  await select(app, 'Prophase', 2);
+  await app.press('Hide', 'Every item');
+  await expect(partsIn(app)).toHaveText(['Prophase', 'Metaphase plate']);
+  expect((await idsIn(app))[1]).toBe('aaaaaaaa');
+});
+
+test('Hide takes the selection or the word at the cursor, and gives it back', async ({ app }) => {
+  await edit(app, '<p>The Krebs cycle makes ATP.</p><pre><code>git rebase</code></pre><p></p>');
+  await select(app, ' Krebs cycle ');
+  await app.press('Hide');
+  await expect(partsIn(app)).toHaveCount(1);
+  await select(app, 'ATP', 3);
+  await app.press('Hide');
+  await expect(partsIn(app)).toHaveCount(2);
+  await select(app, 'rebase');
+  await app.press('Hide');
+  await expect.poll(() => partsIn(app).allTextContents()).toEqual(['Krebs cycle', 'ATP', 'rebase']);
+
+  await select(app, 'Krebs', 2);
+  await expect(app.button('Hide')).toHaveAttribute('aria-pressed', 'true');
+  await app.press('Hide');
+  await expect(partsIn(app)).toHaveText(['ATP', 'rebase']);
+});
+
+test('with nothing to hide, Hide says how it works', async ({ app }) => {
+  await app.startNotion('Empty');
+  await app.press('Hide');
+  await expect(app.text(/Each hidden part becomes a card/)).toBeVisible();
+});
+
+test('a formula keeps its card through a correction and a change of layout', async ({ app }) => {
+  await edit(app, `<p>Ohm: ${hidden('aaaaaaaa', inlineMath('V=I'))}</p>`);
+  await app.body.locator('.formula').click();
+  await app.field('LaTeX').fill('V=IR');
+  await app.choose('Block');
+  await app.press('Done');
+  await app.save();
+  expect((await app.downloadBackup()).notions[0].bodyHtml).toBe(
+    `<p>Ohm: </p>${blockMath('V=IR').replace('">', '" data-hidden="aaaaaaaa">')}`,
+  );
+});
+
+test('a part keeps its id while it is corrected or retyped', async ({ app, page }) => {
+  const { keyboard } = page;
+  await edit(app, `<p>${hidden('aaaaaaaa', 'Lyo')}</p><p>In ${hidden('bbbbbbbb', 'Goa')}.</p>`);
+  await select(app, 'Lyo', 3);
+  await keyboard.type('n is French');
+  await select(app, 'Lyon', 0);
+  await keyboard.type('Old ');
+  await expect(app.body.locator('p').first()).toHaveText('Old Lyon is French');
+  await expect(partsIn(app)).toHaveText(['Lyon', 'Goa']);
+
+  await select(app, 'Lyon');
+  await keyboard.type('Le Mans');
+  await select(app, 'Goa', 3);
+  for (let letters = 3; letters > 0; letters--) await keyboard.press('Backspace');
+  await keyboard.type('New Delhi');
+  await expect(partsIn(app)).toHaveText(['Le Mans', 'New Delhi']);
+  expect(await idsIn(app)).toEqual(['aaaaaaaa', 'bbbbbbbb']);
+});
+
+test('a part that is moved keeps its id, and a copy gets another', async ({ app, page }) => {
+  const { keyboard } = page;
+  await edit(app, `<p>Cut ${hidden('aaaaaaaa', 'Paris')} here</p><p>To there</p>`);
+  await select(app, 'Paris');
+  await keyboard.press('Control+x');
+  await select(app, 'there', 0);
+  await keyboard.press('Control+v');
+  await expect(app.body.locator('p')).toHaveText(['Cut here', 'To Paristhere']);
+  expect(await idsIn(app)).toEqual(['aaaaaaaa']);
+
+  await select(app, 'Cut', 0);
+  await keyboard.press('Control+v');
+  await expect(partsIn(app)).toHaveCount(2);
+  const [copy, original] = await idsIn(app);
+  expect(original).toBe('aaaaaaaa');
+  expect(copy).not.toBe(original);
+});
+
+test('a row that is moved keeps its card, and a copy of it is a new one', async ({ app, page }) => {
+  const { keyboard } = page;
+  const row = ['Peru', hidden('aaaaaaaa', 'Lima')];
+  await edit(app, tableOf([row, ['', ''], ['', '']]));
+  const cells = app.body.locator('td');
+  await app.drag(await app.centerOf(cells.nth(0)), [180, 0]);
+  await expect(app.body.locator('.selectedCell')).toHaveCount(2);
+  await keyboard.press('Control+x');
+  for (const index of [4, 2]) {
+    await cells.nth(index).click();
+    await expect(app.body.locator('.selectedCell')).toHaveCount(0);
+    await keyboard.press('Control+v');
+    await expect(cells.nth(index)).toHaveText('Peru');
+  }
+  await expect(cells).toHaveText(['', '', 'Peru', 'Lima', 'Peru', 'Lima']);
+  const [copy, moved] = await idsIn(app);
+  expect(moved).toBe('aaaaaaaa');
+  expect(copy).not.toBe(moved);
+});

@@ -1,0 +1,40 @@
+import type { Editor } from '@tiptap/core';
+import { closeHistory } from '@tiptap/pm/history';
+import type { Node } from '@tiptap/pm/model';
+import { Selection, TextSelection, type EditorState } from '@tiptap/pm/state';
+import type { HideChoice, HideScope } from '../../protocol';
+import { isHiddenMark, newPartId, runsIn, setPart, type Span } from './parts';
+import { scopesAt } from './scopes';
+
+const isHidden = (doc: Node, spans: Span[]): boolean =>
+  spans.every(span => runsIn(doc, span).every(run => run.part));
+
+export const hideChoices = (state: EditorState): HideChoice[] =>
+  Array.from(scopesAt(state), ([scope, spans]) => ({ scope, hidden: isHidden(state.doc, spans) }));
+
+/** Makes a card of each span in the scope or, if all are hidden already, shows them again. */
+export function toggleHidden({ state, view }: Editor, scope: HideScope): void {
+  const spans = scopesAt(state).get(scope);
+  if (!spans) return;
+  const change = closeHistory(state.tr);
+  const unhide = isHidden(state.doc, spans);
+  const taken = new Set<string | null>([null]);
+
+  for (const span of spans) {
+    // A part that grows keeps its id, and with it its history.
+    const grown = runsIn(state.doc, span).find(run => !taken.has(run.part))?.part;
+    const part = unhide ? null : (grown ?? newPartId());
+    taken.add(part);
+    setPart(change, span, part);
+  }
+
+  // The selection would paint over the result, and the next letter would replace it.
+  const { $to, empty } = change.selection;
+  if (!empty && $to.parent.inlineContent) change.setSelection(new TextSelection($to));
+  else if (!empty && !change.doc.resolve($to.pos).nodeBefore?.isAtom) {
+    change.setSelection(Selection.near($to, -1));
+  }
+  const { $from } = change.selection;
+  if (!empty) change.setStoredMarks($from.marks().filter(mark => !isHiddenMark(mark)));
+  view.dispatch(change);
+}
