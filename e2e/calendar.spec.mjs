@@ -94,6 +94,15 @@ test.describe('with other digits, a day ahead of UTC', () => {
   });
 });
 
+test.describe('where years are counted otherwise', () => {
+  test.use({ locale: 'th-TH' });
+
+  test('the labels are Gregorian, like the grid', async ({ app }) => {
+    await app.open('/');
+    await expect(app.text('มีนาคม 2027')).toBeVisible();
+  });
+});
+
 for (const path of ['/day/2027-02-30', '/notions/gone', '/notions/gone/edit', '/quiz/gone']) {
   test(`${path} says that nothing is there`, async ({ app }) => {
     await app.open(path);

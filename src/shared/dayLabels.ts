@@ -1,14 +1,21 @@
 import type { Day } from './days';
 
+/**
+ * The grid is Gregorian, so its labels must be too, whatever the locale prefers. The tag says so,
+ * since Hermes hands the `calendar` option to iOS under a name that iOS does not know.
+ */
+function gregorianLocale(): string {
+  const [language] = new Intl.DateTimeFormat().resolvedOptions().locale.split(/-u-|@/);
+  return `${language}-u-ca-gregory`;
+}
+
+let locale: string | undefined;
+
 function labeller(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   let format: Intl.DateTimeFormat | undefined;
   return day => {
-    // The grid is Gregorian, so its labels must be too, whatever the locale prefers.
-    format ??= new Intl.DateTimeFormat(undefined, {
-      ...options,
-      calendar: 'gregory',
-      timeZone: 'UTC',
-    });
+    locale ??= gregorianLocale();
+    format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     return format.format(new Date(day));
   };
 }

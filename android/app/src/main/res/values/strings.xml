@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">NotesQuizLearning</string>
+    <string name="app_name">Notes Quiz Learning</string>
 </resources>
