@@ -55,6 +55,29 @@ test('categories are created, renamed and dragged into order', async ({ app, pag
   await expect(categoryRows(app)).toHaveText([/Maths/, /Tax/, /Art/, /Uncategorized/]);
 });
 
+test('of 1,000 categories few are drawn, and each can be reached', async ({ app, page }) => {
+  const categories = Array.from({ length: 1000 }, (_, at) => category(`Subject ${at}`));
+  await app.seed({ categories, notions: [...fill(categories[0], 1), ...fill(categories[987], 2)] });
+  async function find(role) {
+    expect(await page.getByRole(role).count()).toBeLessThan(60);
+    await app.press('Find…');
+    await app.field('Find a category').fill('987 subj');
+    await page.getByRole('dialog').getByRole(role).click();
+    await expect(page.getByRole(role, { name: 'Subject 987' })).toBeChecked();
+  }
+
+  await app.tab('Quiz');
+  await find('checkbox');
+  await expect(app.text('2 cards due')).toBeVisible();
+  await app.tab('Notions');
+  await find('radio');
+  await expect(app.rows).toHaveCount(2);
+
+  await app.press('Categories', 'Actions for Subject 5', 'Move to top');
+  await expect(categoryRows(app).first()).toHaveText(/^Subject 5/);
+  expect(await categoryRows(app).count()).toBeLessThan(100);
+});
+
 test('search narrows as it is typed, and follows edits and deletes', async ({ app }) => {
   const titles = ['C++ templates', 'Vitamin C', 'Crohn’s disease', 'Ménière disease'];
   await app.seed({

@@ -1,10 +1,13 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { Category } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 import { ColorDot } from './CategoryChip';
+import { CategoryChoices, CHOICES_SHOWN } from './CategoryChoices';
 import { Text } from '../Text';
 import { themedStyles } from '../theme';
+import { Button } from '../controls/Button';
+import { Sheet } from '../layout/Sheet';
 import { Touchable } from '../controls/Touchable';
 
 interface Props {
@@ -15,7 +18,7 @@ interface Props {
   onChange(ids: string[]): void;
 }
 
-/** "All" and a pill for each category. The parent lays them out. */
+/** "All" and a pill for each of the first categories, which the parent lays out. */
 export const CategoryFilter = memo(function CategoryFilter({
   categories,
   chosenIds,
@@ -23,13 +26,19 @@ export const CategoryFilter = memo(function CategoryFilter({
   onChange,
 }: Props): ReactNode {
   const styles = useStyles();
+  const [finding, setFinding] = useState(false);
 
   const toggled = (id: string): string[] => {
     if (!multiple) return [id];
     return chosenIds.includes(id) ? chosenIds.filter(other => other !== id) : [...chosenIds, id];
   };
 
-  return [undefined, ...categories].map(category => {
+  const first = categories.slice(0, CHOICES_SHOWN);
+  const rest = categories.slice(CHOICES_SHOWN);
+  // One that was found by name leads, where it is in view.
+  const found = rest.filter(({ id }) => chosenIds.includes(id));
+
+  const pills = [undefined, ...found, ...first].map(category => {
     const chosen = category ? chosenIds.includes(category.id) : chosenIds.length === 0;
     const name = category?.name ?? strings.all;
     return (
@@ -47,6 +56,28 @@ export const CategoryFilter = memo(function CategoryFilter({
       </Touchable>
     );
   });
+
+  return (
+    <>
+      {rest.length > 0 && (
+        <Button kind="quiet" label={strings.categories.more} onPress={() => setFinding(true)} />
+      )}
+      {pills}
+      {finding && (
+        <Sheet closesAtTop title={strings.categories.title} onClose={() => setFinding(false)}>
+          <CategoryChoices
+            categories={categories}
+            chosenIds={chosenIds}
+            multiple={multiple}
+            onChoose={id => {
+              setFinding(false);
+              onChange(toggled(id));
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
 });
 
 const useStyles = themedStyles(colors => ({

@@ -1,5 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -34,6 +35,13 @@ export function CategoryActions({ category, order, onMove, onClose }: Props): Re
     return (
       <Sheet closesAtTop title={name} onClose={onClose}>
         <View>
+          {place > 1 && (
+            <Row
+              label={strings.categories.moveToTop}
+              glyph={ArrowUpToLine}
+              onPress={() => onMove(0)}
+            />
+          )}
           <Row
             label={strings.categories.moveUp}
             glyph={ArrowUp}

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../../components/controls/Button';
@@ -13,6 +13,10 @@ import { Touchable } from '../../components/controls/Touchable';
 import { UNCATEGORIZED, type CountedCategory } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
+
+/** A list that can be dragged draws every row, in a time that grows faster than their number. */
+const MOST_DRAGGABLE = 50;
+const ROWS_ON_A_SCREEN = 12;
 
 function Summary({ category }: { category: CountedCategory }): ReactNode {
   const styles = useStyles();
@@ -36,7 +40,7 @@ interface Props extends PropsWithChildren {
   onActions(category: CountedCategory): void;
 }
 
-/** The learner's categories, which can be dragged, then Uncategorized, which cannot. */
+/** The learner's categories, which can be dragged while they are few, then Uncategorized. */
 export function CategoryList({
   categories,
   onReorder,
@@ -47,11 +51,55 @@ export function CategoryList({
   const styles = useStyles();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const builtIn = categories.find(({ id }) => id === UNCATEGORIZED);
+  const own = categories.filter(category => category !== builtIn);
+  const draggable = own.length <= MOST_DRAGGABLE;
+
+  const renderItem = ({ item }: { item: CountedCategory }): ReactElement => (
+    <View testID="category-row" style={[styles.row, !draggable && styles.fixedRow]}>
+      {draggable && (
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon glyph={GripVertical} size={20} tone="pencil" />
+          </View>
+        </Sortable.Handle>
+      )}
+      <Touchable label={null} onPress={() => onEdit(item)} style={styles.summary}>
+        <Summary category={item} />
+      </Touchable>
+      <IconButton
+        label={strings.categories.actions(item.name)}
+        glyph={Ellipsis}
+        onPress={() => onActions(item)}
+      />
+    </View>
+  );
+
+  const lastRow = builtIn && (
+    <View testID="category-row" style={[styles.row, !draggable && styles.fixedRow]}>
+      {draggable && <View style={styles.handle} />}
+      <View accessible style={styles.summary}>
+        <Summary category={builtIn} />
+      </View>
+    </View>
+  );
+
+  if (!draggable) {
+    return (
+      <FlatList
+        data={own}
+        renderItem={renderItem}
+        ListFooterComponent={lastRow}
+        initialNumToRender={ROWS_ON_A_SCREEN}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+      />
+    );
+  }
 
   return (
     <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
       <Sortable.Grid
-        data={categories.filter(category => category !== builtIn)}
+        data={own}
         keyExtractor={({ id }) => id}
         customHandle
         dragActivationDelay={0}
@@ -61,32 +109,9 @@ export function CategoryList({
         itemExiting={null}
         scrollableRef={scroller}
         onDragEnd={({ data }) => onReorder(data.map(({ id }) => id))}
-        renderItem={({ item }) => (
-          <View testID="category-row" style={styles.row}>
-            <Sortable.Handle>
-              <View testID="drag-handle" style={styles.handle}>
-                <Icon glyph={GripVertical} size={20} tone="pencil" />
-              </View>
-            </Sortable.Handle>
-            <Touchable label={null} onPress={() => onEdit(item)} style={styles.summary}>
-              <Summary category={item} />
-            </Touchable>
-            <IconButton
-              label={strings.categories.actions(item.name)}
-              glyph={Ellipsis}
-              onPress={() => onActions(item)}
-            />
-          </View>
-        )}
+        renderItem={renderItem}
       />
-      {builtIn && (
-        <View testID="category-row" style={styles.row}>
-          <View style={styles.handle} />
-          <View accessible style={styles.summary}>
-            <Summary category={builtIn} />
-          </View>
-        </View>
-      )}
+      {lastRow}
       {children}
     </Animated.ScrollView>
   );
@@ -101,6 +126,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.rule,
     backgroundColor: colors.paper,
   },
+  fixedRow: { paddingStart: space.s },
   handle: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
