@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const fromRoot = path => resolve(import.meta.dirname, path);
 const GUARDED_WASM = fromRoot('src/api/database/guardedWasm.web.ts');
@@ -43,9 +44,38 @@ function guardedSqlite() {
   };
 }
 
+const icon = (name, size, purpose) => ({
+  src: `/${name}.png`,
+  sizes: `${size}x${size}`,
+  type: 'image/png',
+  purpose,
+});
+
+/** The manifest, and the service worker that web/offline.ts registers. */
+const offline = VitePWA({
+  injectRegister: false,
+  includeManifestIcons: false,
+  manifest: {
+    id: '/',
+    name: 'Notes Quiz Learning',
+    short_name: 'Notes Quiz',
+    theme_color: '#f8f4eb',
+    background_color: '#f8f4eb',
+    icons: [icon('icon-192', 192), icon('icon-512', 512), icon('icon-maskable', 512, 'maskable')],
+  },
+  workbox: {
+    globPatterns: ['index.html', 'icon.svg', 'assets/**'],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    // The server's routes, and files. Every other address is a screen.
+    navigateFallbackDenylist: [/^\/(auth|sync|me|health)([/?]|$)/, /^[^?]*\.\w+(\?|$)/],
+  },
+});
+
 export default defineConfig({
   root: fromRoot('web'),
-  plugins: [react(), worklets],
+  plugins: [react(), worklets, offline],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],

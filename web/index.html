@@ -8,6 +8,9 @@
     />
     <title>Notes Quiz Learning</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <meta name="theme-color" content="#f8f4eb" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#191816" media="(prefers-color-scheme: dark)" />
     <style>
       html {
         color-scheme: light dark;
