@@ -149,3 +149,38 @@ test('a double tap on Save stores one notion', async ({ app }) => {
   await expect(app.button('Save')).toBeHidden();
   expect((await app.downloadBackup()).notions).toHaveLength(1);
 });
+
+test('a new table has a header, and "Next cell" walks it and adds a row', async ({ app, page }) => {
+  await app.startNotion('Cells');
+  await app.press('Table', 'Fewer rows', 'Fewer columns', 'Insert table');
+  for (const text of ['Noun', 'Plural', 'ox', 'oxen']) {
+    await expect(app.body).toBeFocused();
+    await page.keyboard.type(text);
+    await expect(app.body.locator('tr > *').filter({ hasText: text })).toHaveCount(1);
+    await app.press('Next cell');
+  }
+  await expect(app.body.locator('th')).toHaveText(['Noun', 'Plural']);
+  await expect(app.body.locator('td')).toHaveText(['ox', 'oxen', '', '']);
+
+  await app.press('Remove table');
+  await expect(app.body.locator('table')).toHaveCount(0);
+  await app.press('Undo');
+  await expect(app.body.locator('td')).toHaveText(['ox', 'oxen', '', '']);
+  await app.press('Redo');
+  await expect(app.body.locator('table')).toHaveCount(0);
+});
+
+test('Code formats words, and makes a block of an empty line', async ({ app, page }) => {
+  await app.startNotion('Code');
+  await page.keyboard.type('Run ');
+  for (const text of ['ls', '\n', 'if x:\n  y']) {
+    const wasOn = await app.button('Code').getAttribute('aria-pressed');
+    await app.press('Code');
+    await expect(app.button('Code')).not.toHaveAttribute('aria-pressed', wasOn);
+    await page.keyboard.type(text);
+  }
+  await app.save();
+  expect((await app.downloadBackup()).notions[0].bodyHtml).toBe(
+    '<p>Run <code>ls</code></p><pre><code>if x:\n  y</code></pre>',
+  );
+});

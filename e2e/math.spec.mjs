@@ -1,4 +1,4 @@
-import { blockMath, inlineMath, notion } from '../test/records.mjs';
+import { blockMath, inlineMath, notion, tableOf } from '../test/records.mjs';
 import { expect, test } from './test.mjs';
 
 test('a fraction is previewed as it is typed, and rendered in the view', async ({ app, page }) => {
@@ -90,4 +90,84 @@ test('runaway LaTeX is shown as source or clipped, and the rest renders', async 
   );
   expect(width).toBeLessThanOrEqual(390);
   expect(height).toBeLessThan(8000);
+});
+
+test('Cancel restores the formula though the page takes the focus first, as on a phone', async ({
+  app,
+}) => {
+  await app.startNotion('Cancel');
+  await app.insertFormula('x');
+  await app.body.locator('.formula').click();
+  await app.field('LaTeX').fill('y');
+  await expect(app.body.locator('annotation')).toHaveText('y');
+  await app.body.focus();
+  await app.press('Cancel');
+  await expect(app.body.locator('annotation')).toHaveText('x');
+});
+
+test('signs go in at the cursor, and wrap what is selected', async ({ app, page }) => {
+  await app.startNotion('Signs');
+  await app.press('Math');
+  await expect(app.field('LaTeX')).toBeFocused();
+  await app.press('Root', 'Pi');
+  await page.keyboard.type('r');
+  await app.press('Power');
+  await page.keyboard.type('2');
+  await expect(app.field('LaTeX')).toHaveValue('\\sqrt{\\pi r^{2}}');
+  await page.keyboard.press('Control+a');
+  await app.press('Fraction');
+  await page.keyboard.type('3');
+  await expect(app.body.locator('annotation')).toHaveText('\\frac{\\sqrt{\\pi r^{2}}}{3}');
+});
+
+test('Math over a selection drops nothing', async ({ app, page }) => {
+  await app.startNotion('Selection');
+  await page.keyboard.type('50% of ');
+  await app.insertFormula('x^2');
+  await page.keyboard.type('+1');
+  await page.keyboard.press('Shift+Home');
+  await app.press('Math');
+  await expect(app.field('LaTeX')).toHaveValue('\\text{50\\% of }x^2 +1');
+  await app.press('Done');
+  await expect(app.body).toBeFocused();
+
+  await page.keyboard.type('\nSecond line');
+  await page.keyboard.press('Control+a');
+  await app.insertFormula('y');
+  await expect(app.body.locator('annotation')).toHaveText([/50/, 'y']);
+  await expect(app.body).toContainText('Second line');
+});
+
+test('typing goes on right after a block formula, in a line and in a cell', async ({
+  app,
+  page,
+}) => {
+  const bodyHtml = `<p>First</p><p>Next</p>${tableOf([['Left', 'Right']])}`;
+  await app.seed({ notions: [notion('Blocks', { bodyHtml })] });
+  await app.openNotion('Blocks');
+  await app.press('Edit');
+  for (const line of ['Left', 'First']) {
+    await app.body.getByText(line).click();
+    await page.keyboard.press('End');
+    await app.insertFormula('x', 'Block');
+    await page.keyboard.type('so');
+  }
+  await app.save();
+  expect((await app.downloadBackup()).notions[0].bodyHtml).toBe(
+    bodyHtml.replace(/(First|Left)<\/p>/g, `$&${blockMath('x')}<p>so</p>`),
+  );
+});
+
+test('a body full of heavy formulas opens and saves', async ({ app, page }) => {
+  const bodyHtml = `<p>Start</p>${blockMath('\\frac12+'.repeat(499)).repeat(25)}`;
+  await app.seed({ notions: [notion('Heavy', { bodyHtml })] });
+  await app.openNotion('Heavy');
+  await app.press('Edit');
+  await app.body.getByText('Start').click();
+  await page.keyboard.type('ed');
+  await app.save();
+  await expect(app.article.locator('p').first()).toHaveText('Started');
+  const last = app.article.locator('.formula').last();
+  await last.evaluate(formula => formula.scrollIntoView());
+  await expect(last.locator('.katex')).toBeAttached();
 });
