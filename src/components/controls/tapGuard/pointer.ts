@@ -12,3 +12,6 @@ export const announceWait: (tap: Tap, tappedId: string) => void = () => undefine
 
 /** The props through which a control takes part in `announceWait`. */
 export const useWaitProps: (id: string) => object = () => ({});
+
+/** Whether a control was scrolled to since the last tap, which makes a tap on it deliberate. */
+export const wasScrolledTo: (id: string) => boolean = () => false;

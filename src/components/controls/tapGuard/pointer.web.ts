@@ -6,7 +6,9 @@ import { distance, DOUBLE_TAP_MS, DOUBLE_TAP_POINTS, type Point } from './tap';
 /** A program clicks on a whole pixel near a control's centre. */
 const ROUNDING = 2;
 
-const controls = new Map<Element, { id: string; setWaiting(waiting: boolean): void }>();
+const controls = new Map<string, { element: HTMLElement; setWaiting(waiting: boolean): void }>();
+/** How far each control was scrolled when it was first seen after the last tap. */
+const firstScrolls = new Map<string, number>();
 let frame = 0;
 
 const scrollOf = (element: Element | null): number =>
@@ -16,11 +18,7 @@ export const tapOf: typeof Twin.tapOf = event => {
   // A key makes a bare key event, or a click that counts no clicks.
   if (event instanceof KeyboardEvent) return undefined;
   const { pageX, pageY, detail } = event.nativeEvent as unknown as MouseEvent;
-  if (detail === 0) return undefined;
-  const control = event.currentTarget as unknown as HTMLElement;
-  const scroll = scrollOf(control);
-  const hasScrolled = (): boolean => control.offsetWidth > 0 && scrollOf(control) !== scroll;
-  return { x: pageX, y: pageY, at: event.timeStamp, hasScrolled };
+  return detail === 0 ? undefined : { x: pageX, y: pageY, at: event.timeStamp };
 };
 
 function centreOf(element: Element): Point {
@@ -35,24 +33,31 @@ export const announceWait: typeof Twin.announceWait = (tap, tappedId) => {
     const guarding = performance.now() < end;
     const reach = DOUBLE_TAP_POINTS + ROUNDING;
     flushSync(() =>
-      controls.forEach(({ id, setWaiting }, element) =>
-        setWaiting(guarding && id !== tappedId && distance(centreOf(element), tap) < reach),
-      ),
+      controls.forEach(({ element, setWaiting }, id) => {
+        if (!firstScrolls.has(id) && element.offsetWidth) firstScrolls.set(id, scrollOf(element));
+        setWaiting(guarding && id !== tappedId && distance(centreOf(element), tap) < reach);
+      }),
     );
     if (guarding) frame = requestAnimationFrame(mark);
   }
+  firstScrolls.clear();
   cancelAnimationFrame(frame);
   frame = requestAnimationFrame(mark);
 };
 
+export const wasScrolledTo: typeof Twin.wasScrolledTo = id => {
+  const element = controls.get(id)?.element ?? null;
+  return firstScrolls.has(id) && firstScrolls.get(id) !== scrollOf(element);
+};
+
 export const useWaitProps: typeof Twin.useWaitProps = id => {
   const [waiting, setWaiting] = useState(false);
-  const ref = useRef<Element>(null);
+  const ref = useRef<HTMLElement>(null);
   useLayoutEffect(() => {
     const element = ref.current;
     if (!element) return;
-    controls.set(element, { id, setWaiting });
-    return () => void controls.delete(element);
+    controls.set(id, { element, setWaiting });
+    return () => void controls.delete(id);
   }, [id]);
   return { ref, ...(waiting && { 'aria-disabled': true }) };
 };

@@ -10,13 +10,9 @@ export interface Point {
 export interface Tap extends Point {
   /** The event's own time, which stays true while JavaScript is busy with the first tap. */
   at: number;
-  /** Whether the control's list has scrolled since, so that its neighbours stand where it stood. */
-  hasScrolled?(): boolean;
 }
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 export const isDoubleTap = (first: Tap, second: Tap): boolean =>
-  Math.abs(second.at - first.at) < DOUBLE_TAP_MS &&
-  distance(first, second) < DOUBLE_TAP_POINTS &&
-  !first.hasScrolled?.();
+  Math.abs(second.at - first.at) < DOUBLE_TAP_MS && distance(first, second) < DOUBLE_TAP_POINTS;

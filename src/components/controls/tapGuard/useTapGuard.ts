@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { announceWait, tapOf } from './pointer';
+import { announceWait, tapOf, wasScrolledTo } from './pointer';
 import { isDoubleTap, type Tap } from './tap';
 
 let last: { tap: Tap; id: string } | undefined;
@@ -8,7 +8,7 @@ let last: { tap: Tap; id: string } | undefined;
 function admit(event: GestureResponderEvent, id: string): boolean {
   const tap = tapOf(event);
   if (!tap) return true;
-  if (last && last.id !== id && isDoubleTap(last.tap, tap)) return false;
+  if (last && last.id !== id && isDoubleTap(last.tap, tap) && !wasScrolledTo(id)) return false;
   last = { tap, id };
   announceWait(tap, id);
   return true;
