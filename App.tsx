@@ -1,20 +1,23 @@
-import { useState, type ReactNode } from 'react';
-import { Provider } from 'react-redux';
-import { createStore } from './src/api/store';
+import { useMemo, type ReactNode } from 'react';
+import type { Journal } from './src/api/journal/journal';
+import { ServicesProvider } from './src/api/ServicesProvider';
 import { AppFrame } from './src/components/layout/AppFrame';
 import { preloadScreens } from './src/navigation/lazyScreen';
 import { Navigator } from './src/navigation/Navigator';
+import { CrashBoundary } from './src/screens/startup/CrashBoundary';
 import { JournalGate } from './src/screens/startup/JournalGate';
 
-export default function App(): ReactNode {
-  const [store] = useState(createStore);
+export default function App({ journal }: { journal: Journal }): ReactNode {
+  const services = useMemo(() => ({ journal }), [journal]);
   return (
-    <Provider store={store}>
-      <AppFrame>
-        <JournalGate onStarted={preloadScreens}>
-          <Navigator />
-        </JournalGate>
-      </AppFrame>
-    </Provider>
+    <AppFrame>
+      <CrashBoundary>
+        <ServicesProvider services={services}>
+          <JournalGate onStarted={preloadScreens}>
+            <Navigator />
+          </JournalGate>
+        </ServicesProvider>
+      </CrashBoundary>
+    </AppFrame>
   );
 }

@@ -2,5 +2,8 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
+import { createJournal } from './src/api/journal/journal';
 
-AppRegistry.registerComponent(name, () => App);
+const journal = createJournal();
+
+AppRegistry.registerComponent(name, () => () => <App journal={journal} />);

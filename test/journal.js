@@ -1,59 +1,115 @@
+import { saveNotion } from '../src/api/actions/notions';
 import { restoreBackup } from '../src/api/backup/restoreBackup';
 import { writeBackup } from '../src/api/backup/writeBackup';
-import { disconnect, read, write } from '../src/api/database/connection';
-import { FIRST_PAGE, listNotions } from '../src/api/queries/notionReads';
-import { saveNotion } from '../src/api/queries/notionWrites';
-import { parseBackup } from '../src/models/backup';
+import { createJournal } from '../src/api/journal/journal';
+import { getCards } from '../src/api/queries/cards';
+import { getEditorStart } from '../src/api/queries/drafts';
+import { FIRST_PAGE, listNotions } from '../src/api/queries/notionLists';
+import { indexOneStep } from '../src/api/search/indexer';
+import { BLANK_CONTENT } from '../src/models/notion';
 import { backupOf, NOW } from './records.mjs';
 import { disk } from './standIns/opSqlite';
 
-export function reinstall() {
-  disconnect();
-  disk.wipe();
-}
+export const fileOf = bytes => ({
+  size: bytes.length,
+  read: async (offset, length) => bytes.subarray(offset, offset + length),
+});
 
-export const query = (job, ...args) => read(sql => job(sql, ...args));
-export const change = (job, arg, at = NOW) => write(sql => job(sql, arg, new Date(at)));
+/** Ways to use the journal that `current` gives. Its clock is `clock.at` during a change. */
+function helpersFor(current, clock) {
+  const query = (job, ...args) => current().read(sql => job(sql, ...args));
 
-export const save = ({ id, ...content }, at) =>
-  change(
-    saveNotion,
-    { id, content: { bodyHtml: '', categoryId: 'uncategorized', ...content } },
-    at,
-  );
-
-export function restoreFile(file) {
-  const backup = parseBackup(Buffer.from(JSON.stringify(file)));
-  return write(sql => restoreBackup(sql, backup, () => {}));
-}
-
-export const seed = journal => restoreFile(backupOf(journal));
-
-export async function exportFile() {
-  let text = '';
-  await query(
-    writeBackup,
-    async part => void (text += part),
-    new Date(NOW),
-    () => {},
-  );
-  return JSON.parse(text);
-}
-
-/** Every page of a list. */
-export async function listAll(filter = {}) {
-  const all = [];
-  for (;;) {
-    const page = await query(listNotions, filter, all.at(-1)?.key ?? FIRST_PAGE);
-    if (page.length === 0) return all;
-    all.push(...page);
+  async function change(action, arg, at = clock.usual) {
+    clock.at = at;
+    try {
+      return await current().write(tx => action(tx, arg));
+    } finally {
+      clock.at = undefined;
+    }
   }
+
+  /** Opens the editor on the notion `id` or on a new one, changes some fields, and saves. */
+  async function save({ id, ...changes }, at) {
+    const { base, saved } = await query(getEditorStart, id);
+    return change(saveNotion, { base, content: { ...(saved ?? BLANK_CONTENT), ...changes } }, at);
+  }
+
+  const restoreFile = file =>
+    change(tx => restoreBackup(tx, fileOf(Buffer.from(JSON.stringify(file))), () => {}));
+
+  async function exportFile() {
+    let text = '';
+    const append = async part => void (text += part);
+    await query(writeBackup, append, new Date(NOW), () => {});
+    return JSON.parse(text);
+  }
+
+  /** Every page of a list. */
+  async function listAll(filter = {}) {
+    const all = [];
+    for (;;) {
+      const page = await listNotions(current(), filter, all.at(-1)?.key ?? FIRST_PAGE);
+      if (page.length === 0) return all;
+      all.push(...page);
+    }
+  }
+
+  return {
+    query,
+    change,
+    save,
+    restoreFile,
+    exportFile,
+    listAll,
+    seed: records => restoreFile(backupOf(records)),
+    titles: async filter => (await listAll(filter)).map(({ title }) => title),
+    cardsOf: id => query(getCards, id),
+    rows: statement => query(sql => sql.all(statement)),
+    async indexAll() {
+      while (await current().write(indexOneStep));
+    },
+  };
 }
 
-export const titles = async filter => (await listAll(filter)).map(({ title }) => title);
+let serial = 0;
+
+/** One more device, with a journal in a file of its own. `clock.usual` is its time. */
+export function newDevice(file = `device-${++serial}.db`) {
+  const clock = { usual: NOW };
+  const journal = createJournal({ file, clock: () => new Date(clock.at ?? clock.usual) });
+  return { journal, file, clock, ...helpersFor(() => journal, clock) };
+}
+
+// The rest is for tests of one device. Its journal is the app's, and outside `change` it reads the
+// test's own clock.
+
+const clock = { usual: NOW };
+let opened;
+
+/** Opens the journal anew, as after a kill. */
+export function reopen() {
+  const journal = createJournal({ clock: () => new Date(clock.at ?? Date.now()) });
+  opened = { journal, wipes: disk.wipes };
+  return journal;
+}
+
+export const theJournal = () => (opened?.wipes === disk.wipes ? opened.journal : reopen());
+
+export const reinstall = () => disk.wipe();
+
+// prettier-ignore
+export const {
+  query, change, save, restoreFile, exportFile, listAll, seed, titles, cardsOf, rows, indexAll,
+} = helpersFor(theJournal, clock);
+
+/** What is committed of a kind, tombstones included. */
+export const stored = kind =>
+  disk
+    .rows(`SELECT json FROM records WHERE kind = '${kind}' ORDER BY key`)
+    .map(({ json }) => JSON.parse(json));
 
 export const reviewStates = () =>
   disk.rows(
-    `SELECT id, box, dueDate, timesReviewed, timesForgotten, lastReviewedAt FROM notions
-     WHERE deletedAt IS NULL ORDER BY id`,
+    `SELECT id, box, dueDate, cards.timesReviewed, timesForgotten
+     FROM notions JOIN cards ON notionKey = key ORDER BY id, part`,
   );

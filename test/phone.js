@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
-import { disconnect } from '../src/api/database/connection';
+import { reopen } from './journal';
 import { NOW } from './records.mjs';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(`${NOW.slice(0, 10)}T12:00`) }));
@@ -10,8 +10,7 @@ export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the app as after a kill: nothing is kept but the disk. */
 export async function launch() {
-  disconnect();
-  await render(<App />);
+  await render(<App journal={reopen()} />);
   await wait(200);
 }
 

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { disconnect } from '../src/api/database/connection';
 import { device } from './standIns/files';
 import { disk } from './standIns/opSqlite';
 
@@ -12,12 +11,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-localize', () => ({ getCountry: jest.fn(() => 'US') }));
+jest.mock('react-native-localize', () => ({
+  getCountry: jest.fn(() => 'US'),
+  getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
+}));
+
+// Failures log their cause, and many tests bring one about.
+const warn = console.warn;
+jest
+  .spyOn(console, 'warn')
+  .mockImplementation((...args) => /^Failure: /.test(args[0]) || warn(...args));
 
 const errors = jest.spyOn(console, 'error');
 
 afterEach(() => {
-  disconnect();
   disk.wipe();
   device.wipe();
   expect(errors.mock.calls.splice(0)).toEqual([]);

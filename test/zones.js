@@ -26,6 +26,8 @@ export function mapInZone(zone, modules, expression, inputs) {
     stdin: { contents, resolveDir: process.cwd() },
     bundle: true,
     platform: 'node',
+    resolveExtensions: ['.web.ts', '.ts', '.js'],
+    packages: 'external',
     write: false,
   }).outputFiles;
   const options = { input: JSON.stringify(inputs), env: { ...process.env, TZ: zone } };

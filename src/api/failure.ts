@@ -1,17 +1,34 @@
-import { UserError } from '../shared/errors';
+import { UserError, type FailureKind } from '../shared/errors';
 import { strings } from '../shared/strings';
 
-// The drivers report SQLite's errors only as text.
-const CAUSES: [RegExp, string][] = [
-  [/disk is full|disk I\/O error|quota|no space left/i, strings.failure.storage],
-  [/not a database|malformed/i, strings.failure.unreadable],
+/** What went wrong: a kind for code, and a sentence for the learner. */
+export interface Failure {
+  kind: FailureKind;
+  message: string;
+}
+
+// The drivers report errors only as text.
+const KNOWN_CAUSES: [RegExp, FailureKind, string][] = [
+  [/disk is full|disk I\/O error|quota|no space left/i, 'storageFull', strings.failure.storage],
+  [/not a database|malformed/i, 'unreadable', strings.failure.unreadable],
+  [/security ?error|missing required OPFS/i, 'storageBlocked', strings.failure.blocked],
+  [new RegExp(strings.failure.inUse), 'inUse', strings.failure.inUse],
 ];
 
-/** What to tell the learner about an error. */
-export function describeFailure(error: unknown): string {
-  if (error instanceof UserError) return error.message;
-  const message = error instanceof Error ? error.message : String(error);
-  if (message.includes(strings.failure.inUse)) return strings.failure.inUse;
-  const known = CAUSES.find(([pattern]) => pattern.test(message));
-  return known?.[1] ?? strings.failure.other(message.replace(/^.*Original error: /s, ''));
+function classify(error: unknown): Failure {
+  if (error instanceof UserError) return { kind: error.kind, message: error.message };
+  const text = error instanceof Error ? error.message : String(error);
+  const [, kind, message] = KNOWN_CAUSES.find(([pattern]) => pattern.test(text)) ?? [];
+  return {
+    kind: kind ?? 'unexpected',
+    message: message ?? strings.failure.other(text.replace(/^.*Original error: /s, '')),
+  };
+}
+
+/** Turns an error into a failure, and logs its cause. */
+export function toFailure(error: unknown): Failure {
+  const failure = classify(error);
+  const cause = error instanceof UserError ? error.cause : error;
+  if (cause !== undefined) console.warn(`Failure: ${failure.kind}`, cause);
+  return failure;
 }

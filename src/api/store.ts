@@ -1,47 +1,53 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import { read, write } from './database/connection';
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Sql } from './database/sql';
-import { describeFailure } from './failure';
+import { toFailure, type Failure } from './failure';
+import type { Journal } from './journal/journal';
+import { TOPICS, type Transaction } from './journal/transaction';
 
-/** A failed endpoint's error. Its message is for the learner. */
-export interface Failure {
-  message: string;
+/** What the app is given at its start, and every endpoint can use. */
+export interface Services {
+  journal: Journal;
 }
 
 type Outcome<T> = { data: T } | { error: Failure };
+type QueryFn<Arg, T> = (arg: Arg, api: BaseQueryApi) => Promise<Outcome<T>>;
 
-/** A cache over SQLite. Each area adds its endpoints, so its code loads with its screens. */
+/**
+ * A cache over the journal. A query names the topics that it reads, and is fetched again when a
+ * commit reports one. Each area adds its endpoints, so its code loads with its screens.
+ */
 export const journalApi = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: ['notions', 'categories', 'reviews'],
+  tagTypes: TOPICS,
   keepUnusedDataFor: 10,
   endpoints: () => ({}),
 });
 
-export const outcomeOf = <T>(work: Promise<T>): Promise<Outcome<T>> =>
-  work.then(
-    // RTK Query takes undefined for a mistake, so work without a result gives null.
-    data => ({ data: (data ?? null) as T }),
-    error => ({ error: { message: describeFailure(error) } }),
-  );
+export const using =
+  <Arg, T>(work: (services: Services, arg: Arg) => Promise<T>): QueryFn<Arg, T> =>
+  (arg, { extra }) =>
+    work(extra as Services, arg).then(
+      // RTK Query takes undefined for a mistake, so work without a result gives null.
+      data => ({ data: (data ?? null) as T }),
+      error => ({ error: toFailure(error) }),
+    );
 
-export const reading =
-  <Arg, T>(query: (sql: Sql, arg: Arg) => Promise<T>) =>
-  (arg: Arg): Promise<Outcome<T>> =>
-    outcomeOf(read(sql => query(sql, arg)));
+export const reading = <Arg, T>(query: (sql: Sql, arg: Arg) => Promise<T>): QueryFn<Arg, T> =>
+  using(({ journal }, arg) => journal.read(sql => query(sql, arg)));
 
-/** Runs a change as one transaction, with one reading of the clock. */
-export const writing =
-  <Arg, T>(change: (sql: Sql, arg: Arg, now: Date) => Promise<T>) =>
-  (arg: Arg): Promise<Outcome<T>> =>
-    outcomeOf(write(sql => change(sql, arg, new Date())));
+export const writing = <Arg, T>(
+  action: (tx: Transaction, arg: Arg) => Promise<T>,
+): QueryFn<Arg, T> => using(({ journal }, arg) => journal.write(tx => action(tx, arg)));
 
-export const createStore = (): Store =>
+export const createStore = (services: Services): Store =>
   configureStore({
     reducer: { [journalApi.reducerPath]: journalApi.reducer },
-    // Restore and backup take a progress callback as their argument.
-    middleware: defaults => defaults({ serializableCheck: false }).concat(journalApi.middleware),
+    middleware: defaults =>
+      // Long jobs take a progress callback as their argument.
+      defaults({ serializableCheck: false, thunk: { extraArgument: services } }).concat(
+        journalApi.middleware,
+      ),
     // By default, results would wait for the next frame before reaching the screen.
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
     devTools: false,

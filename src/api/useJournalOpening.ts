@@ -1,32 +1,39 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { connect } from './database/connection';
-import { allowReopen } from './database/reopen';
-import { describeFailure } from './failure';
+import { toFailure, type Failure } from './failure';
+import { startIndexer } from './search/indexer';
+import { useServices } from './ServicesProvider';
 import { journalApi } from './store';
 
 interface Opening {
   isOpen: boolean;
-  failure?: string;
+  /** How far the upgrade of an older journal has come. */
+  upgraded?: number;
+  failure?: Failure;
 }
 
 export function useJournalOpening(): Opening & { retry(): void } {
+  const { journal } = useServices();
   const dispatch = useDispatch();
   const [opening, setOpening] = useState<Opening>({ isOpen: false });
   const pending = !opening.isOpen && opening.failure === undefined;
 
   useEffect(() => {
     if (!pending) return;
-    connect().then(
-      () => setOpening({ isOpen: true }),
-      error => setOpening({ isOpen: false, failure: describeFailure(error) }),
-    );
-  }, [pending]);
+    journal
+      .open(upgraded => setOpening({ isOpen: false, upgraded }))
+      .then(
+        () => setOpening({ isOpen: true }),
+        error => setOpening({ isOpen: false, failure: toFailure(error) }),
+      );
+  }, [journal, pending]);
+
+  useEffect(() => (opening.isOpen ? startIndexer(journal) : undefined), [journal, opening.isOpen]);
 
   return {
     ...opening,
     retry() {
-      allowReopen();
+      journal.reset();
       dispatch(journalApi.util.resetApiState());
       setOpening({ isOpen: false });
     },

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { localDay, type Day } from '../shared/days';
+import type { Day } from '../shared/days';
+import { localDay } from '../shared/localDay';
 
 const MINUTE_MS = 60_000;
 

@@ -43,7 +43,7 @@ test.each(ZONES)('streaks follow the wall clock through a year in %s', zone => {
 
   const streaks = mapInZone(
     zone,
-    ['shared/days', 'models/activity'],
+    ['shared/localDay', 'models/activity'],
     `instants => {
       const [today, ...days] = instants.map(instant => localDay(new Date(instant)));
       const activity = Object.fromEntries(days.map(day => [day, 1]));

@@ -1,14 +1,9 @@
+import { strings } from '../shared/strings';
+import { nameProblem } from './limits';
+import type { Category } from './records';
 import { foldCase } from './text/characters';
 
-export interface Category {
-  id: string;
-  name: string;
-  color: string;
-  icon: string;
-  position: number;
-  createdAt: string;
-  updatedAt: string;
-}
+export type { Category };
 
 export type CategoryLook = Pick<Category, 'name' | 'color' | 'icon'>;
 
@@ -18,6 +13,21 @@ export interface CountedCategory extends Category {
 
 /** The id of the built-in category, which cannot be edited, moved or deleted. */
 export const UNCATEGORIZED = 'uncategorized';
+
+const EPOCH = '1970-01-01T00:00:00.000Z';
+
+export const BUILT_IN_CATEGORY: Category = {
+  id: UNCATEGORIZED,
+  name: 'Uncategorized',
+  color: '#8C8579',
+  icon: 'inbox',
+  position: -1,
+  createdAt: EPOCH,
+  updatedAt: EPOCH,
+  movedAt: null,
+  restoredAt: null,
+  deletedAt: null,
+};
 
 export const CATEGORY_COLORS = {
   Red: '#CF4B3F',
@@ -34,11 +44,26 @@ export const CATEGORY_COLORS = {
   Brown: '#9A6F52',
 } as const;
 
-/** Two names are the same when their keys are. */
-export const nameKey = (name: string): string => foldCase(name.trim()).normalize('NFC');
+/** Two names are the same when their keys are: case, spacing and unseen characters do not count. */
+export const nameKey = (name: string): string =>
+  foldCase(name.replace(/\p{Default_Ignorable_Code_Point}/gu, ''))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
 
-export const isHexColor = (color: string): boolean =>
-  /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(color);
+/** Why the category `id`, or a new one, cannot have this name among the live ones. */
+export function categoryNameProblem(
+  name: string,
+  live: Category[],
+  id?: string,
+): string | undefined {
+  const key = nameKey(name);
+  const holder = live.find(other => nameKey(other.name) === key);
+  if (holder && holder.id === id) return nameProblem(name);
+  // "All" stands beside the categories in every filter.
+  const taken = holder?.name ?? (key === nameKey(strings.all) ? strings.all : undefined);
+  return nameProblem(name) ?? (taken && strings.categories.nameTaken(taken));
+}
 
 /** An empty choice means every category. */
 export const chosenCategories = <T extends { id: string }>(all: T[], choice: string[]): T[] =>

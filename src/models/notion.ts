@@ -1,34 +1,54 @@
 import type { Day } from '../shared/days';
+import { UNCATEGORIZED } from './category';
+import type { Notion } from './records';
 
-export interface Notion {
-  id: string;
-  categoryId: string;
-  title: string;
-  bodyHtml: string;
-  createdAt: string;
-  localDate: Day;
-  updatedAt: string;
-}
+type Text = Pick<Notion, 'title' | 'bodyHtml'>;
 
 /** What the learner edits, and so what a draft holds. */
-export type NotionContent = Pick<Notion, 'title' | 'bodyHtml' | 'categoryId'>;
+export interface NotionContent extends Text {
+  categoryId: string;
+  bothWays: boolean;
+}
 
-/** Content for the notion `id` or, without an id, for a new one. */
+/** Content for a new notion or, with a base, for the notion as it was when editing began. */
 export interface NotionEdit {
-  id?: string;
+  base: Notion | null;
   content: NotionContent;
 }
 
+/** Null without an account. */
+export type SyncState = 'pending' | 'synced' | 'conflict' | null;
+
 /** A notion as lists show it, without its body. */
-export interface NotionSummary extends Pick<Notion, 'id' | 'title' | 'categoryId' | 'localDate'> {
+export interface NotionSummary {
+  id: string;
+  title: string;
   preview: string;
+  categoryId: string;
+  localDate: Day;
+  syncState: SyncState;
 }
 
-export const hasBody = ({ preview, bodyHtml }: { preview: string; bodyHtml: string }): boolean =>
-  preview !== '' || /<table/i.test(bodyHtml);
+export const BLANK_CONTENT: NotionContent = {
+  title: '',
+  bodyHtml: '',
+  categoryId: UNCATEGORIZED,
+  bothWays: false,
+};
 
-export const sameText = (a: NotionContent, b: NotionContent): boolean =>
+export const sameText = (a: Text, b: Text): boolean =>
   a.title === b.title && a.bodyHtml === b.bodyHtml;
 
 export const sameContent = (a: NotionContent, b: NotionContent): boolean =>
-  sameText(a, b) && a.categoryId === b.categoryId;
+  sameText(a, b) && a.categoryId === b.categoryId && a.bothWays === b.bothWays;
+
+export const contentOf = (
+  { title, bodyHtml, categoryId, bothWays }: Notion,
+  shownId: (categoryId: string | null) => string,
+): NotionContent => ({ title, bodyHtml, categoryId: shownId(categoryId), bothWays });
+
+/** The fields that the learner changed. */
+export const changesFrom = (before: NotionContent, after: NotionContent): Partial<NotionContent> =>
+  Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => before[name as keyof NotionContent] !== value),
+  );

@@ -1,47 +1,33 @@
-import type { Day } from '../shared/days';
-import type { NotionSummary } from './notion';
+import type { CardId } from './cards/parts';
+import { WHOLE, type QuizAnswer, type QuizSession } from './records';
 
 export const QUIZ_SIZES = [5, 10, 20] as const;
-export const QUIZ_MODES = ['due', 'random'] as const;
-export const QUIZ_STATUSES = ['active', 'finished', 'abandoned'] as const;
-export const ANSWER_RESULTS = ['knew', 'forgot'] as const;
 
-export type QuizMode = (typeof QUIZ_MODES)[number];
-export type AnswerResult = (typeof ANSWER_RESULTS)[number];
+/** The most cards in one quiz. What else is due follows with Continue. */
+export const MAX_DECK = 1000;
 
-export interface QuizSession {
-  id: string;
+export type QuizMode = QuizSession['mode'];
+export type AnswerResult = QuizAnswer['result'];
+
+export interface QuizSetup {
   /** Empty means every category. */
   categoryIds: string[];
-  /** The deck, in order. */
-  notionIds: string[];
-  retryOf: string | null;
-  mode: QuizMode;
-  size: number;
-  startedAt: string;
-  finishedAt: string | null;
-  status: (typeof QUIZ_STATUSES)[number];
+  source: QuizMode | 'fading';
+  /** With 'allDue', the source plays no part. */
+  size: number | 'allDue';
 }
 
-export type QuizSetup = Pick<QuizSession, 'categoryIds' | 'mode' | 'size'>;
-
-export interface QuizAnswer {
-  id: string;
-  sessionId: string;
-  notionId: string;
-  result: AnswerResult;
-  answeredAt: string;
-  localDate: Day;
+/** Where a quiz stands. The score counts every answer, also for a notion deleted since. */
+export interface Quiz extends Pick<QuizSession, 'id' | 'categoryIds' | 'mode' | 'retryOf'> {
+  knew: number;
+  forgot: number;
+  /** Cards that have no answer and can still be asked. */
+  notAsked: number;
+  /** The card to ask. Null at the end, and for any quiz but the last one started on this device. */
+  next: CardId | null;
+  /** The answer that Undo takes back. */
+  lastAnswer: QuizAnswer | null;
 }
 
-export interface Card extends NotionSummary {
-  result: AnswerResult | null;
-}
-
-/** A session with the cards of its deck that still exist. */
-export interface Quiz extends Pick<QuizSession, 'id' | 'categoryIds' | 'mode' | 'status'> {
-  cards: Card[];
-}
-
-export const cardsWith = ({ cards }: Quiz, result: AnswerResult | null): Card[] =>
-  cards.filter(card => card.result === result);
+export const deckOf = ({ notionIds, parts }: QuizSession): CardId[] =>
+  notionIds.map((notionId, at) => ({ notionId, part: parts[at] ?? WHOLE }));

@@ -3,7 +3,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 /** A calendar date as ASCII `YYYY-MM-DD`, so that days compare as strings. */
@@ -21,11 +20,15 @@ export interface DayRange {
 const toDate = (day: Day): Date => new UTCDateMini(day);
 const toDay = (date: Date): Day => date.toISOString().slice(0, 10);
 
-/** The date that the device's clock shows at an instant. */
-export const localDay = (instant: Date): Day => lightFormat(instant, 'yyyy-MM-dd');
+const DAY_MS = 86_400_000;
+const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
+/** Only a month's last days need a calendar, which matters over the records of a large journal. */
 export const isDay = (text: string): boolean =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && toDay(toDate(text)) === text;
+  DAY.test(text) && (text.slice(8) <= '28' || new Date(text).toJSON()?.slice(0, 10) === text);
+
+export const daysBetween = (from: Day, to: Day): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const shiftDay = (day: Day, days: number): Day => toDay(addDays(toDate(day), days));
 
@@ -56,4 +59,20 @@ export function weeksCovering({ first, last }: DayRange, weekStart: Weekday): Da
     last: weekOf(last, weekStart).last,
   });
   return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+}
+
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+
+export function dayInZone(instant: Date, timeZone: string): Day {
+  const format =
+    zoneFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  zoneFormats.set(timeZone, format);
+  const [month, day, year = ''] = format.format(instant).split('/');
+  return `${year.padStart(4, '0')}-${month}-${day}`;
 }

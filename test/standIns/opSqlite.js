@@ -1,5 +1,5 @@
 // op-sqlite's async interface over real SQLite files. Its own Node build has no openAsync.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
@@ -11,6 +11,8 @@ export const disk = {
   /** Statements that match fail as they do on a full disk. */
   failing: null,
   openFails: false,
+  /** Rises at each wipe, after which every journal is a new one. */
+  wipes: 0,
   get folder() {
     return (folder ??= mkdtempSync(join(tmpdir(), 'journal-')));
   },
@@ -26,7 +28,11 @@ export const disk = {
       db.close();
     }
   },
+  /** Whether any file in the folder has these bytes. */
+  holds: text =>
+    readdirSync(disk.folder).some(name => readFileSync(join(disk.folder, name)).includes(text)),
   wipe() {
+    this.wipes++;
     for (const db of connections) db.close();
     if (folder) rmSync(folder, { recursive: true });
     [folder, connections, this.failing, this.openFails] = [undefined, [], null, false];
@@ -37,12 +43,17 @@ export async function openAsync({ name }) {
   if (disk.openFails) throw new Error('unable to open database file');
   const db = new Database(join(disk.folder, name));
   connections.push(db);
+  // The library's SQLite leaves these off, and better-sqlite3 turns them on.
+  db.pragma('foreign_keys = OFF');
+  db.unsafeMode();
   return {
     async execute(query, params = []) {
       if (disk.failing?.test(query)) throw new Error('database or disk is full');
       const statement = db.prepare(query);
-      if (statement.reader) return { rows: statement.all(params).map(row => ({ ...row })) };
-      statement.run(params);
+      // The library binds only what fits 32 bits as an integer.
+      const bound = params.map(value => (value === (value | 0) ? BigInt(value) : value));
+      if (statement.reader) return { rows: statement.all(bound).map(row => ({ ...row })) };
+      statement.run(bound);
       return { rows: [] };
     },
     closeAsync: async () => db.close(),

@@ -1,96 +1,44 @@
-import { v4 as uuid } from 'uuid';
-import type { Backup } from '../../models/backup';
-import { mergeCategories, mergeNotion } from '../../models/merge';
-import type { Notion } from '../../models/notion';
-import { compare } from '../../models/text/characters';
-import type { Sql } from '../database/sql';
-import { appendAnswers } from '../queries/answers';
-import { listCategories } from '../queries/categoryReads';
-import { putCategories } from '../queries/categoryWrites';
-import { getNotions } from '../queries/notionReads';
-import { putNotions } from '../queries/notionWrites';
-import { putSessions } from '../queries/quizzes';
-import type { OnProgress } from './types';
+import { createBackupReader } from '../../models/backup/reader';
+import { asRestored } from '../../models/changes/restoring';
+import type { PickedFile } from '../files/types';
+import { apply } from '../journal/apply';
+import { STEP } from '../journal/records';
+import type { Transaction } from '../journal/transaction';
+import type { OnProgress } from '../progress';
 
+/** What a restore added, brought back or updated. */
 export interface Restored {
-  /** Notions that were added, brought back or updated, conflict copies included. */
+  /** With the conflict copies, and those that are back in a category. */
   notions: number;
   conflicts: number;
+  categories: number;
+  answers: number;
 }
 
-type Copy = Omit<Notion, 'id'>;
-
-const NOTIONS_PER_BATCH = 500;
-/** About as much work as a batch of notions, which keeps the progress even. */
-const RECORDS_PER_BATCH = 5000;
-
-const batches = <T>(records: T[], size: number): T[][] =>
-  Array.from({ length: Math.ceil(records.length / size) }, (_, index) =>
-    records.slice(index * size, (index + 1) * size),
-  );
-
-async function mergeNotions(sql: Sql, notions: Notion[]): Promise<[Notion[], Copy[]]> {
-  const ids = notions.map(({ id }) => id);
-  const live = new Map((await getNotions(sql, ids)).map(notion => [notion.id, notion]));
-  const merges = notions.map(notion => mergeNotion(notion, live.get(notion.id)));
-  return [
-    notions.filter((_, at) => merges[at]?.replaces),
-    merges.flatMap(({ copy }) => copy ?? []),
-  ];
-}
-
-/** Adds a conflict copy, unless an earlier restore or the file itself has brought it. */
-async function keepOnce(sql: Sql, copy: Copy): Promise<boolean> {
-  const kept = await sql.get(
-    `SELECT 1 FROM notions JOIN bodies USING (key)
-     WHERE deletedAt IS NULL AND localDate = ? AND createdAt = ? AND title = ? AND bodyHtml = ?`,
-    [copy.localDate, copy.createdAt, copy.title, copy.bodyHtml],
-  );
-  if (!kept) await putNotions(sql, [{ ...copy, id: uuid() }]);
-  return !kept;
-}
-
-/** Adds what a backup holds to the journal. The caller provides the transaction. */
+/** Adds what a backup holds to the journal. A fault anywhere in the file undoes the transaction. */
 export async function restoreBackup(
-  sql: Sql,
-  backup: Backup,
+  tx: Transaction,
+  file: Pick<PickedFile, 'size' | 'read'>,
   onProgress: OnProgress,
 ): Promise<Restored> {
-  const { added, localIds } = mergeCategories(backup.categories, await listCategories(sql));
-  await putCategories(sql, added);
-  const localId = (id: string): string => localIds.get(id) ?? id;
+  const reader = createBackupReader();
+  const notionIds = new Set<string>();
+  const restored = { conflicts: 0, categories: 0, answers: 0 };
 
-  // Oldest first, and answers by notion: the indexes then grow at their ends.
-  const notions = backup.notions
-    .map(notion => ({ ...notion, categoryId: localId(notion.categoryId) }))
-    .sort((a, b) => compare(a.createdAt, b.createdAt));
-  const places = new Map(notions.map(({ id }, place) => [id, place]));
-  const answers = backup.quizAnswers
-    .map(answer => ({ answer, place: places.get(answer.notionId) ?? 0 }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ answer }) => answer);
-  const sessions = backup.quizSessions.map(session => ({
-    ...session,
-    categoryIds: [...new Set(session.categoryIds.map(localId))],
-  }));
-
-  const restored: Restored = { notions: 0, conflicts: 0 };
-  const copies: Copy[] = [];
-  const steps = [
-    ...batches(notions, NOTIONS_PER_BATCH).map(batch => async () => {
-      const [winners, losers] = await mergeNotions(sql, batch);
-      await putNotions(sql, winners);
-      restored.notions += winners.length;
-      copies.push(...losers);
-    }),
-    ...batches(sessions, RECORDS_PER_BATCH).map(batch => () => putSessions(sql, batch)),
-    ...batches(answers, RECORDS_PER_BATCH).map(batch => () => appendAnswers(sql, batch)),
-  ];
-  for (const [index, step] of steps.entries()) {
-    await step();
-    onProgress((index + 1) / steps.length);
+  for (let offset = 0; offset < file.size; offset += STEP.bytes) {
+    for (const { kind, records } of reader.push(await file.read(offset, STEP.bytes))) {
+      const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
+        record: asRestored(kind, record, stored?.record, tx),
+      }));
+      const notions = kind === 'notions' ? changes : [];
+      for (const { after } of [...notions, ...copies]) notionIds.add(after.id);
+      for (const id of refiled) notionIds.add(id);
+      restored.conflicts += copies.length;
+      if (kind === 'categories') restored.categories += changes.length;
+      if (kind === 'quizAnswers') restored.answers += changes.length;
+    }
+    onProgress(Math.min(1, (offset + STEP.bytes) / file.size));
   }
-
-  for (const copy of copies) if (await keepOnce(sql, copy)) restored.conflicts++;
-  return { ...restored, notions: restored.notions + restored.conflicts };
+  reader.end();
+  return { notions: notionIds.size, ...restored };
 }

@@ -1,6 +1,8 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
+import { deriveAll } from '../journal/derived';
+import type { OnProgress } from '../progress';
 import { migrations } from './migrations';
 import { inTransaction, sqlOver, type Sql } from './sql';
 
@@ -9,7 +11,8 @@ const SETTINGS = [
   'PRAGMA journal_mode = TRUNCATE',
   'PRAGMA secure_delete = ON',
   'PRAGMA synchronous = FULL',
-  'PRAGMA foreign_keys = ON',
+  // Without it, iOS leaves a commit in the drive's cache.
+  'PRAGMA fullfsync = ON',
   // Android gives SQLite no folder for temporary files.
   'PRAGMA temp_store = MEMORY',
   'PRAGMA cache_size = -65536',
@@ -20,23 +23,35 @@ async function knownVersion(sql: Sql): Promise<number> {
   const [version, tables] = await sql.json<[number, number]>(
     'SELECT json_array(user_version, (SELECT count(*) FROM sqlite_schema)) FROM pragma_user_version',
   );
-  if (version > migrations.length) throw new UserError(strings.failure.newer);
-  if (version < 1 && tables > 0) throw new UserError(strings.failure.unreadable);
+  if (version > migrations.length) throw new UserError(strings.failure.newer, { kind: 'newer' });
+  if (version < 1 && tables > 0) {
+    throw new UserError(strings.failure.unreadable, { kind: 'unreadable' });
+  }
   return version;
 }
 
-async function migrate(sql: Sql, from: number): Promise<void> {
-  for (const statement of migrations.slice(from).flat()) await sql.run(statement);
+async function migrate(sql: Sql, from: number, onProgress: OnProgress): Promise<void> {
+  const steps = [...migrations.slice(from), deriveAll];
+  for (const [index, step] of steps.entries()) {
+    const report: OnProgress = fraction => onProgress((index + fraction) / steps.length);
+    report(0);
+    if (typeof step === 'function') await step(sql, report);
+    else for (const statement of step) await sql.run(statement);
+  }
   await sql.run(`PRAGMA user_version = ${migrations.length}`);
 }
 
-export async function openDatabase(): Promise<Sql> {
-  const db = await openAsync({ name: 'journal.db' });
+/** Opens a journal's file. An older one is upgraded in one transaction, which reports progress. */
+export async function openDatabase(name: string, onUpgrade: OnProgress): Promise<Sql> {
+  const db = await openAsync({ name });
   const sql = sqlOver(db);
   try {
     const version = await knownVersion(sql);
     await Promise.all(SETTINGS.map(setting => sql.run(setting)));
-    if (version < migrations.length) await inTransaction(sql, () => migrate(sql, version));
+    if (version < migrations.length) {
+      const onProgress = version > 0 ? onUpgrade : () => undefined;
+      await inTransaction(sql, () => migrate(sql, version, onProgress));
+    }
     return sql;
   } catch (error) {
     await db.closeAsync();

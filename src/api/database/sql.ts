@@ -2,7 +2,7 @@ import type { DB } from '@op-engineering/op-sqlite';
 
 export type Param = string | number | null;
 
-/** One statement a call: the phones' driver ignores any that follow. */
+/** One statement a call: the phones' driver would bind the same parameters to any that follow. */
 export interface Sql {
   run(statement: string, params?: Param[]): Promise<void>;
   all<Row>(statement: string, params?: Param[]): Promise<Row[]>;
@@ -29,20 +29,30 @@ export function sqlOver(db: DB): Sql {
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** Inserts many rows with one statement. `onConflict` is SQLite's upsert clause. */
-export function insertAll<Row extends object>(
+export async function insertAll<Row extends object>(
   sql: Sql,
   table: string,
-  columns: (keyof Row & string)[],
   rows: Row[],
   onConflict = '',
 ): Promise<void> {
-  return sql.run(
+  if (rows[0] === undefined) return;
+  const columns = Object.keys(rows[0]) as (keyof Row & string)[];
+  await sql.run(
     `INSERT INTO ${table} (${columns.join(', ')})
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}
      FROM jsonb_each(?) WHERE true ${onConflict}`,
     [JSON.stringify(rows.map(row => columns.map(column => row[column])))],
   );
 }
+
+/** Runs a statement whose one parameter is a list, unless that is empty. */
+export async function runOver(sql: Sql, statement: string, list: unknown[]): Promise<void> {
+  if (list.length > 0) await sql.run(statement, [JSON.stringify(list)]);
+}
+
+/** Selects as one JSON array the JSON text that `text` gives for each row, without parsing it. */
+export const arrayOf = (text: string): string =>
+  `'[' || coalesce(group_concat(${text}), '') || ']'`;
 
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
   await sql.run('BEGIN IMMEDIATE');

@@ -1,59 +1,56 @@
-import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES, parseBackup } from '../../models/backup';
-import { localDay } from '../../shared/days';
+import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '../../models/backup/format';
 import { UserError } from '../../shared/errors';
+import { localDay } from '../../shared/localDay';
 import { strings } from '../../shared/strings';
-import { backupFiles } from '../backup/files';
 import { restoreBackup, type Restored } from '../backup/restoreBackup';
-import type { OnProgress } from '../backup/types';
 import { writeBackup } from '../backup/writeBackup';
-import { read, write } from '../database/connection';
-import { eraseJournal } from '../queries/erase';
-import { journalApi, outcomeOf } from '../store';
+import { keepStorage } from '../database/storage';
+import { files } from '../files/files';
+import { eraseJournal } from '../journal/erase';
+import type { OnProgress } from '../progress';
+import { journalApi, using, type Services } from '../store';
 
-/** Gives the number of notions saved, or null if the learner cancels. */
-async function backUp(onProgress: OnProgress): Promise<number | null> {
+interface BackedUp {
+  notions: number;
+  /** False in a browser, which cannot know that the download arrived. */
+  confirmed: boolean;
+}
+
+/** Gives null if the learner cancels. */
+async function backUp({ journal }: Services, onProgress: OnProgress): Promise<BackedUp | null> {
   const now = new Date();
+  const name = `notes-quiz-backup-${localDay(now)}.json`;
   let notions = 0;
   onProgress(0);
-  const size = await backupFiles.save(`notes-quiz-backup-${localDay(now)}.json`, async append => {
-    notions = await read(sql => writeBackup(sql, append, now, onProgress));
+  const saved = await files.save(name, 'application/json', async append => {
+    notions = await journal.read(sql => writeBackup(sql, append, now, onProgress));
   });
-  if (size === null) return null;
-  if (size > MAX_BACKUP_BYTES) {
+  if (saved && saved.size > MAX_BACKUP_BYTES) {
     throw new UserError(strings.backup.savedTooLarge(MAX_BACKUP_MEGABYTES));
   }
-  return notions;
+  return saved && { notions, confirmed: saved.confirmed };
 }
 
-async function restore(onProgress: OnProgress): Promise<Restored | null> {
-  const file = await backupFiles.pick();
+async function restore({ journal }: Services, onProgress: OnProgress): Promise<Restored | null> {
+  const file = await files.pick();
   if (!file) return null;
-  if (file.size > MAX_BACKUP_BYTES) {
-    throw new UserError(strings.backup.tooLarge(MAX_BACKUP_MEGABYTES));
+  try {
+    if (file.size > MAX_BACKUP_BYTES) {
+      throw new UserError(strings.backup.tooLarge(MAX_BACKUP_MEGABYTES));
+    }
+    onProgress(0);
+    return await journal.write(tx => restoreBackup(tx, file, onProgress));
+  } finally {
+    await file.release();
   }
-  onProgress(0);
-  const backup = parseBackup(await file.read());
-  return write(sql => restoreBackup(sql, backup, onProgress));
 }
 
-async function erase(): Promise<void> {
-  await backupFiles.discardCopies();
-  await read(eraseJournal);
-}
-
-export const { useBackUpMutation, useRestoreMutation, useEraseMutation } =
+export const { useBackUpMutation, useRestoreMutation, useEraseMutation, useStorageIsKeptQuery } =
   journalApi.injectEndpoints({
     endpoints: build => ({
-      backUp: build.mutation<number | null, OnProgress>({
-        queryFn: onProgress => outcomeOf(backUp(onProgress)),
-      }),
-      restore: build.mutation<Restored | null, OnProgress>({
-        queryFn: onProgress => outcomeOf(restore(onProgress)),
-        invalidatesTags: ['notions', 'categories', 'reviews'],
-      }),
-      erase: build.mutation<void, void>({
-        queryFn: () => outcomeOf(erase()),
-        invalidatesTags: ['notions', 'categories', 'reviews'],
-      }),
+      backUp: build.mutation<BackedUp | null, OnProgress>({ queryFn: using(backUp) }),
+      restore: build.mutation<Restored | null, OnProgress>({ queryFn: using(restore) }),
+      erase: build.mutation<void, void>({ queryFn: using(({ journal }) => eraseJournal(journal)) }),
+      storageIsKept: build.query<boolean, void>({ queryFn: using(keepStorage) }),
     }),
   });

@@ -1,48 +1,37 @@
-import type { NotionContent, NotionEdit } from '../../models/notion';
-import { discardDraft, getDraft, keepDraft } from '../queries/drafts';
-import { getNotion } from '../queries/notionReads';
-import { deleteNotions, moveNotions, saveNotion } from '../queries/notionWrites';
+import type { CardId } from '../../models/cards/parts';
+import type { NotionEdit } from '../../models/notion';
+import { discardDrafts, keepDraft } from '../actions/drafts';
+import { deleteNotions, moveNotion, saveNotion, stopCard } from '../actions/notions';
+import { getEditorStart, type EditorStart } from '../queries/drafts';
 import { journalApi, reading, writing } from '../store';
 
-export interface EditorStart {
-  saved: NotionContent | null;
-  draft: NotionContent | null;
-}
+export type { EditorStart };
 
 export const {
   useEditorStartQuery,
   useSaveNotionMutation,
   useMoveNotionMutation,
   useDeleteNotionMutation,
+  useStopCardMutation,
   useKeepDraftMutation,
   useDiscardDraftMutation,
 } = journalApi.injectEndpoints({
   endpoints: build => ({
     // `visit` is unique to each opening of the editor, which must never start from a cached text.
+    // It names no topic, so that no change from elsewhere disturbs the typing.
     editorStart: build.query<EditorStart, { id?: string; visit: string }>({
       keepUnusedDataFor: 0,
-      queryFn: reading(async (sql, { id }) => ({
-        saved: id === undefined ? null : await getNotion(sql, id),
-        draft: await getDraft(sql, id),
-      })),
+      queryFn: reading((sql, { id }) => getEditorStart(sql, id)),
     }),
-    saveNotion: build.mutation<void, NotionEdit>({
-      queryFn: writing(saveNotion),
-      invalidatesTags: ['notions'],
-    }),
-    moveNotion: build.mutation<void, { id: string; to: string }>({
-      queryFn: writing((sql, { id, to }, now) =>
-        moveNotions(sql, { selection: { by: 'id', value: id }, to }, now),
-      ),
-      invalidatesTags: ['notions'],
-    }),
+    saveNotion: build.mutation<string, NotionEdit>({ queryFn: writing(saveNotion) }),
+    moveNotion: build.mutation<void, { id: string; to: string }>({ queryFn: writing(moveNotion) }),
     deleteNotion: build.mutation<void, string>({
-      queryFn: writing((sql, id, now) => deleteNotions(sql, { by: 'id', value: id }, now)),
-      invalidatesTags: ['notions'],
+      queryFn: writing((tx, id) => deleteNotions(tx, [id])),
     }),
+    stopCard: build.mutation<void, CardId & { isStopped: boolean }>({ queryFn: writing(stopCard) }),
     keepDraft: build.mutation<void, NotionEdit>({ queryFn: writing(keepDraft) }),
     discardDraft: build.mutation<void, { id?: string }>({
-      queryFn: writing((sql, { id }) => discardDraft(sql, id)),
+      queryFn: writing((tx, { id }) => discardDrafts(tx, [id])),
     }),
   }),
 });

@@ -1,35 +1,40 @@
-import type { Quiz, QuizAnswer, QuizSetup } from '../../models/quiz';
+import type { NotionSummary } from '../../models/notion';
+import type { Quiz, QuizSetup } from '../../models/quiz';
 import type { Day } from '../../shared/days';
+import { abandonQuiz, answerCard, retryForgotten, startQuiz, undoAnswer } from '../actions/quizzes';
 import { countDue } from '../queries/decks';
-import { abandonQuiz, answerCard, getQuiz, retryForgotten, startQuiz } from '../queries/quizzes';
+import { forgottenNotions, getQuiz } from '../queries/quizzes';
 import { journalApi, reading, writing } from '../store';
 
 export const {
-  useDueCountQuery,
+  useDueCountsQuery,
   useQuizQuery,
+  useForgottenNotionsQuery,
   useStartQuizMutation,
   useRetryForgottenMutation,
   useAnswerCardMutation,
+  useUndoAnswerMutation,
   useAbandonQuizMutation,
 } = journalApi.injectEndpoints({
   endpoints: build => ({
-    dueCount: build.query<number, { categoryIds: string[]; today: Day }>({
+    dueCounts: build.query<Record<string, number>, Day>({
       queryFn: reading(countDue),
-      providesTags: ['notions', 'reviews'],
+      providesTags: ['cards'],
     }),
     quiz: build.query<Quiz | null, string>({
       queryFn: reading(getQuiz),
-      providesTags: ['notions', 'reviews'],
+      providesTags: ['quizSessions', 'quizAnswers', 'cards'],
+    }),
+    forgottenNotions: build.query<NotionSummary[], string>({
+      queryFn: reading(forgottenNotions),
+      providesTags: ['notions', 'quizAnswers', 'synced'],
     }),
     startQuiz: build.mutation<string, QuizSetup>({ queryFn: writing(startQuiz) }),
     retryForgotten: build.mutation<string, string>({ queryFn: writing(retryForgotten) }),
-    answerCard: build.mutation<void, Pick<QuizAnswer, 'sessionId' | 'notionId' | 'result'>>({
+    answerCard: build.mutation<void, Parameters<typeof answerCard>[1]>({
       queryFn: writing(answerCard),
-      invalidatesTags: ['reviews'],
     }),
-    abandonQuiz: build.mutation<void, void>({
-      queryFn: writing(abandonQuiz),
-      invalidatesTags: ['reviews'],
-    }),
+    undoAnswer: build.mutation<void, string>({ queryFn: writing(undoAnswer) }),
+    abandonQuiz: build.mutation<void, void>({ queryFn: writing(abandonQuiz) }),
   }),
 });

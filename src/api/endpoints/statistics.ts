@@ -6,7 +6,7 @@ export const { useStatisticsQuery } = journalApi.injectEndpoints({
   endpoints: build => ({
     statistics: build.query<Statistics, PeriodChoice>({
       queryFn: reading(getStatistics),
-      providesTags: ['notions', 'categories', 'reviews'],
+      providesTags: ['notions', 'categories', 'quizAnswers'],
     }),
   }),
 });

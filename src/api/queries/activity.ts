@@ -2,4 +2,4 @@ import type { Activity } from '../../models/activity';
 import type { Sql } from '../database/sql';
 
 export const getActivity = (sql: Sql): Promise<Activity> =>
-  sql.json('SELECT json_group_object(localDate, notionCount) FROM days WHERE notionCount > 0');
+  sql.json('SELECT json_group_object(localDate, count) FROM dayCounts');

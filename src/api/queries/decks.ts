@@ -1,74 +1,128 @@
-import { drawAtRandom, dueFirst, type Candidate } from '../../models/cardChoice';
-import { chosenCategories, notionsIn, type CountedCategory } from '../../models/category';
-import type { QuizSetup } from '../../models/quiz';
+import {
+  deckFrom,
+  drawAtRandom,
+  dueFirst,
+  isDue,
+  shuffled,
+  type Candidate,
+} from '../../models/cards/choice';
+import type { CardId } from '../../models/cards/parts';
+import { lastPlausibleDay } from '../../models/cards/replay';
+import { chosenCategories } from '../../models/category';
+import { MAX_DECK, type QuizSetup } from '../../models/quiz';
 import type { Day } from '../../shared/days';
-import { IN_LIST, type Sql } from '../database/sql';
-import { listCategories } from './categoryReads';
+import { IN_LIST, type Param, type Sql } from '../database/sql';
+import { listCategories } from './categories';
 
-const idsOf = (categories: CountedCategory[]): string =>
-  JSON.stringify(categories.map(({ id }) => id));
+/** Cards that are due only because a wrong clock answered them. They are few. */
+const MISDATED = 'cards INDEXED BY cardsByLastAsked WHERE lastAskedOn > ? AND dueDate > ?';
 
-const NOT_YET_DUE = `notions WHERE deletedAt IS NULL AND categoryId ${IN_LIST} AND dueDate > ?`;
+/** How many cards are due in each category that has any. */
+export async function countDue(sql: Sql, today: Day): Promise<Record<string, number>> {
+  const counts = await sql.json<[categoryId: string, count: number][]>(
+    `SELECT json_group_array(json_array(categoryId, due)) FROM (
+       SELECT categoryId, sum(count) AS due FROM dueCounts WHERE dueDate <= ? GROUP BY categoryId
+       UNION ALL
+       SELECT categoryId, count(*) FROM ${MISDATED} GROUP BY categoryId)`,
+    [today, lastPlausibleDay(today), today],
+  );
+  const totals = new Map<string, number>();
+  for (const [id, count] of counts) totals.set(id, (totals.get(id) ?? 0) + count);
+  return Object.fromEntries(totals);
+}
 
-/** Counts those not yet due instead: they were answered in the last 16 days, so they are few. */
-export async function countDue(
-  sql: Sql,
-  { categoryIds, today }: { categoryIds: string[]; today: Day },
-): Promise<number> {
-  const categories = chosenCategories(await listCategories(sql), categoryIds);
-  const notYetDue = await sql.json<number>(`SELECT count(*) FROM ${NOT_YET_DUE}`, [
-    idsOf(categories),
+/** `cards` is what follows FROM in a query for cards. */
+const candidates = (sql: Sql, cards: string, params: Param[]): Promise<Candidate[]> =>
+  sql.json(
+    `SELECT json_group_array(json_object(
+       'notionId', id, 'part', part, 'box', box, 'dueDate', dueDate,
+       'timesReviewed', card.timesReviewed, 'lastAskedOn', lastAskedOn, 'lastAskedPart', lastAskedPart))
+     FROM (SELECT * FROM ${cards}) AS card CROSS JOIN notions ON key = notionKey`,
+    params,
+  );
+
+interface Choice {
+  /** The chosen categories' ids, as JSON. */
+  categories: string;
+  size: number;
+  today: Day;
+  random(): number;
+}
+
+async function dueCards(sql: Sql, { categories, size, today }: Choice): Promise<Candidate[]> {
+  const due = await candidates(
+    sql,
+    `cards INDEXED BY cardsByDueDate WHERE dueDate <= ? AND +categoryId ${IN_LIST}
+     ORDER BY dueDate, timesReviewed = 0 LIMIT ?`,
+    [today, categories, size],
+  );
+  const misdated = await candidates(sql, `${MISDATED} AND categoryId ${IN_LIST} LIMIT ?`, [
+    lastPlausibleDay(today),
     today,
+    categories,
+    size,
   ]);
-  return notionsIn(categories) - notYetDue;
+  return [...due, ...misdated];
 }
 
-/** A few notions, among which is every one that "due first" could choose. */
-async function shortlist(
-  sql: Sql,
-  categories: CountedCategory[],
-  size: number,
-  today: Day,
-): Promise<Candidate[]> {
-  const candidates = `json_group_array(json_object(
-    'id', notions.id, 'key', notions.key, 'box', box, 'dueDate', dueDate))`;
-  const due = await sql.json<Candidate[]>(
-    `SELECT ${candidates} FROM json_each(?) AS category CROSS JOIN notions WHERE notions.key IN (
-       SELECT key FROM notions WHERE deletedAt IS NULL AND categoryId = category.value AND dueDate <= ?
-       ORDER BY dueDate, key LIMIT ?)`,
-    [idsOf(categories), today, size],
+async function dueThenWeakest(sql: Sql, choice: Choice): Promise<Candidate[]> {
+  const { categories, size, today, random } = choice;
+  const due = await dueCards(sql, choice);
+  if (due.length >= size) return dueFirst(due, today, random);
+  const others = await candidates(
+    sql,
+    `cards INDEXED BY cardsByBox WHERE box IN (1, 2, 3, 4, 5) AND dueDate > ? AND +categoryId ${IN_LIST}
+     ORDER BY box, dueDate, timesReviewed = 0 LIMIT ?`,
+    [today, categories, size],
   );
-  if (due.length >= size) return due;
-  return due.concat(
-    await sql.json<Candidate[]>(`SELECT ${candidates} FROM ${NOT_YET_DUE}`, [
-      idsOf(categories),
-      today,
-    ]),
-  );
+  return dueFirst([...due, ...others.filter(card => !isDue(card, today))], today, random);
 }
 
-async function randomDeck(
-  sql: Sql,
-  categories: CountedCategory[],
-  size: number,
-): Promise<string[]> {
-  const ids = drawAtRandom(categories, size, Math.random).map(({ categoryId, place }) =>
-    sql.json<string>(
-      `SELECT json_quote(id) FROM notions WHERE deletedAt IS NULL AND categoryId = ?
-       ORDER BY key LIMIT 1 OFFSET ?`,
-      [categoryId, place],
+/** Draws from the counts by category and day, and then steps through one day's cards only. */
+async function randomCards(sql: Sql, { categories, size, random }: Choice): Promise<Candidate[]> {
+  const chosen = `FROM dueCounts WHERE categoryId ${IN_LIST} ORDER BY categoryId, dueDate`;
+  const counts = await sql.json<number[]>(
+    `SELECT json_group_array(count) FROM (SELECT count ${chosen})`,
+    [categories],
+  );
+  const cards = drawAtRandom(counts, size, random).map(({ group, place }) =>
+    candidates(
+      sql,
+      `cards INDEXED BY cardsByDueDate
+       WHERE (categoryId, dueDate) = (SELECT categoryId, dueDate ${chosen} LIMIT 1 OFFSET ?)
+       LIMIT 1 OFFSET ?`,
+      [categories, group, place],
     ),
   );
-  return Promise.all(ids);
+  return (await Promise.all(cards)).flat();
 }
+
+/** Twice as many as asked for, since the two directions of a notion make one. */
+async function fadingCards(sql: Sql, choice: Choice): Promise<Candidate[]> {
+  const { categories, size, today, random } = choice;
+  const longestFading = await candidates(
+    sql,
+    `cards INDEXED BY cardsByFading WHERE categoryId ${IN_LIST} AND fadesOn <> '' AND fadesOn <= ?
+     ORDER BY fadesOn LIMIT ?`,
+    [categories, today, 2 * size],
+  );
+  return shuffled(longestFading, random);
+}
+
+const SOURCES = { due: dueThenWeakest, random: randomCards, fading: fadingCards };
 
 export async function buildDeck(
   sql: Sql,
-  { categoryIds, mode, size }: QuizSetup,
+  setup: QuizSetup,
   today: Day,
-): Promise<string[]> {
-  const categories = chosenCategories(await listCategories(sql), categoryIds);
-  return mode === 'random'
-    ? randomDeck(sql, categories, size)
-    : dueFirst(await shortlist(sql, categories, size, today), size, today);
+  random: () => number,
+): Promise<CardId[]> {
+  const chosen = chosenCategories(await listCategories(sql), setup.categoryIds);
+  const size = setup.size === 'allDue' ? MAX_DECK : Math.min(setup.size, MAX_DECK);
+  const choice = { categories: JSON.stringify(chosen.map(({ id }) => id)), size, today, random };
+  const cards =
+    setup.size === 'allDue'
+      ? dueFirst(await dueCards(sql, choice), today, random)
+      : await SOURCES[setup.source](sql, choice);
+  return deckFrom(cards, size, today);
 }

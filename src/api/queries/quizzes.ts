@@ -1,100 +1,63 @@
-import { v4 as uuid } from 'uuid';
-import {
-  cardsWith,
-  type Card,
-  type Quiz,
-  type QuizAnswer,
-  type QuizSession,
-  type QuizSetup,
-} from '../../models/quiz';
-import { localDay } from '../../shared/days';
-import { UserError } from '../../shared/errors';
-import { strings } from '../../shared/strings';
-import { insertAll, type Sql } from '../database/sql';
-import { appendAnswers } from './answers';
-import { buildDeck } from './decks';
+import { cardKey, type CardId } from '../../models/cards/parts';
+import { logOf } from '../../models/cards/replay';
+import { deckOf, type Quiz } from '../../models/quiz';
+import type { Sql } from '../database/sql';
+import { deviceValue } from '../journal/device';
+import { answersWith, getRecord } from '../journal/records';
+import { notionSummaries, type ListedNotion } from './notionLists';
+import { joinNotion } from './notions';
 
-/** Adds sessions. One that is here already changes only by learning that it was finished. */
-export const putSessions = (sql: Sql, sessions: QuizSession[]): Promise<void> =>
-  insertAll(
-    sql,
-    'quizSessions',
-    // prettier-ignore
-    ['id', 'categoryIds', 'notionIds', 'retryOf', 'mode', 'size', 'startedAt', 'finishedAt', 'status'],
-    sessions,
-    `ON CONFLICT DO UPDATE SET status = excluded.status, finishedAt = excluded.finishedAt
-     WHERE status <> 'finished' AND excluded.status = 'finished'`,
+/** The last quiz started on this device: the only one that it may go on with, or abandon. */
+export const lastQuizId = deviceValue<string>('quizId', 'quizSessions');
+
+/** Those of the cards that can be asked: they still exist, and have not been stopped. */
+async function askable(sql: Sql, deck: CardId[]): Promise<CardId[]> {
+  const places = await sql.json<number[]>(
+    `SELECT json_group_array(deck.key) FROM jsonb_each(?) AS deck ${joinNotion('value ->> 0')}
+     CROSS JOIN cards ON notionKey = notions.key AND part = value ->> 1`,
+    [JSON.stringify(deck.map(({ notionId, part }) => [notionId, part]))],
   );
+  return places.flatMap(place => deck[place] ?? []);
+}
 
 export async function getQuiz(sql: Sql, id: string): Promise<Quiz | null> {
-  const session = await sql.get<Omit<Quiz, 'cards' | 'categoryIds'> & { categoryIds: string }>(
-    'SELECT id, categoryIds, mode, status FROM quizSessions WHERE id = ?',
-    [id],
-  );
+  const session = await getRecord(sql, 'quizSessions', id);
   if (!session) return null;
-  const cards = await sql.all<Card>(
-    `SELECT notions.id, title, preview, categoryId, notions.localDate, result
-     FROM quizSessions AS quiz CROSS JOIN json_each(quiz.notionIds) AS deck
-     CROSS JOIN notions ON notions.id = deck.value AND deletedAt IS NULL
-     LEFT JOIN quizAnswers ON notionKey = notions.key AND sessionId = quiz.id
-     WHERE quiz.id = ? ORDER BY deck.key`,
-    [id],
-  );
-  return { ...session, categoryIds: JSON.parse(session.categoryIds), cards };
+  const log = logOf(await answersWith(sql, 'sessionId', [id]));
+  const answers = new Map(log.map(answer => [cardKey(answer), answer]));
+  const deck = deckOf(session);
+  const unanswered = deck.filter(card => !answers.has(cardKey(card)));
+  const left = await askable(sql, unanswered);
+  const isOwn = (await lastQuizId.get(sql)) === id;
+  // In the order of asking, which a wrong clock cannot upset.
+  const given = deck.flatMap(card => answers.get(cardKey(card)) ?? []);
+  const knew = given.filter(({ result }) => result === 'knew').length;
+
+  const { categoryIds, mode, retryOf } = session;
+  return {
+    ...{ id, categoryIds, mode, retryOf },
+    knew,
+    forgot: given.length - knew,
+    notAsked: left.length,
+    next: (isOwn && left[0]) || null,
+    lastAnswer: (isOwn && given.at(-1)) || null,
+  };
 }
 
-async function requireQuiz(sql: Sql, id: string): Promise<Quiz> {
-  const quiz = await getQuiz(sql, id);
-  if (!quiz) throw new UserError(strings.quiz.missing);
-  return quiz;
-}
-
-/** Ends the quiz in progress, if there is one. Its answers stay. */
-export const abandonQuiz = (sql: Sql, _: void, now: Date): Promise<void> =>
-  sql.run(`UPDATE quizSessions SET status = 'abandoned', finishedAt = ? WHERE status = 'active'`, [
-    now.toISOString(),
-  ]);
-
-async function begin(
-  sql: Sql,
-  quiz: Pick<QuizSession, 'categoryIds' | 'mode' | 'notionIds' | 'retryOf'>,
-  now: Date,
-): Promise<string> {
-  const size = quiz.notionIds.length;
-  if (size === 0) throw new UserError(strings.quiz.empty);
-  await abandonQuiz(sql, undefined, now);
-  const id = uuid();
-  await putSessions(sql, [
-    { ...quiz, id, size, startedAt: now.toISOString(), finishedAt: null, status: 'active' },
-  ]);
-  return id;
-}
-
-export async function startQuiz(sql: Sql, setup: QuizSetup, now: Date): Promise<string> {
-  const notionIds = await buildDeck(sql, setup, localDay(now));
-  return begin(sql, { ...setup, notionIds, retryOf: null }, now);
-}
-
-export async function retryForgotten(sql: Sql, id: string, now: Date): Promise<string> {
-  const quiz = await requireQuiz(sql, id);
-  const notionIds = cardsWith(quiz, 'forgot').map(card => card.id);
-  return begin(
+export async function forgottenCards(sql: Sql, quizId: string): Promise<CardId[]> {
+  const log = logOf(await answersWith(sql, 'sessionId', [quizId]));
+  const forgotten = log.filter(({ result }) => result === 'forgot');
+  return askable(
     sql,
-    { categoryIds: quiz.categoryIds, mode: quiz.mode, notionIds, retryOf: id },
-    now,
+    forgotten.map(({ notionId, part }) => ({ notionId, part })),
   );
 }
 
-export async function answerCard(
-  sql: Sql,
-  answer: Pick<QuizAnswer, 'sessionId' | 'notionId' | 'result'>,
-  now: Date,
-): Promise<void> {
-  const answeredAt = now.toISOString();
-  await appendAnswers(sql, [{ ...answer, id: uuid(), answeredAt, localDate: localDay(now) }]);
-  if (cardsWith(await requireQuiz(sql, answer.sessionId), null).length > 0) return;
-  await sql.run(
-    `UPDATE quizSessions SET status = 'finished', finishedAt = ? WHERE id = ? AND status = 'active'`,
-    [answeredAt, answer.sessionId],
+export async function forgottenNotions(sql: Sql, quizId: string): Promise<ListedNotion[]> {
+  const ids = (await forgottenCards(sql, quizId)).map(({ notionId }) => notionId);
+  const keys = await sql.json<number[]>(
+    `SELECT json_group_array(notions.key) FROM json_each(?) ${joinNotion('value')}`,
+    [JSON.stringify(ids)],
   );
+  return (await notionSummaries(sql, keys)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }

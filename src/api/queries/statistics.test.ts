@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { journal, plusDays } from '../../../test/arbitraries';
 import { change, query, reinstall, seed } from '../../../test/journal';
 import { TODAY } from '../../../test/records.mjs';
-import { deleteNotions } from './notionWrites';
+import { deleteNotions } from '../actions/notions';
 import { getStatistics } from './statistics';
 
 // TODAY is Wednesday 10 March 2027, and that year begins on a Friday.
@@ -54,7 +54,7 @@ test('statistics equal a plain recount that leaves out deleted notions and their
       reinstall();
       await seed(records);
       for (const { id } of records.notions.slice(0, deletions)) {
-        await change(deleteNotions, { by: 'id', value: id });
+        await change(deleteNotions, [id]);
       }
       const live = records.notions.slice(deletions);
       const answers = records.quizzes

@@ -1,27 +1,29 @@
 import {
   elapsedRange,
   summarize,
-  type CategoryTally,
   type PeriodChoice,
   type Statistics,
 } from '../../models/statistics';
 import type { Sql } from '../database/sql';
 import { getActivity } from './activity';
+import { listCategories } from './categories';
 
 export async function getStatistics(sql: Sql, choice: PeriodChoice): Promise<Statistics> {
   const { first, last } = elapsedRange(choice);
   const activity = await getActivity(sql);
-  const categories = await sql.all<CategoryTally>(
-    `SELECT id, name, color, count FROM categories JOIN (
-       SELECT categoryId, count(*) AS count FROM notions INDEXED BY notionsByDay
-       WHERE deletedAt IS NULL AND localDate BETWEEN ? AND ? GROUP BY categoryId
-     ) ON id = categoryId ORDER BY position`,
-    [first, last],
+  const counts = new Map(
+    await sql.json<[string, number][]>(
+      `SELECT json_group_array(json_array(categoryId, count)) FROM (
+         SELECT categoryId, count(*) AS count FROM notions INDEXED BY notionsByDay
+         WHERE localDate BETWEEN ? AND ? GROUP BY categoryId)`,
+      [first, last],
+    ),
   );
+  const categories = (await listCategories(sql))
+    .map(({ id, name, color }) => ({ id, name, color, count: counts.get(id) ?? 0 }))
+    .filter(({ count }) => count > 0);
   const [answers, knew] = await sql.json<[number, number]>(
-    `SELECT json_array(count(*), count(*) FILTER (WHERE result = 'knew')) FROM quizAnswers
-     WHERE localDate BETWEEN ? AND ?
-       AND notionKey NOT IN (SELECT key FROM notions WHERE deletedAt IS NOT NULL)`,
+    'SELECT json_array(total(answers), total(knew)) FROM studyDays WHERE localDate BETWEEN ? AND ?',
     [first, last],
   );
   return summarize({ activity, categories, answers, knew }, choice);

@@ -33,6 +33,7 @@ const category = {
   createdAt: instant,
   updatedAt: instant,
   movedAt: stamp,
+  restoredAt: stamp,
   deletedAt: stamp,
 };
 
@@ -54,6 +55,7 @@ const notion = {
   stoppedAt: stamp,
   firstDue: v.optional(v.nullable(day), null),
   copyOf: v.optional(v.nullable(id), null),
+  restoredAt: stamp,
   deletedAt: stamp,
 };
 

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { seed } from '../../../test/journal';
+import { seed, stored } from '../../../test/journal';
 import { launch, see, tap, type } from '../../../test/phone';
 import { category, notion } from '../../../test/records.mjs';
-import { disk } from '../../../test/standIns/opSqlite';
-
-const stored = () =>
-  disk
-    .rows('SELECT name, color, icon FROM categories WHERE deletedAt IS NULL ORDER BY position')
-    .slice(1);
 
 test('a category is created, moved and deleted', async () => {
   const history = category('History');
@@ -26,9 +20,9 @@ test('a category is created, moved and deleted', async () => {
   await tap('Save');
   await tap('Actions for Law');
   await tap('Move up');
-  expect(stored()).toMatchObject([
-    { name: 'Law', color: '#23918C', icon: 'law' },
-    { name: 'History' },
+  expect(stored('categories')).toMatchObject([
+    { name: 'History', position: 1 },
+    { name: 'Law', color: '#23918C', icon: 'law', position: 0 },
   ]);
 
   await tap('Actions for History');

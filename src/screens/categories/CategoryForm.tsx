@@ -17,8 +17,13 @@ import { Notice } from '../../components/feedback/Notice';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/controls/Touchable';
-import { CATEGORY_COLORS, newLook, type Category, type CategoryLook } from '../../models/category';
-import { categorySchema } from '../../models/schemas';
+import {
+  CATEGORY_COLORS,
+  categoryNameProblem,
+  newLook,
+  type Category,
+  type CategoryLook,
+} from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 
@@ -45,7 +50,10 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
   const { name, color, icon } = category ?? newLook(all);
   const form = useFormik<CategoryLook>({
     initialValues: { name, color, icon },
-    validationSchema: categorySchema(all, category?.id),
+    validate(look) {
+      const problem = categoryNameProblem(look.name, all, category?.id);
+      return problem ? { name: problem } : {};
+    },
     async onSubmit(look) {
       if (!(await save({ id: category?.id, look })).error) onClose();
     },

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { seed } from '../../../test/journal';
+import { seed, stored as records } from '../../../test/journal';
 import { launch, see, tap, type, wait } from '../../../test/phone';
 import { category, TODAY } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { page } from '../../../test/standIns/webView';
 
 const stored = () =>
-  disk.rows('SELECT title, bodyHtml, localDate FROM notions JOIN bodies USING (key)');
+  records('notions').map(({ title, bodyHtml, localDate }) => ({ title, bodyHtml, localDate }));
 
 async function write(title, html) {
   await launch();

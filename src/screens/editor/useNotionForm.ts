@@ -4,14 +4,11 @@ import {
   useSaveNotionMutation,
   type EditorStart,
 } from '../../api/endpoints/notions';
-import { UNCATEGORIZED } from '../../models/category';
 import { bodyProblem, titleProblem } from '../../models/limits';
-import { sameContent, type NotionContent } from '../../models/notion';
+import { BLANK_CONTENT, sameContent, type NotionContent } from '../../models/notion';
 import { strings } from '../../shared/strings';
 import { useDraft } from './useDraft';
 import { useLeaving, type Leaving } from './useLeaving';
-
-const BLANK: NotionContent = { title: '', bodyHtml: '', categoryId: UNCATEGORIZED };
 
 interface NotionForm {
   content: NotionContent;
@@ -29,7 +26,8 @@ interface NotionForm {
 
 /** The editor's content, and its way out: through a commit or a confirmed discard. */
 export function useNotionForm(id: string | undefined, start: EditorStart): NotionForm {
-  const saved = start.saved ?? BLANK;
+  const saved = start.saved ?? BLANK_CONTENT;
+  const { base } = start;
   const [content, setContent] = useState(start.draft ?? saved);
   const [attempted, setAttempted] = useState(false);
   const [problem, report] = useState<string>();
@@ -41,7 +39,7 @@ export function useNotionForm(id: string | undefined, start: EditorStart): Notio
 
   const unsaved = !sameContent(content, saved);
   const leaving = useLeaving(unsaved);
-  const draftFailure = useDraft({ id, draft: unsaved ? content : null, paused: busy });
+  const draftFailure = useDraft({ base, draft: unsaved ? content : null, paused: busy });
 
   function change(changes: Partial<NotionContent>): void {
     latest.current.content = { ...latest.current.content, ...changes };
@@ -67,7 +65,7 @@ export function useNotionForm(id: string | undefined, start: EditorStart): Notio
     const tooLarge = bodyProblem(bodyHtml);
     report(tooLarge);
     if (tooLarge || titleProblem(latest.current.content.title)) return false;
-    const { error } = await saveNotion({ id, content: latest.current.content });
+    const { error } = await saveNotion({ base, content: latest.current.content });
     if (error) report(strings.editor.notSaved(error.message));
     return !error;
   }

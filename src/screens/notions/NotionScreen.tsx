@@ -14,7 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/Text';
 import { dayLabels } from '../../shared/dayLabels';
-import { localDay } from '../../shared/days';
+import { localDay } from '../../shared/localDay';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';

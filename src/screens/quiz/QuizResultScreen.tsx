@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
-import { useQuizQuery, useRetryForgottenMutation } from '../../api/endpoints/quiz';
+import {
+  useForgottenNotionsQuery,
+  useQuizQuery,
+  useRetryForgottenMutation,
+} from '../../api/endpoints/quiz';
 import { Button } from '../../components/controls/Button';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
@@ -11,7 +15,6 @@ import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
-import { cardsWith } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
@@ -36,7 +39,7 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
   const query = useQuizQuery(route.params.id);
   const { data: categories } = useCategoriesQuery();
   const [retryForgotten, { error, isLoading }] = useRetryForgottenMutation();
-  const forgotten = query.data ? cardsWith(query.data, 'forgot') : [];
+  const { data: forgotten = [] } = useForgottenNotionsQuery(route.params.id);
 
   async function retry(): Promise<void> {
     const { data: id } = await retryForgotten(route.params.id);
@@ -69,7 +72,7 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
       <Loaded query={query}>
         {quiz =>
           quiz ? (
-            <Score knew={cardsWith(quiz, 'knew').length} forgot={forgotten.length} />
+            <Score knew={quiz.knew} forgot={quiz.forgot} />
           ) : (
             <Missing title={strings.quiz.missing} />
           )

@@ -1,11 +1,16 @@
-import { reviewStates, seed } from '../../../test/journal';
+import { reviewStates, seed, stored } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
 import { notion } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { page } from '../../../test/standIns/webView';
 
 async function startQuiz() {
-  await seed({ notions: [notion('Osmosis', { bodyHtml: '<p>Water</p>' }), notion('Bare')] });
+  await seed({
+    notions: [
+      notion('Osmosis', { localDate: '2027-03-09', bodyHtml: '<p>Water</p>' }),
+      notion('Bare'),
+    ],
+  });
   await launch();
   await tap('Quiz', 'tab');
   await see('2 cards due');
@@ -50,5 +55,5 @@ test('quitting keeps the answers so far', async () => {
   await see('Card 2 of 2');
   await tap('Quit quiz');
   await see('1 of 1');
-  expect(disk.rows('SELECT status FROM quizSessions')).toEqual([{ status: 'abandoned' }]);
+  expect(stored('quizSessions')).toMatchObject([{ status: 'abandoned' }]);
 });

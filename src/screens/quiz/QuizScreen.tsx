@@ -14,38 +14,42 @@ import { Notice } from '../../components/feedback/Notice';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
-import { cardsWith, type AnswerResult, type Card, type Quiz } from '../../models/quiz';
+import { cardKey, type CardId } from '../../models/cards/parts';
+import type { AnswerResult, Quiz } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 import type { StackProps } from '../routes';
 import { Flashcard } from './Flashcard';
 
-const answeredIn = (quiz: Quiz): number => quiz.cards.length - cardsWith(quiz, null).length;
+const answeredIn = (quiz: Quiz): number => quiz.knew + quiz.forgot;
 
-function Question({ quiz, card }: { quiz: Quiz; card: Card }): ReactNode {
+function Question({ quiz, card }: { quiz: Quiz; card: CardId }): ReactNode {
   const { data: categories } = useCategoriesQuery();
-  const { currentData, ...notion } = useNotionQuery(card.id);
+  const { currentData, ...notion } = useNotionQuery(card.notionId);
   const [answerCard, { error }] = useAnswerCardMutation();
   const [revealedId, setRevealedId] = useState<string>();
-  const revealed = revealedId === card.id;
+  const revealed = revealedId === cardKey(card);
   const answeredId = useRef<string>(undefined);
 
   async function answer(result: AnswerResult): Promise<void> {
-    if (answeredId.current === card.id) return;
-    answeredId.current = card.id;
-    const outcome = await answerCard({ sessionId: quiz.id, notionId: card.id, result });
+    if (answeredId.current === cardKey(card)) return;
+    answeredId.current = cardKey(card);
+    const outcome = await answerCard({ sessionId: quiz.id, ...card, result });
     if (outcome.error) answeredId.current = undefined;
   }
 
   return (
     <View style={styles.question}>
-      <ProgressBar label={strings.quiz.progress} fraction={answeredIn(quiz) / quiz.cards.length} />
+      <ProgressBar
+        label={strings.quiz.progress}
+        fraction={answeredIn(quiz) / (answeredIn(quiz) + quiz.notAsked)}
+      />
       <Flashcard
-        title={card.title}
-        category={categories?.find(({ id }) => id === card.categoryId)}
+        title={currentData?.title ?? ''}
+        category={categories?.find(({ id }) => id === currentData?.categoryId)}
         notion={{ ...notion, data: currentData }}
         revealed={revealed}
-        onReveal={() => setRevealedId(card.id)}
+        onReveal={() => setRevealedId(cardKey(card))}
       />
       <Notice message={error?.message} />
       {/* Beside the card, never where it is: a second tap on either must not hit the other. */}
@@ -79,7 +83,7 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
   const query = useQuizQuery(id);
   const [abandon] = useAbandonQuizMutation();
   const quiz = query.data;
-  const card = quiz?.status === 'active' ? cardsWith(quiz, null)[0] : undefined;
+  const card = quiz?.next ?? undefined;
   const inProgress = card !== undefined;
   const over = Boolean(quiz) && !inProgress;
   const answered = quiz ? answeredIn(quiz) : 0;
@@ -99,7 +103,9 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
   return (
     <Screen
       title={
-        quiz && card ? strings.quiz.position(answered + 1, quiz.cards.length) : strings.quiz.title
+        quiz && card
+          ? strings.quiz.position(answered + 1, answered + quiz.notAsked)
+          : strings.quiz.title
       }
       back={{ onPress: quit, label: strings.quiz.quit, glyph: X }}
     >

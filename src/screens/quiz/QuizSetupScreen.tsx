@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
-import { useDueCountQuery, useStartQuizMutation } from '../../api/endpoints/quiz';
+import { useDueCountsQuery, useStartQuizMutation } from '../../api/endpoints/quiz';
 import { useToday } from '../../api/useToday';
 import { Button } from '../../components/controls/Button';
 import { CategoryFilter } from '../../components/category/CategoryFilter';
@@ -14,7 +14,8 @@ import { Section } from '../../components/layout/Section';
 import { Segmented } from '../../components/controls/Segmented';
 import { Text } from '../../components/Text';
 import { chosenCategories, notionsIn, stillLive } from '../../models/category';
-import { QUIZ_MODES, QUIZ_SIZES, type QuizMode } from '../../models/quiz';
+import { QUIZ_SIZES, type QuizMode } from '../../models/quiz';
+import { QUIZ_MODES } from '../../models/records';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { TabProps } from '../routes';
@@ -27,11 +28,11 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
   const categories = query.data ?? [];
   const categoryIds = stillLive(choice, categories);
   const available = notionsIn(chosenCategories(categories, categoryIds));
-  const dueCount = useDueCountQuery({ categoryIds, today: useToday() });
+  const dueCount = useDueCountsQuery(useToday());
   const [startQuiz, { error, isLoading }] = useStartQuizMutation();
 
   async function start(): Promise<void> {
-    const { data: id } = await startQuiz({ categoryIds, mode, size });
+    const { data: id } = await startQuiz({ categoryIds, source: mode, size });
     if (id) navigation.navigate('Quiz', { id });
   }
 
@@ -41,7 +42,12 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
         {due => (
           <View accessible>
             <Text variant="title" tone="accent">
-              {strings.quiz.due(due)}
+              {strings.quiz.due(
+                chosenCategories(categories, categoryIds).reduce(
+                  (sum, { id }) => sum + (due[id] ?? 0),
+                  0,
+                ),
+              )}
             </Text>
             <Text tone="pencil">
               {available > 0 ? strings.quiz.outOf(available) : strings.quiz.empty}

@@ -27,14 +27,16 @@ export function BackupSection(): ReactNode {
   async function runBackUp(): Promise<void> {
     const { data, error } = await backUp(reportAs(words.backingUp));
     if (error) setOutcome({ kind: 'problem', message: error.message });
-    else if (data !== null) setOutcome({ kind: 'info', message: words.backedUp(data) });
+    else if (data) {
+      const wording = data.confirmed ? words.backedUp : words.handedOver;
+      setOutcome({ kind: 'info', message: wording(data.notions) });
+    }
   }
 
   async function runRestore(): Promise<void> {
     const { data, error } = await restore(reportAs(words.restoring));
     if (error) setOutcome({ kind: 'problem', message: strings.backup.notRestored(error.message) });
-    else if (data)
-      setOutcome({ kind: 'info', message: words.restored(data.notions, data.conflicts) });
+    else if (data) setOutcome({ kind: 'info', message: words.restored(data) });
   }
 
   async function run(job: () => Promise<void>): Promise<void> {

@@ -26,6 +26,7 @@ test('back up, delete everything, restore; no working copy stays', async () => {
   expect(await titles()).toEqual([]);
 
   device.picked = { text: `\ufeff${device.saved.text}` };
+  await tap('Settings', 'tab');
   await tap('Restore');
   await see('Restored 2 notions');
   expect(await titles()).toEqual(['心脏', 'Ménière']);

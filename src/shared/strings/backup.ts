@@ -5,7 +5,8 @@ export const backup = {
     `The backup was saved, but it is over ${megabytes} MB, which is more than Restore accepts.`,
   empty: 'The file is empty.',
   foreign: 'The file is not a Notes Quiz Learning backup.',
-  notUtf8: 'The file is not UTF-8 text: it is not a backup, or it was saved in another encoding.',
+  notText:
+    'The file is not a Notes Quiz Learning backup, or it was saved again in another encoding. Choose the .json file that Back up made.',
   notJson: 'The file is damaged: it is cut short or is not valid JSON.',
   newer: 'The backup was made by a newer version of the app. Update the app to restore it.',
   invalid: (place: string): string => `The file is damaged: ${place} is missing or not valid.`,

@@ -1,5 +1,7 @@
 import { counted, notionCount } from './counting';
 
+const copyCount = counted('conflict copy', 'conflict copies');
+
 export const settings = {
   title: 'Settings',
   backup: 'Backup',
@@ -11,11 +13,20 @@ export const settings = {
   backUp: 'Back up',
   backingUp: 'Backing up…',
   backedUp: (count: number): string => `Backed up ${notionCount(count)}`,
+  handedOver: (count: number): string =>
+    `A backup of ${notionCount(count)} went to the browser. Check that it is in your downloads.`,
   restore: 'Restore',
   restoring: 'Restoring…',
-  restored: (count: number, conflicts: number): string =>
-    `Restored ${notionCount(count)}` +
-    (conflicts > 0 ? `, including ${counted('conflict copy', 'conflict copies')(conflicts)}` : ''),
+  restored(counts: Record<'notions' | 'conflicts' | 'categories' | 'answers', number>): string {
+    const { notions, conflicts, categories, answers } = counts;
+    const copies = conflicts > 0 ? `, including ${copyCount(conflicts)}` : '';
+    const others = [
+      ...(categories > 0 ? [counted('category', 'categories')(categories)] : []),
+      ...(answers > 0 ? [counted('answer')(answers)] : []),
+    ];
+    const also = others.length > 0 ? `. Also ${others.join(' and ')}.` : '';
+    return `Restored ${notionCount(notions)}${copies}${also}`;
+  },
   erase: 'Delete my data',
   eraseMessage:
     'Every notion, category, draft and quiz on this device will be gone for good. Backup files are not touched.',

@@ -1,0 +1,73 @@
+import { cardKey, type CardId } from '../../models/cards/parts';
+import { logOf } from '../../models/cards/replay';
+import { tombstoneOf } from '../../models/changes/deletion';
+import { endedQuiz, newAnswer, newQuiz } from '../../models/changes/quizzes';
+import type { AnswerResult, QuizSetup } from '../../models/quiz';
+import type { QuizSession } from '../../models/records';
+import { UserError } from '../../shared/errors';
+import { strings } from '../../shared/strings';
+import { applyEdits, applyOwn } from '../journal/apply';
+import { answersWith, getRecord } from '../journal/records';
+import type { Transaction } from '../journal/transaction';
+import { buildDeck } from '../queries/decks';
+import { forgottenCards, getQuiz, lastQuizId } from '../queries/quizzes';
+
+async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'): Promise<void> {
+  const yields = (quiz: QuizSession): boolean =>
+    quiz.status !== 'finished' && quiz.status !== status;
+  await applyEdits(tx, 'quizSessions', [id], quiz =>
+    quiz && yields(quiz) ? endedQuiz(quiz, status, tx) : undefined,
+  );
+}
+
+/** Ends this device's quiz. Its answers stay, and it can be resumed until another starts. */
+export async function abandonQuiz(tx: Transaction): Promise<void> {
+  const id = await lastQuizId.get(tx.sql);
+  if (id !== null) await end(tx, id, 'abandoned');
+}
+
+async function begin(
+  tx: Transaction,
+  origin: Pick<QuizSession, 'categoryIds' | 'mode' | 'retryOf'>,
+  deck: CardId[],
+): Promise<string> {
+  if (deck.length === 0) throw new UserError(strings.quiz.empty);
+  await abandonQuiz(tx);
+  const quiz = newQuiz(origin, deck, tx);
+  await applyOwn(tx, 'quizSessions', [quiz]);
+  await lastQuizId.set(tx, quiz.id);
+  return quiz.id;
+}
+
+export async function startQuiz(tx: Transaction, setup: QuizSetup): Promise<string> {
+  const mode = setup.source === 'random' && setup.size !== 'allDue' ? 'random' : 'due';
+  const deck = await buildDeck(tx.sql, setup, tx.today, Math.random);
+  return begin(tx, { categoryIds: setup.categoryIds, mode, retryOf: null }, deck);
+}
+
+export async function retryForgotten(tx: Transaction, id: string): Promise<string> {
+  const quiz = await getRecord(tx.sql, 'quizSessions', id);
+  if (!quiz) throw new UserError(strings.quiz.missing);
+  const origin = { categoryIds: quiz.categoryIds, mode: quiz.mode, retryOf: id };
+  return begin(tx, origin, await forgottenCards(tx.sql, id));
+}
+
+/** Logs an answer, unless the quiz has one for that card. The last card finishes the quiz. */
+export async function answerCard(
+  tx: Transaction,
+  answer: CardId & { sessionId: string; result: AnswerResult },
+): Promise<void> {
+  const { sessionId, notionId } = answer;
+  const log = logOf(await answersWith(tx.sql, 'notionId', [notionId]));
+  if (log.some(other => other.sessionId === sessionId && cardKey(other) === cardKey(answer)))
+    return;
+  await applyOwn(tx, 'quizAnswers', [newAnswer(answer, log.at(-1), tx)]);
+  if ((await getQuiz(tx.sql, sessionId))?.notAsked === 0) await end(tx, sessionId, 'finished');
+}
+
+/** The card's schedule is a replay, so without the answer it is exactly as before. */
+export async function undoAnswer(tx: Transaction, id: string): Promise<void> {
+  await applyEdits(tx, 'quizAnswers', [id], answer =>
+    answer?.deletedAt === null ? tombstoneOf('quizAnswers', answer, tx) : undefined,
+  );
+}

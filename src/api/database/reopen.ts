@@ -1,4 +1,0 @@
-import { disconnect } from './connection';
-
-/** Makes the next query try a failed open again. */
-export const allowReopen: () => void = disconnect;

@@ -1,0 +1,92 @@
+import { replay, type Card, type CardPlan, type Schedule } from '../../../models/cards/replay';
+import type { QuizAnswer, Setting } from '../../../models/records';
+import { SCHEDULE_SETTING, scheduleOf } from '../../../models/settings';
+import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
+import type { OnProgress } from '../../progress';
+import { getRecord, STEP } from '../records';
+import type { Writer } from '../transaction';
+import type { Change } from './change';
+
+export interface ScheduledNotion {
+  key: number;
+  id: string;
+  categoryId: string;
+  plan: CardPlan;
+}
+
+/** Gives a notion's live answers. */
+export type AnswersOf = (notionId: string) => QuizAnswer[];
+
+/** `fadesOn` for a card that has had no answer. */
+export const NEVER_ANSWERED = '';
+
+export const getSchedule = async (sql: Sql): Promise<Schedule> =>
+  scheduleOf(await getRecord(sql, 'settings', SCHEDULE_SETTING));
+
+export const reviewCounts = (
+  answers: QuizAnswer[],
+): { timesReviewed: number; timesForgotten: number } => ({
+  timesReviewed: answers.length,
+  timesForgotten: answers.filter(({ result }) => result === 'forgot').length,
+});
+
+function cardRow({ key, categoryId }: ScheduledNotion, card: Card, schedule: Schedule): object {
+  const dueUnder = (name: Schedule): string | null => (card.isQueued[name] ? card.due[name] : null);
+  return {
+    notionKey: key,
+    part: card.part,
+    categoryId,
+    dueDate: dueUnder(schedule),
+    leitnerDue: dueUnder('leitner'),
+    adaptiveDue: dueUnder('adaptive'),
+    box: card.box,
+    timesReviewed: card.timesReviewed,
+    stability: card.stability,
+    answeredOn: card.answeredOn,
+    fadesOn: card.fadesOn ?? NEVER_ANSWERED,
+    lastAskedOn: card.lastAsked?.localDate ?? null,
+    lastAskedPart: card.lastAsked?.part ?? null,
+  };
+}
+
+/** Drops the cards of the notions with `oldKeys`, and stores a replay of `notions`. */
+export async function replaceCards(
+  { sql, changed }: Writer,
+  oldKeys: number[],
+  notions: ScheduledNotion[],
+  answersOf: AnswersOf,
+): Promise<void> {
+  const schedule = await getSchedule(sql);
+  const rows = notions.flatMap(notion =>
+    replay(notion.plan, answersOf(notion.id))
+      .filter(({ isStopped }) => !isStopped)
+      .map(card => cardRow(notion, card, schedule)),
+  );
+  await runOver(sql, `DELETE FROM cards WHERE notionKey ${IN_LIST}`, oldKeys);
+  await insertAll(sql, 'cards', rows);
+  changed.add('cards');
+}
+
+/** Each card has its date under both schedules, so a switch only chooses between them. */
+export async function deriveFromSettings(
+  { sql, changed }: Writer,
+  changes: Change<Setting>[],
+  onProgress?: OnProgress,
+): Promise<void> {
+  const change = changes.find(({ after }) => after.id === SCHEDULE_SETTING);
+  if (!change || scheduleOf(change.before) === scheduleOf(change.after)) return;
+
+  const column = `${scheduleOf(change.after)}Due`;
+  const keys = await sql.json<number[]>(
+    'SELECT json_group_array(key) FROM (SELECT key FROM notions ORDER BY key)',
+  );
+  for (let done = 0; done < keys.length; done += STEP.records) {
+    await runOver(
+      sql,
+      `UPDATE cards SET dueDate = ${column} WHERE notionKey ${IN_LIST} AND dueDate IS NOT ${column}`,
+      keys.slice(done, done + STEP.records),
+    );
+    onProgress?.(Math.min(1, (done + STEP.records) / keys.length));
+  }
+  changed.add('cards');
+}

@@ -1,0 +1,11 @@
+import { isTombstone, type AnyRecord } from '../../../models/records';
+
+/** A record's row, and what a write made of it. */
+export interface Change<T = AnyRecord> {
+  key: number;
+  before: T | undefined;
+  after: T;
+}
+
+export const isLive = <T extends AnyRecord>(record: T | undefined): record is T =>
+  record !== undefined && !isTombstone(record);

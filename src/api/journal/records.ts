@@ -1,0 +1,79 @@
+import type { AnyRecord, Kind, QuizAnswer, RecordOf } from '../../models/records';
+import { arrayOf, IN_LIST, type Sql } from '../database/sql';
+
+// Reading the table of records. Only `apply` writes it.
+
+/** A record here, with what is known of it on the server. */
+export interface Stored<T = AnyRecord> {
+  key: number;
+  record: T;
+  revision: string | null;
+  isWaiting: boolean;
+  /** The server's version that the waiting change was made from. */
+  base: AnyRecord | null;
+}
+
+type Row = [key: number, record: AnyRecord, string | null, isWaiting: number, AnyRecord | null];
+
+export async function storedRecords(
+  sql: Sql,
+  kind: string,
+  ids: string[],
+): Promise<Map<string, Stored>> {
+  const row = `concat('[', key, ',', json, ',', json_quote(revision), ',', edits IS NOT NULL, ',',
+                 coalesce(base, 'null'), ']')`;
+  const rows = await sql.json<Row[]>(
+    `SELECT ${arrayOf(row)} FROM records LEFT JOIN revisions USING (key) LEFT JOIN outbox USING (key)
+     WHERE kind = ? AND id ${IN_LIST}`,
+    [kind, JSON.stringify(ids)],
+  );
+  return new Map(
+    rows.map(([key, record, revision, isWaiting, base]) => [
+      record.id,
+      { key, record, revision, isWaiting: isWaiting === 1, base },
+    ]),
+  );
+}
+
+/** The record or its tombstone. */
+export const getRecord = async <K extends Kind>(
+  sql: Sql,
+  kind: K,
+  id: string,
+): Promise<RecordOf<K> | undefined> => {
+  const row = await sql.get<{ json: string }>(
+    'SELECT json FROM records WHERE kind = ? AND id = ?',
+    [kind, id],
+  );
+  return row && JSON.parse(row.json);
+};
+
+/** For the kinds that have few records. Tombstones are among them. */
+export const allRecords = <K extends Kind>(sql: Sql, kind: K): Promise<RecordOf<K>[]> =>
+  sql.json(`SELECT ${arrayOf('json')} FROM records WHERE kind = ?`, [kind]);
+
+const ANSWER_INDEXES = { notionId: 'answersByNotion', sessionId: 'answersByQuiz' };
+
+/** The answers to some notions, or in some quizzes. Tombstones are among them. */
+export const answersWith = (
+  sql: Sql,
+  field: keyof typeof ANSWER_INDEXES,
+  ids: string[],
+  exceptKeys: number[] = [],
+): Promise<QuizAnswer[]> =>
+  sql.json(
+    `SELECT ${arrayOf('json')} FROM records INDEXED BY ${ANSWER_INDEXES[field]}
+     WHERE kind = 'quizAnswers' AND json ->> '${field}' ${IN_LIST} AND key NOT ${IN_LIST}`,
+    [JSON.stringify(ids), JSON.stringify(exceptKeys)],
+  );
+
+/** One step of bulk work: large enough to be quick, and small enough not to hold the screen. */
+export const STEP = { records: 4000, bytes: 1_000_000 };
+
+/**
+ * Cuts a query down to one step. `rows` selects a rising `key` and a `size` in bytes, in key order;
+ * the result selects the keys. It holds at least one, however large that is.
+ */
+export const oneStepOf = (rows: string, { records, bytes } = STEP): string =>
+  `SELECT key FROM (SELECT key, sum(size) OVER (ORDER BY key) - size AS before
+                    FROM (${rows} LIMIT ${records})) WHERE before < ${bytes}`;

@@ -1,0 +1,14 @@
+import type { CountedCategory } from '../../models/category';
+import type { Sql } from '../database/sql';
+import { unitedCategories } from '../journal/derived/categories';
+
+/** Live categories in the learner's order, with Uncategorized last. */
+export async function listCategories(sql: Sql): Promise<CountedCategory[]> {
+  const { shown } = await unitedCategories(sql);
+  const counts = new Map(
+    await sql.json<[string, number][]>(
+      'SELECT json_group_array(json_array(categoryId, count)) FROM categoryCounts',
+    ),
+  );
+  return shown.map(category => ({ ...category, notionCount: counts.get(category.id) ?? 0 }));
+}

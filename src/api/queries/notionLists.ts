@@ -1,0 +1,109 @@
+import { previewOf } from '../../models/body/preview';
+import type { NotionSummary } from '../../models/notion';
+import { searchTerms } from '../../models/text/search';
+import type { Day } from '../../shared/days';
+import { IN_LIST, type Param, type Sql } from '../database/sql';
+import type { Journal } from '../journal/journal';
+import { gramQuery } from '../search/grams';
+import { foldAllTexts } from '../search/indexer';
+import { atStage, FOLDED } from '../search/searchIndex';
+import { SYNC_STATE } from './notions';
+
+export const PAGE_SIZE = 20;
+export const FIRST_PAGE = Number.MAX_SAFE_INTEGER;
+
+export interface NotionFilter {
+  day?: Day;
+  categoryId?: string;
+  conflictsOnly?: boolean;
+  search?: string;
+}
+
+export interface ListedNotion extends NotionSummary {
+  key: number;
+}
+
+type Condition = [text: string, ...params: Param[]];
+
+/** Where a scan takes its notions from, the column that orders them, and its own conditions. */
+type Source = [from: string, order: string, conditions: Condition[]];
+
+// CROSS JOIN keeps the index in the lead, so that a scan ends once it has enough.
+function sourcesFor(terms: string[]): Source[] {
+  if (terms.length === 0) return [['notions', 'notions.key', []]];
+  const holdsTerms: Condition = [
+    'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(folded, value) = 0)',
+    JSON.stringify(terms),
+  ];
+  return [
+    [
+      `searchIndex CROSS JOIN notions ON notions.key = searchIndex.rowid
+       CROSS JOIN searchTexts ON searchTexts.key = notions.key`,
+      'searchIndex.rowid',
+      [['searchIndex MATCH ?', gramQuery(terms)], holdsTerms],
+    ],
+    [
+      'searchTexts INDEXED BY unindexedTexts CROSS JOIN notions ON notions.key = searchTexts.key',
+      'searchTexts.key',
+      [[atStage(FOLDED)], holdsTerms],
+    ],
+  ];
+}
+
+/** The keys of up to `limit` matching notions, newest first, starting below the key `before`. */
+async function matchingKeys(
+  sql: Sql,
+  { day, categoryId, conflictsOnly, search = '' }: NotionFilter,
+  before: number,
+  limit: number,
+): Promise<number[]> {
+  const filters: Condition[] = [];
+  if (day) filters.push(['localDate = ?', day]);
+  if (categoryId) filters.push(['categoryId = ?', categoryId]);
+  if (conflictsOnly) filters.push(['isCopy']);
+
+  const scans = sourcesFor(searchTerms(search)).map(([from, order, own]) => {
+    const conditions: Condition[] = [[`${order} < CAST(? AS INTEGER)`, before], ...filters, ...own];
+    return sql.json<number[]>(
+      `SELECT json_group_array(key) FROM (
+         SELECT notions.key FROM ${from} WHERE ${conditions.map(([text]) => text).join(' AND ')}
+         ORDER BY ${order} DESC LIMIT ${limit})`,
+      conditions.flatMap(([, ...params]) => params),
+    );
+  });
+  return (await Promise.all(scans))
+    .flat()
+    .sort((a, b) => b - a)
+    .slice(0, limit);
+}
+
+/** The rows for some keys of `notions`, newest first. */
+export async function notionSummaries(
+  sql: Sql,
+  keys: number[],
+  terms: string[] = [],
+): Promise<ListedNotion[]> {
+  const rows = await sql.all<Omit<ListedNotion, 'title' | 'preview'> & { json: string }>(
+    `SELECT notions.key, notions.id, categoryId, localDate, ${SYNC_STATE} AS syncState, json
+     FROM notions CROSS JOIN records ON records.key = recordKey
+     WHERE notions.key ${IN_LIST} ORDER BY notions.key DESC`,
+    [JSON.stringify(keys)],
+  );
+  return rows.map(({ json, ...row }) => {
+    const { title, bodyHtml } = JSON.parse(json);
+    return { ...row, title, preview: previewOf(bodyHtml, terms) };
+  });
+}
+
+/** One page of notions, newest first, starting below the key `before`. */
+export async function listNotions(
+  journal: Journal,
+  filter: NotionFilter,
+  before: number,
+): Promise<ListedNotion[]> {
+  const terms = searchTerms(filter.search ?? '');
+  if (terms.length > 0) await foldAllTexts(journal);
+  return journal.read(async sql =>
+    notionSummaries(sql, await matchingKeys(sql, filter, before, PAGE_SIZE), terms),
+  );
+}

@@ -1,0 +1,39 @@
+import type { NotionSummary, SyncState } from '../../models/notion';
+import type { Notion } from '../../models/records';
+import type { Sql } from '../database/sql';
+import { HAS_OWNER } from '../journal/device';
+
+/** A notion as it is shown: in a category that exists. */
+export interface StoredNotion
+  extends Omit<Notion, 'categoryId'>, Pick<NotionSummary, 'categoryId' | 'syncState'> {
+  timesReviewed: number;
+}
+
+/** An SQL expression for the `SyncState` of a row of `notions`. */
+export const SYNC_STATE = `CASE
+  WHEN isCopy THEN 'conflict'
+  WHEN NOT ${HAS_OWNER} THEN NULL
+  WHEN EXISTS (SELECT 1 FROM outbox WHERE outbox.key = recordKey) THEN 'pending'
+  ELSE 'synced' END`;
+
+/** Joins a row of `notions` to the id that `id` gives, through the records' index. */
+export const joinNotion = (id: string): string =>
+  `CROSS JOIN records ON kind = 'notions' AND records.id = ${id}
+   CROSS JOIN notions ON recordKey = records.key`;
+
+/** Null if it is deleted or has never been here. */
+export async function getNotion(sql: Sql, id: string): Promise<StoredNotion | null> {
+  const row = await sql.get<{
+    json: string;
+    categoryId: string;
+    timesReviewed: number;
+    syncState: SyncState;
+  }>(
+    `SELECT json, categoryId, timesReviewed, ${SYNC_STATE} AS syncState
+     FROM (SELECT ? AS wanted) ${joinNotion('wanted')}`,
+    [id],
+  );
+  if (!row) return null;
+  const { json, ...derived } = row;
+  return { ...JSON.parse(json), ...derived };
+}

@@ -1,0 +1,22 @@
+import { hiddenParts } from '../body/hiddenParts';
+import { WHOLE, type Notion } from '../records';
+
+/** The card that asks a notion's title from its body. */
+export const REVERSE = 'reverse';
+
+/** A card is a part of a notion: `WHOLE`, `REVERSE`, or the id of a hidden part. */
+export interface CardId {
+  notionId: string;
+  part: string;
+}
+
+export const cardKey = ({ notionId, part }: CardId): string => `${notionId} ${part}`;
+
+export const isDirection = (part: string): boolean => part === WHOLE || part === REVERSE;
+
+/** The cards that a notion makes. One with hidden parts is quizzed by those alone. */
+export function partsOf({ bodyHtml, bothWays }: Pick<Notion, 'bodyHtml' | 'bothWays'>): string[] {
+  const hidden = hiddenParts(bodyHtml);
+  if (hidden.length > 0) return hidden;
+  return bothWays && bodyHtml !== '' ? [WHOLE, REVERSE] : [WHOLE];
+}

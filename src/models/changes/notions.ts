@@ -1,0 +1,74 @@
+import { UNCATEGORIZED } from '../category';
+import { lineage, versionOf } from '../merge/notions';
+import { sameText, type NotionContent } from '../notion';
+import { BODY_FORMAT, isTombstone, type Notion } from '../records';
+import { stampAfter, type Moment } from './moment';
+
+// What each of the learner's actions makes of a notion. `merge` relies on their stamps.
+
+export const newEditId = ({ newId }: Moment): string => newId().slice(-8);
+
+const storedCategoryId = (id: string): string | null => (id === UNCATEGORIZED ? null : id);
+
+export const newNotion = (content: NotionContent, moment: Moment): Notion => ({
+  id: moment.newId(),
+  categoryId: storedCategoryId(content.categoryId),
+  title: content.title.trim(),
+  bodyHtml: content.bodyHtml,
+  bodyFormat: BODY_FORMAT,
+  createdAt: moment.now,
+  localDate: moment.today,
+  updatedAt: moment.now,
+  editId: null,
+  replaced: [],
+  movedAt: null,
+  bothWays: content.bothWays,
+  bothWaysAt: null,
+  stopped: [],
+  stoppedAt: null,
+  firstDue: null,
+  copyOf: null,
+  restoredAt: null,
+  deletedAt: null,
+});
+
+/**
+ * `base` with the learner's changes, stamped after `current`, which may have moved on meanwhile.
+ * What the learner left alone keeps its stamp, and so gives way to any change made elsewhere.
+ */
+export function editedNotion(
+  base: Notion,
+  changes: Partial<NotionContent>,
+  current: Notion,
+  moment: Moment,
+): Notion {
+  const stamp = stampAfter(moment, base, current);
+  const { title = base.title, bodyHtml = base.bodyHtml, categoryId, bothWays } = changes;
+  const text = { title: title === base.title ? title : title.trim(), bodyHtml };
+  // Saving a notion that was deleted meanwhile brings it back.
+  const isWritten = !sameText(text, base) || (isTombstone(current) && !isTombstone(base));
+
+  return {
+    ...base,
+    ...(isWritten && {
+      ...text,
+      bodyFormat: BODY_FORMAT,
+      updatedAt: stamp,
+      editId: newEditId(moment),
+      replaced: lineage([...base.replaced, versionOf(base)]),
+    }),
+    ...(categoryId !== undefined && { categoryId: storedCategoryId(categoryId), movedAt: stamp }),
+    ...(bothWays !== undefined && { bothWays, bothWaysAt: stamp }),
+  };
+}
+
+export const withCardStopped = (
+  notion: Notion,
+  part: string,
+  isStopped: boolean,
+  moment: Moment,
+): Notion => ({
+  ...notion,
+  stopped: [...notion.stopped.filter(other => other !== part), ...(isStopped ? [part] : [])],
+  stoppedAt: stampAfter(moment, notion),
+});

@@ -1,0 +1,58 @@
+import { BUILT_IN_CATEGORY, nameKey, UNCATEGORIZED } from '../category';
+import { isTombstone, type Category } from '../records';
+import { compare } from '../text/characters';
+import { later, moveRanks } from './order';
+
+/** A tombstone keeps the stamps of the look that it deleted, so only a later look survives it. */
+export function mergeCategories(a: Category, b: Category): Category {
+  const look = later(a, b, side => [
+    side.updatedAt,
+    side.restoredAt,
+    side.deletedAt,
+    side.name,
+    side.color,
+    side.icon,
+  ]);
+  const { position, movedAt } = later(a, b, side => [...moveRanks(side), side.position]);
+  const { createdAt } = later(a, b, side => [-Date.parse(side.createdAt)]);
+  return { ...look, position, movedAt, createdAt };
+}
+
+const oldestFirst = (a: Category, b: Category): number =>
+  compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
+
+export interface UnitedCategories {
+  /** As the learner sees them, in order, with Uncategorized last. */
+  shown: Category[];
+  /** Where a notion that names this category is shown. */
+  shownId(id: string | null): string;
+  /** The records behind a shown category. A change to it is a change to them all. */
+  membersOf(id: string): Category[];
+}
+
+/**
+ * Live categories of one name are one, and a notion whose category is not live is in Uncategorized.
+ * Both follow from the records and rewrite none, so all devices agree, and a category that comes
+ * back has its notions again.
+ */
+export function uniteCategories(records: Category[]): UnitedCategories {
+  const groups = new Map<string, Category[]>();
+  for (const record of records.filter(each => !isTombstone(each)).sort(oldestFirst)) {
+    const key = nameKey(record.name);
+    if (record.id === UNCATEGORIZED || key === nameKey(BUILT_IN_CATEGORY.name)) continue;
+    groups.set(key, [...(groups.get(key) ?? []), record]);
+  }
+
+  const groupsById = new Map(
+    [...groups.values()].flatMap(group => group.map(({ id }) => [id, group] as const)),
+  );
+  const shown = [...groups.values()]
+    .map(group => group.reduce((one, other) => ({ ...mergeCategories(one, other), id: one.id })))
+    .sort((a, b) => a.position - b.position || oldestFirst(a, b));
+
+  return {
+    shown: [...shown, BUILT_IN_CATEGORY],
+    shownId: id => groupsById.get(id ?? '')?.[0]?.id ?? UNCATEGORIZED,
+    membersOf: id => groupsById.get(id) ?? [],
+  };
+}

@@ -1,0 +1,263 @@
+import fc from 'fast-check';
+import { category, notion, quizOn, TODAY } from '../../../test/records.mjs';
+import { withLook, withPosition } from '../changes/categories';
+import { tombstoneOf } from '../changes/deletion';
+import { editedNotion, withCardStopped } from '../changes/notions';
+import { endedQuiz } from '../changes/quizzes';
+import { asRestored } from '../changes/restoring';
+import { decode } from '../records/codec';
+import { uniteCategories } from './categories';
+import { asBase, merge } from './merge';
+
+const YEAR_MS = 365 * 86_400_000;
+let serial = 0;
+
+/** A device's clock, some way from the time at which the base was written. */
+const at = offset => ({
+  now: new Date(Date.parse(`${TODAY}T08:00:00Z`) + offset).toISOString(),
+  today: TODAY,
+  newId: () => String(++serial).padStart(8, '0'),
+});
+
+const edit = (base, changes, offset = 1000) => editedNotion(base, changes, base, at(offset));
+const BASES = {
+  notions: decode('notions', notion('Rome', { bodyHtml: 'base' })).record,
+  categories: decode('categories', category('History')).record,
+  quizSessions: { ...decode('quizSessions', quizOn(TODAY).session).record, status: 'active' },
+  quizAnswers: decode('quizAnswers', quizOn(TODAY, [{ id: 'n' }, 'knew']).answers[0]).record,
+};
+const rome = BASES.notions;
+
+const word = fc.constantFrom('a', 'b', 'c', 'd');
+const remove = kind => fc.constant((record, moment) => tombstoneOf(kind, record, moment));
+const restore = kind =>
+  fc.constant((record, moment) =>
+    record.deletedAt
+      ? merge(kind, record, asRestored(kind, BASES[kind], record, moment)).record
+      : record,
+  );
+const ifLive = step => (record, moment) => (record.deletedAt ? record : step(record, moment));
+const editing = changes =>
+  changes.map(part => ifLive((n, moment) => editedNotion(n, part, n, moment)));
+
+const STEPS = {
+  notions: fc.oneof(
+    editing(fc.record({ bodyHtml: word })),
+    editing(fc.record({ title: word })),
+    editing(fc.record({ categoryId: word })),
+    editing(fc.record({ bothWays: fc.boolean() })),
+    word.map(part => ifLive((record, moment) => withCardStopped(record, part, true, moment))),
+    remove('notions'),
+  ),
+  categories: fc.oneof(
+    word.map(name => ifLive((c, moment) => withLook([c], { ...c, name }, moment)[0])),
+    fc.nat(3).map(place => ifLive((c, moment) => withPosition([c], place, moment)[0])),
+    remove('categories'),
+    restore('categories'),
+  ),
+  quizSessions: fc
+    .constantFrom('abandoned', 'finished')
+    .map(status => (quiz, moment) => endedQuiz(quiz, status, moment)),
+  quizAnswers: remove('quizAnswers'),
+};
+
+// Few offsets, so that stamps often tie.
+const offset = fc.constantFrom(-YEAR_MS, 0, 5, 5, 9, YEAR_MS);
+
+/** What one device makes of the base, with no word from any other. */
+const sideOf = (kind, steps = STEPS[kind]) =>
+  fc
+    .array(fc.tuple(steps, offset), { maxLength: 3 })
+    .map(plan => plan.reduce((record, [step, time]) => step(record, at(time)), BASES[kind]));
+
+function mergeAll(kind, sides, base) {
+  const copies = new Set();
+  const record = sides.reduce((local, incoming) => {
+    const merged = merge(kind, local, incoming, base);
+    if (merged.copy) copies.add([merged.copy.id, merged.copy.title, merged.copy.bodyHtml].join());
+    return merged.record;
+  });
+  return { record, copies };
+}
+
+const textOf = ({ title, bodyHtml }) => `${title.replace(' (conflict copy)', '')},${bodyHtml}`;
+const runs = { numRuns: 1500 };
+
+describe.each(Object.keys(BASES))('%s', kind => {
+  const base = fc.constantFrom(undefined, BASES[kind], asBase(kind, BASES[kind]));
+  const side =
+    kind === 'notions' ? sideOf(kind, fc.oneof(STEPS[kind], restore(kind))) : sideOf(kind);
+
+  test('merge to one valid record on either side, and repeating it changes nothing', () => {
+    fc.assert(
+      fc.property(side, side, base, (a, b, from) => {
+        const merged = merge(kind, a, b, from);
+        expect(merge(kind, b, a, from)).toEqual(merged);
+        expect(decode(kind, merged.record).record).toEqual(merged.record);
+        for (const again of [a, b]) {
+          const { record, copy = merged.copy } = merge(kind, merged.record, again);
+          expect([record, copy?.id]).toEqual([merged.record, merged.copy?.id]);
+        }
+      }),
+      runs,
+    );
+  });
+
+  test('merge to one record in any order', () => {
+    const orders = fc
+      .array(sideOf(kind), { minLength: 3, maxLength: 4 })
+      .chain(sides =>
+        fc.tuple(fc.constant(sides), fc.shuffledSubarray(sides, { minLength: sides.length })),
+      );
+    const shown = ({ record, copies }) => ({
+      record: { ...record, replaced: undefined },
+      // A copy of the very text that stays is harmless, and depends on what it met first.
+      copies: [...copies]
+        .filter(copy => !copy.replace(' (conflict copy)', '').endsWith(`,${textOf(record)}`))
+        .sort(),
+    });
+    fc.assert(
+      fc.property(orders, ([sides, shuffled]) => {
+        expect(shown(mergeAll(kind, shuffled))).toEqual(shown(mergeAll(kind, sides)));
+      }),
+      runs,
+    );
+  });
+});
+
+test('no text is lost unless its writer replaced or deleted it', () => {
+  const sides = fc.array(sideOf('notions'), { minLength: 2, maxLength: 4 });
+  fc.assert(
+    fc.property(sides, fc.constantFrom(undefined, rome), (all, base) => {
+      const { record, copies } = mergeAll('notions', all, base);
+      const kept = [
+        textOf(record),
+        ...[...copies].map(copy => copy.slice(33).replace(' (conflict copy)', '')),
+      ];
+      const written = all.filter(side => !side.deletedAt && side.editId !== null);
+      expect(kept).toEqual(expect.arrayContaining(written.map(textOf)));
+    }),
+    runs,
+  );
+});
+
+test('the one side that changed wins, whatever the clocks say, with no copy', () => {
+  const behind = edit(rome, { bodyHtml: 'new' }, -YEAR_MS);
+  expect(merge('notions', rome, behind)).toEqual({ record: behind });
+
+  // Past what a notion remembers, the base still tells.
+  const often = Array.from({ length: 30 }).reduce((n, _, i) => edit(n, { bodyHtml: `${i}` }), rome);
+  const moved = edit(rome, { categoryId: 'art' });
+  const { record, copy } = merge('notions', moved, often, asBase('notions', rome));
+  expect([record.bodyHtml, record.categoryId, copy]).toEqual(['29', 'art', undefined]);
+  const deleted = tombstoneOf('notions', often, at(0));
+  expect(merge('notions', moved, deleted, asBase('notions', rome)).record.title).toBe('');
+});
+
+test.each([
+  ['the later edit', ['a', 2000], ['b', 1000]],
+  ['in a tie, the later in code order', ['b', 1000], ['a', 1000]],
+])('of two texts %s stays, and the other is a copy', (_, [stays, time], [lost, otherTime]) => {
+  const sides = [edit(rome, { bodyHtml: stays }, time), edit(rome, { bodyHtml: lost }, otherTime)];
+  expect(merge('notions', ...sides, rome)).toMatchObject({
+    record: { title: 'Rome', bodyHtml: stays },
+    copy: { title: 'Rome (conflict copy)', bodyHtml: lost, copyOf: rome.id },
+  });
+});
+
+test('an edit and a move both hold, and the move is no edit', () => {
+  const [corrected, moved] = [
+    edit(rome, { bodyHtml: 'right' }),
+    edit(rome, { categoryId: 'art' }, 5000),
+  ];
+  expect(moved.updatedAt).toBe(rome.updatedAt);
+  expect(merge('notions', corrected, moved)).toEqual({
+    record: { ...corrected, categoryId: 'art', movedAt: moved.movedAt },
+  });
+  const movedLater = edit(rome, { categoryId: 'aaa' }, 6000);
+  expect(merge('notions', moved, movedLater).record.categoryId).toBe('aaa');
+});
+
+test('an edit survives a later delete, and a move does not', () => {
+  const deleted = tombstoneOf('notions', rome, at(9000));
+  expect(merge('notions', deleted, edit(rome, { bodyHtml: 'new' }), rome).record).toMatchObject({
+    bodyHtml: 'new',
+    deletedAt: null,
+  });
+  expect(merge('notions', deleted, edit(rome, { categoryId: 'art' }), rome).record.title).toBe('');
+});
+
+test('a restore survives a delete that its device never heard of, and not one after it', () => {
+  for (const kind of ['notions', 'categories']) {
+    const restored = asRestored(kind, BASES[kind], undefined, at(1000));
+    const deleted = from => tombstoneOf(kind, from, at(2000));
+    expect(merge(kind, restored, deleted(BASES[kind])).record.deletedAt).toBeNull();
+    expect(merge(kind, restored, deleted(restored)).record.deletedAt).not.toBeNull();
+  }
+});
+
+test('a category’s look and order each go to the later change', () => {
+  const history = BASES.categories;
+  const change = (name, position, lookTime, orderTime) =>
+    withPosition([history], position, at(orderTime)).map(placed => ({
+      ...withLook([history], { ...history, name }, at(lookTime))[0],
+      position: placed.position,
+      movedAt: placed.movedAt,
+    }))[0];
+  expect(
+    merge('categories', change('A', 9, 4000, 1000), change('B', 0, 3000, 2000)).record,
+  ).toMatchObject({
+    name: 'A',
+    position: 0,
+  });
+});
+
+test('finished beats abandoned, which beats active', () => {
+  const active = BASES.quizSessions;
+  const [abandoned, finished] = [
+    endedQuiz(active, 'abandoned', at(YEAR_MS)),
+    endedQuiz(active, 'finished', at(0)),
+  ];
+  expect(merge('quizSessions', active, abandoned).record).toEqual(abandoned);
+  expect(merge('quizSessions', abandoned, finished).record).toEqual(finished);
+});
+
+test('an undone answer stays undone, and the later setting wins', () => {
+  const undone = tombstoneOf('quizAnswers', BASES.quizAnswers, at(0));
+  expect(merge('quizAnswers', undone, BASES.quizAnswers).record).toEqual(undone);
+  const setting = (value, time) => ({ id: 'schedule', value, updatedAt: at(time).now });
+  expect(merge('settings', setting('leitner', 1), setting('adaptive', 2)).record.value).toBe(
+    'adaptive',
+  );
+});
+
+test('what a later version changed survives an edit made here', () => {
+  const base = { ...rome, tags: ['z'], gone: 1 };
+  const theirs = { ...rome, tags: ['a'], stars: 3 };
+  const { record } = merge('notions', edit(base, { bodyHtml: 'mine' }), theirs, base);
+  expect(record).toMatchObject({ bodyHtml: 'mine', tags: ['a'], stars: 3 });
+  expect(record).not.toHaveProperty('gone');
+
+  const deleted = tombstoneOf('notions', base, at(0));
+  expect(merge('notions', deleted, theirs, base).record).not.toHaveProperty('tags');
+});
+
+test('categories of one name are one, in any order, and a dead one is Uncategorized', () => {
+  const live = name => decode('categories', category(name)).record;
+  const [first, second, gone] = [
+    live('History'),
+    live(' history'),
+    tombstoneOf('categories', live('Art'), at(0)),
+  ];
+  for (const records of [
+    [first, second, gone],
+    [gone, second, first],
+  ]) {
+    const { shown, shownId } = uniteCategories(records);
+    expect(shown.map(({ id }) => id)).toEqual([first.id, 'uncategorized']);
+    expect([second.id, gone.id, 'unknown', null].map(shownId)).toEqual([
+      first.id,
+      ...Array(3).fill('uncategorized'),
+    ]);
+  }
+});

@@ -1,0 +1,97 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { COPY_SUFFIX, withoutCopySuffix } from '../limits';
+import { sameText } from '../notion';
+import { isTombstone, MAX_REPLACED, type Notion } from '../records';
+import { later, latest, moveRanks } from './order';
+
+/** Names one edit of a notion's text, and sorts by its time. A tombstone keeps the one it deleted. */
+export const versionOf = ({ updatedAt, editId }: Notion): string =>
+  Math.max(0, Date.parse(updatedAt)).toString(36).padStart(10, '0') + (editId ?? '').slice(0, 8);
+
+/** The latest of some versions. Which they are does not depend on the order of collecting them. */
+export const lineage = (versions: string[]): string[] =>
+  [...new Set(versions)].sort().slice(-MAX_REPLACED);
+
+const replaces = (a: Notion, b: Notion): boolean => a.replaced.includes(versionOf(b));
+
+const textIsFrom = (side: Notion, base: Notion | undefined): boolean =>
+  base !== undefined && versionOf(side) === versionOf(base);
+
+/** The side whose writer had seen the other's text, if just one had. */
+function successor(a: Notion, b: Notion, base: Notion | undefined): Notion | undefined {
+  if (replaces(a, b) !== replaces(b, a)) return replaces(a, b) ? a : b;
+  if (textIsFrom(a, base) !== textIsFrom(b, base)) return textIsFrom(b, base) ? a : b;
+}
+
+/** A delete removes only what its device had seen: a later edit or restore survives it. */
+function survives(live: Notion, tombstone: Notion, base: Notion | undefined): boolean {
+  const wasSeen =
+    textIsFrom(live, tombstone) || replaces(tombstone, live) || textIsFrom(live, base);
+  return !wasSeen || (live.restoredAt ?? '') > (tombstone.restoredAt ?? '');
+}
+
+const textRanks = (side: Notion): (string | number | null)[] => [
+  side.updatedAt,
+  side.title,
+  side.bodyHtml,
+  side.bodyFormat,
+  side.editId,
+  side.deletedAt,
+];
+
+/** The side whose text stays, and whether the other's writer knowingly gave theirs up. */
+function mergeText(a: Notion, b: Notion, base: Notion | undefined): [Notion, settled: boolean] {
+  if (isTombstone(a) !== isTombstone(b)) {
+    const [live, tombstone] = isTombstone(a) ? [b, a] : [a, b];
+    return [survives(live, tombstone, base) ? live : tombstone, true];
+  }
+  const next = successor(a, b, base);
+  return [next ?? later(a, b, textRanks), next !== undefined || isTombstone(a)];
+}
+
+/** Its id follows from the original and the text, so that every device makes the same copy. */
+function conflictCopy(original: Notion, loser: Notion): Notion {
+  const identity = JSON.stringify([original.id, loser.title, loser.bodyHtml]);
+  return {
+    ...original,
+    id: bytesToHex(sha256(utf8ToBytes(identity))).slice(0, 32),
+    title: withoutCopySuffix(loser.title) + COPY_SUFFIX,
+    bodyHtml: loser.bodyHtml,
+    bodyFormat: loser.bodyFormat,
+    updatedAt: loser.updatedAt,
+    editId: loser.editId,
+    replaced: [],
+    restoredAt: null,
+    copyOf: original.id,
+  };
+}
+
+export function mergeNotions(
+  a: Notion,
+  b: Notion,
+  base: Notion | undefined,
+): { record: Notion; copy?: Notion } {
+  const [winner, settled] = mergeText(a, b, base);
+  const loser = winner === a ? b : a;
+  const replaced = [...a.replaced, ...b.replaced, ...(settled ? [versionOf(loser)] : [])];
+
+  const { categoryId, movedAt } = later(a, b, side => [...moveRanks(side), side.categoryId]);
+  const { bothWays, bothWaysAt } = later(a, b, side => [side.bothWaysAt, side.bothWays]);
+  const { stopped, stoppedAt } = later(a, b, side => [side.stoppedAt, side.stopped.join()]);
+  const { createdAt, localDate, firstDue, copyOf } = later(a, b, side => [
+    -Date.parse(side.createdAt),
+    side.localDate,
+    side.firstDue,
+    side.copyOf,
+  ]);
+
+  const record: Notion = {
+    ...winner,
+    ...{ createdAt, localDate, firstDue, copyOf },
+    ...{ categoryId, movedAt, bothWays, bothWaysAt, stopped, stoppedAt },
+    replaced: lineage(replaced.filter(version => version !== versionOf(winner))),
+    restoredAt: latest(a.restoredAt, b.restoredAt),
+  };
+  return settled || sameText(a, b) ? { record } : { record, copy: conflictCopy(record, loser) };
+}

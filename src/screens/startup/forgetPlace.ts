@@ -1,0 +1,2 @@
+/** Makes the screens start on the calendar. On a phone they always do. */
+export const forgetPlace: () => void = () => undefined;

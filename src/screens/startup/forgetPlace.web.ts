@@ -1,0 +1,3 @@
+import type * as Twin from './forgetPlace';
+
+export const forgetPlace: typeof Twin.forgetPlace = () => history.replaceState(null, '', '/');

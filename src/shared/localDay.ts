@@ -1,0 +1,5 @@
+import { dayInZone, type Day } from './days';
+import { deviceTimeZone } from './timeZone';
+
+/** The date that the device's clock shows at an instant. */
+export const localDay = (instant: Date): Day => dayInZone(instant, deviceTimeZone());
