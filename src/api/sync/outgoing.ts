@@ -1,0 +1,90 @@
+import { PAGE_BYTES, type PushReply } from '../../models/protocol/sync';
+import { IN_LIST, runOver, type Sql } from '../database/sql';
+import { oneStepOf } from '../journal/records';
+import type { Transaction } from '../journal/transaction';
+
+/** Each is one commit on the server, and so one step for a device that pulls it. */
+const PAGE = { records: 4000, bytes: PAGE_BYTES / 2 };
+
+/** A waiting record, and how many edits it had when it was read for sending. */
+type Sent = [key: number, edits: number, kind: string, id: string];
+
+export interface Page {
+  /** The request's `changes`, as JSON. */
+  changes: string;
+  sent: Sent[];
+  lastKey: number;
+}
+
+/** The next waiting records after the key `after`, or null if there are none. */
+export async function nextPage(sql: Sql, after: number): Promise<Page | null> {
+  const keys = oneStepOf(
+    `SELECT key, octet_length(json) AS size FROM outbox CROSS JOIN records USING (key)
+     WHERE key > ? AND (kind, id) NOT IN (SELECT kind, id FROM setAside) ORDER BY key`,
+    PAGE,
+  );
+  const rows = await sql.json<[...Sent, base: string | null][]>(
+    `SELECT json_group_array(json_array(key, edits, kind, id, revision))
+     FROM outbox CROSS JOIN records USING (key) LEFT JOIN revisions USING (key) WHERE key IN (${keys})`,
+    [after],
+  );
+  if (rows.length === 0) return null;
+
+  const groups = new Map<string, number[]>();
+  for (const [key, , kind, , base] of rows) {
+    const head = JSON.stringify({ kind, base }).slice(0, -1);
+    const group = groups.get(head) ?? [];
+    group.push(key);
+    groups.set(head, group);
+  }
+  // The records go out as they are stored, without being parsed.
+  const { changes = '' } =
+    (await sql.get<{ changes: string }>(
+      `SELECT group_concat(concat(part.value ->> 0, ',"records":[', (
+         SELECT group_concat(json) FROM records
+         WHERE key IN (SELECT value FROM json_each(part.value -> 1))), ']}')) AS changes
+       FROM json_each(?) AS part`,
+      [JSON.stringify([...groups])],
+    )) ?? {};
+  return {
+    changes: `[${changes}]`,
+    sent: rows.map(([key, edits, kind, id]) => [key, edits, kind, id]),
+    lastKey: Math.max(...rows.map(([key]) => key)),
+  };
+}
+
+/** Marks what the server stored. A record that was edited again meanwhile goes on waiting. */
+export async function acknowledge(
+  { sql, changed }: Transaction,
+  { sent }: Page,
+  { revision, stale, deferred, refused }: PushReply,
+): Promise<void> {
+  const notStored = new Set([
+    ...[...deferred, ...refused].map(({ kind, id }) => `${kind} ${id}`),
+    ...stale.flatMap(({ kind, records, purged }) =>
+      [...purged, ...records.map(record => (record as { id: string }).id)].map(
+        id => `${kind} ${id}`,
+      ),
+    ),
+  ]);
+  const stored = sent.filter(([, , kind, id]) => !notStored.has(`${kind} ${id}`));
+  if (stored.length === 0) return;
+
+  await sql.run(
+    `INSERT INTO revisions SELECT value, ? FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET revision = excluded.revision`,
+    [revision, JSON.stringify(stored.map(([key]) => key))],
+  );
+  await runOver(
+    sql,
+    `DELETE FROM outbox WHERE (key, edits) IN (SELECT value ->> 0, value ->> 1 FROM jsonb_each(?))`,
+    stored.map(([key, edits]) => [key, edits]),
+  );
+  // The server's record has moved past their base, which must not pass for it any longer.
+  await runOver(
+    sql,
+    `UPDATE outbox SET base = NULL WHERE key ${IN_LIST}`,
+    stored.map(([key]) => key),
+  );
+  changed.add('synced');
+}
