@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Kysely, sql, SqliteDialect, type SqliteStatement } from 'kysely';
 import type { Database, Queries } from './types';
 
-const CACHED_STATEMENTS = 100;
+const CACHED_STATEMENTS = 200;
 
 export async function openEmbedded(folder: string): Promise<Database> {
   const path = join(folder, 'server.db');
@@ -16,10 +16,11 @@ export async function openEmbedded(folder: string): Promise<Database> {
   const sqlite = new Libsql(path);
   sqlite.exec(`
     pragma busy_timeout = 5000;
+    pragma page_size = 16384;
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma secure_delete = on;
-    pragma temp_store = file;
+    pragma temp_store = memory;
     pragma cache_size = -32000`);
 
   const statements = new Map<string, SqliteStatement>();
@@ -56,7 +57,10 @@ export async function openEmbedded(folder: string): Promise<Database> {
     lockLayout: async () => {},
     async scrub() {
       // secure_delete misses the copies that rows leave when they move between pages.
-      await sql`vacuum`.execute(db);
+      await db.connection().execute(async () =>
+        // The copy that it makes may not fit in memory.
+        sqlite.exec('pragma temp_store = file; vacuum; pragma temp_store = memory'),
+      );
       if (!(await emptyLog())) throw new Error('Another program is reading the database.');
     },
     async close() {

@@ -21,12 +21,15 @@ class NotifyRelay implements Relay {
   private retry?: NodeJS.Timeout;
   private isClosed = false;
 
-  constructor(private readonly config: pg.ClientConfig) {}
+  constructor(
+    private readonly config: pg.ClientConfig,
+    private readonly pool: pg.Pool,
+  ) {}
 
   // Outside the change's transaction, where NOTIFY would make all commits take turns.
   send(accountId: string): void {
     const payload = `${this.sender} ${accountId}`;
-    this.client?.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(ignore);
+    this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(ignore);
   }
 
   listen(listener: (accountId?: string) => void): void {
@@ -62,7 +65,7 @@ export function openPostgres(connectionString: string): Database {
   pool.on('connect', client => client.on('error', ignore));
 
   const db: Queries = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  const relay = new NotifyRelay(config);
+  const relay = new NotifyRelay(config, pool);
   return {
     db,
     keyType: 'text collate "C"',

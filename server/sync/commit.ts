@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { chunks, values } from '../database/bulk';
 import type { Account, Commit, StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
 import type { Limits } from '../limits';
@@ -14,15 +15,6 @@ interface Write {
 }
 
 type Usage = Pick<Account, 'liveRecords' | 'bytes'>;
-
-/** Well within both databases' limits on parameters. */
-const ROWS_PER_STATEMENT = 500;
-
-function* chunks<T>(rows: T[]): Generator<T[]> {
-  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
-    yield rows.slice(at, at + ROWS_PER_STATEMENT);
-  }
-}
 
 function usageAfter({ liveRecords, bytes }: Usage, writes: Write[]): Usage {
   for (const { record, replaced } of writes) {
@@ -73,28 +65,21 @@ export async function commit(
   const writeCount = account.writes + writes.length;
 
   for (const chunk of chunks(writes)) {
-    await db
-      .insertInto('records')
-      .values(
-        chunk.map(({ record: { kind, id, bytes, deleted, json } }) => ({
-          accountId,
-          kind,
-          id,
-          revision,
-          bytes,
-          deleted,
-          json,
-        })),
-      )
-      .onConflict(conflict =>
-        conflict.columns(['accountId', 'kind', 'id']).doUpdateSet(({ ref }) => ({
-          revision: ref('excluded.revision'),
-          bytes: ref('excluded.bytes'),
-          deleted: ref('excluded.deleted'),
-          json: ref('excluded.json'),
-        })),
-      )
-      .execute();
+    const rows = chunk.map(({ record: { kind, id, bytes, deleted, json } }) => [
+      kind,
+      id,
+      bytes,
+      deleted,
+      json,
+    ]);
+    // `where true` tells SQLite that `on conflict` is no part of a join.
+    await sql`
+      insert into records ("accountId", revision, kind, id, bytes, deleted, json)
+      select ${accountId}, ${revision}, column1, column2,
+        cast(column3 as integer), cast(column4 as integer), column5
+      from (${values(rows)}) as pushed where true
+      on conflict ("accountId", kind, id) do update set revision = excluded.revision,
+        bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json`.execute(db);
   }
   for (const chunk of chunks(sizeChanges(revision, writes))) {
     await db

@@ -1,6 +1,7 @@
 import { PAGE_BYTES, type PushRequest } from '../../src/models/protocol/sync';
 import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
+import { chunks } from '../database/bulk';
 import type { Queries } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { readBatches, withJson, type RecordFilter } from './batches';
@@ -20,10 +21,12 @@ function filtersByKind(records: { kind: string; id: string }[]): RecordFilter[] 
   if (idsByKind.size > MAX_KINDS) {
     throw new Refusal('tooLarge', `A push holds at most ${MAX_KINDS} kinds of record.`);
   }
-  return [...idsByKind].map(
-    ([kind, ids]): RecordFilter =>
-      where =>
-        where('kind', '=', kind).and('id', 'in', ids),
+  return [...idsByKind].flatMap(([kind, ids]) =>
+    [...chunks(ids)].map(
+      (chunk): RecordFilter =>
+        where =>
+          where('kind', '=', kind).and('id', 'in', chunk),
+    ),
   );
 }
 

@@ -1,0 +1,17 @@
+import { ExpressionWrapper, PrimitiveValueListNode, ValuesNode, type Expression } from 'kysely';
+
+const MAX_ROWS = 512;
+const FEW_ROWS = 16;
+
+/** Cuts rows into lists for one statement each. Their lengths recur, so statements are reused. */
+export function* chunks<T>(rows: T[]): Generator<T[]> {
+  for (let at = 0; at < rows.length;) {
+    const left = Math.min(rows.length - at, MAX_ROWS);
+    const length = left <= FEW_ROWS ? left : 2 ** Math.floor(Math.log2(left));
+    yield rows.slice(at, (at += length));
+  }
+}
+
+/** `values (…), (…)`, whose columns both databases name column1, column2 and so on. */
+export const values = (rows: (string | number)[][]): Expression<unknown> =>
+  new ExpressionWrapper(ValuesNode.create(rows.map(PrimitiveValueListNode.create)));
