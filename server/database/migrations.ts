@@ -43,14 +43,13 @@ const MIGRATIONS: ((key: RawBuilder<unknown>) => RawBuilder<unknown>[])[] = [
       primary key ("accountId", revision))`,
 
     sql`create table records (
+      key ${key} primary key,
       "accountId" ${key} not null,
       kind ${key} not null,
-      id ${key} not null,
       revision bigint not null,
       bytes integer not null,
       deleted integer not null,
-      json text,
-      primary key ("accountId", kind, id))`,
+      json text)`,
     sql`create index records_by_revision on records ("accountId", revision, kind)`,
     sql`create index records_to_purge on records (revision) where deleted = 1 and json is not null`,
   ],

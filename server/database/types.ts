@@ -41,9 +41,10 @@ export interface Commit {
 }
 
 export interface StoredRecord {
+  /** Its account, kind and id. */
+  key: string;
   accountId: string;
   kind: string;
-  id: string;
   revision: number;
   bytes: number;
   /** 1 for a tombstone. The embedded database cannot bind a boolean. */

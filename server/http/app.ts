@@ -13,7 +13,7 @@ import { syncRoutes } from '../sync/routes';
 import { readBodies, SMALL_BODY_BYTES } from './bodies';
 import { describeRoutes } from './openapi';
 import { pages } from './pages';
-import { Refusal, sendError } from './refusal';
+import { Refusal, refuseConnection, sendError } from './refusal';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
@@ -77,6 +77,7 @@ export function createApp(
     forceCloseConnections: true,
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseConnection,
   }) as unknown as FastifyInstance;
 
   app.setErrorHandler(sendError);

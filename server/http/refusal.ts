@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_STATUS, type ErrorCode } from '../../src/models/protocol/account';
 import { logFailure } from '../log';
@@ -33,4 +34,16 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const { code, message, retryAfterSeconds } = asRefusal(error, request);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.code(ERROR_STATUS[code]).send({ code, message });
+}
+
+/** Answers a request that never reached a route, as it was not valid HTTP or did not arrive whole. */
+export function refuseConnection(error: NodeJS.ErrnoException, socket: Socket): void {
+  // A slow upload is worth another try, which a refusal would deny.
+  if (!socket.writable || !error.code?.startsWith('HPE_')) return void socket.destroy();
+  const { code, message } =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new Refusal('tooLarge', 'The headers are too large.')
+      : new Refusal('invalid', 'The request is not valid HTTP.');
+  const head = `HTTP/1.1 ${ERROR_STATUS[code]} Refused\r\nContent-Type: application/json\r\nConnection: close`;
+  socket.end(`${head}\r\n\r\n${JSON.stringify({ code, message })}`, () => socket.destroy());
 }

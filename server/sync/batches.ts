@@ -1,29 +1,26 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { KINDS } from '../../src/models/records';
+import { isKind, KINDS } from '../../src/models/records';
 import type { Queries, StoredRecord } from '../database/types';
+import { partsOf } from './keys';
 import { toWire } from './revisions';
 
-export type RecordFilter = (
+type RecordFilter = (
   where: ExpressionBuilder<{ records: StoredRecord }, 'records'>,
 ) => Expression<SqlBool>;
 
-const kindOrder = (kind: string): number => (KINDS as string[]).indexOf(kind);
+/** Kinds come in the order in which they refer to one another, and unknown ones last. */
+const kindOrder = (kind: string): number => (isKind(kind) ? KINDS.indexOf(kind) : KINDS.length);
 
 /** The JSON of each batch. The database joins the stored texts, and nothing parses them. */
-export async function readBatches(
-  db: Queries,
-  accountId: string,
-  filter: RecordFilter,
-): Promise<string[]> {
+export async function readBatches(db: Queries, filter: RecordFilter): Promise<string[]> {
   const batches = await db
     .selectFrom('records')
     .select([
       'revision',
       'kind',
       sql<string | null>`string_agg(json, ',')`.as('records'),
-      sql<string | null>`string_agg(case when json is null then id end, ',')`.as('purged'),
+      sql<string | null>`string_agg(case when json is null then key end, ',')`.as('purged'),
     ])
-    .where('accountId', '=', accountId)
     .where(filter)
     .groupBy(['revision', 'kind'])
     .execute();
@@ -32,7 +29,11 @@ export async function readBatches(
     .sort((a, b) => a.revision - b.revision || kindOrder(a.kind) - kindOrder(b.kind))
     .map(({ kind, revision, records, purged }) =>
       withJson(
-        { kind, revision: toWire(revision), purged: purged?.split(',') ?? [] },
+        {
+          kind,
+          revision: toWire(revision),
+          purged: purged?.split(',').map(key => partsOf(key).id) ?? [],
+        },
         'records',
         records === null ? [] : [records],
       ),

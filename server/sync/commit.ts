@@ -7,9 +7,9 @@ import type { Limits } from '../limits';
 import type { Incoming } from './incoming';
 
 /** What the server has under a pushed record's id. */
-export type Held = Omit<StoredRecord, 'accountId' | 'json'>;
+export type Held = Pick<StoredRecord, 'key' | 'revision' | 'bytes' | 'deleted'>;
 
-interface Write {
+export interface Write {
   record: Incoming;
   replaced?: Held;
 }
@@ -65,20 +65,20 @@ export async function commit(
   const writeCount = account.writes + writes.length;
 
   for (const chunk of chunks(writes)) {
-    const rows = chunk.map(({ record: { kind, id, bytes, deleted, json } }) => [
+    const rows = chunk.map(({ record: { key, kind, bytes, deleted, json } }) => [
+      key,
       kind,
-      id,
       bytes,
       deleted,
       json,
     ]);
     // `where true` tells SQLite that `on conflict` is no part of a join.
     await sql`
-      insert into records ("accountId", revision, kind, id, bytes, deleted, json)
+      insert into records ("accountId", revision, key, kind, bytes, deleted, json)
       select ${accountId}, ${revision}, column1, column2,
         cast(column3 as integer), cast(column4 as integer), column5
       from (${values(rows)}) as pushed where true
-      on conflict ("accountId", kind, id) do update set revision = excluded.revision,
+      on conflict (key) do update set revision = excluded.revision,
         bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json`.execute(db);
   }
   for (const chunk of chunks(sizeChanges(revision, writes))) {

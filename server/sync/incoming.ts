@@ -3,26 +3,28 @@ import { isTombstone, type AnyRecord } from '../../src/models/records';
 import { decode } from '../../src/models/records/codec';
 import { ID } from '../../src/models/records/fields';
 import { Refusal } from '../http/refusal';
+import { keyOf } from './keys';
 import { fromWire } from './revisions';
 
 /** A pushed record that the codec accepts. */
 export interface Incoming {
+  key: string;
   kind: string;
-  id: string;
   base: number;
   json: string;
   bytes: number;
   deleted: number;
 }
 
-export const keyOf = ({ kind, id }: { kind: string; id: string }): string => `${kind} ${id}`;
-
 function idOf(value: unknown): string | null {
   const id = (value as Partial<AnyRecord> | null)?.id;
   return typeof id === 'string' && ID.test(id) ? id : null;
 }
 
-export function decodeChanges(changes: PushRequest['changes']): {
+export function decodeChanges(
+  accountId: string,
+  changes: PushRequest['changes'],
+): {
   incoming: Incoming[];
   refused: PushReply['refused'];
 } {
@@ -38,11 +40,10 @@ export function decodeChanges(changes: PushRequest['changes']): {
     const base = fromWire(change.base);
     for (const value of change.records) {
       const id = idOf(value);
-      if (id !== null) {
-        const key = keyOf({ kind, id });
-        if (keys.has(key)) throw new Refusal('invalid', 'A record is repeated in the push.');
-        keys.add(key);
-      }
+      const key = keyOf(accountId, kind, id ?? '');
+      if (id && keys.has(key)) throw new Refusal('invalid', 'A record is repeated in the push.');
+      keys.add(key);
+
       const decoded = decode(kind, value);
       if (decoded.problem) {
         const { field, message } = decoded.problem;
@@ -52,7 +53,7 @@ export function decodeChanges(changes: PushRequest['changes']): {
       const { record, json } = decoded;
       // With its comma.
       const bytes = Buffer.byteLength(json) + 1;
-      incoming.push({ kind, id: record.id, base, json, bytes, deleted: +isTombstone(record) });
+      incoming.push({ key, kind, base, json, bytes, deleted: +isTombstone(record) });
     }
   }
   return { incoming, refused };

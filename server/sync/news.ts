@@ -2,8 +2,8 @@ import { EventEmitter } from 'node:events';
 import type { Relay } from '../database/types';
 
 export interface Watch {
-  /** Resolves when the account changes, the time is up, or the watch is ended. */
-  over: Promise<void>;
+  /** Resolves to true once there is news since the last call, and to false once the watch ends. */
+  next(): Promise<boolean>;
   end(): void;
 }
 
@@ -21,19 +21,31 @@ export class News {
     this.relay?.send(accountId);
   }
 
+  /** It ends by itself after that many seconds. */
   watch(accountId: string, seconds: number): Watch {
-    const event = `changed ${accountId}`;
-    let end!: () => void;
-    const over = new Promise<void>(resolve => {
-      end = () => {
-        clearTimeout(timer);
-        this.changes.off(event, end);
-        resolve();
-      };
-      const timer = setTimeout(end, this.isClosed ? 0 : seconds * 1000);
-      this.changes.on(event, end);
-    });
-    return { over, end };
+    let hasNews = false;
+    let isOver = false;
+    let resume = (): void => {};
+    const notice = (): void => {
+      hasNews = true;
+      resume();
+    };
+    const end = (): void => {
+      isOver = true;
+      clearTimeout(timer);
+      this.changes.off(`changed ${accountId}`, notice);
+      resume();
+    };
+    const timer = setTimeout(end, seconds * 1000);
+    this.changes.on(`changed ${accountId}`, notice);
+
+    const next = async (): Promise<boolean> => {
+      const hasEnded = (): boolean => isOver || this.isClosed;
+      if (!hasNews && !hasEnded()) await new Promise<void>(resolve => (resume = resolve));
+      hasNews = false;
+      return !hasEnded();
+    };
+    return { next, end };
   }
 
   /** From now on no pull waits. */

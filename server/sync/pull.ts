@@ -37,8 +37,10 @@ export async function readPage(db: Queries, account: Account, since: number): Pr
   const hasNews = since < account.revision;
   const end = hasNews ? await endOfPage(db, account, since) : account;
   const batches = hasNews
-    ? await readBatches(db, account.id, where =>
-        where('revision', '>', since).and('revision', '<=', end.revision),
+    ? await readBatches(db, where =>
+        where('accountId', '=', account.id)
+          .and('revision', '>', since)
+          .and('revision', '<=', end.revision),
       )
     : [];
   const fields = {

@@ -3,49 +3,35 @@ import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
 import { chunks } from '../database/bulk';
 import type { Queries } from '../database/types';
-import { Refusal } from '../http/refusal';
-import { readBatches, withJson, type RecordFilter } from './batches';
-import { commit, type Held } from './commit';
-import { decodeChanges, keyOf } from './incoming';
+import { readBatches, withJson } from './batches';
+import { commit, type Held, type Write } from './commit';
+import { decodeChanges, type Incoming } from './incoming';
+import { partsOf } from './keys';
 import { checkSeen, toWire } from './revisions';
 
-/** Far more than any version has. Each kind costs a query. */
-const MAX_KINDS = 50;
+const keysOf = (records: { key: string }[]): string[] => records.map(({ key }) => key);
 
-function filtersByKind(records: { kind: string; id: string }[]): RecordFilter[] {
-  const idsByKind = new Map<string, string[]>();
-  for (const { kind, id } of records) {
-    if (!idsByKind.has(kind)) idsByKind.set(kind, []);
-    idsByKind.get(kind)!.push(id);
-  }
-  if (idsByKind.size > MAX_KINDS) {
-    throw new Refusal('tooLarge', `A push holds at most ${MAX_KINDS} kinds of record.`);
-  }
-  return [...idsByKind].flatMap(([kind, ids]) =>
-    [...chunks(ids)].map(
-      (chunk): RecordFilter =>
-        where =>
-          where('kind', '=', kind).and('id', 'in', chunk),
-    ),
-  );
-}
-
-async function findHeld(
+/** What can be stored, and the server's own records where the base is not theirs. */
+async function compareBases(
   db: Queries,
-  accountId: string,
-  filters: RecordFilter[],
-): Promise<Map<string, Held>> {
-  const held = new Map<string, Held>();
-  for (const filter of filters) {
+  incoming: Incoming[],
+): Promise<{ writes: Write[]; stale: Held[] }> {
+  const writes: Write[] = [];
+  const stale: Held[] = [];
+  for (const chunk of chunks(incoming)) {
     const rows = await db
       .selectFrom('records')
-      .select(['kind', 'id', 'revision', 'bytes', 'deleted'])
-      .where('accountId', '=', accountId)
-      .where(filter)
+      .select(['key', 'revision', 'bytes', 'deleted'])
+      .where('key', 'in', keysOf(chunk))
       .execute();
-    for (const row of rows) held.set(keyOf(row), row);
+    const held = new Map(rows.map(row => [row.key, row]));
+    for (const record of chunk) {
+      const replaced = held.get(record.key);
+      if (replaced && replaced.revision !== record.base) stale.push(replaced);
+      else writes.push({ record, replaced });
+    }
   }
-  return held;
+  return { writes, stale };
 }
 
 /** As many as fit a page, and at least one; then the rest. */
@@ -63,40 +49,30 @@ export async function push(
   accountId: string,
   { seen, changes }: PushRequest,
 ): Promise<string> {
-  const { incoming, refused } = decodeChanges(changes);
-  const filters = filtersByKind(incoming);
+  const { incoming, refused } = decodeChanges(accountId, changes);
 
-  const { revision, previous, stale, deferred } = await withAccountLocked(
+  const { batches, ...fields } = await withAccountLocked(
     context.db,
     accountId,
     async (db, account) => {
       await checkSeen(db, account, seen);
-      const held = await findHeld(db, accountId, filters);
-      const writes = [];
-      const outdated = [];
-      for (const record of incoming) {
-        const replaced = held.get(keyOf(record));
-        if (replaced && replaced.revision !== record.base) outdated.push(replaced);
-        else writes.push({ record, replaced });
+      const { writes, stale } = await compareBases(db, incoming);
+      const [returned, deferred] = splitAtPage(stale);
+      const batches = [];
+      for (const chunk of chunks(returned)) {
+        batches.push(...(await readBatches(db, where => where('key', 'in', keysOf(chunk)))));
       }
-
-      const [returned, deferred] = splitAtPage(outdated);
-      const stale = [];
-      for (const filter of filtersByKind(returned)) {
-        stale.push(...(await readBatches(db, accountId, filter)));
-      }
+      const revision =
+        writes.length > 0 ? await commit({ ...context, db }, account, writes) : account.revision;
       return {
-        previous: account.revision,
-        revision: writes.length
-          ? await commit({ ...context, db }, account, writes)
-          : account.revision,
-        stale,
-        deferred: deferred.map(({ kind, id }) => ({ kind, id })),
+        revision: toWire(revision),
+        previous: toWire(account.revision),
+        deferred: keysOf(deferred).map(partsOf),
+        batches,
       };
     },
   );
 
-  if (revision !== previous) context.news.announce(accountId);
-  const fields = { revision: toWire(revision), previous: toWire(previous), deferred, refused };
-  return withJson(fields, 'stale', stale);
+  if (fields.revision !== fields.previous) context.news.announce(accountId);
+  return withJson({ ...fields, refused }, 'stale', batches);
 }

@@ -70,11 +70,15 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
 
       let account = await authenticate(context, request);
       await checkSeen(context.db, account, seen);
-      if (watch && account.revision <= Math.max(since, 0)) {
-        await watch.over;
+      const { revision, reminderTime } = account;
+      let isWaiting = revision <= Math.max(since, 0);
+      while (watch && isWaiting) {
+        const hasTimeLeft = await watch.next();
         if (reply.raw.destroyed) return reply.hijack();
-        // The news may be that this session has ended.
+        // The news may be that this session has ended, or may not concern this device.
         account = await authenticate(context, request);
+        isWaiting =
+          hasTimeLeft && account.revision === revision && account.reminderTime === reminderTime;
       }
       return reply.type('application/json').send(await readPage(context.db, account, since));
     },

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { startPostgres } from '../../scripts/postgres.mjs';
+import { NOW } from '../../test/records.mjs';
+import { PASSWORD, startServer } from '../../test/server.mjs';
+
+const TIMEOUT = { timeout: 120_000 };
+
+/** A server that ends with the test, which it fails by logging a failure, unless it `mayFail`. */
+export async function serverFor(t, options = {}) {
+  const server = await startServer(options);
+  t.after(async () => {
+    await server.dispose();
+    if (!options.mayFail) assert.doesNotMatch(server.output, /failed|Warning/);
+  });
+  return server;
+}
+
+/** Defines tests twice. Each gets `server`, and `start(options)` for one that is set up otherwise. */
+export function onBothDatabases(define) {
+  for (const name of ['the embedded database', 'PostgreSQL']) {
+    describe(`on ${name}`, () => {
+      let postgres;
+      let shared;
+      before(async () => {
+        if (name === 'PostgreSQL') postgres = await startPostgres();
+        shared = await startServer({ postgres });
+      });
+      after(async () => {
+        await shared?.dispose();
+        await postgres?.dispose();
+      });
+      define((title, body) =>
+        test(title, TIMEOUT, async t => {
+          const start = options => serverFor(t, { postgres, ...options });
+          await body({ server: shared, start, postgres });
+          assert.doesNotMatch(shared.output, /failed|Warning/);
+        }));
+    });
+  }
+}
+
+export function temporaryFolder(t) {
+  const folder = mkdtempSync(join(tmpdir(), 'notes-test-'));
+  t.after(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The files of a new certificate for 127.0.0.1, which is its own authority. */
+export function certificateFor(t) {
+  const folder = temporaryFolder(t);
+  const options =
+    'req -x509 -nodes -newkey rsa:2048 -days 2 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  execFileSync('openssl', `${options} -keyout key.pem -out cert.pem`.split(' '), {
+    cwd: folder,
+    stdio: 'pipe',
+  });
+  return { cert: join(folder, 'cert.pem'), key: join(folder, 'key.pem') };
+}
+
+export async function assertRefused(reply, status, code, message = /./) {
+  const { status: actual, body } = await reply;
+  assert.deepEqual([actual, body.code], [status, code], JSON.stringify(body));
+  assert.deepEqual(Object.keys(body), ['code', 'message']);
+  assert.match(body.message, message);
+}
+
+export async function bodyOf(reply) {
+  const { status, body } = await reply;
+  assert.ok(status < 300, JSON.stringify(body));
+  return body;
+}
+
+export const post = (server, path, body, options) =>
+  server.request('POST', path, { body, ...options });
+
+export const login = (server, email, password = PASSWORD, options) =>
+  post(server, '/auth/login', { email, password }, options);
+
+export const tokenIn = link => link.split('#token=')[1];
+
+export const tombstoneOf = notion => ({ ...notion, title: '', bodyHtml: '', deletedAt: NOW });
+
+export const recordsIn = batches => batches.flatMap(({ records }) => records);
+export const titlesIn = batches => recordsIn(batches).map(({ title }) => title);
+
+/** One signed-in device. Its methods resolve to whole replies. */
+export function device(server, session, options) {
+  const send = (method, path, body) =>
+    server.request(method, path, { body, token: session.accessToken, ...options });
+  const pull = (query = {}) => send('GET', `/sync/pull?${new URLSearchParams(query)}`);
+  return {
+    ...session,
+    email: session.user.email,
+    send,
+    pull,
+    push: (records, { kind = 'notions', base = null, seen } = {}) =>
+      send('POST', '/sync/push', { seen, changes: [{ kind, base, records }] }),
+    refresh: () => post(server, '/auth/refresh', { refreshToken: session.refreshToken }),
+    /** Starts a pull that waits, and gives it time to arrive. `reply` is its promise. */
+    async startWaiting(since) {
+      // A pull that nothing wakes gets the same reply in the end, so it is cut off before that.
+      const reply = server.request('GET', `/sync/pull?wait=10${since ? `&since=${since}` : ''}`, {
+        token: session.accessToken,
+        signal: AbortSignal.timeout(9900),
+      });
+      await pull();
+      return { reply };
+    },
+    async pullAll() {
+      const pages = [await bodyOf(pull())];
+      while (pages.at(-1).remaining > 0)
+        pages.push(await bodyOf(pull({ since: pages.at(-1).until })));
+      return pages;
+    },
+  };
+}
+
+export const newDevice = async server => device(server, await server.register());
+
+export const secondDevice = async (server, { email }) =>
+  device(server, await bodyOf(login(server, email)));
