@@ -18,6 +18,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
     pragma busy_timeout = 5000;
     pragma page_size = 16384;
     pragma journal_mode = wal;
+    pragma wal_autocheckpoint = 4000;
     pragma synchronous = full;
     pragma secure_delete = on;
     pragma temp_store = memory;

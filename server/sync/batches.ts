@@ -8,11 +8,13 @@ type RecordFilter = (
   where: ExpressionBuilder<{ records: StoredRecord }, 'records'>,
 ) => Expression<SqlBool>;
 
+const COMMA = Buffer.from(',');
+
 /** Kinds come in the order in which they refer to one another, and unknown ones last. */
 const kindOrder = (kind: string): number => (isKind(kind) ? KINDS.indexOf(kind) : KINDS.length);
 
 /** The JSON of each batch. The database joins the stored texts, and nothing parses them. */
-export async function readBatches(db: Queries, filter: RecordFilter): Promise<string[]> {
+export async function readBatches(db: Queries, filter: RecordFilter): Promise<Buffer[]> {
   const batches = await db
     .selectFrom('records')
     .select([
@@ -35,11 +37,15 @@ export async function readBatches(db: Queries, filter: RecordFilter): Promise<st
           purged: purged?.split(',').map(key => partsOf(key).id) ?? [],
         },
         'records',
-        records === null ? [] : [records],
+        records === null ? [] : [Buffer.from(records)],
       ),
     );
 }
 
 /** The JSON of an object with one more field: a list whose items are JSON already. */
-export const withJson = (fields: object, name: string, items: string[]): string =>
-  `${JSON.stringify(fields).slice(0, -1)},"${name}":[${items.join()}]}`;
+export const withJson = (fields: object, name: string, items: Buffer[]): Buffer =>
+  Buffer.concat([
+    Buffer.from(`${JSON.stringify(fields).slice(0, -1)},"${name}":[`),
+    ...items.flatMap(item => [COMMA, item]).slice(1),
+    Buffer.from(']}'),
+  ]);

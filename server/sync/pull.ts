@@ -33,7 +33,7 @@ async function endOfPage(db: Queries, account: Account, since: number): Promise<
  * The JSON of a pull's reply. It needs no transaction: all commits up to the account's revision are
  * complete, and a record that is replaced meanwhile moves to a later page.
  */
-export async function readPage(db: Queries, account: Account, since: number): Promise<string> {
+export async function readPage(db: Queries, account: Account, since: number): Promise<Buffer> {
   const hasNews = since < account.revision;
   const end = hasNews ? await endOfPage(db, account, since) : account;
   const batches = hasNews

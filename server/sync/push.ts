@@ -48,7 +48,7 @@ export async function push(
   context: Context,
   accountId: string,
   { seen, changes }: PushRequest,
-): Promise<string> {
+): Promise<Buffer> {
   const { incoming, refused } = decodeChanges(accountId, changes);
 
   const { batches, ...fields } = await withAccountLocked(
