@@ -41,7 +41,7 @@ export const disk = {
 
 export async function openAsync({ name }) {
   if (disk.openFails) throw new Error('unable to open database file');
-  const db = new Database(join(disk.folder, name));
+  const db = new Database(name === ':memory:' ? name : join(disk.folder, name));
   connections.push(db);
   // The library's SQLite leaves these off, and better-sqlite3 turns them on.
   db.pragma('foreign_keys = OFF');
