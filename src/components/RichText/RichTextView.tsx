@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { strings } from '../../shared/strings';
 import { useToast } from '../feedback/Toast';
-import { Frame } from './Frame';
+import { Frame } from './frame/Frame';
 import type { Asked, FromPage, Ground, PageDocument } from './protocol';
 import { usePage } from './usePage';
 

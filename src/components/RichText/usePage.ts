@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { textScale } from '../../shared/fonts';
 import { useScheme } from '../theme';
-import type { FrameHandle } from './frameTypes';
+import type { FrameHandle } from './frame/frameTypes';
 import type { Ground, PageDocument, ToPage } from './protocol';
 
 interface Page {

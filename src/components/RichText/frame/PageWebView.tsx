@@ -1,24 +1,28 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { FrameComponent } from './frameTypes';
-import { pageHtml } from './page.generated';
-import { takesFocus } from './protocol';
+import type { FrameProps } from './frameTypes';
+import { pageHtml } from '../page.generated';
+import { takesFocus } from '../protocol';
 
 const SOURCE = { html: pageHtml };
 
-export const Frame: FrameComponent = ({ ref, onMessage }) => {
+export function PageWebView({ ref, onMessage }: FrameProps): ReactNode {
   const webView = useRef<WebView>(null);
   const [restarts, setRestarts] = useState(0);
   const restart = (): void => setRestarts(count => count + 1);
 
-  useImperativeHandle(ref, () => ({
-    post(message) {
-      // The page cannot take the keyboard from a native field by itself.
-      if (takesFocus(message)) webView.current?.requestFocus();
-      webView.current?.postMessage(JSON.stringify(message));
-    },
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      post(message) {
+        // The page cannot take the keyboard from a native field by itself.
+        if (takesFocus(message)) webView.current?.requestFocus();
+        webView.current?.postMessage(JSON.stringify(message));
+      },
+    }),
+    [],
+  );
 
   return (
     <WebView
@@ -36,9 +40,11 @@ export const Frame: FrameComponent = ({ ref, onMessage }) => {
       onRenderProcessGone={restart}
       keyboardDisplayRequiresUserAction={false}
       hideKeyboardAccessoryView
+      // The screen shrinks above the keyboard, so WKWebView must not make room for it as well.
+      removeIosKeyboardObserver
       textZoom={100}
     />
   );
-};
+}
 
 const styles = StyleSheet.create({ frame: { backgroundColor: 'transparent' } });

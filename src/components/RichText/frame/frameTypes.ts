@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import type { FromPage, ToPage } from './protocol';
+import type { FromPage, ToPage } from '../protocol';
 
 export interface FrameHandle {
   /** What is posted before the page is ready is lost. */

@@ -1,0 +1,78 @@
+import { strings } from '../../../shared/strings';
+import { pageHtml } from '../page.generated';
+import { takesFocus, type FromPage, type ToPage } from '../protocol';
+import { createLending, type Lending } from './lending';
+
+// The page takes some 200 ms to start, so one iframe is started early and lent to each screen.
+
+// Browsers send no event when a frame's process dies or hangs.
+const PING_INTERVAL_MS = 1000;
+const MISSED_PINGS_LIMIT = 4;
+
+/** Null until the page has spoken. */
+let missedPings: number | null = null;
+let missedPingsLimit = MISSED_PINGS_LIMIT;
+
+const parking = document.body.appendChild(document.createElement('div'));
+parking.inert = true;
+parking.ariaHidden = 'true';
+parking.style.cssText = 'position: fixed; inset: 0; visibility: hidden';
+
+function moveTo(slot: HTMLElement = parking): void {
+  missedPingsLimit = MISSED_PINGS_LIMIT;
+  // Only moveBefore keeps a moved frame running.
+  if ('moveBefore' in Element.prototype && frame.isConnected && slot.isConnected) {
+    slot.moveBefore(frame, null);
+  } else {
+    restartIn(slot);
+  }
+}
+
+export const sharedFrame: Lending<HTMLElement> = createLending(
+  moveTo,
+  slot => slot.offsetWidth > 0,
+);
+
+let frame = startIn(parking);
+
+function post(message: ToPage): void {
+  if (takesFocus(message)) frame.focus();
+  frame.contentWindow?.postMessage(JSON.stringify(message), '*');
+}
+
+function startIn(parent: HTMLElement): HTMLIFrameElement {
+  const iframe = document.createElement('iframe');
+  iframe.title = strings.editor.frame;
+  // Left unset, a closing dialog would set it to -1, out of the keyboard's reach.
+  iframe.tabIndex = 0;
+  iframe.sandbox.add('allow-scripts');
+  iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; border: 0';
+  iframe.srcdoc = pageHtml;
+  missedPings = null;
+  sharedFrame.attach({ post });
+  return parent.appendChild(iframe);
+}
+
+function restartIn(parent: HTMLElement): void {
+  frame.remove();
+  frame = startIn(parent);
+}
+
+addEventListener('message', ({ source, data }) => {
+  if (source !== frame.contentWindow) return;
+  const message: FromPage = JSON.parse(data);
+  missedPings = 0;
+  if (message.type !== 'key') return sharedFrame.receive(message);
+  // Keys stay inside a frame, where the app's shortcuts would not hear them.
+  const key = { ...message.key, bubbles: true, cancelable: true };
+  document.body.dispatchEvent(new KeyboardEvent('keydown', key));
+});
+
+setInterval(() => {
+  const slot = frame.parentElement;
+  if (!slot || slot === parking || missedPings === null) return;
+  if (missedPings++ < missedPingsLimit) return post({ type: 'ping' });
+  // The page may only have been slow, and would then be just as slow again.
+  missedPingsLimit *= 4;
+  restartIn(slot);
+}, PING_INTERVAL_MS);
