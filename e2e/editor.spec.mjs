@@ -184,3 +184,78 @@ test('Code formats words, and makes a block of an empty line', async ({ app, pag
     '<p>Run <code>ls</code></p><pre><code>if x:\n  y</code></pre>',
   );
 });
+
+test('25 notions in one new category take at most 60 taps', async ({ app, page }) => {
+  test.slow();
+  let taps = 0;
+  async function tap(...names) {
+    taps += names.length;
+    await app.press(...names);
+  }
+
+  await app.open('/');
+  await tap('Add notion', /^Change category/, 'New category');
+  await app.field('Name').fill('French');
+  await tap('Create');
+  await app.field('Title').click();
+  taps++;
+  for (let count = 1; count <= 25; count++) {
+    await expect(app.field('Title')).toBeFocused();
+    await page.keyboard.type(`Word ${count}\n`);
+    taps++; // The keyboard's Next key.
+    await expect(app.body).toBeFocused();
+    await page.keyboard.type(`Mot ${count}`);
+    await tap('Save and add another');
+    await expect(app.text(new RegExp(`^${count} notions? added`))).toBeVisible();
+  }
+  await tap('Back');
+  await expect(app.text('25 notions added today')).toBeVisible();
+  expect(taps).toBeLessThanOrEqual(60);
+
+  const { notions, categories } = await app.downloadBackup();
+  const french = categories.find(({ name }) => name === 'French');
+  expect(
+    notions.map(({ title, bodyHtml, categoryId }) => [title, bodyHtml, categoryId]).sort(),
+  ).toEqual(
+    Array.from({ length: 25 }, (_, at) => [
+      `Word ${at + 1}`,
+      `<p>Mot ${at + 1}</p>`,
+      french.id,
+    ]).sort(),
+  );
+});
+
+test('"Both ways" makes two cards, and stays on for the next notion', async ({ app, page }) => {
+  const bothWays = page.getByRole('switch', { name: 'Both ways' });
+  await app.startNotion('house');
+  await page.keyboard.type('maison');
+  await bothWays.click();
+  await expect(app.text('2 cards')).toBeVisible();
+  await app.press('Save and add another');
+  await expect(app.field('Title')).toHaveValue('');
+  await expect(bothWays).toBeChecked();
+  await expect(app.button('Undo')).toBeDisabled();
+  await app.save();
+  expect((await app.downloadBackup()).notions).toMatchObject([{ title: 'house', bothWays: true }]);
+});
+
+test('a title of 300 characters is refused in view, on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await app.startNotion('');
+  await app.field('Title').fill('Long title '.repeat(28));
+  await app.press('Save');
+  await expect(app.alert).toBeInViewport({ ratio: 1 });
+});
+
+test('a link starts a notion in its category, unless that is gone', async ({ app }) => {
+  const biology = category('Biology');
+  await app.seed({ categories: [biology] });
+  await app.open(`/new?categoryId=${biology.id}`);
+  await expect(app.button('Change category: Biology')).toBeVisible();
+  await app.press('Back');
+  await expect(app.streak).toBeVisible();
+  await app.open('/new?categoryId=gone');
+  await app.field('Title').fill('Loose');
+  await app.save();
+  expect((await app.downloadBackup()).notions).toMatchObject([{ categoryId: null }]);
+});

@@ -48,6 +48,8 @@ test('three taps make four cards of a table, and its header stays', async ({ app
   await expect(partsIn(app)).toHaveText(['Paris', 'Lima', 'New Delhi', 'Nairobi']);
   expect(new Set(await idsIn(app)).size).toBe(4);
   await expect(app.body).toBeFocused();
+  await expect(app.text('4 cards')).toBeVisible();
+  await expect(app.page.getByRole('switch')).toBeHidden();
 
   await app.press('Hide', 'Unhide column');
   await expect(partsIn(app)).toHaveCount(0);
@@ -91,6 +93,24 @@ test('with nothing to hide, Hide says how it works', async ({ app }) => {
   await app.startNotion('Empty');
   await app.press('Hide');
   await expect(app.text(/Each hidden part becomes a card/)).toBeVisible();
+});
+
+test('a formula is hidden where it is edited, and typing goes on outside it', async ({
+  app,
+  page,
+}) => {
+  await edit(app, `<p>Ohm: ${inlineMath('V=IR')}</p>`);
+  await app.body.locator('.formula').click();
+  await expect(app.field('LaTeX')).toBeVisible();
+  await app.press('Hide', 'Done');
+  await expect(app.body).toBeFocused();
+  await page.keyboard.type('holds');
+  await expect(app.text('1 card')).toBeVisible();
+  await app.save();
+  const { bodyHtml } = (await app.downloadBackup()).notions[0];
+  expect(bodyHtml.replace(/hidden="\w+"/, 'hidden="id"')).toBe(
+    `<p>Ohm: ${hidden('id', inlineMath('V=IR'))}holds</p>`,
+  );
 });
 
 test('a formula keeps its card through a correction and a change of layout', async ({ app }) => {

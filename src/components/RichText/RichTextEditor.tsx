@@ -1,11 +1,13 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { strings } from '../../shared/strings';
-import { Frame } from './Frame';
-import type { Command, Cursor, Formula, FromPage } from './protocol';
+import { Frame } from './frame/Frame';
+import type { Command, Cursor, OpenFormula, FromPage } from './protocol';
 import { usePage } from './usePage';
 
 export interface RichTextEditorHandle {
   send(command: Command): void;
+  /** Empties the page and its undo history. */
+  clear(): void;
   /** The content with the last word in it, or null if the page died before it answered. */
   snapshot(): Promise<string | null>;
 }
@@ -16,7 +18,7 @@ interface Props {
   html: string;
   onContent(html: string): void;
   onCursor(cursor: Cursor): void;
-  onFormula(formula: Formula | null): void;
+  onFormula(formula: OpenFormula | null): void;
   onNotice(message: string): void;
 }
 
@@ -29,6 +31,7 @@ export function RichTextEditor({ ref, html, ...events }: Props): ReactNode {
 
   useImperativeHandle(ref, () => ({
     send: post,
+    clear: () => load({ html: '', editable: true }),
     snapshot: () =>
       new Promise(resolve => {
         if (!started.current) return resolve(html);

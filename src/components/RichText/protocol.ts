@@ -29,6 +29,11 @@ export interface Formula {
   block: boolean;
 }
 
+/** A formula while it is edited. */
+export interface OpenFormula extends Formula {
+  hidden: boolean;
+}
+
 /** `here` is the selection or, without one, the hidden part or the word at the cursor. */
 export type HideScope = 'here' | 'cell' | 'column' | 'item' | 'items';
 
@@ -59,7 +64,7 @@ export type Command =
   /** Opens the selected formula, or a new one. */
   | { type: 'openFormula' }
   /** Shows the open formula in its place in the text, which is the live preview. */
-  | { type: 'setFormula'; formula: Formula }
+  | { type: 'setFormula'; formula: OpenFormula }
   | { type: 'closeFormula'; keep: boolean };
 
 /** The colour that the text stands on. */
@@ -100,7 +105,7 @@ export type FromPage =
   | { type: 'snapshot'; html: string }
   | { type: 'cursor'; cursor: Cursor }
   /** A formula was opened, or with null, closed. */
-  | { type: 'formula'; formula: Formula | null }
+  | { type: 'formula'; formula: OpenFormula | null }
   | { type: 'notice'; message: string }
   // The next three come only from a page that is not editable.
   | { type: 'tap' }

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { seed, stored as records } from '../../../test/journal';
+import { change, save, seed, stored as records } from '../../../test/journal';
 import { launch, see, tap, type, wait } from '../../../test/phone';
-import { category, TODAY } from '../../../test/records.mjs';
+import { category, notion, TODAY } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { page } from '../../../test/standIns/webView';
+import { applyEdits } from '../../api/journal/apply';
 
 const stored = () =>
   records('notions').map(({ title, bodyHtml, localDate }) => ({ title, bodyHtml, localDate }));
@@ -100,4 +101,90 @@ test('the toolbar shows the active formats and sends commands', async () => {
   await tap('More columns');
   await tap('Insert table');
   expect(page.received.at(-1)).toEqual({ type: 'insertTable', rows: 3, columns: 4 });
+});
+
+test('a notice from the page leaves word of a failing draft in view', async () => {
+  await write('Nephron', '<p>Filters</p>');
+  disk.failing = /^COMMIT/;
+  await type('Title', 'Nephrons');
+  await act(() => page.send({ type: 'notice', message: 'Pictures were left out.' }));
+  await see('Pictures were left out.');
+  await see(/draft is not being kept/);
+});
+
+test('"Save and add another" keeps the category and both ways, and a double tap is one', async () => {
+  const french = category('French');
+  await seed({ categories: [french] });
+  await write('house', '<p>maison</p>');
+  await tap(/^Change category/);
+  await tap('French', 'radio');
+  await tap('Both ways', 'switch');
+  await see('2 cards');
+  await tap('Save and add another');
+  await see(/^1 notion added/);
+  await tap('Save and add another');
+  expect(screen.queryByText('Title required')).toBeNull();
+  expect(page.html).toBe('');
+
+  await type('Title', 'tree');
+  await tap('Save');
+  await see('2 notions added today');
+  expect(records('notions')).toMatchObject([
+    { title: 'house', bodyHtml: '<p>maison</p>', categoryId: french.id, bothWays: true },
+    { title: 'tree', bodyHtml: '', categoryId: french.id, bothWays: true },
+  ]);
+  expect(disk.rows('SELECT * FROM drafts')).toEqual([]);
+});
+
+test('the picker refuses a taken name, and files the notion under a new one', async () => {
+  await seed({ categories: [category('French')] });
+  await write('Haus', '');
+  await tap(/^Change category/);
+  await tap('New category');
+  await type('Name', 'french');
+  await tap('Create');
+  await see(/already a category/);
+  await type('Name', 'German');
+  await tap('Create');
+  await screen.findByRole('button', { name: 'Change category: German' });
+  await tap('Save');
+  await see('1 notion added today');
+  expect(records('notions')[0].categoryId).toBe(records('categories').at(-1).id);
+});
+
+describe('a notion that is stored', () => {
+  const pi = notion('Pi', { bodyHtml: '<p>3</p>' });
+
+  async function edit() {
+    await launch();
+    await tap('Notions', 'tab');
+    await fireEvent.press(await screen.findByText('Pi'));
+    await tap('Edit');
+  }
+
+  beforeEach(() => seed({ notions: [pi] }));
+
+  test('is not disturbed by a change from elsewhere, and Save keeps both texts', async () => {
+    await edit();
+    await screen.findByLabelText('Title');
+    await act(() => page.type('<p>3.14</p>'));
+    await act(() => save({ id: pi.id, bodyHtml: '<p>22/7</p>' }));
+    await wait(200);
+    expect(page.html).toBe('<p>3.14</p>');
+    await tap('Save');
+    await wait(200);
+    expect(
+      stored()
+        .map(({ bodyHtml }) => bodyHtml)
+        .sort(),
+    ).toEqual(['<p>22/7</p>', '<p>3.14</p>']);
+  });
+
+  test('opens read-only if a newer version wrote it', async () => {
+    await change(tx => applyEdits(tx, 'notions', [pi.id], kept => ({ ...kept, bodyFormat: 99 })));
+    await edit();
+    await see(/newer version of the app/);
+    expect([page.html, page.editable]).toEqual(['<p>3</p>', false]);
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
 });

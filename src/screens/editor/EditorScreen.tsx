@@ -1,10 +1,13 @@
 import { useId, type ReactNode } from 'react';
+import { useCategoriesQuery } from '../../api/endpoints/journal';
 import { useEditorStartQuery } from '../../api/endpoints/notions';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Screen } from '../../components/layout/Screen';
+import { BODY_FORMAT } from '../../models/records';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
+import { NewerNotion } from './NewerNotion';
 import { NotionForm } from './NotionForm';
 
 /** Loads the notion and its draft, once, and hands them to the form. */
@@ -13,17 +16,30 @@ export function EditorScreen({
   route,
 }: StackProps<'NewNotion'> | StackProps<'EditNotion'>): ReactNode {
   const id = route.name === 'EditNotion' ? route.params.id : undefined;
-  const from = route.name === 'NewNotion' ? route.params?.from : undefined;
+  const { from, categoryId } = (route.name === 'NewNotion' && route.params) || {};
   const title = id === undefined ? strings.editor.newTitle : strings.editor.editTitle;
   const query = useEditorStartQuery({ id, visit: useId() });
   const start = query.currentData;
+  const categories = useCategoriesQuery();
+  const awaitsCategories = categoryId !== undefined && categories.isLoading;
+  const newer = start?.base && start.base.bodyFormat > BODY_FORMAT ? start.base : undefined;
 
-  if (start && (id === undefined || start.saved)) {
-    return <NotionForm key={id} id={id} from={from} title={title} start={start} />;
+  if (start && (id === undefined || start.saved) && !newer) {
+    // A link may name a category that is gone.
+    const preset = categories.data?.find(category => category.id === categoryId);
+    return (
+      !awaitsCategories && (
+        <NotionForm key={id} from={from} categoryId={preset?.id} title={title} start={start} />
+      )
+    );
   }
   return (
     <Screen title={title} back={{ onPress: navigation.goBack }}>
-      <Loaded query={query}>{() => <Missing title={strings.notions.missing} />}</Loaded>
+      <Loaded query={query}>
+        {() =>
+          newer ? <NewerNotion notion={newer} /> : <Missing title={strings.notions.missing} />
+        }
+      </Loaded>
     </Screen>
   );
 }

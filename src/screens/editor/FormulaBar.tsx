@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
-import type { Command, Formula } from '../../components/RichText/protocol';
+import type { Command, OpenFormula } from '../../components/RichText/protocol';
 import { Segmented } from '../../components/controls/Segmented';
 import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/Text';
@@ -11,12 +11,13 @@ import { MAX_FORMULA_LENGTH } from '../../models/limits';
 import { strings } from '../../shared/strings';
 import { serif } from '../../shared/fonts';
 import { space } from '../../shared/theme';
+import { HideButton } from './HideButton';
 import { SIGNS, withSign, type Selection, type Sign } from './signs';
 import { Strip } from './Strip';
 
 interface Props {
-  formula: Formula;
-  onChange(formula: Formula): void;
+  formula: OpenFormula;
+  onChange(formula: OpenFormula): void;
   send(command: Command): void;
 }
 
@@ -30,7 +31,7 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
   // The field owns its cursor, but for the moment in which it is put somewhere.
   const [placed, setPlaced] = useState<Selection | undefined>(cursorAt(formula.latex.length));
 
-  function update(changes: Partial<Formula>): void {
+  function update(changes: Partial<OpenFormula>): void {
     onChange({ ...formula, ...changes });
     send({ type: 'setFormula', formula: { ...formula, ...changes } });
   }
@@ -43,7 +44,12 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
 
   return (
     <View role="group" aria-label={strings.editor.math}>
-      <Strip label={strings.editor.signsLabel}>
+      <Strip
+        label={strings.editor.signsLabel}
+        end={
+          <HideButton hidden={formula.hidden} onPress={() => update({ hidden: !formula.hidden })} />
+        }
+      >
         {SIGNS.map(sign => (
           <Touchable
             key={sign.name}

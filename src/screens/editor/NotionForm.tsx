@@ -1,86 +1,121 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
 import type { EditorStart } from '../../api/endpoints/notions';
 import { useToday } from '../../api/useToday';
-import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Button } from '../../components/controls/Button';
-import { CategoryPicker } from '../../components/category/CategoryPicker';
+import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
-import type { Command, Cursor, Formula } from '../../components/RichText/protocol';
+import { useToast } from '../../components/feedback/Toast';
+import { Screen } from '../../components/layout/Screen';
+import { Sheet } from '../../components/layout/Sheet';
+import type { Command, Cursor, OpenFormula } from '../../components/RichText/protocol';
 import {
   RichTextEditor,
   type RichTextEditorHandle,
 } from '../../components/RichText/RichTextEditor';
-import { Screen } from '../../components/layout/Screen';
-import { Sheet } from '../../components/layout/Sheet';
-import { useToast } from '../../components/feedback/Toast';
+import { Text } from '../../components/Text';
 import type { Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+import { FormHeader } from './FormHeader';
 import { FormulaBar } from './FormulaBar';
-import { TitleInput } from './TitleInput';
+import type { TitleHandle } from './TitleInput';
 import { Toolbar } from './Toolbar';
 import { useNotionForm } from './useNotionForm';
 
+const NO_CURSOR: Cursor = {
+  formats: [],
+  inTable: false,
+  hideChoices: [],
+  canUndo: false,
+  canRedo: false,
+};
+
 interface Props {
-  id: string | undefined;
   from: Day | undefined;
+  /** The category that a new notion starts in. */
+  categoryId: string | undefined;
   title: string;
   start: EditorStart;
 }
 
-export function NotionForm({ id, from, title, start }: Props): ReactNode {
+export function NotionForm({ from, categoryId, title, start }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const toast = useToast();
-  const { data: categories = [] } = useCategoriesQuery();
-  const form = useNotionForm(id, start);
+  const form = useNotionForm(start, categoryId);
+  const titleInput = useRef<TitleHandle>(null);
   const editor = useRef<RichTextEditorHandle>(null);
-  const [cursor, setCursor] = useState<Cursor>({
-    formats: [],
-    inTable: false,
-    hideChoices: [],
-    canUndo: false,
-    canRedo: false,
-  });
-  const [formula, setFormula] = useState<Formula | null>(null);
+  const [cursor, setCursor] = useState(NO_CURSOR);
+  const [formula, setFormula] = useState<OpenFormula | null>(null);
+  const [added, setAdded] = useState(0);
+  const isNew = !start.base;
 
   function send(command: Command): void {
     form.report(undefined);
     editor.current?.send(command);
   }
 
+  const freshBody = async (): Promise<string | null> => editor.current?.snapshot() ?? null;
+
+  /** "Save and add another" has left a form in which nothing is written yet. */
+  const awaitsNext = added > 0 && !form.unsaved;
+
   async function save(): Promise<void> {
-    const saved = await form.save(async () => editor.current?.snapshot() ?? null);
+    if (awaitsNext && (await freshBody()) === '') return form.leaving.leave();
+    const saved = await form.save(freshBody);
     if (saved && from && from !== today) toast(strings.editor.addedToToday);
+  }
+
+  async function saveAndAddAnother(): Promise<void> {
+    // At once, so that the keyboard has no time to close.
+    titleInput.current?.focus();
+    if (awaitsNext || !(await form.saveAndStartAnother(freshBody))) return;
+    editor.current?.clear();
+    setFormula(null);
+    setAdded(count => count + 1);
+    titleInput.current?.focus();
   }
 
   return (
     <Screen
       title={title}
       back={{ onPress: navigation.goBack }}
-      actions={<Button label={strings.save} onPress={save} />}
+      actions={
+        <>
+          {isNew && (
+            <Touchable
+              label={strings.editor.saveAndAddAnother}
+              onPress={saveAndAddAnother}
+              style={styles.another}
+            >
+              <Text variant="caption" tone="accent" centered style={styles.anotherText}>
+                {strings.editor.saveAndAddAnotherInTwoLines}
+              </Text>
+            </Touchable>
+          )}
+          <Button label={strings.save} onPress={save} />
+        </>
+      }
     >
       <View style={[styles.form, form.busy && styles.frozen]}>
-        <BodyHeader>
-          <TitleInput
-            value={form.content.title}
-            autoFocus={id === undefined}
-            onChange={text => form.change({ title: text })}
-            onNext={() => send({ type: 'focus' })}
-          />
-          <Notice message={form.titleError} />
-          <CategoryPicker
-            categories={categories}
-            value={form.content.categoryId}
-            onChange={categoryId => form.change({ categoryId })}
-          />
+        <FormHeader
+          content={form.content}
+          titleRef={titleInput}
+          titleError={form.titleError}
+          autoFocus={isNew}
+          folded={formula !== null}
+          onChange={form.change}
+          onNext={() => send({ type: 'focus' })}
+        >
           {form.content === start.draft && (
             <Notice kind="info" message={strings.editor.draftRestored} />
           )}
+          {awaitsNext && <Notice kind="info" message={strings.editor.added(added)} />}
+          <Notice message={form.draftProblem} />
           <Notice message={form.problem} />
-        </BodyHeader>
+        </FormHeader>
         <RichTextEditor
           ref={editor}
           html={form.content.bodyHtml}
@@ -109,4 +144,9 @@ export function NotionForm({ id, from, title, start }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ form: { flex: 1 }, frozen: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  form: { flex: 1 },
+  frozen: { pointerEvents: 'none' },
+  another: { justifyContent: 'center', paddingHorizontal: space.xs },
+  anotherText: { fontWeight: '600' },
+});

@@ -1,18 +1,22 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Input } from '../../components/controls/Field';
 import { MAX_SCALES, typography } from '../../components/Text';
 import { strings } from '../../shared/strings';
 
+export type TitleHandle = ComponentRef<typeof TextInput>;
+
 interface Props {
+  ref: Ref<TitleHandle>;
   value: string;
   autoFocus: boolean;
   onChange(title: string): void;
   onNext(): void;
 }
 
-export const TitleInput = ({ value, autoFocus, onChange, onNext }: Props): ReactNode => (
+export const TitleInput = ({ ref, value, autoFocus, onChange, onNext }: Props): ReactNode => (
   <Input
+    ref={ref}
     label={strings.editor.title}
     placeholder={strings.editor.title}
     value={value}
@@ -29,6 +33,8 @@ export const TitleInput = ({ value, autoFocus, onChange, onNext }: Props): React
 
 const styles = StyleSheet.create({
   title: {
+    // Three lines. A longer title scrolls.
+    maxHeight: 110,
     paddingHorizontal: 0,
     borderWidth: 0,
     backgroundColor: 'transparent',

@@ -1,6 +1,5 @@
 import Bold from 'lucide-react-native/icons/bold';
 import Code from 'lucide-react-native/icons/code';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heading1 from 'lucide-react-native/icons/heading-1';
 import Heading2 from 'lucide-react-native/icons/heading-2';
 import Italic from 'lucide-react-native/icons/italic';
@@ -12,7 +11,6 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Table from 'lucide-react-native/icons/table';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import type { Glyph } from '../../components/Icon';
 import {
@@ -22,7 +20,7 @@ import {
   type Format,
 } from '../../components/RichText/protocol';
 import { strings } from '../../shared/strings';
-import { space } from '../../shared/theme';
+import { HideButton } from './HideButton';
 import { HideOffer } from './HideOffer';
 import { Strip } from './Strip';
 import { TableSizeSheet } from './TableSizeSheet';
@@ -105,14 +103,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
               glyph={Sigma}
               onPress={() => send({ type: 'openFormula' })}
             />
-            <Button
-              kind={narrowest?.hidden ? 'primary' : 'quiet'}
-              label={strings.editor.hide}
-              glyph={EyeOff}
-              choice={{ role: 'toggle', chosen: narrowest?.hidden ?? false }}
-              onPress={hide}
-              style={styles.hide}
-            />
+            <HideButton hidden={narrowest?.hidden ?? false} onPress={hide} />
           </>
         }
       >
@@ -147,5 +138,3 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ hide: { gap: space.xs, paddingHorizontal: space.s } });

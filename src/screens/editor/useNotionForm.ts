@@ -10,24 +10,34 @@ import { strings } from '../../shared/strings';
 import { useDraft } from './useDraft';
 import { useLeaving, type Leaving } from './useLeaving';
 
+/** Gives the body with the last word in it, or null if the editor died first. */
+type FreshBody = () => Promise<string | null>;
+
 interface NotionForm {
   content: NotionContent;
+  unsaved: boolean;
   change(changes: Partial<NotionContent>): void;
   titleError: string | undefined;
-  /** What went wrong with anything but the title. */
+  /** Apart from other problems, as it lasts and none of them may hide it. */
+  draftProblem: string | undefined;
+  /** What went wrong with anything else. */
   problem: string | undefined;
   report(problem: string | undefined): void;
   busy: boolean;
   leaving: Leaving;
-  /** Resolves to whether the notion was committed. */
-  save(freshBody: () => Promise<string | null>): Promise<boolean>;
+  /** These two resolve to whether the notion was committed. */
+  save(freshBody: FreshBody): Promise<boolean>;
+  saveAndStartAnother(freshBody: FreshBody): Promise<boolean>;
   discard(): Promise<void>;
 }
 
 /** The editor's content, and its way out: through a commit or a confirmed discard. */
-export function useNotionForm(id: string | undefined, start: EditorStart): NotionForm {
-  const saved = start.saved ?? BLANK_CONTENT;
+export function useNotionForm(
+  start: EditorStart,
+  categoryId: string = BLANK_CONTENT.categoryId,
+): NotionForm {
   const { base } = start;
+  const [saved, setSaved] = useState(start.saved ?? { ...BLANK_CONTENT, categoryId });
   const [content, setContent] = useState(start.draft ?? saved);
   const [attempted, setAttempted] = useState(false);
   const [problem, report] = useState<string>();
@@ -46,45 +56,63 @@ export function useNotionForm(id: string | undefined, start: EditorStart): Notio
     setContent(latest.current.content);
   }
 
-  /** Runs one closing step at a time, and leaves if it succeeds. */
-  async function close(step: () => Promise<boolean>): Promise<boolean> {
+  const release = (): void => setBusy((latest.current.busy = false));
+
+  /** Runs one closing step at a time. The form stays busy if it succeeds, until `then` ends that. */
+  async function close<T>(
+    step: () => Promise<T | undefined>,
+    then: (result: T) => void,
+  ): Promise<boolean> {
     if (latest.current.busy) return false;
     setBusy((latest.current.busy = true));
     report(undefined);
-    const succeeded = await step();
-    if (succeeded) leaving.leave();
-    else setBusy((latest.current.busy = false));
-    return succeeded;
+    const result = await step();
+    if (result) then(result);
+    else release();
+    return Boolean(result);
   }
 
-  async function commit(freshBody: () => Promise<string | null>): Promise<boolean> {
+  async function commit(freshBody: FreshBody): Promise<NotionContent | undefined> {
     const bodyHtml = await freshBody();
-    if (bodyHtml === null) return false;
+    if (bodyHtml === null) return;
     change({ bodyHtml });
     setAttempted(true);
     const tooLarge = bodyProblem(bodyHtml);
     report(tooLarge);
-    if (tooLarge || titleProblem(latest.current.content.title)) return false;
-    const { error } = await saveNotion({ base, content: latest.current.content });
-    if (error) report(strings.editor.notSaved(error.message));
-    return !error;
+    const committed = latest.current.content;
+    if (tooLarge || titleProblem(committed.title)) return;
+    const { error } = await saveNotion({ base, content: committed });
+    if (!error) return committed;
+    report(strings.editor.notSaved(error.message));
+  }
+
+  function startAnother(committed: NotionContent): void {
+    const blank = { ...committed, title: '', bodyHtml: '' };
+    setSaved(blank);
+    // What was typed during a slow save is the start of the next title.
+    change({ ...blank, title: latest.current.content.title.replace(committed.title, '') });
+    setAttempted(false);
+    release();
   }
 
   async function dropDraft(): Promise<boolean> {
     // Leaving must stay possible on a full disk. The worst outcome is that the draft comes back.
-    await discardDraft({ id });
+    await discardDraft({ id: base?.id });
     return true;
   }
 
   return {
     content,
+    unsaved,
     change,
     titleError: attempted || content.title.trim() ? titleProblem(content.title) : undefined,
-    problem: problem ?? (draftFailure && strings.editor.draftNotKept(draftFailure)),
+    draftProblem: draftFailure && strings.editor.draftNotKept(draftFailure),
+    problem,
     report,
     busy,
     leaving,
-    save: freshBody => close(() => commit(freshBody)),
-    discard: async () => void (await close(dropDraft)),
+    save: freshBody => close(() => commit(freshBody), leaving.leave),
+    saveAndStartAnother: freshBody => close(() => commit(freshBody), startAnother),
+    discard: async () => void (await close(dropDraft, leaving.leave)),
   };
 }

@@ -14,7 +14,6 @@ export const categories = {
   nameTaken: (name: string): string => `There is already a category named “${name}”.`,
   empty: 'No categories yet.',
   emptyHint: 'Group notions by subject, then filter or be quizzed by it.',
-  pickerHint: 'Create categories in Notions or Settings.',
   more: 'Find…',
   find: 'Find a category',
   notShown: (count: number): string => `${count} more. Type a name to find one.`,

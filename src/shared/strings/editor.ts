@@ -1,4 +1,4 @@
-import { cardCount, number } from './counting';
+import { cardCount, notionCount, number } from './counting';
 
 export const editor = {
   newTitle: 'New notion',
@@ -14,6 +14,11 @@ export const editor = {
   notSaved: (cause = ''): string => `Not saved. ${cause}`,
   draftNotKept: (cause: string): string => `The draft is not being kept. ${cause}`,
   draftRestored: 'Your unsaved draft is back.',
+  saveAndAddAnother: 'Save and add another',
+  saveAndAddAnotherInTwoLines: 'Save and\nadd another',
+  added: (count: number): string => `${notionCount(count)} added. Write the next one.`,
+  bothWays: 'Both ways',
+  createCategory: 'Create',
   addedToToday: 'Added to today',
   restarted: 'The editor stopped and was restarted with your text. Check your last words.',
   discardTitle: 'Discard your changes?',

@@ -57,6 +57,8 @@ export function createReporter(editor: Editor, html: string): Reporter {
     },
     async snapshot() {
       await endComposition(editor);
+      // No later report may bring this content back into a form that has moved on.
+      reportedDoc = editor.state.doc;
       send({ type: 'snapshot', html: content() });
     },
     stop: () => clearTimeout(timer),

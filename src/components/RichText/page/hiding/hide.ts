@@ -1,7 +1,7 @@
 import type { Editor } from '@tiptap/core';
 import { closeHistory } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
-import { Selection, TextSelection, type EditorState } from '@tiptap/pm/state';
+import { Selection, type EditorState } from '@tiptap/pm/state';
 import type { HideChoice, HideScope } from '../../protocol';
 import { isHiddenMark, newPartId, runsIn, setPart, type Span } from './parts';
 import { scopesAt } from './scopes';
@@ -30,11 +30,9 @@ export function toggleHidden({ state, view }: Editor, scope: HideScope): void {
 
   // The selection would paint over the result, and the next letter would replace it.
   const { $to, empty } = change.selection;
-  if (!empty && $to.parent.inlineContent) change.setSelection(new TextSelection($to));
-  else if (!empty && !change.doc.resolve($to.pos).nodeBefore?.isAtom) {
-    change.setSelection(Selection.near($to, -1));
+  if (!empty) {
+    change.setSelection(Selection.findFrom($to, -1, true) ?? change.selection);
+    change.setStoredMarks(change.selection.$to.marks().filter(mark => !isHiddenMark(mark)));
   }
-  const { $from } = change.selection;
-  if (!empty) change.setStoredMarks($from.marks().filter(mark => !isHiddenMark(mark)));
   view.dispatch(change);
 }

@@ -24,7 +24,8 @@ function endPart({ from, slice }: ReplaceStep, state: EditorState): Transaction 
   const part = partOf(typed);
   const to = from + slice.size;
   if (!part || !typed?.text || partOf(state.doc.resolve(to).nodeAfter) === part) return;
-  const wordLength = typed.text.search(WORD_END);
+  const followsFormula = state.doc.resolve(from).nodeBefore?.isText === false;
+  const wordLength = followsFormula ? 0 : typed.text.search(WORD_END);
   if (wordLength < 0) return;
   const change = state.tr;
   setPart(change, { from: from + wordLength, to }, null);

@@ -9,9 +9,9 @@ import {
   type EditorState,
   type Transaction,
 } from '@tiptap/pm/state';
-import type { Formula } from '../../protocol';
+import type { Formula, OpenFormula } from '../../protocol';
 import { send } from '../bridge';
-import { partOf, runsIn } from '../hiding/parts';
+import { newPartId, partOf, runsIn } from '../hiding/parts';
 import { formulaOf, nodeOf } from './mathNodes';
 import { sourceOf } from './selectedSource';
 
@@ -35,7 +35,7 @@ export function openFormula(editor: Editor): void {
     formula = { latex: sourceOf(selected?.children ?? []), block: false };
   }
   before = editor.state;
-  send({ type: 'formula', formula });
+  send({ type: 'formula', formula: { ...formula, hidden: partReplaced(before) !== null } });
 }
 
 /** The hidden part that a formula in the selection's place belongs to. */
@@ -58,7 +58,7 @@ function openLineAfter(change: Transaction, block: Node): void {
   change.setSelection(TextSelection.create(change.doc, end + 1));
 }
 
-export function setFormula(editor: Editor, formula: Formula): void {
+export function setFormula(editor: Editor, formula: OpenFormula): void {
   if (!before) return;
   editor.view.updateState(before);
   const change = closeHistory(editor.state.tr);
@@ -66,7 +66,8 @@ export function setFormula(editor: Editor, formula: Formula): void {
     change.deleteSelection();
   } else {
     const { $to } = before.selection;
-    const node = nodeOf(formula, partReplaced(before), editor.schema);
+    const part = formula.hidden ? (partReplaced(before) ?? newPartId()) : null;
+    const node = nodeOf(formula, part, editor.schema);
     change.replaceSelectionWith(node, false);
     if (formula.block && !$to.nodeAfter) openLineAfter(change, node);
   }
