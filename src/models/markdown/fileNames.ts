@@ -1,0 +1,52 @@
+import { strings } from '../../shared/strings';
+import { foldCase, hasVisibleCharacter } from '../text/characters';
+
+/** Short enough for Windows' 260 characters in a path, and for the 255 bytes of a name elsewhere. */
+const MAX_CHARACTERS = 80;
+const MAX_BYTES = 200;
+
+const SEPARATORS = /[/\\|]|:(?! )/g;
+/** What Windows forbids, what breaks an Obsidian link, and what cannot be seen, except joiners. */
+const DROPPED = /[<>:"?*#^[\]]|(?![\u200c\u200d])\p{C}/gu;
+const DEVICE = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³])(?= *(\.|$))/i;
+
+function shortened(name: string): string {
+  const characters = [...name].slice(0, MAX_CHARACTERS);
+  // macOS may store each accent apart from its letter.
+  const bytes = (): number => new TextEncoder().encode(characters.join('').normalize('NFD')).length;
+  while (bytes() > MAX_BYTES) characters.pop();
+  return characters.join('');
+}
+
+function safeName(title: string): string {
+  const spaced = title.replace(/\s/g, ' ').replace(SEPARATORS, '-').replace(DROPPED, '');
+  // A leading dot hides a file, and Windows drops dots and spaces at the end.
+  const name = shortened(
+    spaced
+      .normalize('NFC')
+      .replace(/ +/g, ' ')
+      .replace(/^[. ]+/, ''),
+  )
+    .replace(/[. ]+$/, '')
+    .replace(DEVICE, '$&_');
+  return hasVisibleCharacter(name) ? name : strings.exporting.untitled;
+}
+
+/** Names that are equal here are one file on Windows or macOS. */
+const keyOf = (name: string): string =>
+  foldCase(name.normalize('NFD'))
+    .normalize('NFD')
+    .replace(/[\u200c\u200d]/g, '');
+
+/** Gives a function that turns titles into safe names for one folder, each unlike those before. */
+export function createNamer(): (title: string) => string {
+  const lastNumbers = new Map<string, number>();
+  return title => {
+    const base = safeName(title);
+    let name = base;
+    let number = lastNumbers.get(keyOf(base)) ?? 1;
+    while (lastNumbers.has(keyOf(name))) name = `${base} (${++number})`;
+    lastNumbers.set(keyOf(name), 1).set(keyOf(base), number);
+    return name;
+  };
+}

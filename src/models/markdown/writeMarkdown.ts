@@ -1,0 +1,95 @@
+import { MATH_TYPES } from '../body/html';
+import { bodyTree, isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
+import { formulaAsHtml } from './writeHtml';
+import { writeInline } from './writeInline';
+import { writeTable } from './writeTable';
+
+const LIST_START = /^([-*]|1[.)]) /;
+
+const indented = (text: string, first: string, others: string): string =>
+  text
+    .split('\n')
+    .map((line, at) => {
+      const prefix = at === 0 ? first : others;
+      return line ? prefix + line : prefix.trimEnd();
+    })
+    .join('\n');
+
+function codeBlock(pre: BodyElement): string {
+  const code = textOf(pre);
+  const longest = (code.match(/`+/g) ?? []).reduce((most, run) => Math.max(most, run.length), 2);
+  const fence = '`'.repeat(longest + 1);
+  const classes = pre.children.find(isElement)?.attributes.class ?? '';
+  return `${fence}${/language-([\w+#-]+)/.exec(classes)?.[1] ?? ''}\n${code}\n${fence}`;
+}
+
+function blockFormula(node: BodyElement): string {
+  const latex = (node.attributes['data-latex'] ?? '').trim();
+  return /^$|\$|\n\s*\n/.test(latex) ? formulaAsHtml(node) : `$$\n${latex}\n$$`;
+}
+
+/** Two lists in a row stay two only if their signs differ. */
+function list({ tag, attributes, children }: BodyElement, previous: string): string {
+  const start = /^\d{1,8}$/.test(attributes.start ?? '') ? Number(attributes.start) : 1;
+  const bullet = previous.startsWith('-') ? '*' : '-';
+  const stop = /^\d+\./.test(previous) ? ')' : '.';
+  const items = children.filter(child => isElement(child) || child.trim());
+  const written = items.map((item, at) => {
+    const marker = tag === 'ul' ? `${bullet} ` : `${start + at}${stop} `;
+    const [first = '', ...rest] = blocks(
+      isElement(item) && item.tag === 'li' ? item.children : [item],
+    );
+    const later = rest.map(
+      (text, index) => (index === 0 && LIST_START.test(text) ? '\n' : '\n\n') + text,
+    );
+    // On the marker's own line, a rule or a list of empty items would read as one long rule.
+    const lead = /^[-*](\s|--|$)/.test(first) ? '\n' : '';
+    return indented(lead + first + later.join(''), marker, ' '.repeat(marker.length));
+  });
+  return written.join('\n');
+}
+
+function block(node: BodyElement, previous: string): string {
+  switch (node.tag) {
+    case 'ul':
+    case 'ol':
+      return list(node, previous);
+    case 'blockquote':
+      return indented(blocks(node.children).join('\n\n'), '> ', '> ');
+    case 'pre':
+      return codeBlock(node);
+    case 'hr':
+      return '---';
+    case 'table':
+      return writeTable(node);
+    case MATH_TYPES.block:
+      return blockFormula(node);
+    default:
+      return /^h\d$/.test(node.tag)
+        ? `${'#'.repeat(Number(node.tag[1]))} ${writeInline(node.children, 'heading')}`
+        : blocks(node.children).join('\n\n');
+  }
+}
+
+function blocks(nodes: BodyNode[]): string[] {
+  const written: string[] = [];
+  let line: BodyNode[] = [];
+  const add = (text: string): void => void (text && written.push(text));
+  const endParagraph = (): void => {
+    if (line.some(node => isElement(node) || node.trim())) add(writeInline(line, 'paragraph'));
+    line = [];
+  };
+  for (const node of nodes) {
+    if (isElement(node) && isBlock(node)) {
+      endParagraph();
+      add(block(node, written.at(-1) ?? ''));
+    } else {
+      line.push(node);
+    }
+  }
+  endParagraph();
+  return written;
+}
+
+/** A stored body as Markdown that Obsidian shows, and that `readMarkdown` reads back. */
+export const writeMarkdown = (bodyHtml: string): string => blocks(bodyTree(bodyHtml)).join('\n\n');
