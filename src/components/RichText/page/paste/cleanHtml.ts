@@ -1,5 +1,6 @@
-import { MATH_TYPES, UNREAD_ELEMENTS } from '../../../../models/body/html';
+import { UNREAD_ELEMENTS } from '../../../../models/body/html';
 import { lowered, raised } from '../../../../models/text/raisedAndLowered';
+import { annotatedLatex, formulaElement } from './dom';
 
 /** Wider or taller cells would only make the table's layout slow. */
 const MAX_SPAN = 50;
@@ -7,30 +8,23 @@ const MAX_SPAN = 50;
 /** Spreadsheets may copy rows without their table, and the parser would run the cells together. */
 const BARE_CELLS = /^\s*(<meta[^>]*>\s*)*<(t[rdh]|tbody|thead|col|colgroup)[\s>]/i;
 
-function formulaFor(math: Element): Element | undefined {
-  const latex = math.querySelector('annotation[encoding="application/x-tex"]')?.textContent;
-  if (!latex) return;
-  const block = math.getAttribute('display') === 'block';
-  const formula = math.ownerDocument.createElement(block ? 'div' : 'span');
-  formula.dataset.type = block ? MATH_TYPES.block : MATH_TYPES.inline;
-  formula.dataset.latex = latex;
-  return formula;
+/** Parses untrusted HTML in a document that runs and loads nothing. */
+export function parseInert(html: string): HTMLElement {
+  const markup = BARE_CELLS.test(html) ? `<table>${html}</table>` : html;
+  return new DOMParser().parseFromString(markup, 'text/html').body;
 }
 
-/**
- * Parses untrusted HTML in a document that runs and loads nothing. The editor's schema then keeps
- * only what it knows; this first rescues the meaning that the schema would lose.
- */
-export function cleanHtml(html: string): HTMLElement {
-  const markup = BARE_CELLS.test(html) ? `<table>${html}</table>` : html;
-  const { body } = new DOMParser().parseFromString(markup, 'text/html');
+/** The editor's schema keeps only what it knows; this first rescues the meaning that it would lose. */
+export function tidy(body: HTMLElement): HTMLElement {
   const each = (selector: string, change: (element: Element) => void): void =>
     body.querySelectorAll(selector).forEach(change);
 
   // Web pages hold a formula's source beside one or two drawings of it.
   each('math', math => {
-    const formula = formulaFor(math);
-    if (formula) (math.closest('.katex, .mwe-math-element') ?? math).replaceWith(formula);
+    const latex = annotatedLatex(math);
+    if (!latex) return;
+    const formula = formulaElement(math, latex, math.getAttribute('display') === 'block');
+    (math.closest('.katex, .mwe-math-element') ?? math).replaceWith(formula);
   });
   each(UNREAD_ELEMENTS.join(), element => element.remove());
   each('table > caption', caption => {
@@ -60,3 +54,6 @@ export function cleanHtml(html: string): HTMLElement {
   }
   return body;
 }
+
+/** For stored bodies, which a backup may have brought from anywhere. A paste needs more. */
+export const cleanHtml = (html: string): HTMLElement => tidy(parseInert(html));

@@ -1,5 +1,7 @@
 import { Extension, type Extensions } from '@tiptap/core';
+import { Link } from './link';
 import { pastePlugin } from './pastePlugin';
+import { Ruby } from './ruby';
 
 const Paste = Extension.create({
   name: 'notionPaste',
@@ -8,4 +10,4 @@ const Paste = Extension.create({
 });
 
 /** Pasting, and the content that comes only from a paste. */
-export const pasteExtensions: Extensions = [Paste];
+export const pasteExtensions: Extensions = [Paste, Link, Ruby];

@@ -1,53 +1,54 @@
 import { Plugin } from '@tiptap/pm/state';
-import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES, MAX_NESTING } from '../../../../models/limits';
+import type { EditorView } from '@tiptap/pm/view';
 import { strings } from '../../../../shared/strings';
 import { notify } from '../bridge';
-import { cleanHtml } from './cleanHtml';
+import { checkText } from './bounds';
+import { Refusal, type Notices } from './notices';
+import { markdownSlice, pasteInTwoSteps, plainSlice } from './pasteText';
+import { readHtml } from './readHtml';
 
-// Bounds far past any body, checked before the work that would freeze the page. The exact limits
-// are in limits.ts, and apply to the cleaned result.
-const MAX_HTML_LENGTH = 20_000_000;
-const MAX_TAGS = 100_000;
-const MAX_CONTAINER_DEPTH = 100;
-const MAX_LINES = MAX_BODY_BYTES / '<p></p>'.length;
+/** The plain twin of the HTML that is being pasted. ProseMirror hands over only one of them. */
+let plainText = '';
 
-const TOO_LARGE = strings.paste.tooLarge(MAX_BODY_KILOBYTES);
-
-function markupProblem(html: string): string | undefined {
-  if (html.length > MAX_HTML_LENGTH) return TOO_LARGE;
-  let tags = 0;
-  let depth = 0;
-  for (const [, closing, container] of html.matchAll(
-    /<(\/)?((?:[uo]l|blockquote|div|table)\b)?/gi,
-  )) {
-    if (container) depth = Math.max(0, depth + (closing ? -1 : 1));
-    if (depth > MAX_CONTAINER_DEPTH) return strings.editor.nestedTooDeeply(MAX_NESTING);
-    if (++tags > MAX_TAGS) return TOO_LARGE;
+/** Runs a reading, and tells the learner what it left out, or why it was refused. */
+function telling<T>(read: (notices: Notices) => T, ifRefused: T): T {
+  const notices: Notices = new Set();
+  try {
+    const result = read(notices);
+    if (notices.size > 0) notify([...notices].join(' '));
+    return result;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    notify(error.message);
+    return ifRefused;
   }
 }
 
-const textProblem = (text: string): string | undefined =>
-  text.length > MAX_BODY_BYTES || text.split(/\n+/).length > MAX_LINES ? TOO_LARGE : undefined;
-
-/** Tells the learner what cannot come in, and whether the rest may. */
-function admit(data: DataTransfer): boolean {
-  const html = data.getData('text/html');
-  const text = data.getData('text/plain');
-  let problem = html ? markupProblem(html) : textProblem(text);
-  if (!problem && html) {
-    const body = cleanHtml(html);
-    problem = textProblem(body.textContent.replace(/\s+/g, ' '));
-    if (body.querySelector('img')) notify(strings.paste.picturesLeftOut);
-  }
-  if (!html && !text && data.files.length > 0) problem = strings.paste.picturesLeftOut;
-  if (problem) notify(problem);
-  return !problem;
-}
-
+/** Whether the data must be kept from ProseMirror. */
 function refuse(event: Event, data: DataTransfer | null): boolean {
-  if (!data || admit(data)) return false;
-  event.preventDefault();
-  return true;
+  plainText = data?.getData('text/plain') ?? '';
+  if (!data || data.getData('text/html')) return false;
+  const refused = telling(() => {
+    if (!plainText && data.files.length > 0) throw new Refusal(strings.paste.picturesLeftOut);
+    checkText(plainText);
+    return false;
+  }, true);
+  if (refused) event.preventDefault();
+  return refused;
+}
+
+/** VS Code copies any file as coloured HTML, and names its language. */
+const isOnlyText = (data: DataTransfer): boolean =>
+  !data.getData('text/html') || /"mode":"markdown"/.test(data.getData('vscode-editor-data'));
+
+function pasteMarkdown(view: EditorView): boolean {
+  const at = view.state.selection.$from;
+  const formatted = telling(notices => {
+    checkText(plainText);
+    return markdownSlice(plainText, at, notices);
+  }, null);
+  if (formatted?.size) pasteInTwoSteps(view, plainText, formatted);
+  return formatted !== undefined;
 }
 
 export const pastePlugin: Plugin = new Plugin({
@@ -56,6 +57,14 @@ export const pastePlugin: Plugin = new Plugin({
       paste: (_, event) => refuse(event, event.clipboardData),
       drop: (_, event) => refuse(event, event.dataTransfer),
     },
-    transformPastedHTML: html => cleanHtml(html).innerHTML,
+    transformPastedHTML: html =>
+      telling(notices => readHtml(html, plainText, notices).innerHTML, ''),
+    clipboardTextParser: plainSlice,
+    handlePaste(view, { clipboardData }, slice, asPlainText) {
+      // Nothing is left of a refused paste, and it must not replace the selection.
+      if (slice.content.size === 0) return true;
+      if (asPlainText || view.state.selection.$from.parent.type.spec.code) return false;
+      return clipboardData !== null && isOnlyText(clipboardData) && pasteMarkdown(view);
+    },
   },
 });

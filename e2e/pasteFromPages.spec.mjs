@@ -1,0 +1,133 @@
+import katex from 'katex';
+import { blockMath, inlineMath } from '../test/records.mjs';
+import { copyFromPage, savedBody } from './pasting.mjs';
+import { expect, test } from './test.mjs';
+
+// These go through the browser's clipboard, which leaves out whatever a page hides. There is one
+// clipboard for each browser, and a worker has a browser to itself.
+
+const KATEX = '<link rel="stylesheet" href="/katex/dist/katex.css">';
+const TEX = String.raw`<p>Half is \(\frac12\) of</p><p>\[x^2\]</p><p>it.</p>`;
+
+async function pasteFromPage(app, html, isDrawn) {
+  await copyFromPage(app, html, isDrawn);
+  await app.startNotion('Pasted');
+  await app.page.keyboard.press('Control+v');
+  await expect(app.body.locator('.is-editor-empty')).toHaveCount(0);
+}
+
+test('KaTeX’s formulas come as formulas, once each', async ({ app }) => {
+  const light = katex.renderToString('3\\times10^8');
+  const energy = katex.renderToString('E=mc^2', { displayMode: true });
+  await pasteFromPage(app, `${KATEX}<p>Light: ${light} m/s</p><p>So ${energy} holds.</p>`);
+  expect(await savedBody(app)).toBe(
+    `<p>Light: ${inlineMath('3 \\times 10^{8}')} m/s</p><p>So</p>${blockMath('E = m c^{2}')}<p>holds.</p>`,
+  );
+});
+
+const FORMULAS = String.raw`
+\frac{-b\pm\sqrt{b^2-4ac}}{2a}    \frac{- b \pm \sqrt{b^{2} - 4 a c}}{2 a}
+\lim_{x\to0}\frac{\sin x}{x}    \lim_{x \rightarrow 0} \frac{\sin x}{x}
+\vec{F}=\overline{AB}\dot{y}    \vec{F} = \overline{A B} \dot{y}
+a\mp b\lesssim c\mapsto\varepsilon    a ∓ b ≲ c \mapsto ε
+{}^{14}_{6}\mathrm{C}    {}_{6}^{14} \mathrm{C}
+\left(\frac12\right)^2    {\left( \frac{1}{2} \right)}^{2}
+\begin{vmatrix}1&2\\3&4\end{vmatrix}    \left| \begin{matrix}1 & 2 \\ 3 & 4\end{matrix} \right|
+|x|\not\equiv y    | x | \not \equiv y
+\text{5\% a\_b}\mathbb{R}    \text{5\% a\_b} \mathbb{R}
+`
+  .trim()
+  .split('\n')
+  .map(line => line.split('    '));
+
+test('formulas keep their signs, accents and brackets', async ({ app }) => {
+  const drawn = FORMULAS.map(([source]) => `<p>a ${katex.renderToString(source)}</p>`);
+  await pasteFromPage(app, KATEX + drawn.join(''));
+  await expect(app.body.locator('.invalid')).toHaveCount(0);
+  expect((await savedBody(app)).split(/(?=<p>)/)).toEqual(
+    FORMULAS.map(([, latex]) => `<p>a ${inlineMath(latex)}</p>`),
+  );
+});
+
+for (const output of ['CHTML', 'SVG']) {
+  test(`MathJax 2’s ${output} formulas come as formulas`, async ({ app }) => {
+    await pasteFromPage(
+      app,
+      `<script src="/mathjax2/MathJax.js?config=TeX-AMS_${output}"></script>${TEX}`,
+      `document.querySelectorAll('[data-mathml]').length === 2 && !MathJax.Hub.queue.running`,
+    );
+    expect(await savedBody(app)).toBe(
+      `<p>Half is ${inlineMath('\\frac{1}{2}')} of</p>${blockMath('x^{2}')}<p>it.</p>`,
+    );
+  });
+
+  test(`MathJax 3’s ${output} formulas leave a gap, with a word`, async ({ app }) => {
+    await pasteFromPage(
+      app,
+      `<script src="/mathjax3/es5/tex-${output.toLowerCase()}.js"></script>${TEX}`,
+      `document.querySelectorAll('mjx-assistive-mml').length === 2`,
+    );
+    await expect(app.alert).toHaveText(/formula/);
+    expect(await savedBody(app)).toBe('<p>Half is [formula] of</p><p>[formula]</p><p>it.</p>');
+  });
+}
+
+const PICTURE = 'data:image/svg+xml,%3Csvg xmlns=%22http://www.w3.org/2000/svg%22/%3E';
+
+const PAGES = {
+  MathML: [
+    '<p>Take <math><mfrac><mn>1</mn><mn>2</mn></mfrac></math> cup</p>',
+    `<p>Take ${inlineMath('\\frac{1}{2}')} cup</p>`,
+  ],
+  'a Wikipedia formula': [
+    `<p>So <span class="mwe-math-element"><span style="display:none"><math><mi>E</mi></math></span><img src="${PICTURE}" class="mwe-math-fallback-image-inline" alt="{\\displaystyle E=mc^{2}}"></span> holds</p>`,
+    `<p>So ${inlineMath('E=mc^{2}')} holds</p>`,
+  ],
+  'a power that a style sheet raises': [
+    '<style>.up{vertical-align:super}</style><p>10<span class="up">9</span></p>',
+    '<p>10<sup>9</sup></p>',
+  ],
+  readings: [
+    '<p><ruby>肩<rp>(</rp><rt>かた</rt><rp>)</rp></ruby>の<ruby>漢<rt>かん</rt>字<rt>じ</rt></ruby></p>',
+    '<p><ruby>肩<rt>かた</rt></ruby>の<ruby>漢<rt>かん</rt></ruby><ruby>字<rt>じ</rt></ruby></p>',
+  ],
+  links: [
+    '<p>See <a href="https://example.org/">the manual</a>, <a href="mailto:a@example.org"><code>a</code></a> or <a href="tel:1">call</a></p>',
+    '<p>See <a href="https://example.org/">the manual</a>, <a href="mailto:a@example.org"><code>a</code></a> or call</p>',
+  ],
+  'code from an editor': [
+    '<div style="font-family:Menlo,monospace;white-space:pre"><div><span>if a:</span></div><br><div><span>    b()</span></div></div>',
+    '<pre><code>if a:\n\n    b()</code></pre>',
+  ],
+  'a heading in a list item': [
+    '<p>Steps</p><ol><li><h3>Prophase</h3><p>condense</p></li></ol>',
+    '<p>Steps</p><ol><li><p><strong>Prophase</strong></p><p>condense</p></li></ol>',
+  ],
+  'a disclosure and a row': [
+    '<details open><summary>Answer</summary>Forty two</details><div style="display:flex"><span>Mass</span><span>5 kg</span></div><p>End</p>',
+    '<p>Answer</p><p>Forty two</p><p>Mass 5 kg</p><p>End</p>',
+  ],
+  'a row alone': [
+    '<div style="display:flex"><span>Mass</span><span>5 kg</span></div>',
+    '<p>Mass 5 kg</p>',
+  ],
+};
+
+for (const [kind, [html, stored]] of Object.entries(PAGES)) {
+  test(`copying ${kind} from a page`, async ({ app }) => {
+    await pasteFromPage(app, html);
+    await expect(app.alert).toBeHidden();
+    expect(await savedBody(app)).toBe(stored);
+  });
+}
+
+test('the editor’s own copy of a link, a reading and a formula pastes unchanged', async ({
+  app,
+  page,
+}) => {
+  const html = `<p><a href="https://example.org">a</a> <ruby>肩<rt>かた</rt></ruby> ${inlineMath('x')}</p>`;
+  await app.startNotion('Pasted');
+  await app.paste({ html });
+  for (const key of ['a', 'x', 'v']) await page.keyboard.press(`Control+${key}`);
+  expect(await savedBody(app)).toBe(html);
+});

@@ -1,0 +1,51 @@
+import { closeHistory } from '@tiptap/pm/history';
+import { DOMParser, Fragment, Slice, type ResolvedPos } from '@tiptap/pm/model';
+import { Selection } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
+import { bodyProblem } from '../../../../models/limits';
+import { readMarkdown } from '../../../../models/markdown/readMarkdown';
+import { strings } from '../../../../shared/strings';
+import { serializeBody } from '../content';
+import type { Notices } from './notices';
+import { readHtml } from './readHtml';
+
+/** A paragraph for each line, blank ones too. */
+export function plainSlice(text: string, at: ResolvedPos): Slice {
+  const { schema } = at.doc.type;
+  const paragraphs = text
+    .split(/\r\n?|\n/)
+    .map(line => schema.node('paragraph', null, line ? schema.text(line, at.marks()) : undefined));
+  return new Slice(Fragment.from(paragraphs), 1, 1);
+}
+
+/** The text formatted, if it is Markdown. */
+export function markdownSlice(text: string, at: ResolvedPos, notices: Notices): Slice | undefined {
+  const markdown = readMarkdown(text);
+  if (!markdown) return;
+  if (markdown.hadProperties) notices.add(strings.paste.propertiesLeftOut);
+  const { content } = DOMParser.fromSchema(at.doc.type.schema).parse(
+    readHtml(markdown.html, '', notices),
+    { preserveWhitespace: true },
+  );
+  // Only a paragraph joins the text around the cursor. A heading or a list stays what it is.
+  const [start, end] = [content.firstChild, content.lastChild].map(node =>
+    Number(node?.type.name === 'paragraph'),
+  );
+  return new Slice(content, start ?? 0, end ?? 0);
+}
+
+/** Pastes the raw text, then formats it as a step of its own, so that one Undo gives it back. */
+export function pasteInTwoSteps(view: EditorView, text: string, formatted: Slice): void {
+  const { state } = view;
+  const final = state.tr.replaceSelection(formatted);
+  // The editor's limits refuse a change by filtering it out, and tell the learner why.
+  if (state.applyTransaction(final).transactions.length === 0) return;
+
+  const raw = state.tr.replaceSelection(plainSlice(text, state.selection.$from));
+  if (!bodyProblem(serializeBody(raw.doc))) view.dispatch(closeHistory(raw));
+
+  const change = view.state.tr.replaceWith(0, view.state.doc.content.size, final.doc.content);
+  change.setSelection(Selection.fromJSON(change.doc, final.selection.toJSON()));
+  view.dispatch(closeHistory(change).scrollIntoView());
+  view.dispatch(closeHistory(view.state.tr));
+}

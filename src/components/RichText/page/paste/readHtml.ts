@@ -1,0 +1,42 @@
+import { strings } from '../../../../shared/strings';
+import { checkMarkup, checkText } from './bounds';
+import { parseInert, tidy } from './cleanHtml';
+import { fitBlocks } from './fitBlocks';
+import type { Notices } from './notices';
+import { readCodeEditor } from './sources/codeEditor';
+import { readGoogleDocs } from './sources/googleDocs';
+import { readKatex } from './sources/katex';
+import { readMathJax } from './sources/mathJax';
+import { readMathMl } from './sources/mathMl';
+import { readSymbolFonts } from './sources/symbolFonts';
+import { readWebPage } from './sources/webPage';
+import { readWikipedia } from './sources/wikipedia';
+import { readWordLists } from './sources/word';
+import { splitTables } from './splitTables';
+
+/** Rewrites pasted HTML so that the schema keeps its meaning, and notes what cannot be kept. */
+export function readHtml(html: string, plainText: string, notices: Notices): HTMLElement {
+  checkMarkup(html);
+  const body = parseInert(html);
+
+  // Formulas come first: their drawings are the pictures and hidden parts that later steps drop.
+  readWikipedia(body, notices);
+  readKatex(body, notices);
+  readMathJax(body, notices);
+  readMathMl(body, notices);
+  readGoogleDocs(body);
+  readWordLists(body);
+  readSymbolFonts(body);
+  if (body.querySelector('img, video, canvas')) notices.add(strings.paste.picturesLeftOut);
+  tidy(body);
+  readCodeEditor(body);
+  readWebPage(body, plainText);
+  checkText(body.textContent.replace(/\s+/g, ' '));
+
+  // The editor's own copies fit already, and say how deep they are open, which must not change.
+  if (!body.querySelector('[data-pm-slice]')) {
+    fitBlocks(body);
+    splitTables(body, notices);
+  }
+  return body;
+}
