@@ -10,6 +10,14 @@ export type FailureKind =
   /** The server cannot be reached, or did not answer properly. Both may pass. */
   | 'offline'
   | 'unavailable'
+  /** What answers at that address is not this app's server. */
+  | 'noAccounts'
+  | 'wrongCredentials'
+  | 'emailTaken'
+  | 'resetLinkInvalid'
+  /** The session has ended. The journal stays, and syncs again after a sign-in. */
+  | 'sessionExpired'
+  | 'accountDeleted'
   /** The server has lost commits that this device knows of. */
   | 'historyLost'
   | 'unexpected';
@@ -23,3 +31,6 @@ export class UserError extends Error {
     this.kind = options.kind ?? 'refused';
   }
 }
+
+export const isFailure = (error: unknown, kind: FailureKind): boolean =>
+  error instanceof UserError && error.kind === kind;

@@ -1,0 +1,93 @@
+// React Native's XMLHttpRequest, over real sockets. Like the phone's, it compresses a body whose
+// header says gzip, and inflates replies. Import it before axios, which looks for it once.
+import { Agent, request as httpRequest } from 'node:http';
+import { request as httpsRequest } from 'node:https';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { isConnected } from './netinfo';
+import { disk } from './opSqlite';
+
+const agent = new Agent({ keepAlive: true });
+let state;
+
+/**
+ * Each test starts with a new one. `requests` lists what was sent, `ca` is a certificate to trust,
+ * and `intercept(request, forward)` stands between the phone and the server: it gives a reply
+ * `{ status, text }`, or throws for a broken connection.
+ */
+export function network() {
+  if (state?.wipes !== disk.wipes) state = { wipes: disk.wipes, requests: [] };
+  return state;
+}
+
+function forward({ url, method, headers, body }, signal, onProgress) {
+  const isSecure = url.protocol === 'https:';
+  const options = { method, signal, headers: { 'accept-encoding': 'gzip', ...headers } };
+  return new Promise((resolve, reject) => {
+    (isSecure ? httpsRequest : httpRequest)(url, {
+      ...options,
+      ...(isSecure ? { ca: network().ca } : { agent }),
+    })
+      .on('error', reject)
+      .on('response', response => {
+        const chunks = [];
+        response.on('error', reject).on('data', chunk => onProgress(chunks.push(chunk)));
+        response.on('end', () => {
+          const raw = Buffer.concat(chunks);
+          const isZipped = response.headers['content-encoding'] === 'gzip';
+          resolve({ status: response.statusCode, text: String(isZipped ? gunzipSync(raw) : raw) });
+        });
+      })
+      .end(body);
+  });
+}
+
+const ignored = { addEventListener() {}, removeEventListener() {} };
+
+globalThis.XMLHttpRequest = class {
+  status = 0;
+  onloadend = null;
+  upload = ignored;
+  headers = {};
+  connection = new AbortController();
+
+  open(method, url) {
+    Object.assign(this, { method, url: new URL(url) });
+  }
+
+  setRequestHeader(name, value) {
+    this.headers[name.toLowerCase()] = value;
+  }
+
+  addEventListener(_progress, listener) {
+    this.onProgress = listener;
+  }
+
+  removeEventListener() {
+    this.onProgress = undefined;
+  }
+
+  getAllResponseHeaders = () => '';
+
+  abort() {
+    this.connection.abort();
+  }
+
+  async send(text) {
+    const { url, method, headers, connection } = this;
+    const isZipped = headers['content-encoding'] === 'gzip';
+    const body = isZipped ? gzipSync(text) : (text ?? undefined);
+    const request = { url, path: url.pathname, method, headers, body, signal: connection.signal };
+    const onward = () =>
+      forward(request, connection.signal, loaded => this.onProgress?.({ loaded }));
+    const { requests, intercept } = network();
+    requests.push(request);
+    try {
+      if (!isConnected()) await Promise.reject(new Error('No connection'));
+      const reply = await (intercept ? intercept(request, onward) : onward());
+      Object.assign(this, { status: reply.status, responseText: reply.text });
+    } catch ({ message }) {
+      if (!connection.signal.aborted) this.onerror({ message });
+    }
+    if (!connection.signal.aborted) this.onloadend();
+  }
+};
