@@ -3,13 +3,15 @@ import { finished } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { checkJsonShape } from './jsonShape';
+import { countValues } from './countValues';
 import { Refusal, tooLarge } from './refusal';
 
 /** The limit of every body but a push. */
 export const SMALL_BODY_BYTES = 16_000;
 /** What larger bodies may add up to while they are being received and stored. */
 const BYTES_IN_FLIGHT = 80_000_000;
+/** What parsing adds, which dwarfs the text of a body full of tiny values. */
+const BYTES_PER_VALUE = 16;
 
 // Synchronous, so that only one body is ever being inflated.
 function inflate(request: FastifyRequest, raw: Buffer): Buffer {
@@ -25,11 +27,11 @@ function inflate(request: FastifyRequest, raw: Buffer): Buffer {
   }
 }
 
-function parse(bytes: Buffer): unknown {
+function parse(bytes: Buffer, reserve: (bytes: number) => void): unknown {
   if (bytes.length === 0) return;
   if (!isUtf8(bytes)) throw new Refusal('invalid', 'The body is not UTF-8.');
   const text = bytes.toString();
-  checkJsonShape(text);
+  reserve(bytes.length + countValues(text) * BYTES_PER_VALUE);
   try {
     return JSON.parse(text);
   } catch {
@@ -74,9 +76,7 @@ export function readBodies(app: FastifyInstance): void {
     'application/json',
     { parseAs: 'buffer' },
     async (request: FastifyRequest, raw: Buffer) => {
-      const bytes = inflate(request, raw);
-      reserve(request, bytes.length - raw.length);
-      return parse(bytes);
+      return parse(inflate(request, raw), bytes => reserve(request, bytes - raw.length));
     },
   );
 

@@ -17,8 +17,11 @@ function closingQuote(text: string, opening: number): number {
   return text.length;
 }
 
-/** JSON.parse has no limits, and turns 8 MB of brackets into hundreds of megabytes. */
-export function checkJsonShape(text: string): void {
+/**
+ * About how many values a text holds, if it is within the limits. JSON.parse has none, and turns
+ * 8 MB of brackets into hundreds of megabytes.
+ */
+export function countValues(text: string): number {
   let depth = 0;
   let values = 0;
   for (let at = 0; at < text.length; at++) {
@@ -36,4 +39,5 @@ export function checkJsonShape(text: string): void {
   if (values > MAX_VALUES) {
     throw new Refusal('tooLarge', `The body holds more than ${MAX_VALUES} values.`);
   }
+  return values;
 }
