@@ -4,7 +4,7 @@ import { UserError } from '../../shared/errors';
 import { bodyText } from '../body/bodyText';
 import { bodyProblem, nameProblem, titleProblem } from '../limits';
 import { decodeList, MAX_LIST_BYTES, MAX_ROWS, readList } from './list';
-import { defaultLayout, planImport, withoutDuplicates } from './plan';
+import { defaultLayout, planImport, withColumn, withoutDuplicates } from './plan';
 
 function plan(text, layout = {}, separator = undefined) {
   const list = readList(text, separator);
@@ -85,6 +85,12 @@ test('the learner can choose the columns, the header and the separator', () => {
   expect(pairs('a,b,c\nd,e,f', layout)).toEqual([['f', 'd']]);
   expect(readList('a;b,c').separators).toEqual([';', ',', '']);
   expect(pairs('a;b,c', {}, ',')).toEqual([['a;b', 'c']]);
+});
+
+test('giving one side the other’s column swaps the two', () => {
+  const layout = { titleColumn: 0, bodyColumn: 1, hasHeader: false };
+  expect(withColumn(layout, 'titleColumn', 1)).toMatchObject({ titleColumn: 1, bodyColumn: 0 });
+  expect(withColumn(layout, 'bodyColumn', 2)).toMatchObject({ titleColumn: 0, bodyColumn: 2 });
 });
 
 test('rows that cannot be used are listed by line, and the rest are kept', () => {

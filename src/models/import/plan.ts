@@ -10,7 +10,7 @@ import {
 import { hasVisibleCharacter, storable } from '../text/characters';
 import type { List } from './list';
 import { categoryNameOf, contentOf, type Content } from './rowContent';
-import type { Row } from './rows';
+import { excerptOf, type Row } from './rows';
 
 const causes = strings.importing.unusable;
 
@@ -52,6 +52,20 @@ export const defaultLayout = ({ columns, hasHeader }: List): Layout => ({
   hasHeader,
 });
 
+/** Giving one side the other's column swaps the two. */
+export function withColumn<Side extends 'titleColumn' | 'bodyColumn'>(
+  layout: Layout,
+  side: Side,
+  column: Layout[Side],
+): Layout {
+  const { titleColumn, bodyColumn } = layout;
+  const changed = { ...layout, [side]: column };
+  if (changed.titleColumn !== changed.bodyColumn) return changed;
+  return bodyColumn === null
+    ? layout
+    : { ...layout, titleColumn: bodyColumn, bodyColumn: titleColumn };
+}
+
 /** The row's entry, or why it has none. */
 function entryOf(row: Row, list: List, { titleColumn, bodyColumn }: Layout): Entry | string {
   const cell = (column?: number | null): string => storable(row.cells[column ?? -1] ?? '');
@@ -79,7 +93,7 @@ function entryOf(row: Row, list: List, { titleColumn, bodyColumn }: Layout): Ent
 const unusableRow = ({ line, cells }: Row, cause: string): Unusable => ({
   line,
   cause,
-  text: /^.{0,80}/u.exec(cells.filter(Boolean).slice(0, 5).join(' · '))?.[0] ?? '',
+  text: excerptOf(cells),
 });
 
 /** What each row of the list would become. */

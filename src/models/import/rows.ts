@@ -84,6 +84,12 @@ export function readRows(text: string, separator: string, { hasComments, limit }
   return rows;
 }
 
+/** The start of some cells, on one line, to tell a row or a column by. */
+export function excerptOf(cells: (string | undefined)[]): string {
+  const text = cells.filter(Boolean).slice(0, 10).join(' · ');
+  return /^.{0,80}/su.exec(text)?.[0].replace(/\s+/g, ' ') ?? '';
+}
+
 export const filledCells = ({ cells }: Row): number => cells.filter(Boolean).length;
 
 /** The number that occurs most often; of two that tie, the one that came first. */

@@ -1,0 +1,83 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSaveCategoryMutation } from '../../api/endpoints/categories';
+import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useToday } from '../../api/useToday';
+import { CategoryPicker } from '../../components/category/CategoryPicker';
+import { Segmented } from '../../components/controls/Segmented';
+import { Switch } from '../../components/controls/Switch';
+import { Text } from '../../components/Text';
+import type { Entry } from '../../models/import/plan';
+import { firstDueAt, isReversible, PACES, type Placement } from '../../models/import/records';
+import { excerptOf } from '../../models/import/rows';
+import { dayLabels } from '../../shared/dayLabels';
+import { strings } from '../../shared/strings';
+import { useLineStyles } from './lineStyles';
+
+const words = strings.importing;
+
+interface Props {
+  entries: Entry[];
+  placement: Placement;
+  onChange(placement: Placement): void;
+}
+
+export function PlacementSection({ entries, placement, onChange }: Props): ReactNode {
+  const styles = useLineStyles();
+  const today = useToday();
+  const { data: categories } = useCategoriesQuery();
+  const [createCategory] = useSaveCategoryMutation();
+  const decks = useMemo(() => [...new Set(entries.map(({ deck }) => deck))], [entries]);
+  const { categoryId, usesDecks, bothWays, pace } = placement;
+  const lastDue = firstDueAt(entries.length - 1, pace, today);
+  const change = (changes: Partial<Placement>): void => onChange({ ...placement, ...changes });
+
+  return (
+    <View>
+      {decks.some(Boolean) && (
+        <Switch
+          label={words.decks}
+          hint={excerptOf(decks)}
+          value={usesDecks}
+          onChange={value => change({ usesDecks: value })}
+          style={styles.line}
+        />
+      )}
+      {categories && (!usesDecks || decks.includes(undefined)) && (
+        <View style={[styles.line, styles.wrapping]}>
+          <Text variant="label">{strings.categories.one}</Text>
+          <CategoryPicker
+            categories={categories}
+            value={categoryId}
+            create={createCategory}
+            onChange={id => change({ categoryId: id })}
+          />
+        </View>
+      )}
+      {entries.some(isReversible) && (
+        <Switch
+          label={words.bothWays}
+          hint={words.aboutBothWays}
+          value={bothWays}
+          onChange={value => change({ bothWays: value })}
+          style={styles.line}
+        />
+      )}
+      {entries.length > PACES[0] && (
+        <View style={styles.pace}>
+          <Text variant="label">{words.pace}</Text>
+          <Segmented
+            label={words.pace}
+            options={PACES}
+            value={pace}
+            nameOf={words.paceName}
+            onChange={value => change({ pace: value })}
+          />
+          <Text variant="small" tone="pencil">
+            {lastDue === today ? words.allDue : words.lastDue(dayLabels.date(lastDue))}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
