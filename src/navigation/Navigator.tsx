@@ -54,6 +54,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="EditNotion" component={screens.EditorScreen} />
         <Stack.Screen name="Notion" component={screens.NotionScreen} />
         <Stack.Screen name="Categories" component={screens.CategoriesScreen} />
+        <Stack.Screen name="Import" component={screens.ImportScreen} />
         {/* Without the back swipe, dragging a wide table cannot end the quiz. */}
         <Stack.Screen
           name="Quiz"

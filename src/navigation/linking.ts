@@ -21,6 +21,7 @@ export const linking: LinkingOptions<StackParams> = {
       Notion: 'notions/:id',
       EditNotion: 'notions/:id/edit',
       Categories: 'categories',
+      Import: 'import',
       Quiz: 'quiz/:id',
       QuizResult: 'quiz/:id/result',
       NotFound: '*',

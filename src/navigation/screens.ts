@@ -31,3 +31,6 @@ export const CategoriesScreen = lazyScreen(
 export const StatisticsScreen = lazyScreen(
   async () => (await import('../screens/statistics/StatisticsScreen')).StatisticsScreen,
 );
+export const ImportScreen = lazyScreen(
+  async () => (await import('../screens/import/ImportScreen')).ImportScreen,
+);

@@ -23,6 +23,7 @@ export type StackParams = {
   EditNotion: { id: string };
   Notion: { id: string };
   Categories: undefined;
+  Import: undefined;
   Quiz: { id: string };
   QuizResult: { id: string };
   NotFound: undefined;

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -18,6 +19,11 @@ export function SettingsScreen({ navigation }: TabProps): ReactNode {
           label={strings.categories.title}
           glyph={Tags}
           onPress={() => navigation.navigate('Categories')}
+        />
+        <Row
+          label={strings.importing.title}
+          glyph={FileUp}
+          onPress={() => navigation.navigate('Import')}
         />
       </Section>
       <BackupSection />
