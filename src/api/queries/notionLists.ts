@@ -1,6 +1,6 @@
 import { previewOf } from '../../models/body/preview';
 import type { NotionSummary } from '../../models/notion';
-import { searchTerms } from '../../models/text/search';
+import { fold, searchTerms } from '../../models/text/search';
 import type { Day } from '../../shared/days';
 import { IN_LIST, type Param, type Sql } from '../database/sql';
 import type { Journal } from '../journal/journal';
@@ -10,6 +10,8 @@ import { atStage, FOLDED } from '../search/searchIndex';
 import { SYNC_STATE } from './notions';
 
 export const PAGE_SIZE = 20;
+/** Few enough that a keystroke hardly waits for a step of counting. */
+const COUNT_STEP = 2000;
 export const FIRST_PAGE = Number.MAX_SAFE_INTEGER;
 
 export interface NotionFilter {
@@ -21,6 +23,14 @@ export interface NotionFilter {
 
 export interface ListedNotion extends NotionSummary {
   key: number;
+  /** The search terms that found it. */
+  terms: string[];
+}
+
+export interface CountStep {
+  count: number;
+  /** The key below which to go on, if there may be more. */
+  next?: number;
 }
 
 type Condition = [text: string, ...params: Param[]];
@@ -83,7 +93,7 @@ export async function notionSummaries(
   keys: number[],
   terms: string[] = [],
 ): Promise<ListedNotion[]> {
-  const rows = await sql.all<Omit<ListedNotion, 'title' | 'preview'> & { json: string }>(
+  const rows = await sql.all<Omit<ListedNotion, 'title' | 'preview' | 'terms'> & { json: string }>(
     `SELECT notions.key, notions.id, categoryId, localDate, ${SYNC_STATE} AS syncState, json
      FROM notions CROSS JOIN records ON records.key = recordKey
      WHERE notions.key ${IN_LIST} ORDER BY notions.key DESC`,
@@ -91,7 +101,9 @@ export async function notionSummaries(
   );
   return rows.map(({ json, ...row }) => {
     const { title, bodyHtml } = JSON.parse(json);
-    return { ...row, title, preview: previewOf(bodyHtml, terms) };
+    // The preview shows what the title does not, and so need not read a body to its end in vain.
+    const inBody = terms.filter(term => !fold(title).includes(term));
+    return { ...row, title, preview: previewOf(bodyHtml, inBody), terms };
   });
 }
 
@@ -106,4 +118,15 @@ export async function listNotions(
   return journal.read(async sql =>
     notionSummaries(sql, await matchingKeys(sql, filter, before, PAGE_SIZE), terms),
   );
+}
+
+/** Counts some of the matching notions, starting below the key `before`. */
+export async function countNotions(
+  journal: Journal,
+  filter: NotionFilter,
+  before: number,
+): Promise<CountStep> {
+  if (filter.search) await foldAllTexts(journal);
+  const keys = await journal.read(sql => matchingKeys(sql, filter, before, COUNT_STEP));
+  return { count: keys.length, next: keys[COUNT_STEP - 1] };
 }

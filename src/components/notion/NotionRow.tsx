@@ -8,9 +8,11 @@ import { CategoryChip } from '../category/CategoryChip';
 import { Text } from '../Text';
 import { themedStyles } from '../theme';
 import { Touchable } from '../controls/Touchable';
+import { Highlighted } from './Highlighted';
+import { SyncMark } from './SyncMark';
 
 interface Props {
-  notion: NotionSummary;
+  notion: NotionSummary & { terms?: string[] };
   categories: Category[] | undefined;
   dated?: boolean;
   onOpen(id: string): void;
@@ -32,20 +34,23 @@ export const NotionRow = memo(function NotionRow({
       style={styles.row}
     >
       <Text variant="heading" numberOfLines={2}>
-        {notion.title}
+        <Highlighted text={notion.title} terms={notion.terms} />
       </Text>
       {notion.preview !== '' && (
         <Text variant="small" tone="pencil" numberOfLines={2}>
-          {notion.preview}
+          <Highlighted text={notion.preview} terms={notion.terms} />
         </Text>
       )}
       <View style={styles.details}>
         {category && <CategoryChip category={category} />}
-        {dated && (
-          <Text variant="caption" tone="pencil">
-            {dayLabels.date(notion.localDate)}
-          </Text>
-        )}
+        <View style={styles.end}>
+          {notion.syncState && <SyncMark state={notion.syncState} />}
+          {dated && (
+            <Text variant="caption" tone="pencil">
+              {dayLabels.date(notion.localDate)}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -53,6 +58,13 @@ export const NotionRow = memo(function NotionRow({
 
 const useStyles = themedStyles(colors => ({
   row: { gap: space.xs, paddingVertical: space.m, borderBottomWidth: 1, borderColor: colors.rule },
+  end: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: space.s,
+  },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

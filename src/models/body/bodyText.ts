@@ -2,7 +2,6 @@ import { Parser } from 'htmlparser2';
 import { MATH_TYPES, UNREAD_ELEMENTS } from './html';
 import { lowered, raised } from '../text/raisedAndLowered';
 
-const PREVIEW = /^.{0,160}/u;
 const UNREAD = new Set([...UNREAD_ELEMENTS, 'rp']);
 const FORMULAS = new Set<string | undefined>(Object.values(MATH_TYPES));
 const LINE_BREAKERS =
@@ -69,6 +68,3 @@ export function bodyText(bodyHtml: string, writeFormula = (latex: string) => ` $
     .replace(/\s{2,}/g, gap => (gap.includes('\n') ? '\n' : gap.includes('\t') ? '\t' : ' '))
     .trim();
 }
-
-export const previewOf = (text: string): string =>
-  PREVIEW.exec(text.slice(0, 320).replace(/\t/g, ' | ').replace(/\n/g, ' · '))?.[0] ?? '';

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
@@ -6,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/endpoints/journal';
 import { AddButton } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
+import { Switch } from '../../components/controls/Switch';
 import { CategoryFilter } from '../../components/category/CategoryFilter';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotionList } from '../../components/notion/NotionList';
@@ -14,11 +16,11 @@ import { stillLive } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { TabProps } from '../routes';
+import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
+import { useNotionCount } from './useNotionCount';
 
-const NO_NOTIONS = (
-  <EmptyState glyph={NotebookPen} title={strings.notions.empty} hint={strings.notions.emptyHint} />
-);
+const CONFLICTS = { conflictsOnly: true };
 const NO_MATCH = (
   <EmptyState glyph={SearchX} title={strings.notions.noMatch} hint={strings.notions.noMatchHint} />
 );
@@ -28,8 +30,27 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   const [choice, setChoice] = useState<string[]>([]);
   const { data: categories } = useCategoriesQuery();
   const chosenIds = useMemo(() => stillLive(choice, categories ?? []), [choice, categories]);
-  const notions = useNotionsInfiniteQuery({ search, categoryId: chosenIds[0] });
+  const [categoryId] = chosenIds;
+
+  const conflicts = useNotionCount(CONFLICTS)?.count;
+  const [conflictsOnly, setConflictsOnly] = useState(false);
+  if (conflictsOnly && conflicts === 0) setConflictsOnly(false);
+
+  const filter = { search, categoryId, conflictsOnly };
+  const subject = JSON.stringify(filter);
+  const notions = useNotionsInfiniteQuery(filter);
   const open = useCallback((id: string) => navigation.navigate('Notion', { id }), [navigation]);
+
+  const noNotions = (
+    <EmptyState glyph={NotebookPen} title={strings.notions.empty} hint={strings.notions.emptyHint}>
+      <Button
+        kind="secondary"
+        glyph={FileUp}
+        label={strings.importing.title}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
+  );
 
   return (
     <Screen
@@ -42,7 +63,11 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
           onPress={() => navigation.navigate('Categories')}
         />
       }
-      floating={<AddButton onPress={() => navigation.navigate('NewNotion')} />}
+      floating={
+        <AddButton
+          onPress={() => navigation.navigate('NewNotion', categoryId ? { categoryId } : undefined)}
+        />
+      }
     >
       <SearchField value={search} onChange={setSearch} />
       {categories && categories.length > 1 && (
@@ -57,12 +82,21 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
           </ScrollView>
         </View>
       )}
+      {conflicts !== undefined && conflicts > 0 && (
+        <Switch
+          label={strings.notions.conflicts(conflicts)}
+          value={conflictsOnly}
+          onChange={setConflictsOnly}
+          style={styles.conflicts}
+        />
+      )}
+      {search.trim() !== '' && <ResultCount filter={filter} subject={subject} rows={notions} />}
       <NotionList
         dated
         query={notions}
-        subject={`${chosenIds[0]} ${search}`}
+        subject={subject}
         categories={categories}
-        empty={search || chosenIds.length > 0 ? NO_MATCH : NO_NOTIONS}
+        empty={search || categoryId || conflictsOnly ? NO_MATCH : noNotions}
         onOpen={open}
       />
     </Screen>
@@ -70,5 +104,6 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  conflicts: { marginHorizontal: space.l },
   filter: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
 });

@@ -1,4 +1,4 @@
-import { counted } from './counting';
+import { counted, number } from './counting';
 
 export const notions = {
   title: 'Notions',
@@ -6,9 +6,13 @@ export const notions = {
   search: 'Search',
   clearSearch: 'Clear',
   empty: 'No notions yet.',
-  emptyHint: 'Everything you write down will be listed here.',
+  emptyHint: 'Everything you write down will be listed here. You can also bring in a list.',
   noMatch: 'No notions match.',
   noMatchHint: 'Try fewer words or another category.',
+  found: (count: number, isPartial: boolean): string =>
+    `${number(count)}${isPartial ? '+' : ''} ${count === 1 ? 'notion' : 'notions'}`,
+  conflicts: (count: number): string => `Only conflict copies (${count})`,
+  syncState: { pending: 'Pending', synced: 'Synced', conflict: 'Conflict' },
   noBody: 'This notion has no body.',
   missing: 'This notion no longer exists.',
   created: (date: string): string => `Created ${date}`,

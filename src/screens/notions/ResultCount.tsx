@@ -1,0 +1,47 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { NotionFilter } from '../../api/endpoints/notionCount';
+import { Text } from '../../components/Text';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+import { useNotionCount } from './useNotionCount';
+
+const TYPING_PAUSE_MS = 250;
+
+interface Props {
+  filter: NotionFilter;
+  /** Changes when the filter does. */
+  subject: string;
+  rows: { data?: { pages: unknown[][] }; hasNextPage: boolean };
+}
+
+/** The rows say how many there are at least. The rest are counted once typing pauses. */
+export function ResultCount({ filter, subject, rows }: Props): ReactNode {
+  const [settled, setSettled] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(subject), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [subject]);
+
+  const listed = rows.data?.pages.flat().length ?? 0;
+  const counted = useNotionCount(settled === subject && rows.hasNextPage ? filter : undefined);
+  const { count, isPartial } = counted ?? { count: listed, isPartial: rows.hasNextPage };
+  if (count === 0) return null;
+
+  return (
+    <Text
+      testID="result-count"
+      variant="small"
+      tone="pencil"
+      aria-live="polite"
+      aria-busy={isPartial}
+      style={styles.count}
+    >
+      {strings.notions.found(count, isPartial)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { paddingHorizontal: space.l, paddingBottom: space.xs },
+});
