@@ -6,7 +6,7 @@ import { IN_LIST, type Param, type Sql } from '../database/sql';
 import type { Journal } from '../journal/journal';
 import { gramQuery } from '../search/grams';
 import { foldAllTexts } from '../search/indexer';
-import { atStage, FOLDED } from '../search/searchIndex';
+import { atStage, FOLDED, INDEXED } from '../search/searchIndex';
 import { SYNC_STATE } from './notions';
 
 export const PAGE_SIZE = 20;
@@ -50,7 +50,7 @@ function sourcesFor(terms: string[]): Source[] {
       `searchIndex CROSS JOIN notions ON notions.key = searchIndex.rowid
        CROSS JOIN searchTexts ON searchTexts.key = notions.key`,
       'searchIndex.rowid',
-      [['searchIndex MATCH ?', gramQuery(terms)], holdsTerms],
+      [['searchIndex MATCH ?', gramQuery(terms)], [`stage = ${INDEXED}`], holdsTerms],
     ],
     [
       'searchTexts INDEXED BY unindexedTexts CROSS JOIN notions ON notions.key = searchTexts.key',

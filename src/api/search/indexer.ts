@@ -1,7 +1,14 @@
 import { toFailure } from '../failure';
 import type { Journal } from '../journal/journal';
 import type { Transaction } from '../journal/transaction';
-import { FOLDED, foldSomeTexts, hasTextsAt, indexSomeTexts, QUEUED } from './searchIndex';
+import {
+  eraseStaleTexts,
+  FOLDED,
+  foldSomeTexts,
+  hasTextsAt,
+  indexSomeTexts,
+  QUEUED,
+} from './searchIndex';
 
 /** How long the journal must have had no other job. */
 const QUIET_MS = 400;
@@ -15,6 +22,8 @@ export async function foldAllTexts(journal: Journal): Promise<void> {
 
 /** Does a little of the waiting work, and says whether there was any. */
 export async function indexOneStep({ sql }: Transaction): Promise<boolean> {
+  // First, since a notion's new text takes the row that its old one had in the index.
+  if (await eraseStaleTexts(sql)) return true;
   if (await hasTextsAt(sql, QUEUED)) await foldSomeTexts(sql);
   else if (await hasTextsAt(sql, FOLDED)) await indexSomeTexts(sql);
   else return false;

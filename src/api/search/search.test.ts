@@ -100,6 +100,16 @@ test('lists are newest first, also once older notions are restored', async () =>
   expect(await titles({ search: 'note' })).toEqual(newestFirst);
 });
 
+test('a rewritten notion is found once, while the index still has its old text', async () => {
+  const id = await save({ title: 'Alpha beta' });
+  await indexAll();
+  await save({ id, title: 'Alpha gamma' });
+  expect([await titles({ search: 'alpha' }), await titles({ search: 'beta' })]).toEqual([
+    ['Alpha gamma'],
+    [],
+  ]);
+});
+
 test('200 notions stamped in one second list below one written a minute later', async () => {
   await save({ title: 'Later' }, `${TODAY}T08:01:00.000Z`);
   const notions = Array.from({ length: 200 }, (_, index) => notion(`N${index}`));
@@ -118,7 +128,11 @@ describe('no piece of a text stays in the file', () => {
 
   test.each([
     ['deleted', id => change(deleteNotions, [id])],
-    ['rewritten', id => save({ id, bodyHtml: '<p>changed</p>' })],
+    ['rewritten', id => save({ id, bodyHtml: '<p>changed</p>' }).then(indexAll)],
+    [
+      'rewritten, then deleted',
+      id => save({ id, bodyHtml: '' }).then(() => change(deleteNotions, [id])),
+    ],
     [
       'deleted with many',
       async () => change(deleteNotions, (await listAll()).map(({ id }) => id).slice(0, -1)),

@@ -17,40 +17,44 @@ export const atStage = (stage: typeof QUEUED | typeof FOLDED): string =>
 const FOLDING_STEP = { records: 1000, bytes: 600_000 };
 const INDEXING_STEP = { records: 200, bytes: 120_000 };
 
-/** Past this, erasing pieces one by one takes longer than the learner should wait. */
-const MAX_ERASED_BYTES = 250_000;
+/** Erasing one text from a large index takes tens of milliseconds. For more, it is built anew. */
+const MAX_ERASED = 20;
 
 type Text = [key: number, folded: string];
+
+const gramRows = (texts: Text[]): { rowid: number; grams: string }[] =>
+  texts.map(([rowid, folded]) => ({ rowid, grams: indexedGrams(folded) }));
 
 export const queueTexts = (sql: Sql, keys: number[]): Promise<void> =>
   runOver(sql, 'INSERT INTO searchTexts (key) SELECT value FROM json_each(?)', keys);
 
 export async function clearSearchIndex(sql: Sql): Promise<void> {
   await sql.run(`INSERT INTO searchIndex (searchIndex) VALUES ('delete-all')`);
+  await sql.run('DELETE FROM staleTexts');
   await sql.run(`UPDATE searchTexts SET stage = ${FOLDED} WHERE stage = ${INDEXED}`);
 }
 
-/** Removes texts, and every piece of them from the index, as the words could be rebuilt from those. */
-export async function forgetTexts(sql: Sql, keys: number[]): Promise<void> {
-  if (keys.length === 0) return;
+/** Takes texts out of search. Their pieces stay in the index until `eraseStaleTexts`. */
+export async function retireTexts(sql: Sql, keys: number[]): Promise<void> {
   const indexed = `FROM searchTexts WHERE key ${IN_LIST} AND stage = ${INDEXED}`;
-  const list = [JSON.stringify(keys)];
-  const bytes = await sql.json<number>(`SELECT total(octet_length(folded)) ${indexed}`, list);
-  const isMany = bytes > MAX_ERASED_BYTES;
-  if (!isMany && bytes > 0) {
-    const texts = await sql.json<Text[]>(
-      `SELECT json_group_array(json_array(key, folded)) ${indexed}`,
-      list,
-    );
-    const rows = texts.map(([rowid, folded]) => ({ rowid, grams: indexedGrams(folded) }));
-    await insertAll(
-      sql,
-      'searchIndex',
-      rows.map(row => ({ searchIndex: 'delete', ...row })),
-    );
+  await runOver(sql, `INSERT INTO staleTexts SELECT key, folded ${indexed}`, keys);
+  await runOver(sql, `DELETE FROM searchTexts WHERE key ${IN_LIST}`, keys);
+}
+
+/** Erases the pieces of retired texts, as the words could be rebuilt from them. Says if it had any. */
+export async function eraseStaleTexts(sql: Sql): Promise<boolean> {
+  const texts = await sql.json<Text[]>(
+    `SELECT json_group_array(json_array(key, folded))
+     FROM (SELECT * FROM staleTexts LIMIT ${MAX_ERASED + 1})`,
+  );
+  if (texts.length > MAX_ERASED) {
+    await clearSearchIndex(sql);
+  } else if (texts.length > 0) {
+    const commands = gramRows(texts).map(row => ({ searchIndex: 'delete', ...row }));
+    await insertAll(sql, 'searchIndex', commands);
+    await sql.run('DELETE FROM staleTexts');
   }
-  await sql.run(`DELETE FROM searchTexts WHERE key ${IN_LIST}`, list);
-  if (isMany) await clearSearchIndex(sql);
+  return texts.length > 0;
 }
 
 export const hasTextsAt = async (
@@ -86,8 +90,7 @@ export async function indexSomeTexts(sql: Sql): Promise<void> {
   const texts = await sql.json<Text[]>(
     `SELECT json_group_array(json_array(key, folded)) FROM searchTexts WHERE key IN (${keys})`,
   );
-  const rows = texts.map(([rowid, folded]) => ({ rowid, grams: indexedGrams(folded) }));
-  await insertAll(sql, 'searchIndex', rows);
+  await insertAll(sql, 'searchIndex', gramRows(texts));
   await runOver(
     sql,
     `UPDATE searchTexts SET stage = ${INDEXED} WHERE key ${IN_LIST}`,

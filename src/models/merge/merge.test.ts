@@ -178,6 +178,17 @@ test('an edit and a move both hold, and the move is no edit', () => {
   expect(merge('notions', moved, movedLater).record.categoryId).toBe('aaa');
 });
 
+test('"Both ways" and stopped cards go to the later change, also when that turns them off', () => {
+  const on = withCardStopped(edit(rome, { bothWays: true }), 'whole', true, at(2000));
+  const off = withCardStopped(
+    edit(on, { bothWays: false }, -YEAR_MS),
+    'whole',
+    false,
+    at(-YEAR_MS),
+  );
+  expect(merge('notions', on, off).record).toMatchObject({ bothWays: false, stopped: [] });
+});
+
 test('an edit survives a later delete, and a move does not', () => {
   const deleted = tombstoneOf('notions', rome, at(9000));
   expect(merge('notions', deleted, edit(rome, { bodyHtml: 'new' }), rome).record).toMatchObject({

@@ -155,6 +155,7 @@ const DERIVED = [
      folded TEXT
    ) STRICT`,
   'CREATE INDEX unindexedTexts ON searchTexts (stage) WHERE stage < 2',
+  'CREATE TABLE staleTexts (key INTEGER PRIMARY KEY, folded TEXT NOT NULL) STRICT',
   `CREATE VIRTUAL TABLE searchIndex USING fts5(
      grams, content = '', columnsize = 0, detail = none, tokenize = ascii, prefix = '1 2'
    )`,

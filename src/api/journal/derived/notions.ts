@@ -3,7 +3,7 @@ import { COPY_SUFFIX } from '../../../models/limits';
 import { sameText } from '../../../models/notion';
 import type { Notion } from '../../../models/records';
 import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
-import { forgetTexts, queueTexts } from '../../search/searchIndex';
+import { eraseStaleTexts, queueTexts, retireTexts } from '../../search/searchIndex';
 import { answersWith } from '../records';
 import type { Writer } from '../transaction';
 import { byNotion, tallyAnswers } from './answers';
@@ -40,6 +40,7 @@ export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): 
   const changes = await withNotionKeys(sql, all);
   const wereLive = changes.filter(({ before }) => isLive(before));
   const areLive = changes.filter(({ after }) => isLive(after));
+  const deleted = wereLive.filter(({ after }) => !isLive(after));
   const { shownId } = await unitedCategories(sql);
   const ids = changes.map(({ after }) => after.id);
   const answers = byNotion(await answersWith(sql, 'notionId', ids));
@@ -62,11 +63,13 @@ export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): 
 
   await tallyAnswers(
     sql,
-    wereLive.filter(({ after }) => !isLive(after)).flatMap(answersTo),
+    deleted.flatMap(answersTo),
     areLive.filter(({ before }) => !isLive(before)).flatMap(answersTo),
   );
 
   const isRewritten = ({ before, after }: Keyed): boolean => !before || !sameText(before, after);
-  await forgetTexts(sql, keysOf(wereLive.filter(isRewritten)));
+  await retireTexts(sql, keysOf(wereLive.filter(isRewritten)));
   await queueTexts(sql, keysOf(areLive.filter(isRewritten)));
+  // A delete is complete when it is confirmed. An edit leaves the erasing for an idle moment.
+  if (deleted.length > 0) await eraseStaleTexts(sql);
 }
