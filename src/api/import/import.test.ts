@@ -1,7 +1,9 @@
+import { plusDays } from '../../../test/arbitraries';
+import { signedIn, stateOf, syncAll } from '../../../test/devices';
 import { cardsOf, change, listAll, query, save, seed, stored, titles } from '../../../test/journal';
 import { category, notion, TODAY } from '../../../test/records.mjs';
+import { startServer } from '../../../test/server.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
-import { plusDays } from '../../../test/arbitraries';
 import { readList } from '../../models/import/list';
 import { defaultLayout, planImport } from '../../models/import/plan';
 import { keepDraft } from '../actions/drafts';
@@ -11,12 +13,13 @@ import { getEditorStart } from '../queries/drafts';
 import { importEntries, lastImport, listNamesakes } from './importEntries';
 import { undoImport } from './undoImport';
 
-function bringIn(text, choices = {}, onProgress = () => {}) {
+function jobFor(text, choices = {}, onProgress = () => {}) {
   const list = readList(text);
   const { entries } = planImport(list, defaultLayout(list));
   const usual = { categoryId: 'uncategorized', usesDecks: true, bothWays: false, pace: 20 };
-  return change(importEntries, { entries, placement: { ...usual, ...choices }, onProgress });
+  return { entries, placement: { ...usual, ...choices }, onProgress };
 }
+const bringIn = (...given) => change(importEntries, jobFor(...given));
 const undo = () => change(undoImport, () => {});
 const counts = async () =>
   Object.fromEntries((await query(listCategories)).map(each => [each.name, each.notionCount]));
@@ -92,4 +95,29 @@ test('only live notions can be duplicated', async () => {
   expect(await namesakes()).toEqual([{ title: 'a "b"', bodyHtml: '<p>1</p>' }]);
   await undo();
   expect(await namesakes()).toEqual([]);
+});
+
+describe('with an account', () => {
+  let server;
+  beforeAll(async () => {
+    server = await startServer();
+  });
+  afterAll(() => server.dispose());
+
+  test('an import reaches a second device, and so does its undoing, which an edit survives', async () => {
+    const session = await server.register();
+    const [a, b] = [await signedIn(server, session), await signedIn(server, session)];
+    const text = decks(...words(45).map(word => `Art,${word},x`));
+    await a.change(importEntries, jobFor(text, { bothWays: true }));
+    await syncAll(a, b);
+    expect(await b.titles()).toEqual(words(45));
+    expect(await stateOf(b)).toEqual(await stateOf(a));
+
+    const [first] = await b.listAll();
+    await b.save({ id: first.id, title: 'edited offline' });
+    await a.change(undoImport, () => {});
+    await syncAll(a, b);
+    expect(await b.titles()).toEqual(['edited offline']);
+    expect(await stateOf(b)).toEqual(await stateOf(a));
+  });
 });
