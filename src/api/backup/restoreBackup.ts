@@ -1,10 +1,11 @@
-import { createBackupReader } from '../../models/backup/reader';
+import { createBackupReader, type RecordBatch } from '../../models/backup/reader';
 import { asRestored } from '../../models/changes/restoring';
 import type { PickedFile } from '../files/types';
 import { apply } from '../journal/apply';
 import { STEP } from '../journal/records';
 import type { Transaction } from '../journal/transaction';
 import type { OnProgress } from '../progress';
+import { started } from '../started';
 
 /** What a restore added, brought back or updated. */
 export interface Restored {
@@ -25,8 +26,15 @@ export async function restoreBackup(
   const notionIds = new Set<string>();
   const restored = { conflicts: 0, categories: 0, answers: 0 };
 
+  const readFrom = async (offset: number): Promise<RecordBatch[]> =>
+    offset < file.size ? reader.push(await file.read(offset, STEP.bytes)) : [];
+
+  let coming = readFrom(0);
   for (let offset = 0; offset < file.size; offset += STEP.bytes) {
-    for (const { kind, records } of reader.push(await file.read(offset, STEP.bytes))) {
+    const batches = await coming;
+    // The next piece is checked while SQLite stores this one.
+    coming = started(readFrom(offset + STEP.bytes));
+    for (const { kind, records } of batches) {
       const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
         record: asRestored(kind, record, stored?.record, tx),
       }));

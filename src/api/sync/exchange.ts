@@ -12,6 +12,7 @@ import { owner, reminderChoice } from '../journal/device';
 import type { Journal } from '../journal/journal';
 import type { Transaction } from '../journal/transaction';
 import type { OnProgress } from '../progress';
+import { started } from '../started';
 import { applyNews, setAside, sortNews, type SortedNews } from './incoming';
 import { acknowledge, nextPage, type Page } from './outgoing';
 import { countWaiting, cursor, forgetServer, getCursor, type Cursor } from './state';
@@ -37,16 +38,7 @@ export interface Exchange {
 /** A record that is stale this often in a row is left for the next push. */
 const MAX_ROUNDS = 50;
 
-const queryOf = ({ since, seen }: Cursor): PullQuery => ({
-  since: since ?? undefined,
-  seen: seen ?? undefined,
-});
-
-/** Keeps a promise that is awaited later, or never, from counting as an unhandled rejection. */
-function started<T>(promise: Promise<T>): Promise<T> {
-  promise.catch(() => undefined);
-  return promise;
-}
+type PulledPage = Omit<PullReply, 'batches'> & { news: SortedNews };
 
 async function takeNews(tx: Transaction, { byKind, unreadable }: SortedNews): Promise<void> {
   for (const [kind, news] of byKind) await applyNews(tx, kind, news);
@@ -67,67 +59,81 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
   const write = <T>(job: (tx: Transaction) => Promise<T>): Promise<T> =>
     journal.write(tx => requireOwner(tx.sql).then(() => job(tx)));
 
-  async function takePage(reply: PullReply, from: Cursor): Promise<void> {
-    const reminder = await read(reminderChoice.get);
-    const isNewTime = !reminder?.isUnsent && (reminder?.time ?? null) !== reply.reminderTime;
-    const since = latest(from.since, reply.until);
-    if (since === from.since && reply.batches.length === 0 && !isNewTime) return;
+  /** The records are checked here, so that this overlaps the storing of the page before. */
+  async function fetchPage(from: Cursor, wait?: number): Promise<PulledPage> {
+    const query = { since: from.since ?? undefined, seen: from.seen ?? undefined, wait };
+    const { batches, ...reply } = await remote.pull(query);
+    return { ...reply, news: sortNews(batches) };
+  }
 
-    const news = sortNews(reply.batches);
+  async function takePage(
+    { news, reminderTime }: PulledPage,
+    from: Cursor,
+    to: Cursor,
+  ): Promise<void> {
+    const isNewTime = async (sql: Sql): Promise<boolean> => {
+      const choice = await reminderChoice.get(sql);
+      return !choice?.isUnsent && (choice?.time ?? null) !== reminderTime;
+    };
+    if (to.since === from.since && !(await read(isNewTime))) return;
     await write(async tx => {
       await takeNews(tx, news);
-      await cursor.set(tx, { since, seen: latest(from.seen, since) });
-      if (isNewTime && !(await reminderChoice.get(tx.sql))?.isUnsent) {
-        await reminderChoice.set(tx, { time: reply.reminderTime, isUnsent: false });
-      }
+      await cursor.set(tx, to);
+      if (await isNewTime(tx.sql))
+        await reminderChoice.set(tx, { time: reminderTime, isUnsent: false });
     });
   }
 
   /** Each page is a transaction of its own, and the next one travels meanwhile. */
-  async function pullAll(onProgress?: OnProgress, first?: PullReply): Promise<void> {
-    let from = await read(getCursor);
-    let reply = first ?? (await remote.pull(queryOf(from)));
-    const total = reply.remaining;
+  async function pullAll(from: Cursor, onProgress?: OnProgress, first?: PulledPage): Promise<void> {
+    let page = first ?? (await fetchPage(from));
+    const total = page.remaining;
     for (;;) {
-      const next = { since: reply.until, seen: latest(from.seen, reply.until) };
-      const coming = reply.remaining > 0 ? started(remote.pull(queryOf(next))) : undefined;
-      if (coming) onProgress?.(Math.max(0, 1 - reply.remaining / total));
-      await takePage(reply, from);
+      const to = { since: latest(from.since, page.until), seen: latest(from.seen, page.until) };
+      const coming = page.remaining > 0 ? started(fetchPage(to)) : undefined;
+      if (coming) onProgress?.(Math.max(0, 1 - page.remaining / total));
+      await takePage(page, from, to);
       if (!coming) return;
-      [from, reply] = [next, await coming];
+      [from, page] = [to, await coming];
     }
   }
 
-  async function pushPage(page: Page, from: Cursor): Promise<[PushReply, Cursor]> {
-    const reply = await remote.push(
-      `{"seen":${JSON.stringify(from.seen)},"changes":${page.changes}}`,
-    );
-    const since = reply.previous === from.since ? reply.revision : from.since;
-    return [reply, { since, seen: latest(from.seen, reply.revision) }];
-  }
+  const takeReply = (page: Page, reply: PushReply, to: Cursor): Promise<void> =>
+    write(async tx => {
+      await acknowledge(tx, page, reply);
+      await takeNews(tx, sortNews(reply.stale));
+      await setAside(
+        tx,
+        reply.refused.map(({ kind, id, reason }) => ({ kind, id: id ?? '', reason })),
+      );
+      await cursor.set(tx, to);
+    });
 
-  /** One pass over the outbox. It says whether any record has to go again. */
+  /**
+   * One pass over the outbox, which says whether any record has to go again. While a page travels,
+   * the reply to the one before is stored and the one after is read.
+   */
   async function pushRound(onSent: (count: number) => void): Promise<boolean> {
     let [from, page] = await read(sql => Promise.all([getCursor(sql), nextPage(sql, 0)]));
+    let storing: Promise<void> | undefined;
     let goesAgain = false;
-    while (page) {
-      const sending = page;
-      // The next page is read while this one travels.
-      const following = started(read(sql => nextPage(sql, sending.lastKey)));
-      const [reply, to] = await pushPage(sending, from);
-      const news = sortNews(reply.stale);
-      await write(async tx => {
-        await acknowledge(tx, sending, reply);
-        await takeNews(tx, news);
-        await setAside(
-          tx,
-          reply.refused.map(({ kind, id, reason }) => ({ kind, id: id ?? '', reason })),
+    try {
+      while (page) {
+        const { changes, lastKey, sent } = page;
+        const following = started(read(sql => nextPage(sql, lastKey)));
+        const reply = await remote.push(
+          `{"seen":${JSON.stringify(from.seen)},"changes":${changes}}`,
         );
-        await cursor.set(tx, to);
-      });
-      goesAgain ||= reply.stale.length + reply.deferred.length > 0;
-      onSent(sending.sent.length);
-      [from, page] = [to, await following];
+        const since = reply.previous === from.since ? reply.revision : from.since;
+        from = { since, seen: latest(from.seen, reply.revision) };
+        await storing;
+        storing = started(takeReply(page, reply, from));
+        goesAgain ||= reply.stale.length + reply.deferred.length > 0;
+        onSent(sent.length);
+        page = await following;
+      }
+    } finally {
+      await storing;
     }
     return goesAgain;
   }
@@ -159,7 +165,7 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
       if (!(error instanceof UserError && error.kind === 'historyLost')) throw error;
       generation++;
       await write(forgetServer);
-      await pullAll(onProgress);
+      await pullAll(await read(getCursor), onProgress);
       await pushAll(onProgress);
     });
     lastTurn = turn.catch(() => undefined);
@@ -167,17 +173,18 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
   }
 
   return {
-    pull: onProgress => inTurn(() => pullAll(onProgress), onProgress),
+    pull: onProgress => inTurn(async () => pullAll(await read(getCursor), onProgress), onProgress),
     push: onProgress => inTurn(() => pushAll(onProgress), onProgress),
 
     async listen(onProgress) {
       await lastTurn;
       const [from, asked] = [await read(getCursor), generation];
-      const waiting = remote.pull({ ...queryOf(from), wait: MAX_WAIT_SECONDS });
+      const waiting = fetchPage(from, MAX_WAIT_SECONDS);
       await waiting.catch(() => undefined);
       await inTurn(async () => {
-        const isCurrent = generation === asked && (await read(getCursor)).since === from.since;
-        if (isCurrent) await pullAll(onProgress, await waiting);
+        const now = await read(getCursor);
+        const isCurrent = generation === asked && now.since === from.since;
+        if (isCurrent) await pullAll(now, onProgress, await waiting);
       }, onProgress);
     },
   };
