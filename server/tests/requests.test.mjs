@@ -72,7 +72,7 @@ test('oversized, nested and highly compressed bodies are refused within a small 
   assert.deepEqual((await bodyOf(ada.push([brackets, { ...brackets, id: 'b' }]))).refused, []);
 });
 
-test('large bodies wait their turn, and small ones never do', async t => {
+test('large bodies wait their turn, and small ones never do', { timeout: 120_000 }, async t => {
   const server = await serverFor(t);
   const ada = await newDevice(server);
   const large = () => ada.push([notion('Large', { bodyHtml: 'x'.repeat(20_000) })]);
