@@ -9,6 +9,7 @@ import { strings } from '../../shared/strings';
 import type { TabProps } from '../routes';
 import { BackupSection } from './BackupSection';
 import { EraseSheet } from './EraseSheet';
+import { ExportRow } from './ExportRow';
 
 export function SettingsScreen({ navigation }: TabProps): ReactNode {
   const [erasing, setErasing] = useState(false);
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }: TabProps): ReactNode {
           glyph={FileUp}
           onPress={() => navigation.navigate('Import')}
         />
+        <ExportRow />
       </Section>
       <BackupSection />
       <Section title={strings.settings.device} about={strings.settings.aboutDevice}>

@@ -1,0 +1,52 @@
+import { useFocusEffect } from '@react-navigation/native';
+import FolderOutput from 'lucide-react-native/icons/folder-output';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useExportNotionsMutation } from '../../api/endpoints/export';
+import { Row } from '../../components/controls/Row';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Sheet } from '../../components/layout/Sheet';
+import { Text } from '../../components/Text';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+
+const words = strings.exporting;
+
+export function ExportRow(): ReactNode {
+  const [exportNotions, { isLoading }] = useExportNotionsMutation();
+  const [fraction, setFraction] = useState(0);
+  const [outcome, setOutcome] = useState<{ message: string; kind: 'problem' | 'info' }>();
+
+  useFocusEffect(useCallback(() => () => setOutcome(undefined), []));
+
+  async function run(): Promise<void> {
+    setOutcome(undefined);
+    const { data, error } = await exportNotions(setFraction);
+    if (error) {
+      setOutcome({ kind: 'problem', message: words.notExported(error.message) });
+    } else if (data) {
+      const say = data.confirmed ? words.exported : words.handedToBrowser;
+      setOutcome({ kind: 'info', message: say(data.notions) });
+    }
+  }
+
+  return (
+    <View style={styles.box}>
+      <Row label={words.row} glyph={FolderOutput} disabled={isLoading} onPress={run}>
+        <Text variant="caption" tone="pencil">
+          {words.format}
+        </Text>
+      </Row>
+      {/* A dialog, since every other screen would have to wait for the journal. */}
+      {isLoading && (
+        <Sheet title={words.exporting}>
+          <ProgressBar label={words.exporting} fraction={fraction} />
+        </Sheet>
+      )}
+      <Notice message={outcome?.message} kind={outcome?.kind} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ box: { gap: space.s } });
