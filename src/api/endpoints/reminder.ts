@@ -1,0 +1,38 @@
+import type { Time } from '../../shared/times';
+import { reminderChoice } from '../journal/device';
+import { notifier } from '../reminder/notifier';
+import { refreshReminders } from '../reminder/refresh';
+import type { Permission } from '../reminder/types';
+import { journalApi, using, writing, type Services } from '../store';
+
+export interface ReminderSetting {
+  time: Time | null;
+  permission: Permission;
+}
+
+const getSetting = async ({ journal }: Services): Promise<ReminderSetting> => ({
+  time: (await journal.read(reminderChoice.get))?.time ?? null,
+  permission: await notifier.permission(),
+});
+
+async function allowNotifications({ journal }: Services): Promise<void> {
+  await notifier.askPermission();
+  await refreshReminders(journal);
+}
+
+export const { useReminderQuery, useChooseReminderMutation, useAllowNotificationsMutation } =
+  journalApi.injectEndpoints({
+    endpoints: build => ({
+      reminder: build.query<ReminderSetting, void>({
+        queryFn: using(getSetting),
+        providesTags: ['reminder'],
+      }),
+      chooseReminder: build.mutation<void, Time | null>({
+        queryFn: writing((tx, time) => reminderChoice.set(tx, { time, isUnsent: true })),
+      }),
+      allowNotifications: build.mutation<void, void>({
+        queryFn: using(allowNotifications),
+        invalidatesTags: ['reminder'],
+      }),
+    }),
+  });
