@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useChooseScheduleMutation, useScheduleQuery } from '../../api/endpoints/memory';
+import { Segmented } from '../../components/controls/Segmented';
+import { Notice } from '../../components/feedback/Notice';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Section } from '../../components/layout/Section';
+import { Sheet } from '../../components/layout/Sheet';
+import { Text } from '../../components/Text';
+import { SCHEDULES, type Schedule } from '../../models/cards/replay';
+import { strings } from '../../shared/strings';
+
+const words = strings.memory.schedule;
+
+export function ScheduleSection(): ReactNode {
+  const { data: schedule = 'leitner', error } = useScheduleQuery();
+  const [choose, choosing] = useChooseScheduleMutation();
+  const [progress, setProgress] = useState<number>();
+
+  async function switchTo(chosen: Schedule): Promise<void> {
+    if (chosen === schedule) return;
+    await choose({
+      schedule: chosen,
+      // A small journal is done in one step, and a dialog would only flash.
+      onProgress: fraction => fraction < 1 && setProgress(fraction),
+    });
+    setProgress(undefined);
+  }
+
+  return (
+    <Section title={words.title} about={words.about}>
+      <Segmented
+        label={words.title}
+        options={SCHEDULES}
+        value={schedule}
+        nameOf={option => words.names[option]}
+        onChange={switchTo}
+      />
+      <Text variant="small" tone="pencil">
+        {words.hints[schedule]}
+      </Text>
+      {progress !== undefined && (
+        <Sheet title={words.switching}>
+          <ProgressBar label={words.switching} fraction={progress} />
+        </Sheet>
+      )}
+      <Notice message={(choosing.error ?? error)?.message} />
+    </Section>
+  );
+}
