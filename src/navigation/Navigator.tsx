@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Missing } from '../components/feedback/Missing';
 import { Screen } from '../components/layout/Screen';
 import { useColors, useScheme } from '../components/theme';
+import { Reminders } from '../screens/reminder/Reminders';
 import type { StackParams, StackProps, TabParams } from '../screens/routes';
 import { strings } from '../shared/strings';
 import { linking } from './linking';
@@ -64,6 +65,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="QuizResult" component={screens.QuizResultScreen} />
         <Stack.Screen name="NotFound" component={NotFound} />
       </Stack.Navigator>
+      <Reminders />
     </NavigationContainer>
   );
 }

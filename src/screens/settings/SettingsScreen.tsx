@@ -10,6 +10,8 @@ import type { TabProps } from '../routes';
 import { BackupSection } from './BackupSection';
 import { EraseSheet } from './EraseSheet';
 import { ExportRow } from './ExportRow';
+import { ReminderSection } from './ReminderSection';
+import { ScheduleSection } from './ScheduleSection';
 
 export function SettingsScreen({ navigation }: TabProps): ReactNode {
   const [erasing, setErasing] = useState(false);
@@ -28,6 +30,8 @@ export function SettingsScreen({ navigation }: TabProps): ReactNode {
         />
         <ExportRow />
       </Section>
+      <ReminderSection />
+      <ScheduleSection />
       <BackupSection />
       <Section title={strings.settings.device} about={strings.settings.aboutDevice}>
         <Row danger label={strings.settings.erase} glyph={Trash} onPress={() => setErasing(true)} />
