@@ -15,11 +15,12 @@ const BLOCK_START = /^(?:[>+:-]|=(?!=))|(?<=^\d+)[.)](?!\S)/;
 const WORD = /[\p{L}\p{N}]/u;
 const HARMLESS_NEIGHBOUR = /[(.,;:!?)"'/-]/;
 
+/** The bracket in `](` would look like a link's, and `\(` like a formula's, so it is an entity. */
 const escaped = (text: string): string =>
   text
     .replace(SPECIAL, '\\$&')
     .replace(/[\n\r]/g, ' ')
-    .replace(/[\u2028\u2029]/g, entity);
+    .replace(/[\u2028\u2029]|(?<=\])\(/g, entity);
 
 /** Whether Markdown reads signs between these two characters as the edge of an emphasis. */
 function isEdge(outside: string, inside: string, signs: string): boolean {

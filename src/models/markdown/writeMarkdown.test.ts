@@ -2,6 +2,7 @@ import { blockMath, inlineMath, tableOf } from '../../../test/records.mjs';
 import { writeMarkdown } from './writeMarkdown';
 
 test.each([
+  ['<p>[a](b)</p>', '\\[a]&#40;b)'],
   [
     '<h2>Ohm</h2><p><strong>Law:</strong> it is <em>linear</em>.</p>',
     '## Ohm\n\n**Law:** it is _linear_.',
