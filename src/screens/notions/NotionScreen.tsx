@@ -1,57 +1,36 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useCategoriesQuery, useNotionQuery, type StoredNotion } from '../../api/endpoints/journal';
-import { useDeleteNotionMutation, useMoveNotionMutation } from '../../api/endpoints/notions';
+import { useDraftsQuery, useNotionQuery } from '../../api/endpoints/journal';
+import { useDeleteNotionMutation } from '../../api/endpoints/notions';
 import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Button, IconButton } from '../../components/controls/Button';
-import { CategoryPicker } from '../../components/category/CategoryPicker';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Notice } from '../../components/feedback/Notice';
 import { NotionBody } from '../../components/notion/NotionBody';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
-import { Text } from '../../components/Text';
-import { dayLabels } from '../../shared/dayLabels';
-import { localDay } from '../../shared/localDay';
 import { strings } from '../../shared/strings';
-import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
+import { Details } from './view/Details';
+import { Remark, type RemarkAction } from './view/Remark';
+import { StrengthBar } from './view/StrengthBar';
 
-function historyOf({ localDate, createdAt, updatedAt, timesReviewed }: StoredNotion): string {
-  const { created, edited, reviewed } = strings.notions;
-  const edit =
-    updatedAt === createdAt ? [] : [edited(dayLabels.date(localDay(new Date(updatedAt))))];
-  return [created(dayLabels.date(localDate)), ...edit, reviewed(timesReviewed)].join(' · ');
-}
-
-function Details({ notion }: { notion: StoredNotion }): ReactNode {
-  const { data: categories = [] } = useCategoriesQuery();
-  const [move, { error }] = useMoveNotionMutation();
-  return (
-    <BodyHeader>
-      <Text variant="title" level={2} selectable>
-        {notion.title}
-      </Text>
-      <Text variant="caption" tone="pencil" style={styles.history}>
-        {historyOf(notion)}
-      </Text>
-      <CategoryPicker
-        categories={categories}
-        value={notion.categoryId}
-        onChange={to => move({ id: notion.id, to })}
-      />
-      <Notice message={error?.message} />
-    </BodyHeader>
-  );
-}
+const words = strings.memory;
 
 export function NotionScreen({ navigation, route }: StackProps<'Notion'>): ReactNode {
   const { id } = route.params;
+  // Asked first, so that it is known by the time the notion is drawn.
+  const hasDraft = useDraftsQuery().data?.some(({ notionId }) => notionId === id);
   const query = useNotionQuery(id);
   const [remove, removal] = useDeleteNotionMutation();
   const [confirming, setConfirming] = useState(false);
+
+  const edit = (): void => navigation.navigate('EditNotion', { id });
+  const toOriginal = (original: string): RemarkAction => ({
+    label: words.openOriginal,
+    onPress: () => navigation.push('Notion', { id: original }),
+  });
 
   async function deleteAndLeave(): Promise<void> {
     const { error } = await remove(id);
@@ -68,10 +47,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
         query.data && (
           <>
             <IconButton label={strings.delete} glyph={Trash} onPress={() => setConfirming(true)} />
-            <Button
-              label={strings.edit}
-              onPress={() => navigation.navigate('EditNotion', { id })}
-            />
+            <Button label={strings.edit} onPress={edit} />
           </>
         )
       }
@@ -80,8 +56,23 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
         {notion =>
           notion ? (
             <>
-              <Details notion={notion} />
+              <BodyHeader>
+                <Details notion={notion} />
+                {notion.syncState === 'conflict' && (
+                  <Remark
+                    text={words.conflictCopy}
+                    action={notion.copyOf ? toOriginal(notion.copyOf) : undefined}
+                  />
+                )}
+                {hasDraft && (
+                  <Remark
+                    text={words.draftWaiting}
+                    action={{ label: words.openDraft, onPress: edit }}
+                  />
+                )}
+              </BodyHeader>
               <NotionBody bodyHtml={notion.bodyHtml} />
+              <StrengthBar notion={notion} />
             </>
           ) : (
             !removal.isSuccess && <Missing title={strings.notions.missing} />
@@ -106,5 +97,3 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ history: { marginTop: space.s } });

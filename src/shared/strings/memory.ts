@@ -19,9 +19,9 @@ export const memory = {
   title: 'What I remember',
   about:
     'An estimate from your answers. A card is fading once you forget it, or its chance of recall falls to about 90%.',
-  standings: { solid: 'Solid', fading: 'Fading', new: 'New' },
+  standings: { solid: 'Solid', fading: 'Fading' },
   count: (count: number, standing: Standing | 'stopped'): string => `${number(count)} ${standing}`,
-  quizFading: (count: number): string => `Quiz ${number(count)} fading`,
+  quizFading: 'Quiz fading',
   mostForgotten: 'Most forgotten',
   timesForgotten: (count: number): string => `Forgotten ${counted('time')(count)}`,
 

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { change, query, save, seed, stored } from '../../../test/journal';
+import { launch, see, tap } from '../../../test/phone';
+import { inlineMath, notion, quizOn, TODAY } from '../../../test/records.mjs';
+import { keepDraft } from '../../api/actions/drafts';
+import { saveNotion, stopCard } from '../../api/actions/notions';
+import { getEditorStart } from '../../api/queries/drafts';
+
+async function open(title) {
+  await launch();
+  await tap('Notions', 'tab');
+  await tap(title);
+}
+
+test('the next review follows the chosen schedule, and the strength is the same under both', async () => {
+  const pi = notion('Pi', { localDate: '2027-02-01' });
+  const days = ['2027-02-01', '2027-02-03', '2027-02-14', '2027-03-08'];
+  await seed({ notions: [pi], quizzes: days.map(day => quizOn(day, [pi, 'knew'])) });
+  await open(/^Pi/);
+  await see('Solid, about 99% likely to recall');
+  await see('Next review in 14 days');
+
+  await tap('Back');
+  await tap('Settings', 'tab');
+  await tap('Adaptive', 'radio');
+  await tap('Notions', 'tab');
+  await tap(/^Pi/);
+  await see(/^Next review in \d{3} days$/);
+  await see('Solid, about 99% likely to recall');
+});
+
+test('a card forgotten today is not called nearly sure', async () => {
+  const pi = notion('Pi');
+  await seed({ notions: [pi], quizzes: [quizOn(TODAY, [pi, 'forgot'])] });
+  await open(/^Pi/);
+  await see('Fading, forgotten last time');
+  await see('Next review tomorrow');
+});
+
+test('a stopped card goes back into quizzes', async () => {
+  const notionId = await save({ title: 'Pi' });
+  await change(stopCard, { notionId, part: 'whole', isStopped: true });
+  await open(/^Pi/);
+  await see('Not in quizzes');
+  await tap('Quiz this again');
+  await see('Next review today');
+  expect(stored('notions')[0].stopped).toEqual([]);
+});
+
+test('hidden parts are listed by their text, each with a switch', async () => {
+  const formula = inlineMath('\\frac{a}{b}').replace('<span', '<span data-hidden="bbbbbbbb"');
+  const bodyHtml = `<p>In <span data-hidden="aaaaaaaa">Ro<em>me</em></span>, ${formula}</p>`;
+  const notionId = await save({ title: 'Parts', bodyHtml });
+  await change(stopCard, { notionId, part: 'bbbbbbbb', isStopped: true });
+  await open(/^Parts/);
+  await tap(/^Strength: .*1 new, 1 stopped/);
+  await tap('a/b', 'switch');
+  await tap('Rome', 'switch');
+  expect(stored('notions')[0].stopped).toEqual(['aaaaaaaa']);
+});
+
+test('a conflict copy leads to its original', async () => {
+  const id = await save({ title: 'Pi' });
+  const { base, saved } = await query(getEditorStart, id);
+  await save({ id, title: 'Tau' }, `${TODAY}T12:01:00.000Z`);
+  const content = { ...saved, title: 'Phi' };
+  await change(saveNotion, { base, content }, `${TODAY}T12:02:00.000Z`);
+  await open(/^Tau \(conflict copy\)/);
+  await tap('Open the original');
+  expect(await screen.findByRole('heading', { name: 'Phi' })).toBeOnTheScreen();
+});
+
+test('a waiting draft is shown, and opens', async () => {
+  const { base, saved } = await query(getEditorStart, await save({ title: 'Pi' }));
+  await change(keepDraft, { base, content: { ...saved, title: 'Pie' } });
+  await open(/^Pi/);
+  await tap('Open draft');
+  expect(await screen.findByDisplayValue('Pie')).toBeOnTheScreen();
+});
+
+test('an edit by a clock that was ahead is not dated after today', async () => {
+  const id = await save({ title: 'Pi' });
+  await save({ id, title: 'Pie' }, '2028-03-10T12:00:00.000Z');
+  await open(/^Pie/);
+  await see(/Edited Mar 10, 2027/);
+});

@@ -1,0 +1,81 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { StoredNotion } from '../../../api/endpoints/journal';
+import { useNotionCardsQuery } from '../../../api/endpoints/memory';
+import { useStopCardMutation } from '../../../api/endpoints/notions';
+import { useToday } from '../../../api/useToday';
+import { Button } from '../../../components/controls/Button';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Notice } from '../../../components/feedback/Notice';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../components/theme';
+import { strengthOf } from '../../../models/cards/strength';
+import { strings } from '../../../shared/strings';
+import { space } from '../../../shared/theme';
+import { CardsSheet } from './CardsSheet';
+import { isQuizzed, strengthWords } from './strengthWords';
+
+/** It holds a line's height. */
+const BLANK = '\u00A0';
+
+/** Below the body, and of one height before and after the cards are read, so that nothing jumps. */
+export function StrengthBar({ notion }: { notion: StoredNotion }): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const { data, error } = useNotionCardsQuery(notion.id);
+  const [stop, resuming] = useStopCardMutation();
+  const [isOpen, setOpen] = useState(false);
+
+  const cards = data?.cards.map(card => strengthOf(card, data.schedule, today)) ?? [];
+  const isRead = cards.length > 0;
+  const [strength, review] = isRead ? strengthWords(cards) : [BLANK, BLANK];
+  const [only] = cards.length === 1 ? cards : [];
+  const resumable = only && !isQuizzed(only) ? only : undefined;
+
+  return (
+    <View style={styles.bar}>
+      <Notice message={(resuming.error ?? error)?.message} />
+      <View style={styles.row}>
+        <Touchable
+          label={`${strings.memory.strength}: ${strength}. ${review}`}
+          disabled={!isRead}
+          onPress={() => setOpen(true)}
+          style={[styles.row, styles.fill]}
+        >
+          <View style={styles.fill}>
+            <Text variant="small" numberOfLines={1}>
+              {strength}
+            </Text>
+            <Text variant="small" tone="pencil" numberOfLines={1}>
+              {review}
+            </Text>
+          </View>
+          {isRead && !resumable && <Icon glyph={ChevronUp} size={18} tone="pencil" />}
+        </Touchable>
+        {resumable && (
+          <Button
+            kind="quiet"
+            label={strings.memory.resume}
+            onPress={() => stop({ notionId: notion.id, part: resumable.part, isStopped: false })}
+            style={styles.resume}
+          />
+        )}
+      </View>
+      {isOpen && <CardsSheet notion={notion} cards={cards} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  fill: { flex: 1 },
+  resume: { maxWidth: '60%', marginEnd: -space.m },
+}));

@@ -1,0 +1,33 @@
+import { STANDINGS, type Strength } from '../../../models/cards/strength';
+import { strings } from '../../../shared/strings';
+
+const words = strings.memory;
+
+function estimateOf({ standing, percent }: Strength): string {
+  if (standing === 'stopped') return words.stopped;
+  if (standing === 'new') return words.neverAsked;
+  return percent === null
+    ? words.forgottenLast
+    : words.estimate(words.standings[standing], percent);
+}
+
+function countsOf(cards: Strength[]): string {
+  const counts = [...STANDINGS, 'stopped' as const].flatMap(standing => {
+    const { length } = cards.filter(card => card.standing === standing);
+    return length > 0 ? words.count(length, standing) : [];
+  });
+  return words.estimated(counts);
+}
+
+export const isQuizzed = ({ standing }: Strength): boolean => standing !== 'stopped';
+
+/** Two lines on one card or on all of a notion's: how strong, and when next. */
+export function strengthWords(cards: Strength[]): [strength: string, review: string] {
+  const quizzed = cards.filter(isQuizzed);
+  const [first] = quizzed;
+  if (!first) return [words.stopped, words.historyKept];
+  return [
+    cards.length === 1 ? estimateOf(first) : countsOf(cards),
+    words.nextReview(Math.min(...quizzed.map(({ daysToReview }) => daysToReview))),
+  ];
+}
