@@ -1,6 +1,8 @@
 import {
   daysIn,
   monthOf,
+  shiftDay,
+  shiftMonth,
   weekOf,
   weeksCovering,
   yearOf,
@@ -16,6 +18,8 @@ export type Period = (typeof PERIODS)[number];
 
 export interface PeriodChoice {
   period: Period;
+  /** 0 is the period that holds today. */
+  periodsAgo: number;
   today: Day;
   weekStart: Weekday;
 }
@@ -30,6 +34,9 @@ export interface Tallies {
   categories: CategoryTally[];
   answers: number;
   knew: number;
+  daysStudied: number;
+  /** Whether any notion or answer is older than the period. */
+  hasEarlier: boolean;
 }
 
 export interface Bar {
@@ -41,8 +48,10 @@ export interface Slice extends CategoryTally {
   percent: number;
 }
 
-export interface Statistics {
+export interface Statistics extends Pick<Tallies, 'answers' | 'daysStudied' | 'hasEarlier'> {
   period: Period;
+  range: DayRange;
+  isPresent: boolean;
   total: number;
   added: number;
   activeDays: number;
@@ -57,30 +66,37 @@ export interface Statistics {
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-const rangeOf = ({ period, today, weekStart }: PeriodChoice): DayRange =>
-  ({ week: weekOf, month: monthOf, year: yearOf })[period](today, weekStart);
+const PERIOD_RULES = {
+  week: { around: weekOf, back: (day: Day, weeks: number) => shiftDay(day, -7 * weeks) },
+  month: { around: monthOf, back: (day: Day, months: number) => shiftMonth(day, -months) },
+  year: { around: yearOf, back: (day: Day, years: number) => shiftMonth(day, -12 * years) },
+};
 
-export const elapsedRange = (choice: PeriodChoice): DayRange => ({
-  first: rangeOf(choice).first,
-  last: choice.today,
-});
+function rangeOf({ period, periodsAgo, today, weekStart }: PeriodChoice): DayRange {
+  const { around, back } = PERIOD_RULES[period];
+  return around(back(today, periodsAgo), weekStart);
+}
 
-/** Whole percentages that add up to 100: the largest remainders are rounded up. */
+export function elapsedRange(choice: PeriodChoice): DayRange {
+  const { first, last } = rangeOf(choice);
+  return { first, last: last < choice.today ? last : choice.today };
+}
+
+/** Rounded alone, so that equal counts read alike. Only none reads 0, and only all 100. */
+export function percentOf(part: number, whole: number): number {
+  if (part === 0) return 0;
+  return part === whole ? 100 : Math.min(99, Math.max(1, Math.round((part * 100) / whole)));
+}
+
 function toSlices(tallies: CategoryTally[]): Slice[] {
   const total = sum(tallies.map(({ count }) => count));
-  const slices = tallies.map(tally => ({
-    ...tally,
-    percent: Math.floor((tally.count * 100) / total),
-  }));
-  const remainder = ({ count }: Slice): number => (count * 100) % total;
-  const missing = 100 - sum(slices.map(({ percent }) => percent));
-  const roundedUp = [...slices].sort((a, b) => remainder(b) - remainder(a)).slice(0, missing);
-  for (const slice of roundedUp) slice.percent++;
-  return slices.sort((a, b) => b.count - a.count);
+  return tallies
+    .map(tally => ({ ...tally, percent: percentOf(tally.count, total) }))
+    .sort((a, b) => b.count - a.count);
 }
 
 export function summarize(tallies: Tallies, choice: PeriodChoice): Statistics {
-  const { activity, categories, answers, knew } = tallies;
+  const { activity, categories, answers, knew, daysStudied, hasEarlier } = tallies;
   const { period, today, weekStart } = choice;
   const range = rangeOf(choice);
   const elapsed = daysIn(elapsedRange(choice));
@@ -95,13 +111,18 @@ export function summarize(tallies: Tallies, choice: PeriodChoice): Statistics {
 
   return {
     period,
+    range,
+    isPresent: choice.periodsAgo === 0,
+    hasEarlier,
     total: sum(Object.values(activity)),
     added: addedOn(elapsed),
     activeDays: elapsed.filter(day => activity[day]).length,
     elapsedDays: elapsed.length,
     currentStreak: currentStreak(activity, today),
     bestStreak: bestStreak(activity, today),
-    accuracy: answers === 0 ? null : Math.round((knew * 100) / answers),
+    daysStudied,
+    answers,
+    accuracy: answers === 0 ? null : percentOf(knew, answers),
     bars: daysByBar.map(days => ({ first: days[0] ?? range.first, count: addedOn(days) })),
     slices: toSlices(categories),
   };

@@ -22,9 +22,16 @@ export async function getStatistics(sql: Sql, choice: PeriodChoice): Promise<Sta
   const categories = (await listCategories(sql))
     .map(({ id, name, color }) => ({ id, name, color, count: counts.get(id) ?? 0 }))
     .filter(({ count }) => count > 0);
-  const [answers, knew] = await sql.json<[number, number]>(
-    'SELECT json_array(total(answers), total(knew)) FROM studyDays WHERE localDate BETWEEN ? AND ?',
+  const [answers, knew, daysStudied] = await sql.json<[number, number, number]>(
+    `SELECT json_array(total(answers), total(knew), count(*)) FROM studyDays
+     WHERE localDate BETWEEN ? AND ? AND answers > 0`,
     [first, last],
   );
-  return summarize({ activity, categories, answers, knew }, choice);
+  const earlier = await sql.get(
+    `SELECT 1 FROM dayCounts WHERE localDate < ?
+     UNION ALL SELECT 1 FROM studyDays WHERE localDate < ? AND answers > 0 LIMIT 1`,
+    [first, first],
+  );
+  const hasEarlier = earlier !== undefined;
+  return summarize({ activity, categories, answers, knew, daysStudied, hasEarlier }, choice);
 }

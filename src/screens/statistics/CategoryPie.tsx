@@ -14,7 +14,7 @@ const PIE_RADIUS = 60;
 const LEGEND_WIDTH = 170;
 
 export function CategoryPie({
-  statistics: { slices, period },
+  statistics: { slices, period, isPresent },
 }: {
   statistics: Statistics;
 }): ReactNode {
@@ -22,7 +22,7 @@ export function CategoryPie({
   return (
     <Section title={strings.statistics.byCategory}>
       {slices.length === 0 ? (
-        <Text tone="pencil">{strings.statistics.noneInPeriod(period)}</Text>
+        <Text tone="pencil">{strings.statistics.noneInPeriod(period, isPresent)}</Text>
       ) : (
         <View style={styles.figure}>
           <View aria-hidden style={styles.pie}>
@@ -34,13 +34,16 @@ export function CategoryPie({
             />
           </View>
           <View role="list" style={[styles.legend, { flexBasis: LEGEND_WIDTH * textScale() }]}>
-            {slices.map(({ id, name, color, percent }) => (
+            {slices.map(({ id, name, color, percent, count }) => (
               <View key={id} accessible role="listitem" style={styles.entry}>
                 <ColorDot color={color} />
                 <Text variant="small" style={styles.name}>
                   {name}
                 </Text>
                 <Text variant="label">{strings.percent(percent)}</Text>
+                <Text variant="small" tone="pencil">
+                  {strings.statistics.sliceCount(count)}
+                </Text>
               </View>
             ))}
           </View>

@@ -5,17 +5,20 @@ import { themedStyles } from '../../components/theme';
 import type { Statistics } from '../../models/statistics';
 import { textScale } from '../../shared/fonts';
 import { strings } from '../../shared/strings';
+import { number } from '../../shared/strings/counting';
 import { space } from '../../shared/theme';
 
 const COLUMN = 100;
 
 function figuresOf(statistics: Statistics): [name: string, value: string][] {
-  const { period, total, added, activeDays, elapsedDays, accuracy } = statistics;
+  const { period, isPresent, total, added, activeDays, elapsedDays, accuracy } = statistics;
   const names = strings.statistics;
   return [
-    [names.total, String(total)],
-    [names.added(period), String(added)],
+    [names.total, number(total)],
+    [names.added(period, isPresent), number(added)],
     [names.activeDays, names.activeOf(activeDays, elapsedDays)],
+    [names.daysStudied, names.activeOf(statistics.daysStudied, elapsedDays)],
+    [names.answers, number(statistics.answers)],
     [names.accuracy, accuracy === null ? names.noAnswers : strings.percent(accuracy)],
     [names.currentStreak, strings.dayCount(statistics.currentStreak)],
     [names.bestStreak, strings.dayCount(statistics.bestStreak)],

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
-import { useStatisticsQuery } from '../../api/endpoints/statistics';
+import { useRememberedQuery, useStatisticsQuery } from '../../api/endpoints/statistics';
 import { useToday } from '../../api/useToday';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -10,18 +10,24 @@ import { Segmented } from '../../components/controls/Segmented';
 import { PERIODS, type Period } from '../../models/statistics';
 import { strings } from '../../shared/strings';
 import { deviceWeekStart } from '../../shared/weekStart';
+import type { TabProps } from '../routes';
 import { ActivityBars } from './ActivityBars';
 import { CategoryPie } from './CategoryPie';
 import { Figures } from './Figures';
+import { MostForgotten } from './MostForgotten';
+import { PeriodArrows } from './PeriodArrows';
+import { Remembered } from './Remembered';
 
-export function StatisticsScreen(): ReactNode {
-  const [period, setPeriod] = useState<Period>('week');
+export function StatisticsScreen({ navigation }: TabProps): ReactNode {
+  const [{ period, periodsAgo }, show] = useState({ period: 'week' as Period, periodsAgo: 0 });
   const today = useToday();
   // Only while in view, or every save and answer elsewhere would wait for a recount.
+  const inView = { skip: !useIsFocused() };
   const query = useStatisticsQuery(
-    { period, today, weekStart: deviceWeekStart() },
-    { skip: !useIsFocused() },
+    { period, periodsAgo, today, weekStart: deviceWeekStart() },
+    inView,
   );
+  const remembered = useRememberedQuery(today, inView);
 
   return (
     <Screen scrolls title={strings.statistics.title}>
@@ -40,11 +46,29 @@ export function StatisticsScreen(): ReactNode {
                 options={PERIODS}
                 value={period}
                 nameOf={option => strings.statistics.periods[option]}
-                onChange={setPeriod}
+                onChange={chosen => show({ period: chosen, periodsAgo: 0 })}
+              />
+              <PeriodArrows
+                statistics={statistics}
+                onBack={steps => show({ period, periodsAgo: Math.max(0, periodsAgo + steps) })}
               />
               <Figures statistics={statistics} />
               <ActivityBars statistics={statistics} />
               <CategoryPie statistics={statistics} />
+              <Loaded query={remembered}>
+                {({ categories, mostForgotten }) => (
+                  <>
+                    <Remembered
+                      categories={categories}
+                      onStarted={id => navigation.navigate('Quiz', { id })}
+                    />
+                    <MostForgotten
+                      notions={mostForgotten}
+                      onOpen={id => navigation.navigate('Notion', { id })}
+                    />
+                  </>
+                )}
+              </Loaded>
             </>
           )
         }

@@ -1,13 +1,22 @@
+import { number } from './counting';
+
+const during = (period: string, isPresent: boolean): string =>
+  `${isPresent ? 'this' : 'that'} ${period}`;
+
 export const statistics = {
   title: 'Statistics',
   period: 'Period',
   periods: { week: 'Week', month: 'Month', year: 'Year' },
+  previous: (period: string): string => `Previous ${period}`,
+  next: (period: string): string => `Next ${period}`,
   empty: 'No data yet.',
   emptyHint: 'Your progress appears here once you add a notion.',
   total: 'Total notions',
-  added: (period: string): string => `Added this ${period}`,
+  added: (period: string, isPresent: boolean): string => `Added ${during(period, isPresent)}`,
   activeDays: 'Active days',
   activeOf: (active: number, elapsed: number): string => `${active} of ${elapsed}`,
+  daysStudied: 'Days studied',
+  answers: 'Cards reviewed',
   currentStreak: 'Current streak',
   bestStreak: 'Best streak',
   accuracy: 'Quiz accuracy',
@@ -16,5 +25,7 @@ export const statistics = {
   perWeek: 'Notions per week',
   weekOf: (date: string): string => `Week of ${date}`,
   byCategory: 'By category',
-  noneInPeriod: (period: string): string => `Nothing added this ${period} yet.`,
+  sliceCount: (count: number): string => `(${number(count)})`,
+  noneInPeriod: (period: string, isPresent: boolean): string =>
+    `Nothing added ${during(period, isPresent)}${isPresent ? ' yet' : ''}.`,
 } as const;
