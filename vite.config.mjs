@@ -44,6 +44,21 @@ function guardedSqlite() {
   };
 }
 
+/** Fetches and parses the screens from the first moment, beside the entry that opens the journal. */
+const preloadScreens = {
+  name: 'preload-screens',
+  transformIndexHtml(_, { bundle = {}, chunk: entry }) {
+    const mount = Object.values(bundle).find(({ name }) => name === 'mount');
+    return [mount.fileName, ...mount.imports]
+      .filter(file => file !== entry.fileName && !entry.imports.includes(file))
+      .map(file => ({
+        tag: 'link',
+        attrs: { rel: 'modulepreload', crossorigin: true, href: `/${file}` },
+        injectTo: 'head',
+      }));
+  },
+};
+
 const icon = (name, size, purpose) => ({
   src: `/${name}.png`,
   sizes: `${size}x${size}`,
@@ -75,7 +90,7 @@ const offline = VitePWA({
 
 export default defineConfig({
   root: fromRoot('web'),
-  plugins: [react(), worklets, offline],
+  plugins: [react(), worklets, preloadScreens, offline],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],

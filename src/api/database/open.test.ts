@@ -19,6 +19,7 @@ import { decode } from '../../models/records/codec';
 import { saveNotion } from '../actions/notions';
 import { toFailure } from '../failure';
 import { getEditorStart } from '../queries/drafts';
+import { DATABASE_VERSION } from './open';
 
 const FIXTURES = 'test/fixtures/0.1.0';
 const fixture = name => JSON.parse(readFileSync(`${FIXTURES}/${name}`, 'utf8'));
@@ -47,6 +48,10 @@ test('a failure has a kind and a sentence, and its cause is logged', () => {
     message: expect.stringContaining('private window'),
   });
   expect(console.warn).toHaveBeenLastCalledWith('Failure: storageBlocked', cause);
+});
+
+test('a new journal has the version that the next start expects', async () => {
+  expect(await query(sql => sql.json('PRAGMA user_version'))).toBe(DATABASE_VERSION);
 });
 
 test('a commit is flushed to the drive, on iOS too', async () => {

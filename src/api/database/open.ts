@@ -1,10 +1,11 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
-import { deriveAll } from '../journal/derived';
 import type { OnProgress } from '../progress';
-import { migrations } from './migrations';
 import { inTransaction, sqlOver, type Sql } from './sql';
+
+/** The number of steps in `migrations`. */
+export const DATABASE_VERSION = 2;
 
 const SETTINGS = [
   // With these two, deleted text stays neither in the file's free pages nor in a log beside it.
@@ -23,22 +24,11 @@ async function knownVersion(sql: Sql): Promise<number> {
   const [version, tables] = await sql.json<[number, number]>(
     'SELECT json_array(user_version, (SELECT count(*) FROM sqlite_schema)) FROM pragma_user_version',
   );
-  if (version > migrations.length) throw new UserError(strings.failure.newer, { kind: 'newer' });
+  if (version > DATABASE_VERSION) throw new UserError(strings.failure.newer, { kind: 'newer' });
   if (version < 1 && tables > 0) {
     throw new UserError(strings.failure.unreadable, { kind: 'unreadable' });
   }
   return version;
-}
-
-async function migrate(sql: Sql, from: number, onProgress: OnProgress): Promise<void> {
-  const steps = [...migrations.slice(from), deriveAll];
-  for (const [index, step] of steps.entries()) {
-    const report: OnProgress = fraction => onProgress((index + fraction) / steps.length);
-    report(0);
-    if (typeof step === 'function') await step(sql, report);
-    else for (const statement of step) await sql.run(statement);
-  }
-  await sql.run(`PRAGMA user_version = ${migrations.length}`);
 }
 
 /** Opens a journal's file. An older one is upgraded in one transaction, which reports progress. */
@@ -48,7 +38,9 @@ export async function openDatabase(name: string, onUpgrade: OnProgress): Promise
   try {
     const version = await knownVersion(sql);
     await Promise.all(SETTINGS.map(setting => sql.run(setting)));
-    if (version < migrations.length) {
+    if (version < DATABASE_VERSION) {
+      // With the rules that it needs, it would slow every start.
+      const { migrate } = await import('./migrations');
       const onProgress = version > 0 ? onUpgrade : () => undefined;
       await inTransaction(sql, () => migrate(sql, version, onProgress));
     }

@@ -389,3 +389,23 @@ test('A reply that outlives a sign-out reaches no journal', async () => {
   await expect(b.pull()).rejects.toThrow('no longer belongs');
   expect(await b.rows('SELECT * FROM records')).toEqual([]);
 });
+
+test('News that a push has overtaken undoes nothing', async () => {
+  let deliver;
+  const heard = new Promise(resolve => {
+    b.line.afterReply = () => {
+      b.line.afterReply = undefined;
+      resolve();
+      return new Promise(release => (deliver = release));
+    };
+  });
+  const hearing = b.listen();
+  await write(a, 'earlier', on(1));
+  await a.push();
+  await heard;
+  await write(b, 'later', on(2));
+  await b.push();
+  deliver();
+  await hearing;
+  expect(await textsOn(b)).toEqual(['Rome (conflict copy): earlier', 'Rome: later']);
+});

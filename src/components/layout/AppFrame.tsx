@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '../gestures/Swipe';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, palettes } from '../../shared/theme';
 import { KeyboardRoot } from './KeyboardArea';
@@ -12,7 +12,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <SchemeContext value={scheme}>
-      <GestureHandlerRootView style={[styles.page, { backgroundColor: palettes[scheme].paper }]}>
+      <GestureRoot style={[styles.page, { backgroundColor: palettes[scheme].paper }]}>
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider>
           <KeyboardRoot>
@@ -21,7 +21,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
             </View>
           </KeyboardRoot>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </SchemeContext>
   );
 }
