@@ -19,7 +19,7 @@ const OPTIONAL =
 const ASCII = /^[ -~\t\n]*$/;
 
 /** The smallest pieces that fold by themselves as they do within a text. */
-const CLUSTER = new RegExp(`${RAISED_RUN.source}|[^][\\p{M}\\u1160-\\u11ff\\uff9e\\uff9f]*`, 'gu');
+const CLUSTER = /[⁰¹²³⁴-⁾]+|[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 
 function foldLetters(text: string): string {
   if (ASCII.test(text)) return text.toLowerCase().replace(/`/g, "'").replace(/"/g, "''");
