@@ -40,8 +40,8 @@ test('pasted rows are checked, rearranged, imported and undone', async ({ app })
   await expect(app.text(/^Line 4: it has too many columns/)).toBeVisible();
 
   await flip(app, 'First row is a header');
-  await app.press('Title: es');
-  await app.choose('en');
+  await app.press('Title es');
+  await app.page.getByRole('radio', { name: /^en dog/ }).click();
   await expect(app.article).toHaveText('<b>');
   await expect(app.text('1 duplicate skipped.')).toBeVisible();
   await app.press(/^Change category/);

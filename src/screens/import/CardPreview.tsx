@@ -31,7 +31,7 @@ export function CardPreview({ name, entries }: { name: string; entries: Entry[] 
         </View>
       </View>
       <View style={styles.pager}>
-        <Text variant="small" tone="pencil" numberOfLines={1} style={styles.name}>
+        <Text variant="small" tone="pencil" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <IconButton
@@ -63,6 +63,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.rule,
   },
   back: { height: 120 },
-  pager: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flex: 1 },
+  pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  name: { flexGrow: 1, flexBasis: 100 },
 }));

@@ -6,7 +6,6 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/Text';
-import { strings } from '../../shared/strings';
 import { useLineStyles } from './lineStyles';
 
 interface Props<T> {
@@ -32,13 +31,9 @@ export function Choice<T>({
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable
-        label={strings.importing.choice(label, nameOf(value))}
-        onPress={() => setOpen(true)}
-        style={styles.line}
-      >
+      <Touchable label={null} onPress={() => setOpen(true)} style={styles.line}>
         <Text variant="label">{label}</Text>
-        <Text variant="small" numberOfLines={1} style={styles.value}>
+        <Text variant="small" numberOfLines={2} style={styles.value}>
           {nameOf(value)}
         </Text>
         <Icon glyph={ChevronDown} size={16} tone="pencil" />
@@ -49,8 +44,7 @@ export function Choice<T>({
             {options.map(option => (
               <Touchable
                 key={String(option)}
-                label={nameOf(option)}
-                accessibilityHint={hintOf?.(option)}
+                label={null}
                 choice={{ role: 'radio', chosen: option === value }}
                 onPress={() => {
                   setOpen(false);
@@ -63,7 +57,7 @@ export function Choice<T>({
                     {nameOf(option)}
                   </Text>
                   {Boolean(hintOf?.(option)) && (
-                    <Text variant="small" tone="pencil" numberOfLines={1}>
+                    <Text variant="small" tone="pencil" numberOfLines={2}>
                       {hintOf?.(option)}
                     </Text>
                   )}

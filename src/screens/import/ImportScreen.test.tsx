@@ -32,7 +32,7 @@ test('pasted rows can be split another way, and are kept on going back', async (
   await tap('Import');
   await type('Rows', 'a;b,c');
   await tap('Preview');
-  await tap('Separator: Semicolon');
+  await tap(/^Separator/);
   await tap('Comma', 'radio');
   await see('1 of 1');
   expect(page.html).toBe('<p>c</p>');

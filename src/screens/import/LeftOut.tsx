@@ -41,7 +41,7 @@ export function LeftOut({ review, list, layout }: Props): ReactNode {
       {unusable.slice(0, shown).map(({ line, cause, text }) => (
         <View key={line}>
           <Text variant="small">{words.line(line, cause)}</Text>
-          <Text variant="small" tone="pencil" numberOfLines={1}>
+          <Text variant="small" tone="pencil" numberOfLines={2}>
             {text}
           </Text>
         </View>

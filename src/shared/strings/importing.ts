@@ -37,7 +37,6 @@ export const importing = {
   column: (place: number): string => `Column ${place}`,
   separator: 'Separator',
   separatorName: (separator: string): string => SEPARATOR_NAMES[separator] ?? separator,
-  choice: (label: string, value: string): string => `${label}: ${value}`,
   header: 'First row is a header',
   decks: 'Decks become categories',
   bothWays: 'Both ways',
