@@ -20,6 +20,7 @@ export type FailureKind =
   | 'accountDeleted'
   /** The server has lost commits that this device knows of. */
   | 'historyLost'
+  | 'accountFull'
   | 'unexpected';
 
 /** An error whose message is written for the learner and is shown as it is. */

@@ -13,12 +13,13 @@ const GZIP_FROM = 16_000;
 const words = strings.account;
 
 /** Any other refusal is shown in the server's own words. */
-const REFUSALS: Partial<Record<ErrorCode, [FailureKind, string]>> = {
+const REFUSALS: Partial<Record<ErrorCode, [FailureKind, string?]>> = {
   wrongCredentials: ['wrongCredentials', words.wrongCredentials],
   emailTaken: ['emailTaken', words.emailTaken],
   resetLinkInvalid: ['resetLinkInvalid', words.resetLinkInvalid],
   unauthorized: ['sessionExpired', words.sessionExpired],
   accountDeleted: ['accountDeleted', words.accountDeleted],
+  accountFull: ['accountFull'],
   historyLost: ['historyLost', words.unavailable],
 };
 
@@ -77,7 +78,7 @@ async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<A
 function refusal({ status, data }: AxiosResponse): UserError {
   if (status >= 500) return new UserError(words.unavailable, { kind: 'unavailable' });
   if (!v.is(errorReply, data)) return new ForeignReply();
-  const [kind, message] = REFUSALS[data.code as ErrorCode] ?? ['refused', data.message];
+  const [kind, message = data.message] = REFUSALS[data.code as ErrorCode] ?? ['refused'];
   return new UserError(message, { kind });
 }
 

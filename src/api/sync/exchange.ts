@@ -5,7 +5,7 @@ import {
   type PullReply,
   type PushReply,
 } from '../../models/protocol/sync';
-import { UserError } from '../../shared/errors';
+import { isFailure, UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
 import type { Sql } from '../database/sql';
 import { owner, reminderChoice } from '../journal/device';
@@ -113,14 +113,19 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
    * One pass over the outbox, which says whether any record has to go again. While a page travels,
    * the reply to the one before is stored and the one after is read.
    */
-  async function pushRound(onSent: (count: number) => void): Promise<boolean> {
-    let [from, page] = await read(sql => Promise.all([getCursor(sql), nextPage(sql, 0)]));
+  async function pushRound(
+    onSent: (count: number) => void,
+    onlyDeletes: boolean,
+  ): Promise<boolean> {
+    let [from, page] = await read(sql =>
+      Promise.all([getCursor(sql), nextPage(sql, 0, onlyDeletes)]),
+    );
     let storing: Promise<void> | undefined;
     let goesAgain = false;
     try {
       while (page) {
         const { changes, lastKey, sent } = page;
-        const following = started(read(sql => nextPage(sql, lastKey)));
+        const following = started(read(sql => nextPage(sql, lastKey, onlyDeletes)));
         const reply = await remote.push(
           `{"seen":${JSON.stringify(from.seen)},"changes":${changes}}`,
         );
@@ -155,14 +160,23 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
     const onSent = (count: number): void => {
       if ((sent += count) < total) onProgress?.(sent / total);
     };
-    for (let round = 0; total > 0 && round < MAX_ROUNDS && (await pushRound(onSent)); round++);
+    const send = async (onlyDeletes: boolean): Promise<void> => {
+      for (let round = 0; round < MAX_ROUNDS && (await pushRound(onSent, onlyDeletes)); round++);
+    };
     await pushReminder();
+    if (total === 0) return;
+    await send(false).catch(async (error: unknown) => {
+      if (!isFailure(error, 'accountFull')) throw error;
+      // A full account still takes deletes by themselves, which may make room for the rest.
+      await send(true);
+      await send(false);
+    });
   }
 
   /** Runs a step in its turn. If the server has lost history, it is filled again from here. */
   function inTurn(step: () => Promise<void>, onProgress?: OnProgress): Promise<void> {
     const turn = lastTurn.then(step).catch(async (error: unknown) => {
-      if (!(error instanceof UserError && error.kind === 'historyLost')) throw error;
+      if (!isFailure(error, 'historyLost')) throw error;
       generation++;
       await write(forgetServer);
       await pullAll(await read(getCursor), onProgress);

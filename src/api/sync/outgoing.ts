@@ -17,10 +17,15 @@ export interface Page {
 }
 
 /** The next waiting records after the key `after`, or null if there are none. */
-export async function nextPage(sql: Sql, after: number): Promise<Page | null> {
+export async function nextPage(
+  sql: Sql,
+  after: number,
+  onlyDeletes: boolean,
+): Promise<Page | null> {
   const keys = oneStepOf(
     `SELECT key, octet_length(json) AS size FROM outbox CROSS JOIN records USING (key)
-     WHERE key > ? AND (kind, id) NOT IN (SELECT kind, id FROM setAside) ORDER BY key`,
+     WHERE key > ? AND (kind, id) NOT IN (SELECT kind, id FROM setAside)
+       ${onlyDeletes ? `AND json ->> 'deletedAt' IS NOT NULL` : ''} ORDER BY key`,
     PAGE,
   );
   const rows = await sql.json<[...Sent, base: string | null][]>(

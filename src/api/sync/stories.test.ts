@@ -409,3 +409,24 @@ test('News that a push has overtaken undoes nothing', async () => {
   await hearing;
   expect(await textsOn(b)).toEqual(['Rome (conflict copy): earlier', 'Rome: later']);
 });
+
+test('A full account says so, and deleting makes room', async () => {
+  const small = await startServer({ limits: { accountRecords: 2 } });
+  try {
+    const device = await signedIn(small, await small.register());
+    const [first] = [await device.save({ title: 'One' }), await device.save({ title: 'Two' })];
+    await device.sync();
+    await device.save({ title: 'Three' });
+    await expect(device.push()).rejects.toMatchObject({ kind: 'accountFull' });
+    const fourth = await device.save({ title: 'Four' });
+    await device.change(deleteNotions, [first]);
+    await expect(device.push()).rejects.toThrow('full');
+    expect(await device.waiting()).toBe(2);
+
+    await device.change(deleteNotions, [fourth]);
+    await device.push();
+    expect(await device.waiting()).toBe(0);
+  } finally {
+    await small.dispose();
+  }
+});
