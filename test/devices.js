@@ -1,43 +1,28 @@
 // Real journals that sync with a real server, for tests of several devices.
-import { Agent } from 'node:http';
+import './standIns/networking';
+import { createClient } from '../src/api/server/client';
 import { adoptJournal, countWaiting } from '../src/api/sync/state';
 import { createExchange } from '../src/api/sync/exchange';
 import { UserError } from '../src/shared/errors';
 import { newDevice } from './journal';
-import { PASSWORD } from './server.mjs';
 
-const agent = new Agent({ keepAlive: true });
-afterAll(() => agent.destroy());
-
-/** The protocol over plain HTTP. `line.afterReply` runs once the server has acted, and may throw. */
-function remoteFor(server, session, line) {
-  async function call(method, path, body) {
-    const reply = await server.request(method, path, { body, token: session.accessToken, agent });
-    if (reply.body.code === 'unauthorized') {
-      const body = { email: session.user.email, password: PASSWORD };
-      session = (await server.request('POST', '/auth/login', { body })).body;
-    }
-    if (reply.body.code === 'unauthorized' && session.accessToken) return call(method, path, body);
-    if (reply.status >= 300) throw new UserError(reply.body.message, { kind: reply.body.code });
-    await line.afterReply?.(method, reply.body);
-    return reply.body;
-  }
-  return {
-    push: body => call('POST', '/sync/push', body),
-    pull(query) {
-      const given = Object.entries(query).filter(([, value]) => value !== undefined);
-      return call('GET', `/sync/pull?${new URLSearchParams(given)}`);
-    },
-    saveReminder: reminderTime => call('PATCH', '/me', { reminderTime }),
+/** The app's own client. `line.afterReply` runs once the server has acted, and may throw. */
+function remoteFor(account, session, line) {
+  const client = createClient(account, { load: async () => session, save: async () => {} });
+  const tapped = name => async request => {
+    const reply = await client[name](request);
+    await line.afterReply?.(reply);
+    return reply;
   };
+  return { ...client, push: tapped('push'), pull: tapped('pull') };
 }
 
 /** Signs a device in, or a new one. It is offline except during `sync`, `push`, `pull` and `listen`. */
 export async function signedIn(server, session, device = newDevice()) {
-  const { id, email } = session.user;
-  await device.change(adoptJournal, { id, email, server: server.origin });
+  const account = { id: session.user.id, email: session.user.email, server: server.origin };
+  await device.change(adoptJournal, account);
   const line = {};
-  const exchange = createExchange(device.journal, remoteFor(server, session, line), id);
+  const exchange = createExchange(device.journal, remoteFor(account, session, line), account.id);
   return {
     ...device,
     ...exchange,

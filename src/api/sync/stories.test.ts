@@ -4,7 +4,7 @@ import { plusDays } from '../../../test/arbitraries';
 import { signedIn, stateOf, syncAll } from '../../../test/devices';
 import { newDevice } from '../../../test/journal';
 import { category, NOW, notion, quizOn, TODAY } from '../../../test/records.mjs';
-import { DAY, startServer } from '../../../test/server.mjs';
+import { DAY, PASSWORD, startServer } from '../../../test/server.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { deleteCategory, saveCategory } from '../actions/categories';
 import { keepDraft } from '../actions/drafts';
@@ -25,9 +25,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.dispose());
 
+async function signIn(device) {
+  const body = { email: session.user.email, password: PASSWORD };
+  return signedIn(server, (await server.request('POST', '/auth/login', { body })).body, device);
+}
+
 beforeEach(async () => {
   session = await server.register();
-  [a, b] = [await signedIn(server, session), await signedIn(server, session)];
+  [a, b] = [await signIn(), await signIn()];
   rome = await a.save({ title: 'Rome', bodyHtml: 'first' });
   await syncAll(a, b);
 });
@@ -48,7 +53,7 @@ async function review(device, result, at) {
 /** After syncing, every device is the same, and has exactly these texts. */
 async function expectEverywhere(texts, devices = [a, b]) {
   await syncAll(...devices);
-  const all = [...devices, await signedIn(server, session)];
+  const all = [...devices, await signIn()];
   await all.at(-1).pull();
   for (const device of all) {
     expect(await textsOn(device)).toEqual(texts.toSorted());
@@ -204,13 +209,13 @@ test('A is away for 60 days, and B deleted a notion 40 days ago', async () => {
   await server.advanceClock(40 * DAY);
 
   const purged = [];
-  a.line.afterReply = (_, { batches = [] }) =>
+  a.line.afterReply = ({ batches = [] }) =>
     purged.push(...batches.flatMap(each => each.purged ?? []));
   await expectEverywhere(['Unsent: ', 'Edited: unsent']);
   expect(purged).toContain(rome);
 
   // A device that never had the tombstones can still restore what they deleted.
-  const c = await signedIn(server, session);
+  const c = await signIn();
   await c.sync();
   await c.restoreFile({ ...file, notions: file.notions.filter(({ id }) => id === rome) });
   await expectEverywhere(['Unsent: ', 'Edited: unsent', 'Rome: first'], [c, a, b]);
@@ -230,7 +235,7 @@ test.each([
 
   const restoring = await deviceFor();
   await restoring.restoreFile(file);
-  await expectEverywhere(['Rome: first'], [await signedIn(server, session, restoring), a, b]);
+  await expectEverywhere(['Rome: first'], [await signIn(restoring), a, b]);
   expect(await b.listAll()).toMatchObject([{ categoryId: history }]);
   expect(await b.cardsOf(rome)).toMatchObject([{ box: 2 }]);
 });
@@ -269,7 +274,7 @@ test('A phone is restored from an old system backup', async () => {
   await write(a, 'third');
   await a.change(deleteNotions, [troy]);
   await a.sync();
-  await expectEverywhere(['Rome: third'], [await signedIn(server, session, old), b]);
+  await expectEverywhere(['Rome: third'], [await signIn(old), b]);
 });
 
 describe('Either side is killed in the middle of a first sync', () => {
@@ -297,7 +302,7 @@ describe('Either side is killed in the middle of a first sync', () => {
     const stop = b.journal.onChange(() => void (killed ??= copyOf(b)));
     await b.pull();
     stop();
-    const resumed = await signedIn(server, session, killed);
+    const resumed = await signIn(killed);
     expect(await count(resumed)).toBeLessThan(41);
     await syncAll(resumed);
     expect([await count(resumed), await stateOf(resumed)]).toEqual([41, await stateOf(a)]);
