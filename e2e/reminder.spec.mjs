@@ -62,3 +62,9 @@ test('without permission Settings says so, until it is given', async ({ app, pag
   await page.reload();
   await expect(page.getByLabel('Time')).toHaveValue('20:00');
 });
+
+test('the app goes on while the browser’s question stays unanswered', async ({ app, page }) => {
+  await page.addInitScript(() => (Notification.requestPermission = () => new Promise(() => {})));
+  await turnOn(app);
+  await expect(page.getByLabel('Time')).toHaveValue('20:00');
+});

@@ -1,7 +1,7 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Time } from '../../shared/times';
 import { reminderChoice } from '../journal/device';
 import { notifier } from '../reminder/notifier';
-import { refreshReminders } from '../reminder/refresh';
 import type { Permission } from '../reminder/types';
 import { journalApi, using, writing, type Services } from '../store';
 
@@ -15,24 +15,17 @@ const getSetting = async ({ journal }: Services): Promise<ReminderSetting> => ({
   permission: await notifier.permission(),
 });
 
-async function allowNotifications({ journal }: Services): Promise<void> {
-  await notifier.askPermission();
-  await refreshReminders(journal);
-}
+/** The action that has the permission read again. */
+export const recheckPermission = (): UnknownAction => journalApi.util.invalidateTags(['reminder']);
 
-export const { useReminderQuery, useChooseReminderMutation, useAllowNotificationsMutation } =
-  journalApi.injectEndpoints({
-    endpoints: build => ({
-      reminder: build.query<ReminderSetting, void>({
-        queryFn: using(getSetting),
-        providesTags: ['reminder'],
-      }),
-      chooseReminder: build.mutation<void, Time | null>({
-        queryFn: writing((tx, time) => reminderChoice.set(tx, { time, isUnsent: true })),
-      }),
-      allowNotifications: build.mutation<void, void>({
-        queryFn: using(allowNotifications),
-        invalidatesTags: ['reminder'],
-      }),
+export const { useReminderQuery, useChooseReminderMutation } = journalApi.injectEndpoints({
+  endpoints: build => ({
+    reminder: build.query<ReminderSetting, void>({
+      queryFn: using(getSetting),
+      providesTags: ['reminder'],
     }),
-  });
+    chooseReminder: build.mutation<void, Time | null>({
+      queryFn: writing((tx, time) => reminderChoice.set(tx, { time, isUnsent: true })),
+    }),
+  }),
+});

@@ -19,3 +19,9 @@ export function refreshReminders(journal: Journal): Promise<void> {
   lastRefresh = refresh.catch(() => undefined);
   return refresh;
 }
+
+/** Not an endpoint: the cache refetches nothing while one is pending, and a prompt can stay open. */
+export async function allowReminders(journal: Journal): Promise<void> {
+  await notifier.askPermission();
+  await refreshReminders(journal);
+}

@@ -17,7 +17,7 @@ test('the next review follows the chosen schedule, and the strength is the same 
   const days = ['2027-02-01', '2027-02-03', '2027-02-14', '2027-03-08'];
   await seed({ notions: [pi], quizzes: days.map(day => quizOn(day, [pi, 'knew'])) });
   await open(/^Pi/);
-  await see('Solid, about 99% likely to recall');
+  await see(/^Solid, about 99% likely to recall/);
   await see('Next review in 14 days');
 
   await tap('Back');
@@ -26,14 +26,14 @@ test('the next review follows the chosen schedule, and the strength is the same 
   await tap('Notions', 'tab');
   await tap(/^Pi/);
   await see(/^Next review in \d{3} days$/);
-  await see('Solid, about 99% likely to recall');
+  await see(/^Solid, about 99% likely to recall/);
 });
 
 test('a card forgotten today is not called nearly sure', async () => {
   const pi = notion('Pi');
   await seed({ notions: [pi], quizzes: [quizOn(TODAY, [pi, 'forgot'])] });
   await open(/^Pi/);
-  await see('Fading, forgotten last time');
+  await see(/^Fading, forgotten last time/);
   await see('Next review tomorrow');
 });
 
@@ -41,7 +41,7 @@ test('a stopped card goes back into quizzes', async () => {
   const notionId = await save({ title: 'Pi' });
   await change(stopCard, { notionId, part: 'whole', isStopped: true });
   await open(/^Pi/);
-  await see('Not in quizzes');
+  await see(/^Not in quizzes/);
   await tap('Quiz this again');
   await see('Next review today');
   expect(stored('notions')[0].stopped).toEqual([]);
@@ -53,7 +53,7 @@ test('hidden parts are listed by their text, each with a switch', async () => {
   const notionId = await save({ title: 'Parts', bodyHtml });
   await change(stopCard, { notionId, part: 'bbbbbbbb', isStopped: true });
   await open(/^Parts/);
-  await tap(/^Strength: .*1 new, 1 stopped/);
+  await tap(/^Estimated: 1 new, 1 stopped/);
   await tap('a/b', 'switch');
   await tap('Rome', 'switch');
   expect(stored('notions')[0].stopped).toEqual(['aaaaaaaa']);

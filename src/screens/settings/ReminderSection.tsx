@@ -1,10 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
 import {
-  useAllowNotificationsMutation,
+  recheckPermission,
   useChooseReminderMutation,
   useReminderQuery,
 } from '../../api/endpoints/reminder';
+import { toFailure } from '../../api/failure';
 import { notifier } from '../../api/reminder/notifier';
+import { allowReminders } from '../../api/reminder/refresh';
+import { useServices } from '../../api/ServicesProvider';
 import { Switch } from '../../components/controls/Switch';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';
@@ -16,11 +20,15 @@ import { TimePicker } from './reminder/TimePicker';
 const words = strings.reminder;
 
 export function ReminderSection(): ReactNode {
-  const { data: { time, permission } = {}, error, refetch } = useReminderQuery();
+  const { data: { time, permission } = {}, error } = useReminderQuery();
   const [choose, choosing] = useChooseReminderMutation();
-  const [allow, allowing] = useAllowNotificationsMutation();
+  const { journal } = useServices();
+  const dispatch = useDispatch();
+  const recheck = useCallback(() => dispatch(recheckPermission()), [dispatch]);
 
-  useEffect(() => notifier.onReturn(refetch), [refetch]);
+  useEffect(() => notifier.onReturn(recheck), [recheck]);
+
+  const allow = (): void => void allowReminders(journal).catch(toFailure).then(recheck);
 
   function turn(on: boolean): void {
     choose(on ? DEFAULT_REMINDER_TIME : null);
@@ -32,9 +40,9 @@ export function ReminderSection(): ReactNode {
       <Switch label={words.daily} hint={words.hint} value={Boolean(time)} onChange={turn} />
       {time && <TimePicker value={time} onChange={choose} />}
       {time && permission && permission !== 'granted' && (
-        <NotificationsOff permission={permission} onAllow={() => allow()} />
+        <NotificationsOff permission={permission} onAllow={allow} />
       )}
-      <Notice message={(choosing.error ?? allowing.error ?? error)?.message} />
+      <Notice message={(choosing.error ?? error)?.message} />
     </Section>
   );
 }

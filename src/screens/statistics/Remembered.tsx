@@ -8,10 +8,13 @@ import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
 import { STANDINGS, type CategoryMemory } from '../../models/cards/strength';
+import { textScale } from '../../shared/fonts';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 
 const words = strings.memory;
+
+const NAME_WIDTH = 150;
 
 function CategoryLines({
   category: { name, color, cards },
@@ -23,7 +26,7 @@ function CategoryLines({
   return (
     <>
       <View style={styles.line}>
-        <View style={[styles.pair, styles.name]}>
+        <View style={[styles.pair, styles.name, { flexBasis: NAME_WIDTH * textScale() }]}>
           <ColorDot color={color} />
           <Text variant="label" style={styles.name}>
             {name}

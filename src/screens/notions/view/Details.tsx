@@ -53,6 +53,12 @@ export function Details({ notion }: { notion: StoredNotion }): ReactNode {
 const styles = StyleSheet.create({
   history: { marginTop: space.s },
   // As high as the picker, which appears only once the categories are read.
-  filing: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: TOUCH_TARGET },
-  category: { flex: 1 },
+  filing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+    minHeight: TOUCH_TARGET,
+  },
+  category: { flexGrow: 1, flexShrink: 1 },
 });

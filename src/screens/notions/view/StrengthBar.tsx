@@ -39,19 +39,19 @@ export function StrengthBar({ notion }: { notion: StoredNotion }): ReactNode {
       <Notice message={(resuming.error ?? error)?.message} />
       <View style={styles.row}>
         <Touchable
-          label={`${strings.memory.strength}: ${strength}. ${review}`}
+          label={isRead ? null : strings.memory.strength}
+          accessibilityHint={strings.memory.strength}
           disabled={!isRead}
           onPress={() => setOpen(true)}
           style={[styles.row, styles.fill]}
         >
-          <View style={styles.fill}>
-            <Text variant="small" numberOfLines={1}>
-              {strength}
-            </Text>
-            <Text variant="small" tone="pencil" numberOfLines={1}>
+          <Text variant="small" numberOfLines={2} style={styles.fill}>
+            {strength}
+            {'\n'}
+            <Text variant="small" tone="pencil">
               {review}
             </Text>
-          </View>
+          </Text>
           {isRead && !resumable && <Icon glyph={ChevronUp} size={18} tone="pencil" />}
         </Touchable>
         {resumable && (
