@@ -181,3 +181,56 @@ test('a row that is moved keeps its card, and a copy of it is a new one', async 
   expect(moved).toBe('aaaaaaaa');
   expect(copy).not.toBe(moved);
 });
+
+test.describe('as a card', () => {
+  const bodyHtml = [
+    `<p>${hidden('aaaaaaaa', 'O')} and ${hidden('bbbbbbbb', `a <b>much</b> longer ${inlineMath('x')}`)}</p>`,
+    blockMath('secret').replace('">', '" data-hidden="cccccccc">'),
+    '<p>Filler</p>'.repeat(40),
+    tableOf([[...Array(5).fill('Electroencephalography'), hidden('dddddddd', 'Far')]]),
+  ].join('');
+
+  /** Shows a card in a notion's view, as the quiz would. */
+  const ask = (page, asked) =>
+    page
+      .locator('iframe')
+      .evaluate((frame, message) => frame.contentWindow.postMessage(JSON.stringify(message), '*'), {
+        type: 'show',
+        html: bodyHtml,
+        editable: false,
+        asked,
+      });
+
+  test.beforeEach(async ({ app }) => {
+    await app.seed({ notions: [notion('Facts', { bodyHtml })] });
+    await app.openNotion('Facts');
+    await expect(app.article).toContainText('longer');
+  });
+
+  test('covers are alike and hold nothing, and only the answer is uncovered', async ({
+    app,
+    page,
+  }) => {
+    const covers = app.article.getByRole('img');
+    await ask(page, { part: 'aaaaaaaa', revealed: false });
+    await expect(covers).toHaveText(['?', '', '', '']);
+    await expect(covers.first()).toHaveAccessibleName('The part to recall');
+    const widths = await covers.evaluateAll(all => all.map(cover => cover.offsetWidth));
+    expect(new Set(widths.slice(0, 3)).size).toBe(1);
+    expect(await app.article.innerHTML()).not.toMatch(/longer|katex|secret|Far/);
+
+    await ask(page, { part: 'dddddddd', revealed: true });
+    await expect(covers).toHaveCount(3);
+    await expect(app.article.getByText('Far')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('keys reach the app while the page has the focus', async ({ app, page }) => {
+    await page.evaluate(() => {
+      window.keys = [];
+      addEventListener('keydown', ({ key }) => window.keys.push(key));
+    });
+    await app.article.getByText('Filler').first().click();
+    await page.keyboard.type(' 2');
+    await expect.poll(() => page.evaluate(() => window.keys)).toEqual([' ', '2']);
+  });
+});

@@ -109,13 +109,13 @@ test('signs go in at the cursor, and wrap what is selected', async ({ app, page 
   await app.startNotion('Signs');
   await app.press('Math');
   await expect(app.field('LaTeX')).toBeFocused();
-  await app.press('Root', 'Pi');
+  await app.press(/^Root/, /^Pi/);
   await page.keyboard.type('r');
-  await app.press('Power');
+  await app.press(/^Power/);
   await page.keyboard.type('2');
   await expect(app.field('LaTeX')).toHaveValue('\\sqrt{\\pi r^{2}}');
   await page.keyboard.press('Control+a');
-  await app.press('Fraction');
+  await app.press(/^Fraction/);
   await page.keyboard.type('3');
   await expect(app.body.locator('annotation')).toHaveText('\\frac{\\sqrt{\\pi r^{2}}}{3}');
 });

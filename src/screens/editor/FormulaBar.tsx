@@ -53,7 +53,7 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
         {SIGNS.map(sign => (
           <Touchable
             key={sign.name}
-            label={strings.editor.signs[sign.name]}
+            label={`${strings.editor.signs[sign.name]}, ${sign.face}`}
             onPress={() => insert(sign)}
             style={styles.sign}
           >

@@ -51,7 +51,7 @@ test('a command gives the editor the keyboard, but a formula being typed keeps i
   await tap('Edit');
   await tap('Math');
   await act(() => page.send({ type: 'formula', formula: { latex: '', block: false } }));
-  await tap('Fraction');
+  await tap(/^Fraction/);
   expect(page.received.at(-1).formula.latex).toBe('\\frac{}{}');
   expect(page.focused).toBe(false);
 

@@ -9,8 +9,14 @@ import { scopesAt } from './scopes';
 const isHidden = (doc: Node, spans: Span[]): boolean =>
   spans.every(span => runsIn(doc, span).every(run => run.part));
 
+/** The choices are worked out at each keystroke, so a long list is judged by its start. */
+const SPANS_SAMPLED = 100;
+
 export const hideChoices = (state: EditorState): HideChoice[] =>
-  Array.from(scopesAt(state), ([scope, spans]) => ({ scope, hidden: isHidden(state.doc, spans) }));
+  Array.from(scopesAt(state, SPANS_SAMPLED), ([scope, spans]) => ({
+    scope,
+    hidden: isHidden(state.doc, spans),
+  }));
 
 /** Makes a card of each span in the scope or, if all are hidden already, shows them again. */
 export function toggleHidden({ state, view }: Editor, scope: HideScope): void {

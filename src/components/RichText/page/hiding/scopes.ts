@@ -102,14 +102,14 @@ function widerScopes($cursor: ResolvedPos): Scopes {
   };
 }
 
-/** The scopes that hold something, narrowest first. */
-export function scopesAt({ doc, selection }: EditorState): Map<HideScope, Span[]> {
+/** The scopes that hold something, narrowest first. Only `most` spans of each are worked out. */
+export function scopesAt({ doc, selection }: EditorState, most = Infinity): Map<HideScope, Span[]> {
   const scopes: Scopes = selection.empty
     ? { here: here(selection.$from), ...widerScopes(selection.$from) }
     : { here: selection.ranges.map(({ $from, $to }) => ({ from: $from.pos, to: $to.pos })) };
   const found = new Map<HideScope, Span[]>();
   for (const [scope, spans] of Object.entries(scopes) as [HideScope, Span[]][]) {
-    const filled = spans.flatMap(span => trimmed(doc, span));
+    const filled = spans.slice(0, most).flatMap(span => trimmed(doc, span));
     if (filled.length > 0) found.set(scope, filled);
   }
   // In a cell or an item of one word, the word is no choice of its own.
