@@ -10,7 +10,7 @@ test('stored HTML runs no script, loads nothing and leads nowhere', async ({
   const bodyHtml = `<meta http-equiv="refresh" content="0;url=${trap}"><link rel="stylesheet" href="${trap}">
     <script>fetch('${trap}')</script><img src="${trap}" onerror="location='${trap}'">
     <iframe src="${trap}"></iframe><svg onload="fetch('${trap}')"></svg>
-    <p style="background:url(${trap})" onclick="location='${trap}'"><a href="${trap}">Tap here</a></p>
+    <p style="background:url(${trap})" onclick="location='${trap}'"><a href="javascript:fetch('${trap}')">Tap here</a></p>
     <span data-type="inline-math" data-latex="\\href{${trap}}{x}\\includegraphics{${trap}}"></span>`;
   const requests = [];
   page.on('request', request => requests.push(request.url()));
@@ -26,6 +26,26 @@ test('stored HTML runs no script, loads nothing and leads nowhere', async ({
     app.article.evaluate((_, url) => fetch(url, { mode: 'no-cors' }), `${origin}/icon.svg`),
   ).rejects.toThrow();
   expect(requests).not.toContain(trap);
+});
+
+test('a link opens outside the app from a view, and not from the editor', async ({
+  app,
+  context,
+  origin,
+}) => {
+  const address = `${origin}/icon.svg`;
+  const bodyHtml = `<p>See <a href="${address}">the manual</a></p>`;
+  await app.seed({ notions: [notion('Linked', { bodyHtml })] });
+  await app.openNotion('Linked');
+  const opened = context.waitForEvent('page');
+  await app.article.getByRole('link').click();
+  await expect(await opened).toHaveURL(address);
+
+  await app.press('Edit');
+  await app.body.getByText('the manual').click();
+  await app.save();
+  await expect(app.article).toHaveText('See the manual');
+  expect(context.pages()).toHaveLength(2);
 });
 
 test('each paragraph has its own direction', async ({ app }) => {

@@ -1,12 +1,11 @@
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { linkAddress } from '../../models/body/links';
 import { strings } from '../../shared/strings';
 import { useToast } from '../feedback/Toast';
 import { Frame } from './frame/Frame';
 import type { Asked, FromPage, Ground, PageDocument } from './protocol';
 import { usePage } from './usePage';
-
-const OPENS_OUTSIDE = /^(https?|mailto):/i;
 
 export interface RichTextViewProps {
   html: string;
@@ -40,7 +39,7 @@ export function RichTextView({
   function receive(message: FromPage): void {
     if (message.type === 'ready') load(document);
     if (message.type === 'tap') onTap?.();
-    if (message.type === 'link' && OPENS_OUTSIDE.test(message.url)) {
+    if (message.type === 'link' && linkAddress(message.url)) {
       Linking.openURL(message.url).catch(() => toast(strings.editor.linkNotOpened));
     }
   }
