@@ -1,7 +1,8 @@
 import type { CardId } from './cards/parts';
+import { chosenCategories } from './category';
 import { WHOLE, type QuizAnswer, type QuizSession } from './records';
 
-export const QUIZ_SIZES = [5, 10, 20] as const;
+export const QUIZ_SIZES = [5, 10, 20, 'allDue'] as const;
 
 /** The most cards in one quiz. What else is due follows with Continue. */
 export const MAX_DECK = 1000;
@@ -17,17 +18,43 @@ export interface QuizSetup {
   size: number | 'allDue';
 }
 
+/** What Quiz setup offers. */
+export interface ChosenSetup extends QuizSetup {
+  source: QuizMode;
+  size: (typeof QUIZ_SIZES)[number];
+}
+
+export const FIRST_SETUP: ChosenSetup = { categoryIds: [], source: 'due', size: 10 };
+
+export const EVERYTHING_DUE: QuizSetup = { categoryIds: [], source: 'due', size: 'allDue' };
+
+/** Numbers of cards, by the id of their category. Categories with none are absent. */
+export type CardCounts = Record<string, number>;
+
+export const cardsIn = (counts: CardCounts, categoryIds: string[] = []): number =>
+  chosenCategories(
+    Object.entries(counts).map(([id, count]) => ({ id, count })),
+    categoryIds,
+  ).reduce((sum, { count }) => sum + count, 0);
+
 /** Where a quiz stands. The score counts every answer, also for a notion deleted since. */
-export interface Quiz extends Pick<QuizSession, 'id' | 'categoryIds' | 'mode' | 'retryOf'> {
+export interface Quiz extends Pick<QuizSession, 'id' | 'categoryIds' | 'retryOf' | 'status'> {
   knew: number;
   forgot: number;
   /** Cards that have no answer and can still be asked. */
   notAsked: number;
   /** The card to ask. Null at the end, and for any quiz but the last one started on this device. */
   next: CardId | null;
-  /** The answer that Undo takes back. */
+  /** The answer that Undo takes back, unless there is a `lastStopped`. */
   lastAnswer: QuizAnswer | null;
+  /** The card that Undo puts back: it was stopped after the last answer. */
+  lastStopped: CardId | null;
 }
+
+export const answeredIn = ({ knew, forgot }: Quiz): number => knew + forgot;
+
+export const canUndo = ({ lastAnswer, lastStopped }: Quiz): boolean =>
+  lastAnswer !== null || lastStopped !== null;
 
 export const deckOf = ({ notionIds, parts }: QuizSession): CardId[] =>
   notionIds.map((notionId, at) => ({ notionId, part: parts[at] ?? WHOLE }));

@@ -2,15 +2,16 @@ import { cardKey, type CardId } from '../../models/cards/parts';
 import { logOf } from '../../models/cards/replay';
 import { tombstoneOf } from '../../models/changes/deletion';
 import { endedQuiz, newAnswer, newQuiz } from '../../models/changes/quizzes';
-import type { AnswerResult, QuizSetup } from '../../models/quiz';
+import { cardsIn, type AnswerResult, type QuizSetup } from '../../models/quiz';
 import type { QuizSession } from '../../models/records';
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
 import { applyEdits, applyOwn } from '../journal/apply';
 import { answersWith, getRecord } from '../journal/records';
 import type { Transaction } from '../journal/transaction';
-import { buildDeck } from '../queries/decks';
+import { buildDeck, countDue } from '../queries/decks';
 import { forgottenCards, getQuiz, lastQuizId } from '../queries/quizzes';
+import { stopCard } from './notions';
 
 async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'): Promise<void> {
   const yields = (quiz: QuizSession): boolean =>
@@ -18,6 +19,16 @@ async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'
   await applyEdits(tx, 'quizSessions', [id], quiz =>
     quiz && yields(quiz) ? endedQuiz(quiz, status, tx) : undefined,
   );
+}
+
+async function finishIfDone(tx: Transaction, id: string): Promise<void> {
+  if ((await getQuiz(tx.sql, id))?.notAsked === 0) await end(tx, id, 'finished');
+}
+
+async function sessionOf(tx: Transaction, id: string): Promise<QuizSession> {
+  const quiz = await getRecord(tx.sql, 'quizSessions', id);
+  if (!quiz) throw new UserError(strings.quiz.missing);
+  return quiz;
 }
 
 /** Ends this device's quiz. Its answers stay, and it can be resumed until another starts. */
@@ -31,7 +42,7 @@ async function begin(
   origin: Pick<QuizSession, 'categoryIds' | 'mode' | 'retryOf'>,
   deck: CardId[],
 ): Promise<string> {
-  if (deck.length === 0) throw new UserError(strings.quiz.empty);
+  if (deck.length === 0) throw new UserError(strings.quiz.nothingToAsk);
   await abandonQuiz(tx);
   const quiz = newQuiz(origin, deck, tx);
   await applyOwn(tx, 'quizSessions', [quiz]);
@@ -46,10 +57,17 @@ export async function startQuiz(tx: Transaction, setup: QuizSetup): Promise<stri
 }
 
 export async function retryForgotten(tx: Transaction, id: string): Promise<string> {
-  const quiz = await getRecord(tx.sql, 'quizSessions', id);
-  if (!quiz) throw new UserError(strings.quiz.missing);
+  const quiz = await sessionOf(tx, id);
   const origin = { categoryIds: quiz.categoryIds, mode: quiz.mode, retryOf: id };
   return begin(tx, origin, await forgottenCards(tx.sql, id));
+}
+
+/** Starts a quiz of what is still due, with the categories and size of the one that led here. */
+export async function continueQuiz(tx: Transaction, id: string): Promise<string> {
+  const { categoryIds, retryOf, size } = await sessionOf(tx, id);
+  if (retryOf !== null) return continueQuiz(tx, retryOf);
+  const due = cardsIn(await countDue(tx.sql, tx.today), categoryIds);
+  return startQuiz(tx, { categoryIds, source: 'due', size: Math.min(size, due) });
 }
 
 /** Logs an answer, unless the quiz has one for that card. The last card finishes the quiz. */
@@ -62,7 +80,15 @@ export async function answerCard(
   if (log.some(other => other.sessionId === sessionId && cardKey(other) === cardKey(answer)))
     return;
   await applyOwn(tx, 'quizAnswers', [newAnswer(answer, log.at(-1), tx)]);
-  if ((await getQuiz(tx.sql, sessionId))?.notAsked === 0) await end(tx, sessionId, 'finished');
+  await finishIfDone(tx, sessionId);
+}
+
+export async function stopCardInQuiz(
+  tx: Transaction,
+  { sessionId, ...card }: CardId & { sessionId: string },
+): Promise<void> {
+  await stopCard(tx, { ...card, isStopped: true });
+  await finishIfDone(tx, sessionId);
 }
 
 /** The card's schedule is a replay, so without the answer it is exactly as before. */
@@ -70,4 +96,11 @@ export async function undoAnswer(tx: Transaction, id: string): Promise<void> {
   await applyEdits(tx, 'quizAnswers', [id], answer =>
     answer?.deletedAt === null ? tombstoneOf('quizAnswers', answer, tx) : undefined,
   );
+}
+
+/** Goes back one card, whether that was answered or stopped. */
+export async function undoLastCard(tx: Transaction, sessionId: string): Promise<void> {
+  const quiz = await getQuiz(tx.sql, sessionId);
+  if (quiz?.lastStopped) await stopCard(tx, { ...quiz.lastStopped, isStopped: false });
+  else if (quiz?.lastAnswer) await undoAnswer(tx, quiz.lastAnswer.id);
 }

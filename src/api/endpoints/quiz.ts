@@ -1,40 +1,85 @@
 import type { NotionSummary } from '../../models/notion';
-import type { Quiz, QuizSetup } from '../../models/quiz';
+import type { CardCounts, ChosenSetup, Quiz, QuizSetup } from '../../models/quiz';
 import type { Day } from '../../shared/days';
-import { abandonQuiz, answerCard, retryForgotten, startQuiz, undoAnswer } from '../actions/quizzes';
-import { countDue } from '../queries/decks';
-import { forgottenNotions, getQuiz } from '../queries/quizzes';
+import {
+  abandonQuiz,
+  answerCard,
+  continueQuiz,
+  retryForgotten,
+  startQuiz,
+  stopCardInQuiz,
+  undoLastCard,
+} from '../actions/quizzes';
+import { countCards, countDue } from '../queries/decks';
+import {
+  forgottenNotions,
+  getOpenQuiz,
+  getSetup,
+  getUnfinishedQuiz,
+  lastSetup,
+  type OpenQuiz,
+} from '../queries/quizzes';
 import { journalApi, reading, writing } from '../store';
 
+export type { OpenQuiz };
+
+/** What there is to choose from in Quiz setup. */
+export interface QuizChoices {
+  due: CardCounts;
+  cards: CardCounts;
+  unfinished: Quiz | null;
+  lastSetup: ChosenSetup;
+}
+
 export const {
+  useQuizChoicesQuery,
   useDueCountsQuery,
   useQuizQuery,
   useForgottenNotionsQuery,
+  useRememberSetupMutation,
   useStartQuizMutation,
   useRetryForgottenMutation,
+  useContinueQuizMutation,
   useAnswerCardMutation,
-  useUndoAnswerMutation,
+  useStopCardInQuizMutation,
+  useUndoLastCardMutation,
   useAbandonQuizMutation,
 } = journalApi.injectEndpoints({
   endpoints: build => ({
-    dueCounts: build.query<Record<string, number>, Day>({
+    // The screen holds the set-up once it has changed, so remembering that needs no new read.
+    quizChoices: build.query<QuizChoices, Day>({
+      keepUnusedDataFor: 0,
+      queryFn: reading(async (sql, today) => ({
+        due: await countDue(sql, today),
+        cards: await countCards(sql),
+        unfinished: await getUnfinishedQuiz(sql),
+        lastSetup: await getSetup(sql),
+      })),
+      providesTags: ['cards', 'quizSessions'],
+    }),
+    dueCounts: build.query<CardCounts, Day>({
       queryFn: reading(countDue),
       providesTags: ['cards'],
     }),
-    quiz: build.query<Quiz | null, string>({
-      queryFn: reading(getQuiz),
-      providesTags: ['quizSessions', 'quizAnswers', 'cards'],
+    quiz: build.query<OpenQuiz | null, string>({
+      queryFn: reading(getOpenQuiz),
+      providesTags: ['quizSessions', 'quizAnswers', 'cards', 'notions'],
     }),
     forgottenNotions: build.query<NotionSummary[], string>({
       queryFn: reading(forgottenNotions),
       providesTags: ['notions', 'quizAnswers', 'synced'],
     }),
+    rememberSetup: build.mutation<void, ChosenSetup>({ queryFn: writing(lastSetup.set) }),
     startQuiz: build.mutation<string, QuizSetup>({ queryFn: writing(startQuiz) }),
     retryForgotten: build.mutation<string, string>({ queryFn: writing(retryForgotten) }),
+    continueQuiz: build.mutation<string, string>({ queryFn: writing(continueQuiz) }),
     answerCard: build.mutation<void, Parameters<typeof answerCard>[1]>({
       queryFn: writing(answerCard),
     }),
-    undoAnswer: build.mutation<void, string>({ queryFn: writing(undoAnswer) }),
+    stopCardInQuiz: build.mutation<void, Parameters<typeof stopCardInQuiz>[1]>({
+      queryFn: writing(stopCardInQuiz),
+    }),
+    undoLastCard: build.mutation<void, string>({ queryFn: writing(undoLastCard) }),
     abandonQuiz: build.mutation<void, void>({ queryFn: writing(abandonQuiz) }),
   }),
 });

@@ -9,7 +9,7 @@ import {
 import type { CardId } from '../../models/cards/parts';
 import { lastPlausibleDay } from '../../models/cards/replay';
 import { chosenCategories } from '../../models/category';
-import { MAX_DECK, type QuizSetup } from '../../models/quiz';
+import { MAX_DECK, type CardCounts, type QuizSetup } from '../../models/quiz';
 import type { Day } from '../../shared/days';
 import { IN_LIST, type Param, type Sql } from '../database/sql';
 import { listCategories } from './categories';
@@ -17,8 +17,11 @@ import { listCategories } from './categories';
 /** Cards that are due only because a wrong clock answered them. They are few. */
 const MISDATED = 'cards INDEXED BY cardsByLastAsked WHERE lastAskedOn > ? AND dueDate > ?';
 
+/** Read beyond a quiz's size, so that the shuffle also varies which cards of a day it takes. */
+const SPARE_CARDS = 100;
+
 /** How many cards are due in each category that has any. */
-export async function countDue(sql: Sql, today: Day): Promise<Record<string, number>> {
+export async function countDue(sql: Sql, today: Day): Promise<CardCounts> {
   const counts = await sql.json<[categoryId: string, count: number][]>(
     `SELECT json_group_array(json_array(categoryId, due)) FROM (
        SELECT categoryId, sum(count) AS due FROM dueCounts WHERE dueDate <= ? GROUP BY categoryId
@@ -30,6 +33,13 @@ export async function countDue(sql: Sql, today: Day): Promise<Record<string, num
   for (const [id, count] of counts) totals.set(id, (totals.get(id) ?? 0) + count);
   return Object.fromEntries(totals);
 }
+
+/** How many cards a quiz can draw from each category, due or not. */
+export const countCards = (sql: Sql): Promise<CardCounts> =>
+  sql.json(
+    `SELECT json_group_object(categoryId, cards)
+     FROM (SELECT categoryId, sum(count) AS cards FROM dueCounts GROUP BY categoryId)`,
+  );
 
 /** `cards` is what follows FROM in a query for cards. */
 const candidates = (sql: Sql, cards: string, params: Param[]): Promise<Candidate[]> =>
@@ -54,7 +64,7 @@ async function dueCards(sql: Sql, { categories, size, today }: Choice): Promise<
     sql,
     `cards INDEXED BY cardsByDueDate WHERE dueDate <= ? AND +categoryId ${IN_LIST}
      ORDER BY dueDate, timesReviewed = 0 LIMIT ?`,
-    [today, categories, size],
+    [today, categories, size + SPARE_CARDS],
   );
   const misdated = await candidates(sql, `${MISDATED} AND categoryId ${IN_LIST} LIMIT ?`, [
     lastPlausibleDay(today),

@@ -1,29 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHomeQuery } from '../../api/endpoints/calendar';
 import { useActivityQuery } from '../../api/endpoints/journal';
+import { useStartQuizMutation } from '../../api/endpoints/quiz';
 import { useToday } from '../../api/useToday';
-import { AddButton } from '../../components/controls/AddButton';
+import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/controls/AddButton';
 import { Button, IconButton } from '../../components/controls/Button';
 import { Loaded } from '../../components/feedback/Loaded';
+import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
 import { currentStreak } from '../../models/activity';
+import { EVERYTHING_DUE } from '../../models/quiz';
 import { dayLabels } from '../../shared/dayLabels';
 import { monthOf, shiftMonth, type Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { TabProps } from '../routes';
 import { MonthGrid } from './MonthGrid';
+import { Review } from './Review';
 import { Streak } from './Streak';
-import { TodayNote } from './TodayNote';
+import { TodayNotions } from './TodayNotions';
+import { Unfinished } from './Unfinished';
+import { useAfterPaint } from './useAfterPaint';
 
 export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const today = useToday();
   const query = useActivityQuery();
   const activity = query.data;
   const streak = useMemo(() => activity && currentStreak(activity, today), [activity, today]);
+
+  // The rest waits for the month to be painted, and reads nothing while a quiz needs the journal.
+  const [startQuiz, starting] = useStartQuizMutation();
+  const isFocused = useIsFocused();
+  const isPainted = useAfterPaint(activity !== undefined);
+  const homeQuery = useHomeQuery(today, { skip: !isPainted || !isFocused || starting.isLoading });
+
+  async function review(): Promise<void> {
+    if (starting.isLoading) return;
+    const { data: id } = await startQuiz(EVERYTHING_DUE);
+    if (id) navigation.navigate('Quiz', { id });
+  }
 
   // Counted from today, so that the calendar follows it into a new month.
   const [monthsAway, setMonthsAway] = useState(0);
@@ -63,9 +83,42 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
             />
           </View>
         </View>
-        <MonthGrid month={month} today={today} activity={activity} onOpen={openDay} onTurn={turn} />
+        <MonthGrid
+          month={month}
+          today={today}
+          activity={activity}
+          answerCounts={homeQuery.data?.answerCounts}
+          onOpen={openDay}
+          onTurn={turn}
+        />
       </View>
-      <Loaded query={query}>{loaded => <TodayNote activity={loaded} today={today} />}</Loaded>
+      <Loaded query={query}>
+        {loaded => (
+          <Loaded query={homeQuery}>
+            {home => (
+              <View style={styles.below}>
+                <View>
+                  {Object.keys(loaded).length > 0 && (
+                    <Review
+                      due={home.due}
+                      hasAnsweredToday={today in home.answerCounts}
+                      onReview={review}
+                    />
+                  )}
+                  <Notice message={starting.error?.message} />
+                  <Unfinished home={home} navigation={navigation} />
+                </View>
+                <TodayNotions
+                  activity={loaded}
+                  today={today}
+                  newest={home.newest}
+                  navigation={navigation}
+                />
+              </View>
+            )}
+          </Loaded>
+        )}
+      </Loaded>
     </Screen>
   );
 }
@@ -78,4 +131,5 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingStart: BLEED },
   name: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row' },
+  below: { gap: space.l, paddingBottom: ADD_BUTTON_CLEARANCE - space.l },
 });

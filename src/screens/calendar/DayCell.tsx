@@ -17,24 +17,38 @@ const DOTS: Record<DotLevel, { width: number; height: number; opacity: number } 
   3: { width: 12, height: 12, opacity: 1 },
 };
 
+/** Wide enough to stand clear of the largest dot. */
+const RING = 18;
+
 interface Props {
   day: Day;
   today: Day;
   /** Undefined until the journal has loaded. */
   count: number | undefined;
+  answers: number;
   onOpen(day: Day): void;
 }
 
-export const DayCell = memo(function DayCell({ day, today, count, onOpen }: Props): ReactNode {
+export const DayCell = memo(function DayCell({
+  day,
+  today,
+  count,
+  answers,
+  onOpen,
+}: Props): ReactNode {
   const styles = useStyles();
   const isToday = day === today;
   const level = dotLevel(count ?? 0);
-  const date = dayLabels.full(day);
+  const facts = [
+    dayLabels.full(day),
+    answers > 0 && strings.calendar.reviewed(answers),
+    count !== undefined && strings.notionCount(count),
+  ];
 
   return (
     <Touchable
       testID={`day-${day}`}
-      label={count === undefined ? date : `${date}, ${strings.notionCount(count)}`}
+      label={facts.filter(Boolean).join(', ')}
       {...(isToday && { 'aria-current': 'date', accessibilityHint: strings.calendar.today })}
       onPress={() => onOpen(day)}
       style={[styles.cell, isToday && styles.today]}
@@ -47,6 +61,7 @@ export const DayCell = memo(function DayCell({ day, today, count, onOpen }: Prop
         {Number(day.slice(8))}
       </Text>
       <View style={styles.dotBox}>
+        {answers > 0 && <View testID="ring" style={styles.ring} />}
         {level > 0 && <View testID={`dot-${level}`} style={[styles.dot, DOTS[level]]} />}
       </View>
     </Touchable>
@@ -58,10 +73,17 @@ const useStyles = themedStyles(colors => ({
     flex: 1,
     minWidth: 0,
     alignItems: 'center',
-    paddingVertical: space.s,
+    paddingVertical: space.xs + 1,
     borderRadius: RADIUS,
   },
   today: { backgroundColor: colors.wash, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
-  dotBox: { height: 16, justifyContent: 'center' },
+  dotBox: { width: RING, height: RING, alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.pencil,
+    borderRadius: RING / 2,
+  },
   dot: { borderRadius: 6, backgroundColor: colors.accent },
 }));

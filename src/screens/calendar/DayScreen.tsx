@@ -1,5 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useCallback, type ReactNode } from 'react';
+import { useDayStudyQuery } from '../../api/endpoints/calendar';
 import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/endpoints/journal';
 import { useToday } from '../../api/useToday';
 import { AddButton } from '../../components/controls/AddButton';
@@ -9,10 +10,13 @@ import { Screen } from '../../components/layout/Screen';
 import { dayLabels } from '../../shared/dayLabels';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
+import { DayStudyNote } from './DayStudyNote';
 
 export function DayScreen({ navigation, route }: StackProps<'Day'>): ReactNode {
   const { day } = route.params;
   const today = useToday();
+  // Read before the list, which it would otherwise push down.
+  const { data: study } = useDayStudyQuery({ day, today });
   const notions = useNotionsInfiniteQuery({ day });
   const { data: categories } = useCategoriesQuery();
   const open = useCallback((id: string) => navigation.navigate('Notion', { id }), [navigation]);
@@ -23,6 +27,7 @@ export function DayScreen({ navigation, route }: StackProps<'Day'>): ReactNode {
       back={{ onPress: navigation.goBack }}
       floating={<AddButton onPress={() => navigation.navigate('NewNotion', { from: day })} />}
     >
+      {study && <DayStudyNote {...study} />}
       <NotionList
         query={notions}
         categories={categories}

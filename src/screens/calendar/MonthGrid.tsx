@@ -17,11 +17,19 @@ interface Props {
   month: DayRange;
   today: Day;
   activity: Activity | undefined;
+  answerCounts: Record<Day, number> | undefined;
   onOpen(day: Day): void;
   onTurn(months: 1 | -1): void;
 }
 
-export function MonthGrid({ month, today, activity, onOpen, onTurn }: Props): ReactNode {
+export function MonthGrid({
+  month,
+  today,
+  activity,
+  answerCounts,
+  onOpen,
+  onTurn,
+}: Props): ReactNode {
   const styles = useStyles();
   const weeks = weeksCovering(month, deviceWeekStart());
   const swipe = usePanGesture({
@@ -56,6 +64,7 @@ export function MonthGrid({ month, today, activity, onOpen, onTurn }: Props): Re
                   day={day}
                   today={today}
                   count={activity && (activity[day] ?? 0)}
+                  answers={answerCounts?.[day] ?? 0}
                   onOpen={onOpen}
                 />
               ),

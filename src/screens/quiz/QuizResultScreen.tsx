@@ -1,65 +1,92 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
 import {
+  useContinueQuizMutation,
+  useDueCountsQuery,
   useForgottenNotionsQuery,
   useQuizQuery,
   useRetryForgottenMutation,
+  useUndoLastCardMutation,
 } from '../../api/endpoints/quiz';
+import { useToday } from '../../api/useToday';
 import { Button } from '../../components/controls/Button';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Notice } from '../../components/feedback/Notice';
-import { NotionRow } from '../../components/notion/NotionRow';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { NotionRow } from '../../components/notion/NotionRow';
 import { Text } from '../../components/Text';
+import { canUndo, cardsIn } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
-
-function Score({ knew, forgot }: { knew: number; forgot: number }): ReactNode {
-  const { allKnown, noneAnswered, score, toRevisit } = strings.quiz;
-  const total = knew + forgot;
-  return (
-    <View style={styles.score}>
-      <Text variant="display" tone="accent">
-        {score(knew, total)}
-      </Text>
-      <ProgressBar label={strings.quiz.knew} fraction={total && knew / total} />
-      <Text tone="pencil">
-        {forgot > 0 ? toRevisit(forgot) : total > 0 ? allKnown : noneAnswered}
-      </Text>
-    </View>
-  );
-}
+import { useKeys } from './card/keys';
+import { Score } from './Score';
+import { UndoButton } from './UndoButton';
 
 export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>): ReactNode {
-  const query = useQuizQuery(route.params.id);
+  const { id } = route.params;
+  const query = useQuizQuery(id);
+  const quiz = query.data;
+  const { data: forgotten = [] } = useForgottenNotionsQuery(id);
+  const { data: dueCounts = {} } = useDueCountsQuery(useToday());
   const { data: categories } = useCategoriesQuery();
-  const [retryForgotten, { error, isLoading }] = useRetryForgottenMutation();
-  const { data: forgotten = [] } = useForgottenNotionsQuery(route.params.id);
+  const [retryForgotten, retrying] = useRetryForgottenMutation();
+  const [continueQuiz, continuing] = useContinueQuizMutation();
+  const [undoLastCard, undoing] = useUndoLastCardMutation();
+  const steps = [retrying, continuing, undoing];
+  const isBusy = steps.some(({ isLoading }) => isLoading);
 
-  async function retry(): Promise<void> {
-    const { data: id } = await retryForgotten(route.params.id);
-    if (id) navigation.replace('Quiz', { id });
+  const ask = (quizId: string | undefined): void =>
+    void (quizId && navigation.replace('Quiz', { id: quizId }));
+  const open = useCallback(
+    (notionId: string) => navigation.navigate('Notion', { id: notionId }),
+    [navigation],
+  );
+
+  async function undo(): Promise<void> {
+    if (isBusy || !quiz || !canUndo(quiz) || (await undoLastCard(id)).error) return;
+    // From what is cached, the quiz would seem to be over and lead straight back here.
+    await query.refetch();
+    ask(id);
   }
+  useKeys(useIsFocused() ? { u: undo } : {});
+
+  const due = quiz ? cardsIn(dueCounts, quiz.categoryIds) : 0;
+  const remaining = quiz?.next
+    ? strings.quiz.leftInQuiz(quiz.notAsked)
+    : due > 0 && strings.quiz.stillDue(due);
 
   return (
     <Screen
       scrolls
       title={strings.quiz.resultTitle}
       back={{ onPress: navigation.goBack }}
+      actions={quiz && canUndo(quiz) && <UndoButton quiz={quiz} onUndo={undo} />}
       footer={
         <>
-          <Notice message={error?.message} />
+          <Notice message={steps.find(({ error }) => error)?.error?.message} />
+          {remaining && (
+            <View style={styles.remaining}>
+              <Text style={styles.count}>{remaining}</Text>
+              <Button
+                kind="secondary"
+                label={strings.quiz.continue}
+                accessibilityHint={remaining}
+                disabled={isBusy}
+                onPress={async () => ask(quiz?.next ? id : (await continueQuiz(id)).data)}
+              />
+            </View>
+          )}
           {forgotten.length > 0 && (
             <Button
               kind="secondary"
               label={strings.quiz.retryForgotten}
-              disabled={isLoading}
-              onPress={retry}
+              disabled={isBusy}
+              onPress={async () => ask((await retryForgotten(id)).data)}
             />
           )}
           <Button
@@ -70,24 +97,15 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
       }
     >
       <Loaded query={query}>
-        {quiz =>
-          quiz ? (
-            <Score knew={quiz.knew} forgot={quiz.forgot} />
-          ) : (
-            <Missing title={strings.quiz.missing} />
-          )
-        }
+        {loaded => (loaded ? <Score quiz={loaded} /> : <Missing title={strings.quiz.missing} />)}
       </Loaded>
       {forgotten.length > 0 && (
         <Section title={strings.quiz.forgotten}>
-          {forgotten.map(card => (
-            <NotionRow
-              key={card.id}
-              notion={card}
-              categories={categories}
-              onOpen={id => navigation.navigate('Notion', { id })}
-            />
-          ))}
+          <View>
+            {forgotten.map(notion => (
+              <NotionRow key={notion.id} notion={notion} categories={categories} onOpen={open} />
+            ))}
+          </View>
         </Section>
       )}
     </Screen>
@@ -95,5 +113,6 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
 }
 
 const styles = StyleSheet.create({
-  score: { gap: space.m, paddingVertical: space.m },
+  remaining: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  count: { flex: 1 },
 });

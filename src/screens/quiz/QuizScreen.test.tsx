@@ -54,6 +54,6 @@ test('quitting keeps the answers so far', async () => {
   await tap('Knew it');
   await see('Card 2 of 2');
   await tap('Quit quiz');
-  await see('1 of 1');
+  await see('1 of 1, 1 not asked');
   expect(stored('quizSessions')).toMatchObject([{ status: 'abandoned' }]);
 });

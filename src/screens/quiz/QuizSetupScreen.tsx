@@ -1,97 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
-import { useDueCountsQuery, useStartQuizMutation } from '../../api/endpoints/quiz';
+import {
+  useQuizChoicesQuery,
+  useRememberSetupMutation,
+  useStartQuizMutation,
+} from '../../api/endpoints/quiz';
 import { useToday } from '../../api/useToday';
 import { Button } from '../../components/controls/Button';
-import { CategoryFilter } from '../../components/category/CategoryFilter';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { Segmented } from '../../components/controls/Segmented';
+import { ResumeRow } from '../../components/quiz/ResumeRow';
 import { Text } from '../../components/Text';
 import { chosenCategories, notionsIn, stillLive } from '../../models/category';
-import { QUIZ_SIZES, type QuizMode } from '../../models/quiz';
-import { QUIZ_MODES } from '../../models/records';
+import { cardsIn, FIRST_SETUP, type ChosenSetup } from '../../models/quiz';
 import { strings } from '../../shared/strings';
-import { space } from '../../shared/theme';
 import type { TabProps } from '../routes';
+import { DeckOptions } from './setup/DeckOptions';
+import { DueByCategory } from './setup/DueByCategory';
+
+function whyNoCards(notions: number, cards: number): string {
+  if (notions === 0) return strings.quiz.empty;
+  return cards === 0 ? strings.quiz.allStopped : strings.quiz.noneDue;
+}
 
 export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
-  const [choice, setChoice] = useState<string[]>([]);
-  const [size, setSize] = useState(10);
-  const [mode, setMode] = useState<QuizMode>('due');
-  const query = useCategoriesQuery();
-  const categories = query.data ?? [];
-  const categoryIds = stillLive(choice, categories);
-  const available = notionsIn(chosenCategories(categories, categoryIds));
-  const dueCount = useDueCountsQuery(useToday());
-  const [startQuiz, { error, isLoading }] = useStartQuizMutation();
+  const [startQuiz, starting] = useStartQuizMutation();
+  const [rememberSetup] = useRememberSetupMutation();
+  const categoriesQuery = useCategoriesQuery();
+  const categories = categoriesQuery.data ?? [];
+  // It reads nothing while a quiz needs the journal.
+  const isFocused = useIsFocused();
+  const query = useQuizChoicesQuery(useToday(), { skip: !isFocused || starting.isLoading });
+  const choices = query.data;
 
-  async function start(): Promise<void> {
-    const { data: id } = await startQuiz({ categoryIds, source: mode, size });
-    if (id) navigation.navigate('Quiz', { id });
+  const [changed, setChanged] = useState<ChosenSetup>();
+  const chosen = changed ?? choices?.lastSetup ?? FIRST_SETUP;
+  const setup = { ...chosen, categoryIds: stillLive(chosen.categoryIds, categories) };
+  function change(changes: Partial<ChosenSetup>): void {
+    setChanged({ ...setup, ...changes });
+    rememberSetup({ ...setup, ...changes });
   }
 
+  const hasNotions = notionsIn(categories) > 0;
+  const notions = notionsIn(chosenCategories(categories, setup.categoryIds));
+  const due = cardsIn(choices?.due ?? {}, setup.categoryIds);
+  const cards = cardsIn(choices?.cards ?? {}, setup.categoryIds);
+  const available = setup.size === 'allDue' ? due : cards;
+  const obstacle =
+    choices && hasNotions && available === 0 ? whyNoCards(notions, cards) : undefined;
+
+  const ask = (id: string | undefined): void => void (id && navigation.navigate('Quiz', { id }));
+
   const options = (
-    <>
-      <Loaded query={dueCount}>
-        {due => (
-          <View accessible>
-            <Text variant="title" tone="accent">
-              {strings.quiz.due(
-                chosenCategories(categories, categoryIds).reduce(
-                  (sum, { id }) => sum + (due[id] ?? 0),
-                  0,
-                ),
-              )}
-            </Text>
-            <Text tone="pencil">
-              {available > 0 ? strings.quiz.outOf(available) : strings.quiz.empty}
-            </Text>
+    <Loaded query={query}>
+      {loaded => (
+        <>
+          <View>
+            <View accessible>
+              <Text variant="title" tone="accent">
+                {strings.quiz.due(due)}
+              </Text>
+              <Text tone="pencil">{strings.quiz.outOf(notions)}</Text>
+            </View>
+            {loaded.unfinished && <ResumeRow quiz={loaded.unfinished} onResume={ask} />}
           </View>
-        )}
-      </Loaded>
-      <Section title={strings.quiz.size}>
-        <Segmented
-          label={strings.quiz.size}
-          options={QUIZ_SIZES}
-          value={size}
-          nameOf={String}
-          onChange={setSize}
-        />
-        {available > 0 && available < size && (
-          <Text variant="small" tone="pencil">
-            {strings.quiz.willHave(available)}
-          </Text>
-        )}
-      </Section>
-      <Section title={strings.quiz.source}>
-        <Segmented
-          label={strings.quiz.source}
-          options={QUIZ_MODES}
-          value={mode}
-          nameOf={option => strings.quiz.modes[option]}
-          onChange={setMode}
-        />
-        <Text variant="small" tone="pencil">
-          {strings.quiz.modeHints[mode]}
-        </Text>
-      </Section>
-      <Section title={strings.categories.title}>
-        <View role="group" aria-label={strings.categories.title} style={styles.categories}>
-          <CategoryFilter
-            multiple
-            categories={categories}
-            chosenIds={categoryIds}
-            onChange={setChoice}
-          />
-        </View>
-      </Section>
-    </>
+          <DeckOptions setup={setup} available={available} onChange={change} />
+          <Section title={strings.categories.title}>
+            <DueByCategory
+              categories={categories}
+              due={loaded.due}
+              chosenIds={setup.categoryIds}
+              onChange={categoryIds => change({ categoryIds })}
+            />
+          </Section>
+        </>
+      )}
+    </Loaded>
   );
 
   return (
@@ -100,18 +90,19 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
       title={strings.quiz.title}
       footer={
         <>
-          <Notice message={error?.message} />
+          <Notice message={starting.error?.message} />
+          <Notice kind="info" message={obstacle} />
           <Button
             label={strings.quiz.start}
-            disabled={available === 0 || isLoading}
-            onPress={start}
+            disabled={!hasNotions || available === 0 || starting.isLoading}
+            onPress={async () => ask((await startQuiz(setup)).data)}
           />
         </>
       }
     >
-      <Loaded query={query}>
+      <Loaded query={categoriesQuery}>
         {() =>
-          notionsIn(categories) > 0 ? (
+          hasNotions ? (
             options
           ) : (
             <EmptyState glyph={Layers} title={strings.quiz.empty} hint={strings.quiz.emptyHint} />
@@ -121,7 +112,3 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-});

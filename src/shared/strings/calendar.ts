@@ -1,4 +1,4 @@
-import { notionCount } from './counting';
+import { cardCount, notionCount } from './counting';
 
 export const calendar = {
   title: 'Calendar',
@@ -12,5 +12,17 @@ export const calendar = {
   dayHint: 'A new notion is always dated today.',
   todayCount: (count: number): string => `${notionCount(count)} added today`,
   today: 'Today',
-  todayDone: 'Your streak is safe. A quiz helps you remember.',
+  showAll: (count: number): string => `Show all ${count}`,
+  review: (count: number): string => `Review ${count} due`,
+  nothingDue: 'Nothing is due today.',
+  allReviewed: 'All done for today.',
+  draft: (title: string): string => `Draft: ${title.trim() || 'no title yet'}`,
+  notSaved: 'Not saved',
+  reviewed: (count: number): string => `${cardCount(count)} reviewed`,
+  known: (count: number): string => `You knew ${count}.`,
+  remembered: (percent: number): string => `About ${percent}% still remembered`,
+  estimate: (quizzed: number, cards: number): string =>
+    quizzed === cards
+      ? 'An estimate for this day’s notions, from your answers.'
+      : `An estimate for the ${quizzed} of this day’s ${cards} cards that you have answered.`,
 } as const;

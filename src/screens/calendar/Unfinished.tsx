@@ -1,0 +1,34 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactNode } from 'react';
+import type { Home } from '../../api/endpoints/calendar';
+import { Row } from '../../components/controls/Row';
+import { ResumeRow } from '../../components/quiz/ResumeRow';
+import { Text } from '../../components/Text';
+import { strings } from '../../shared/strings';
+import type { TabProps } from '../routes';
+
+/** The way back into what the app was closed in: a quiz, or an editor. */
+export function Unfinished({ home, navigation }: TabProps & { home: Home }): ReactNode {
+  const edit = (id: string | null): void =>
+    id === null ? navigation.navigate('NewNotion') : navigation.navigate('EditNotion', { id });
+
+  return (
+    <>
+      {home.interrupted && (
+        <ResumeRow quiz={home.interrupted} onResume={id => navigation.navigate('Quiz', { id })} />
+      )}
+      {home.drafts.map(({ notionId, title }) => (
+        <Row
+          key={notionId}
+          label={strings.calendar.draft(title)}
+          glyph={PencilLine}
+          onPress={() => edit(notionId)}
+        >
+          <Text variant="small" tone="pencil">
+            {strings.calendar.notSaved}
+          </Text>
+        </Row>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Text } from '../../components/Text';
+import { answeredIn, type Quiz } from '../../models/quiz';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+
+function verdictOn({ knew, forgot, notAsked }: Quiz): string {
+  if (forgot > 0) return strings.quiz.forgotCount(forgot);
+  if (knew === 0) return strings.quiz.noneAnswered;
+  return notAsked > 0 ? strings.quiz.answersKept : strings.quiz.allKnown;
+}
+
+export function Score({ quiz }: { quiz: Quiz }): ReactNode {
+  const { knew, notAsked } = quiz;
+  const answered = answeredIn(quiz);
+  return (
+    <View style={styles.score}>
+      <Text variant="display" tone="accent">
+        {strings.quiz.score(knew, answered)}
+        {notAsked > 0 && (
+          <Text variant="heading" tone="pencil">
+            {strings.quiz.notAsked(notAsked)}
+          </Text>
+        )}
+      </Text>
+      <ProgressBar label={strings.quiz.knew} fraction={knew && knew / (answered + notAsked)} />
+      <Text tone="pencil">{verdictOn(quiz)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ score: { gap: space.m, paddingVertical: space.m } });

@@ -1,0 +1,49 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { keepsFocus } from '../../../components/accessibility';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Icon, type Glyph } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../components/theme';
+import { strings } from '../../../shared/strings';
+import { space } from '../../../shared/theme';
+
+function Tool({ glyph, ...props }: { label: string; glyph: Glyph; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...props} {...keepsFocus} style={styles.tool}>
+      <Icon glyph={glyph} size={16} tone="pencil" />
+      <Text variant="small" tone="pencil" style={styles.text}>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** At the head of the card, far from the answers, so that no slip of the thumb reaches them. */
+export function CardTools({ onEdit, onStop }: { onEdit(): void; onStop(): void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.tools}>
+      <Tool label={strings.edit} glyph={Pencil} onPress={onEdit} />
+      <View style={styles.text}>
+        <Tool label={strings.quiz.stop} glyph={CirclePause} onPress={onStop} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.s,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  tool: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
+  text: { flexShrink: 1 },
+}));
