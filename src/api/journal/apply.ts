@@ -1,33 +1,18 @@
 import { dequal } from 'dequal/lite';
-import { asBase, merge } from '../../models/merge/merge';
-import {
-  isKind,
-  isTombstone,
-  type AnyRecord,
-  type Kind,
-  type Notion,
-  type RecordOf,
-} from '../../models/records';
+import { merge } from '../../models/merge/merge';
+import { isKind, isTombstone, type Kind, type Notion, type RecordOf } from '../../models/records';
 import { decode } from '../../models/records/codec';
 import { UserError } from '../../shared/errors';
-import { IN_LIST, insertAll, runOver, type Sql } from '../database/sql';
+import { insertAll, type Sql } from '../database/sql';
 import type { OnProgress } from '../progress';
 import { derive, type Change } from './derived';
+import { trackSync, type Incoming, type Outcome } from './outbox';
 import { storedRecords, type Stored } from './records';
 import type { Writer } from './transaction';
 
 // The one way in. Edits, answers, imports, restores and pulls all end here.
 
-/** A version of a record that has passed the codec. */
-export interface Incoming {
-  record: AnyRecord;
-  /** The version that it and the stored one were both made from, where that is known. */
-  base?: AnyRecord;
-  /** Set if it is the server's own record. */
-  revision?: string;
-  /** False if the server has that revision, but no longer a record to go with it. */
-  isOnServer?: boolean;
-}
+export type { Incoming };
 
 export interface Applied {
   changes: Change[];
@@ -35,58 +20,6 @@ export interface Applied {
   copies: Change[];
   /** Notions that are now shown in another category, because categories changed. */
   refiled: string[];
-}
-
-interface Outcome {
-  key: number;
-  stored: Stored | undefined;
-  incoming: Incoming;
-  record: AnyRecord;
-  isChanged: boolean;
-}
-
-/** A record waits in the outbox for as long as it differs from the server's. */
-async function trackSync({ sql, changed }: Writer, kind: string, all: Outcome[]): Promise<void> {
-  const own = all.filter(({ incoming, isChanged }) => !incoming.revision && isChanged);
-  const pulled = all.filter(({ incoming }) => incoming.revision);
-  const differs = ({ record, incoming }: Outcome): boolean =>
-    incoming.isOnServer === false || !dequal(record, incoming.record);
-  const outgrown = pulled.filter(differs);
-
-  await insertAll(
-    sql,
-    'outbox',
-    own.map(({ key, stored }) => ({ key, base: stored ? asBase(kind, stored.record) : null })),
-    'ON CONFLICT DO UPDATE SET edits = edits + 1',
-  );
-  await insertAll(
-    sql,
-    'outbox',
-    outgrown.map(({ key, incoming }) => ({
-      key,
-      base: incoming.isOnServer === false ? null : asBase(kind, incoming.record),
-    })),
-    'ON CONFLICT DO UPDATE SET base = excluded.base',
-  );
-  await runOver(
-    sql,
-    `DELETE FROM outbox WHERE key ${IN_LIST}`,
-    pulled.filter(each => each.stored?.isWaiting && !differs(each)).map(({ key }) => key),
-  );
-  await insertAll(
-    sql,
-    'revisions',
-    pulled.map(({ key, incoming }) => ({ key, revision: incoming.revision })),
-    'ON CONFLICT DO UPDATE SET revision = excluded.revision',
-  );
-  // A record that was set aside has another chance once it changes.
-  await runOver(
-    sql,
-    `DELETE FROM setAside WHERE kind || ' ' || id ${IN_LIST}`,
-    [...own, ...pulled].filter(({ stored }) => stored).map(({ record }) => `${kind} ${record.id}`),
-  );
-  if (own.length + outgrown.length > 0) changed.add('outbox');
-  if (pulled.length > 0) changed.add('synced');
 }
 
 const lastKey = (sql: Sql): Promise<number> =>
