@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { I18nManager, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { Swipe } from '../../components/gestures/Swipe';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
 import type { Activity } from '../../models/activity';
@@ -9,9 +9,6 @@ import { weeksCovering, type Day, type DayRange } from '../../shared/days';
 import { space } from '../../shared/theme';
 import { deviceWeekStart } from '../../shared/weekStart';
 import { DayCell } from './DayCell';
-
-const SWIPE_START = 16;
-const SWIPE_DISTANCE = 40;
 
 interface Props {
   month: DayRange;
@@ -32,47 +29,35 @@ export function MonthGrid({
 }: Props): ReactNode {
   const styles = useStyles();
   const weeks = weeksCovering(month, deviceWeekStart());
-  const swipe = usePanGesture({
-    testID: 'month-swipe',
-    runOnJS: true,
-    activeOffsetX: [-SWIPE_START, SWIPE_START],
-    failOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
-    onDeactivate: ({ translationX, canceled }) => {
-      const forward = I18nManager.isRTL ? translationX : -translationX;
-      if (!canceled && Math.abs(forward) > SWIPE_DISTANCE) onTurn(forward > 0 ? 1 : -1);
-    },
-  });
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View>
-        <View aria-hidden style={styles.week}>
-          {weeks[0]?.map((day, column) => (
-            <Text key={column} variant="fixed" tone="pencil" centered style={styles.weekday}>
-              {dayLabels.weekday(day)}
-            </Text>
-          ))}
-        </View>
-        {weeks.map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map(day =>
-              day < month.first || day > month.last ? (
-                <View key={day} style={styles.blank} />
-              ) : (
-                <DayCell
-                  key={day}
-                  day={day}
-                  today={today}
-                  count={activity && (activity[day] ?? 0)}
-                  answers={answerCounts?.[day] ?? 0}
-                  onOpen={onOpen}
-                />
-              ),
-            )}
-          </View>
+    <Swipe testID="month-swipe" onSwipe={onTurn}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((day, column) => (
+          <Text key={column} variant="fixed" tone="pencil" centered style={styles.weekday}>
+            {dayLabels.weekday(day)}
+          </Text>
         ))}
       </View>
-    </GestureDetector>
+      {weeks.map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map(day =>
+            day < month.first || day > month.last ? (
+              <View key={day} style={styles.blank} />
+            ) : (
+              <DayCell
+                key={day}
+                day={day}
+                today={today}
+                count={activity && (activity[day] ?? 0)}
+                answers={answerCounts?.[day] ?? 0}
+                onOpen={onOpen}
+              />
+            ),
+          )}
+        </View>
+      ))}
+    </Swipe>
   );
 }
 
