@@ -164,3 +164,26 @@ test('the test clock keeps subclasses of Date, which the day arithmetic uses', a
   });
   expect(seen).toEqual([true, TODAY]);
 });
+
+test('home leads from what is due to a ring, and Day tells of both', async ({ app, page }) => {
+  await app.seed({ notions: onDays('08', '08', '10') });
+  await expect(app.rows).toHaveText([/Notion 2/]);
+  await app.press('Review 3 due', 'Show answer', 'Knew it');
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+
+  // As after closing the app.
+  await app.open('/');
+  await expect(app.button('Review 2 due')).toBeVisible();
+  await app.press('Resume quiz, 2 cards left', 'Show answer', 'Knew it');
+  await app.press('Show answer', 'Forgot', 'Done');
+  await expect(app.text('All done for today.')).toBeVisible();
+  await expect(page.getByTestId('ring')).toHaveCount(1);
+  await expect(app.day(TODAY)).toHaveAccessibleName(/, 3 cards reviewed, 1 notion$/);
+
+  await setClock(page, '2027-03-20T12:00:00Z');
+  await app.open(`/day/${TODAY}`);
+  await expect(app.text('3 cards reviewed')).toBeVisible();
+  await app.open('/day/2027-03-08');
+  await expect(app.text('About 77% still remembered')).toBeVisible();
+  await expect(app.text(/reviewed/)).toBeHidden();
+});

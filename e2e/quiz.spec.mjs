@@ -1,9 +1,12 @@
-import { category, notion, quizOn } from '../test/records.mjs';
+import { category, notion, quizOn, TODAY } from '../test/records.mjs';
 import { setClock } from './clock.mjs';
 import { expect, test } from './test.mjs';
 
 const cards = (...titles) =>
-  titles.map(title => notion(title, { bodyHtml: `<p>Back of ${title}</p>` }));
+  // Each on a day of its own, which fixes their order.
+  titles.map((title, at) =>
+    notion(title, { localDate: `2027-03-0${at + 1}`, bodyHtml: `<p>Back of ${title}</p>` }),
+  );
 
 test('without notions, Start is disabled and says why', async ({ app }) => {
   await app.open('/quiz');
@@ -96,6 +99,7 @@ test('the deck follows the chosen categories, size and source', async ({ app, pa
   await app.tab('Quiz');
   await page.getByRole('checkbox', { name: 'Empty' }).click();
   await expect(app.button('Start')).toBeDisabled();
+  await expect(page.getByRole('checkbox', { name: 'Law' })).toHaveAccessibleDescription('6 due');
   await page.getByRole('checkbox', { name: 'Law' }).click();
   await expect(app.text('6 cards due')).toBeVisible();
   await app.choose('5');
@@ -106,4 +110,130 @@ test('the deck follows the chosen categories, size and source', async ({ app, pa
   const [quiz] = (await app.downloadBackup()).quizSessions;
   expect(quiz).toMatchObject({ mode: 'random', size: 5, status: 'abandoned' });
   expect(laws.filter(({ id }) => quiz.notionIds.includes(id))).toHaveLength(5);
+});
+
+test('the set-up is remembered, and "All due" asks only what is due', async ({ app, page }) => {
+  const law = category('Law');
+  const [known, ...due] = cards('A', 'B', 'C').map(card => ({ ...card, categoryId: law.id }));
+  await app.seed({
+    categories: [law],
+    notions: [known, ...due, notion('Loose')],
+    quizzes: [quizOn(TODAY, [known, 'knew'])],
+  });
+  await app.tab('Quiz');
+  await page.getByRole('checkbox', { name: 'Law' }).click();
+  await app.choose('All due');
+  await app.press('Start');
+  await expect(app.text('Card 1 of 2')).toBeVisible();
+  await app.press('Show answer', 'Knew it', 'Show answer', 'Knew it', 'Done');
+
+  await app.open('/quiz');
+  await expect(page.getByRole('radio', { name: 'All due' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Law' })).toBeChecked();
+  await expect(app.text(/^Nothing is due/)).toBeVisible();
+  await expect(app.button('Start')).toBeDisabled();
+});
+
+test('the reason why an empty category far down cannot start is in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const categories = Array.from({ length: 20 }, (_, at) => category(`Subject ${at}`));
+  await app.seed({ categories, notions: cards('A') });
+  await app.tab('Quiz');
+  await page.getByRole('checkbox', { name: 'Subject 19' }).click();
+  await expect(app.text('Add notions to build a quiz.')).toBeInViewport({ ratio: 1 });
+});
+
+test('Continue goes on with what is still due, and no further', async ({ app }) => {
+  await app.seed({ notions: cards(...'ABCDEFG') });
+  await app.tab('Quiz');
+  await app.choose('5');
+  await app.press('Start');
+  for (let card = 0; card < 5; card++) await app.press('Show answer', 'Knew it');
+  await expect(app.text('2 cards still due')).toBeVisible();
+  await app.press('Continue');
+  await expect(app.text('Card 1 of 2')).toBeVisible();
+  await app.press('Show answer', 'Knew it', 'Show answer', 'Knew it');
+  await expect(app.text('You knew every card.')).toBeVisible();
+  await expect(app.button('Continue')).toBeHidden();
+});
+
+test('Back shows the result, and an unfinished quiz can be resumed', async ({ app, page }) => {
+  await app.seed({ notions: cards('A', 'B', 'C') });
+  await app.press('Review 3 due', 'Show answer', 'Knew it');
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+  await page.goBack();
+  await expect(app.text('1 of 1, 2 not asked')).toBeVisible();
+  await expect(app.text('You knew every card.')).toBeHidden();
+  await expect(page).toHaveURL(/result$/);
+  await app.press('Continue');
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+
+  await page.reload();
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+  await page.goBack();
+  await expect(app.text('1 of 1, 2 not asked')).toBeVisible();
+  await app.press('Done');
+  await app.tab('Quiz');
+  await app.press('Resume quiz, 2 cards left');
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+});
+
+test('the score outlasts a retry that is quit at once, and a deleted notion', async ({ app }) => {
+  await app.seed({ notions: cards('A', 'B') });
+  await app.press('Review 2 due', 'Show answer', 'Forgot', 'Show answer', 'Knew it');
+  await app.press('Retry forgotten', 'Quit quiz');
+  await expect(app.text(/^1 of 2$/)).toBeVisible();
+  await app.rows.click();
+  await app.press('Delete', 'Delete notion');
+  await expect(app.text('You forgot 1 card.')).toBeVisible();
+  await expect(app.button('Retry forgotten')).toBeHidden();
+  await expect(app.text(/^1 of 2$/)).toBeVisible();
+});
+
+test('a card can be edited, stopped and taken back, also from the result', async ({ app }) => {
+  await app.seed({ notions: cards('A', 'B') });
+  await app.press('Review 2 due');
+  await expect(app.button('Undo')).toBeDisabled();
+  await app.press('Show answer', 'Edit');
+  await app.body.fill('Corrected');
+  await app.save();
+  await expect(app.article).toHaveText('Corrected');
+
+  await app.press('Forgot');
+  await expect(app.text('Card 2 of 2')).toBeVisible();
+  await app.press('Stop quizzing this');
+  await expect(app.text(/^0 of 1$/)).toBeVisible();
+  await app.press('Undo');
+  await expect(app.text('Card 2 of 2')).toBeVisible();
+  await app.press('Undo', 'Show answer', 'Knew it', 'Show answer', 'Knew it');
+  await expect(app.text(/^2 of 2$/)).toBeVisible();
+});
+
+test('keys turn, answer and undo, from inside the card too, but not in the editor', async ({
+  app,
+  page: { keyboard },
+}) => {
+  await app.seed({ notions: cards('A', 'B') });
+  await app.press('Review 2 due');
+  await expect(app.button('Show answer')).toBeVisible();
+  await keyboard.press('2');
+  await keyboard.press('Space');
+  await app.article.getByText('Back of A').click();
+  await keyboard.press('1');
+  await expect(app.text('Card 2 of 2')).toBeVisible();
+  await app.press('Undo');
+  await expect(app.text('Card 1 of 2')).toBeVisible();
+  await keyboard.press('Space');
+  await app.press('Edit');
+  await app.field('Title').pressSequentially('u 12');
+  await app.save();
+
+  await keyboard.press('2');
+  await expect(app.text('Card 2 of 2')).toBeVisible();
+  await keyboard.press('Space');
+  await expect(app.button('Forgot')).toBeVisible();
+  await keyboard.press('1');
+  await expect(app.text(/^1 of 2$/)).toBeVisible();
+  await keyboard.press('u');
+  await expect(app.text('Card 2 of 2')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { dayAround, plusDays } from '../../test/arbitraries';
 import { TODAY } from '../../test/records.mjs';
 import { dayIn, mapInZone, ZONES } from '../../test/zones';
-import { bestStreak, currentStreak, dotLevel } from './activity';
+import { bestStreak, currentStreak, dotLevel, retentionOf } from './activity';
 
 /** Streaks read off a string with a mark for each active day, newest first. */
 function plainStreaks(days, today) {
@@ -60,4 +60,22 @@ test.each(ZONES)('streaks follow the wall clock through a year in %s', zone => {
       ),
     ),
   );
+});
+
+describe('what is remembered of a day', () => {
+  const today = '2027-03-10';
+  const unasked = { stability: null, answeredOn: null, fadesOn: '', count: 2 };
+  // Stability is the number of days after which recall is 90%.
+  const known = { stability: 5, answeredOn: '2027-03-05', fadesOn: today, count: 2 };
+  const knownToday = { stability: 5, answeredOn: today, fadesOn: '2027-03-15', count: 1 };
+  const forgottenToday = { ...knownToday, fadesOn: today };
+
+  test.each([
+    [[unasked], null],
+    [[unasked, known], { percent: 90, quizzed: 2, cards: 4 }],
+    [[known, forgottenToday], { percent: 60, quizzed: 3, cards: 3 }],
+    [[knownToday], { percent: 99, quizzed: 1, cards: 1 }],
+  ])('is the mean recall of its answered cards (%#)', (groups, expected) => {
+    expect(retentionOf(groups, today)).toEqual(expected);
+  });
 });

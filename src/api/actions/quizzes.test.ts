@@ -14,7 +14,15 @@ import { countDue } from '../queries/decks';
 import { getNotion } from '../queries/notions';
 import { getQuiz } from '../queries/quizzes';
 import { deleteNotions, stopCard } from './notions';
-import { abandonQuiz, answerCard, retryForgotten, startQuiz, undoAnswer } from './quizzes';
+import {
+  abandonQuiz,
+  answerCard,
+  continueQuiz,
+  retryForgotten,
+  startQuiz,
+  stopCardInQuiz,
+  undoLastCard,
+} from './quizzes';
 import { chooseSchedule } from './schedule';
 
 const start = (setup, at) =>
@@ -32,7 +40,7 @@ test('"Knew it" at box 2 gives box 3, due in four days, and leaves updatedAt alo
 });
 
 test('a quiz keeps one answer for a card, and finishes with its last one', async () => {
-  const [first, second] = [notion('A'), notion('B')];
+  const [first, second] = [notion('A', { localDate: '2027-03-01' }), notion('B')];
   await seed({ notions: [first, second] });
   const id = await start();
   await answer(id, first, 'forgot');
@@ -76,7 +84,7 @@ test('Undo restores the exact earlier schedule, also after the last card', async
   const before = disk.rows('SELECT * FROM cards');
   const id = await start();
   await answer(id, osmosis, 'forgot');
-  await change(undoAnswer, (await query(getQuiz, id)).lastAnswer.id);
+  await change(undoLastCard, id);
 
   expect(disk.rows('SELECT * FROM cards')).toEqual(before);
   expect(await query(getQuiz, id)).toMatchObject({ forgot: 0, next: { notionId: osmosis.id } });
@@ -144,4 +152,39 @@ test('switching the schedule reports progress, is all or nothing, and loses noth
   expect(due.adaptive > '2026-09').toBe(true);
   await change(chooseSchedule, { schedule: 'leitner' });
   expect(reviewStates()).toMatchObject([{ dueDate: '2026-04-17' }]);
+});
+
+const overdue = count =>
+  Array.from({ length: count }, (_, at) =>
+    notion(`Card ${at}`, { localDate: plusDays(TODAY, at - count) }),
+  );
+
+test('Undo walks back through stops and answers, in their order', async () => {
+  const [a, b, c] = overdue(3);
+  await seed({ notions: [a, b, c] });
+  const before = disk.rows('SELECT * FROM cards');
+  const sessionId = await start();
+  const stop = ({ id }) => change(stopCardInQuiz, { sessionId, notionId: id, part: 'whole' });
+  await stop(a);
+  await answer(sessionId, b, 'knew');
+  await stop(c);
+  expect(statuses()).toEqual(['finished']);
+
+  for (const { id } of [c, b, a, a]) {
+    await change(undoLastCard, sessionId);
+    expect((await query(getQuiz, sessionId)).next.notionId).toBe(id);
+  }
+  expect(disk.rows('SELECT * FROM cards')).toEqual(before);
+});
+
+test('Continue keeps the size of the quiz before a retry, and takes only due cards', async () => {
+  const notions = overdue(12);
+  await seed({ notions });
+  const first = await start();
+  for (const card of notions.slice(0, 5))
+    await answer(first, card, card === notions[0] ? 'forgot' : 'knew');
+  const second = await change(continueQuiz, await change(retryForgotten, first));
+  for (const card of notions.slice(5, 10)) await answer(second, card, 'knew');
+  await change(continueQuiz, second);
+  expect(stored('quizSessions').map(({ size }) => size)).toEqual([5, 1, 5, 2]);
 });

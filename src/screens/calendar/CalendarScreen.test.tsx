@@ -2,10 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState, I18nManager } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getCountry } from 'react-native-localize';
-import { seed } from '../../../test/journal';
+import { change, seed, stored } from '../../../test/journal';
 import { launch, see, tap } from '../../../test/phone';
 import { notion } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
+import { keepDraft } from '../../api/actions/drafts';
+import { applyEdits } from '../../api/journal/apply';
+import { tombstoneOf } from '../../models/changes/deletion';
+import { BLANK_CONTENT } from '../../models/notion';
 
 const streak = () => screen.getByTestId('streak');
 
@@ -67,4 +71,34 @@ test('a failed open shows an error, and Retry shows the journal', async () => {
   disk.openFails = false;
   await tap('Retry');
   await see('1 notion added today');
+});
+
+test('Review is one tap from the first card, and its answer rings the day', async () => {
+  await launch();
+  await tap('Review 3 due');
+  await see('Day 08');
+  await tap('Show answer');
+  await tap('Knew it');
+  await see('Card 2 of 3');
+
+  await screen.unmount();
+  await launch();
+  await see('Review 2 due');
+  await see('Resume quiz');
+  await tap(/10.*, 1 card reviewed, 1 notion$/);
+  await see('You knew 1.');
+});
+
+test('waiting drafts open from the calendar, also one whose notion was deleted elsewhere', async () => {
+  const [base] = stored('notions');
+  await change(keepDraft, { base: null, content: { ...BLANK_CONTENT, bodyHtml: '<p>New</p>' } });
+  await change(keepDraft, { base, content: { ...BLANK_CONTENT, title: 'Reworded' } });
+  await change(tx => applyEdits(tx, 'notions', [base.id], old => tombstoneOf('notions', old, tx)));
+  await launch();
+  await see('Draft: no title yet');
+  await tap('Draft: Reworded');
+  await tap('Save');
+  await see('Draft: no title yet');
+  expect(screen.queryByText('Draft: Reworded')).toBeNull();
+  expect(stored('notions')[0]).toMatchObject({ title: 'Reworded', deletedAt: null });
 });

@@ -83,6 +83,7 @@ const useStyles = themedStyles(colors => ({
     inset: 0,
     borderWidth: 1,
     borderColor: colors.pencil,
+    opacity: 0.75,
     borderRadius: RING / 2,
   },
   dot: { borderRadius: 6, backgroundColor: colors.accent },

@@ -1,3 +1,5 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { reviewStates, seed, stored } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
 import { notion } from '../../../test/records.mjs';
@@ -56,4 +58,34 @@ test('quitting keeps the answers so far', async () => {
   await tap('Quit quiz');
   await see('1 of 1, 1 not asked');
   expect(stored('quizSessions')).toMatchObject([{ status: 'abandoned' }]);
+});
+
+test('the system’s Back shows the result, from where Undo restores the schedule', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await startQuiz();
+  const before = reviewStates();
+  await tap('Show answer');
+  await tap('Knew it');
+  await see('Card 2 of 2');
+  await act(() => listen.mock.calls.at(-1)[1]());
+  await see('1 of 1, 1 not asked');
+  await tap('Undo');
+  await see('Card 1 of 2');
+  expect(reviewStates()).toEqual(before);
+});
+
+test('a reverse card keeps its title back, and a tap on its page waits out a double tap', async () => {
+  const bodyHtml = '<p>Osmosis moves water</p>';
+  await seed({ notions: [notion('Osmosis', { bodyHtml, bothWays: true, stopped: ['whole'] })] });
+  await launch();
+  await tap('Review 1 due');
+  await see('Which notion is this?');
+  await act(() => page.send({ type: 'tap' }));
+  expect(screen.queryByText('Osmosis')).toBeNull();
+  expect(page.html).toBe('<p><span data-hidden="thetitle">Osmosis</span> moves water</p>');
+
+  await wait(500);
+  await act(() => page.send({ type: 'tap' }));
+  await see('Osmosis');
+  expect(page.received.at(-1).asked).toEqual({ part: 'thetitle', revealed: true });
 });

@@ -66,6 +66,9 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
     isFocused ? { ' ': reveal, 1: () => answer('forgot'), 2: () => answer('knew'), u: undo } : {},
   );
 
+  // Quit has to know the quiz, so it comes with the first card.
+  if (query.isLoading) return null;
+
   const answered = quiz ? answeredIn(quiz) : 0;
   const total = answered + (quiz?.notAsked ?? 0);
   const question = card && notion && (

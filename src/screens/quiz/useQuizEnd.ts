@@ -5,6 +5,9 @@ import type { StackProps } from '../routes';
 
 type Navigation = StackProps<'Quiz'>['navigation'];
 
+/** After a reload, a browser's Back arrives as a navigation to the page before. */
+const WAYS_BACK = ['GO_BACK', 'NAVIGATE'];
+
 /** Leads to the result, after the last card and from every kind of Back. */
 export function useQuizEnd(
   navigation: Navigation,
@@ -24,7 +27,7 @@ export function useQuizEnd(
     return navigation.addListener('beforeRemove', event => {
       // Without an answer there is no result, but for the one that a retry came from.
       const id = answeredIn(quiz) > 0 ? quiz.id : quiz.retryOf;
-      if (id !== null && event.data.action.type === 'GO_BACK') {
+      if (id !== null && WAYS_BACK.includes(event.data.action.type)) {
         event.preventDefault();
         navigation.replace('QuizResult', { id });
       } else {

@@ -1,7 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import Library from 'lucide-react-native/icons/library';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useId, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CategoryChoices, CHOICES_SHOWN } from '../../../components/category/CategoryChoices';
 import { categoryGlyph } from '../../../components/category/categoryIcons';
 import { Button } from '../../../components/controls/Button';
@@ -37,7 +38,7 @@ function Choice({ category, due, chosen, onPress }: ChoiceProps): ReactNode {
       <Text id={countId} variant="small" tone={due > 0 ? 'ink' : 'pencil'}>
         {count}
       </Text>
-      <View style={styles.tick}>{chosen && <Icon glyph={Check} tone="accent" />}</View>
+      <Icon glyph={chosen ? SquareCheck : Square} tone={chosen ? 'accent' : 'pencil'} />
     </Row>
   );
 }
@@ -90,5 +91,3 @@ export function DueByCategory({ categories, due, chosenIds, onChange }: Props): 
     </>
   );
 }
-
-const styles = StyleSheet.create({ tick: { width: 22 } });

@@ -1,0 +1,118 @@
+import { notion, quizOn, tableOf } from '../test/records.mjs';
+import { setClock } from './clock.mjs';
+import { expect, test } from './test.mjs';
+
+const CAPITALS = { France: 'Paris', Peru: 'Lyma', India: 'New Delhi', Kenya: 'Nairobi' };
+const TABLE = tableOf([['Country', 'Capital'], ...Object.entries(CAPITALS)]).replace(
+  /<td>(<p>(Country|Capital)<\/p>)<\/td>/g,
+  '<th>$1</th>',
+);
+
+const askedCountry = app => app.article.locator('tr:has(.asked) td').first();
+
+/** Makes four cards, forgets Peru's and corrects its text. The others are known. */
+async function studyCapitals(app) {
+  await app.openNotion('Capitals');
+  await app.press('Edit');
+  await app.body.getByText('Lyma').click();
+  await app.press('Hide', 'Whole column');
+  await app.save();
+  await app.open('/');
+  await app.press('Review 4 due');
+
+  const asked = [];
+  for (let card = 1; card <= 4; card++) {
+    await expect(app.text(`Card ${card} of 4`)).toBeVisible();
+    await expect(app.article.locator('.cover')).toHaveCount(4);
+    await expect(app.article).not.toContainText(/Paris|Lyma|Lima|Delhi|Nairobi/);
+    const country = await askedCountry(app).textContent();
+    asked.push(country);
+    await app.press('Show answer');
+    await expect(app.article.locator('[data-hidden]')).toHaveText([CAPITALS[country]]);
+    if (country === 'Peru') {
+      await app.press('Edit');
+      await app.body.getByText('Lyma').dblclick();
+      await app.page.keyboard.type('Lima');
+      await app.save();
+      await expect(app.article.locator('[data-hidden]')).toHaveText(['Lima']);
+    }
+    await app.press(country === 'Peru' ? 'Forgot' : 'Knew it');
+  }
+  expect(asked.sort()).toEqual(Object.keys(CAPITALS).sort());
+  await expect(app.text(/^3 of 4$/)).toBeVisible();
+}
+
+/** A day later only the forgotten card is due, with its corrected text. */
+async function expectHistories(app) {
+  await setClock(app.page, '2027-03-11T12:00:00Z');
+  await app.open('/');
+  await app.press('Review 1 due');
+  await expect(askedCountry(app)).toHaveText('Peru');
+  await app.press('Show answer');
+  await expect(app.article.locator('[data-hidden]')).toHaveText(['Lima']);
+}
+
+test('a table’s four cards keep their histories through an edit and a backup', async ({ app }) => {
+  await app.seed({ notions: [notion('Capitals', { bodyHtml: TABLE })] });
+  await studyCapitals(app);
+  const backup = await app.downloadBackup();
+
+  await app.press('Delete my data');
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.press('Delete everything');
+  await expect(app.text('Your data was deleted')).toBeVisible();
+  await app.open('/settings');
+  await app.pickFile(Buffer.from(JSON.stringify(backup)));
+  await expect(app.text(/^Restored/)).toBeVisible();
+  await expectHistories(app);
+});
+
+test('a reverse card has its title nowhere before it is revealed', async ({ app, page }) => {
+  const bodyHtml = '<p>In osmosis, water crosses a membrane.</p>';
+  const osmosis = notion('Osmosis', { localDate: '2027-03-09', bodyHtml, bothWays: true });
+  await app.seed({ notions: [osmosis], quizzes: [quizOn('2027-03-09', [osmosis, 'knew'])] });
+  await app.press('Review 1 due');
+  await expect(app.article).toHaveText('In ?, water crosses a membrane.');
+  await expect(app.article).toHaveCSS('text-align', 'center');
+  expect(await page.getByRole('main').ariaSnapshot()).not.toMatch(/osmosis/i);
+
+  await app.text('Which notion is this?').click({ delay: 500 });
+  await expect(page.getByRole('heading', { name: 'Osmosis' })).toBeVisible();
+  await expect(app.article).toHaveText('In osmosis, water crosses a membrane.');
+});
+
+test('a title of one long word wraps inside the card', async ({ app, page }) => {
+  const title = 'Dichlorodiphenyltrichloroethane';
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.seed({ notions: [notion(title)] });
+  await app.press('Review 1 due');
+  const heading = page.getByRole('heading', { name: title });
+  await expect(heading).toBeInViewport({ ratio: 1 });
+  expect(await heading.evaluate(text => text.scrollWidth - text.clientWidth)).toBe(0);
+});
+
+test('a double tap on Review reveals nothing, and a later tap on the card does', async ({
+  app,
+  page,
+}) => {
+  await app.seed({ notions: [notion('Osmosis', { bodyHtml: '<p>Water</p>' })] });
+  await app.button('Review 1 due').hover();
+  const [x, y] = await app.centerOf(app.button('Review 1 due'));
+  // The taps carry their own times, so a slow machine cannot stretch the gap.
+  const cdp = await page.context().newCDPSession(page);
+  const start = Date.now();
+  async function tapAt(ms) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      const event = { type, x, y, button: 'left', clickCount: 1, timestamp: (start + ms) / 1000 };
+      await cdp.send('Input.dispatchMouseEvent', event);
+    }
+  }
+
+  await tapAt(0);
+  await expect(app.button('Show answer')).toBeVisible();
+  await tapAt(300);
+  await page.waitForTimeout(600);
+  await expect(app.button('Show answer')).toBeVisible();
+  await tapAt(900);
+  await expect(app.article).toHaveText('Water');
+});
