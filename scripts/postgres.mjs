@@ -36,7 +36,7 @@ export function ensurePostgres() {
   return folder;
 }
 
-async function freePort() {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
