@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { loadThroughCrashes } from '../../bench/load/crashes.mjs';
 import { startPostgres } from '../../scripts/postgres.mjs';
 import { notion } from '../../test/records.mjs';
 import {
@@ -82,4 +83,19 @@ test('news crosses processes, also after PostgreSQL has crashed', async t => {
   assert.ok(
     !servers[0].output.includes('Secret') && !servers[0].output.includes(devices[0].accessToken),
   );
+});
+
+test('busy devices lose nothing when a process is killed and PostgreSQL crashes', async () => {
+  const { phases } = await loadThroughCrashes(postgres, {
+    seed: 20270105,
+    accountCount: 8,
+    devicesPerAccount: 3,
+    writePauseMs: 30,
+    retryMs: 100,
+    phaseMs: 700,
+    downMs: 300,
+  });
+  const [steady, killed, crashed] = phases.map(({ failedRequests }) => failedRequests);
+  assert.equal(steady, 0);
+  assert.ok(killed > 0 && crashed > 0);
 });
