@@ -6,6 +6,8 @@ import { strings } from '../../shared/strings';
 const LOCK_WAIT_MS = 1500;
 const RETRY_PAUSE_MS = 50;
 const ATTEMPTS = 20;
+const WARM_UP = `CREATE TABLE t (a TEXT PRIMARY KEY, b INTEGER) STRICT, WITHOUT ROWID;
+  SELECT json_group_object(a, b) FROM t, pragma_user_version WHERE b > 0`;
 
 /** Holds the lock while this worker lives. The wait lets the worker of a reloaded page end. */
 const lockJournal = (): Promise<void> =>
@@ -22,6 +24,10 @@ const lockJournal = (): Promise<void> =>
 
 export default async function initGuardedSqlite(): Promise<Sqlite3Static> {
   const sqlite = await initSqlite();
+  // WebAssembly is compiled at first use. This does most of that while the page is busy starting.
+  const scratch = new sqlite.oo1.DB();
+  scratch.exec(WARM_UP);
+  scratch.close();
   const install = sqlite.installOpfsSAHPoolVfs;
 
   sqlite.installOpfsSAHPoolVfs = async options => {
