@@ -1,16 +1,13 @@
-// KILLS=50 npx playwright test kill
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { chromium } from '@playwright/test';
-import { launchOptions, PHONE } from '../scripts/chromium.mjs';
-import { seededRandom } from '../test/random.mjs';
-import { backupOf, category, notion } from '../test/records.mjs';
-import { App } from './app.mjs';
-import { expect, test } from './test.mjs';
+import { backupOf, category, notion, quizOn } from '../test/records.mjs';
+import { figuresOf, poise, testWithKills } from './killing.mjs';
+import { expect } from './test.mjs';
 
-const KILLS = Number(process.env.KILLS ?? 8);
-const SEED = Number(process.env.SEED ?? 20270105);
 const BATCH = 300;
+/** More than one step of an import or of a switch takes. */
+const MANY = 1200;
+const NEW_CARDS_A_DAY = 20;
 
 function batchNamed(name) {
   const group = category(name);
@@ -21,78 +18,104 @@ function batchNamed(name) {
   return { categories: [group], notions };
 }
 
-/** Holds a button down, so that letting go starts the write at a known moment. */
-async function poise(app, name) {
-  await expect(app.button(name)).toBeEnabled();
-  await app.button(name).hover();
-  await app.page.mouse.down();
-  return () => app.page.mouse.up();
+function firstJournal() {
+  // Due under Leitner, and not under the adaptive schedule.
+  const known = Array.from({ length: MANY }, () => notion('Known', { localDate: '2025-01-01' }));
+  const quizzes = ['2025-01-01', '2027-02-20'].map(day =>
+    quizOn(day, ...known.map(card => [card, 'knew'])),
+  );
+  // Older than all others, so that a quiz starts with it.
+  return { notions: [notion('Card', { localDate: '2019-01-01' }), ...known], quizzes };
 }
 
 // Each gets ready for a write, and gives how to start it, about how long it takes, what confirms
 // it on screen, and what it adds to the tally.
 const ACTIONS = [
-  async function save(app, round) {
-    await app.startNotion(`Saved #${round}.`);
+  async function save(app) {
+    await app.startNotion('Saved');
     await app.body.fill('findable');
     return {
-      start: await poise(app, 'Save'),
+      start: await poise(app, app.button('Save')),
       ms: 60,
       confirmed: app.streak,
       adds: { notions: 1, loose: 1 },
     };
   },
   async function answer(app) {
-    await app.open('/quiz');
     await app.press('Start', 'Show answer');
-    const start = await poise(app, 'Knew it');
-    return { start, ms: 40, confirmed: app.text(/^Card 2/), adds: { answers: 1, rescheduled: 1 } };
+    const start = await poise(app, app.button('Knew it'));
+    return { start, ms: 40, confirmed: app.text(/^Card 2/), adds: { answers: 1, notDue: 1 } };
   },
-  async function restore(app, round) {
-    const file = Buffer.from(JSON.stringify(backupOf(batchNamed(`Restored ${round}`))));
-    await app.open('/settings');
-    await app.button('Restore').hover();
-    const start = () => app.pickFile(file);
+  async function switchSchedule(app) {
+    await app.tab('Settings');
+    const adaptive = { name: 'Adaptive', exact: true };
     return {
-      start,
-      ms: 500,
+      start: await poise(app, app.page.getByRole('radio', adaptive)),
+      ms: 200,
+      confirmed: app.page.getByRole('radio', { ...adaptive, checked: true }),
+      adds: { settings: 1, notDue: MANY },
+    };
+  },
+  async function restore(app) {
+    const file = Buffer.from(JSON.stringify(backupOf(batchNamed('Restored'))));
+    await app.tab('Settings');
+    await app.button('Restore').hover();
+    return {
+      start: () => app.pickFile(file),
+      ms: 400,
       confirmed: app.text(/^Restored/),
       adds: { notions: BATCH, categories: 1 },
     };
   },
-  async function deleteCategory(app, round) {
-    const moves = round % 8 < 4;
-    await app.seed(batchNamed(`Doomed ${round}`));
-    await app.open('/categories');
-    await app.press(`Actions for Doomed ${round}`, 'Delete');
+  async function importList(app) {
+    const rows = Array.from({ length: MANY }, (_, at) => `palabra ${at}\tword ${at}`);
+    await app.tab('Settings');
+    await app.press('Import');
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.press('Choose file');
+    const buffer = Buffer.from(rows.join('\n'));
+    await (await chooser).setFiles({ name: 'words.tsv', mimeType: 'text/plain', buffer });
     return {
-      start: await poise(app, moves ? 'Move notions to Uncategorized' : 'Delete notions too'),
+      start: await poise(app, app.button(/^Import [\d,]+ notions/)),
+      ms: 300,
+      confirmed: app.text(/^Imported/),
+      adds: { notions: MANY, loose: MANY, notDue: MANY - NEW_CARDS_A_DAY },
+    };
+  },
+  async function deleteCategory(app, random) {
+    const moves = random() < 0.5;
+    await app.seed(batchNamed('Doomed'));
+    await app.open('/categories');
+    await app.press('Actions for Doomed', 'Delete');
+    const choice = moves ? 'Move notions to Uncategorized' : 'Delete notions too';
+    return {
+      start: await poise(app, app.button(choice)),
       ms: 90,
-      confirmed: app.page.locator('body', { hasNotText: `Doomed ${round}` }),
+      confirmed: app.page.locator('body', { hasNotText: 'Doomed' }),
       prepared: { notions: BATCH, categories: 1 },
       adds: { categories: -1, ...(moves ? { loose: BATCH } : { notions: -BATCH }) },
     };
   },
 ];
 
-/** Counts the journal, and checks that what is derived from it agrees. */
+/** Counts the journal, checks that what is derived from it agrees, and ends on the Quiz tab. */
 async function tally(app) {
-  const { notions, categories, quizAnswers } = await app.downloadBackup();
-  await app.tab('Statistics');
-  await expect(app.item('Total notions')).toHaveText(`Total notions${notions.length}`);
-  await app.tab('Notions');
-  for (const { title } of notions.filter(saved => saved.title.startsWith('Saved'))) {
-    await app.field('Search').fill(`${title} findable`);
-    await expect(app.rows).toContainText([title]);
+  const { settings, notions, categories, quizAnswers } = await app.downloadBackup();
+  if (notions.some(({ title }) => title === 'Saved')) {
+    await app.tab('Notions');
+    await app.field('Search').fill('Saved findable');
+    await expect(app.rows).toHaveText([/^Saved/]);
   }
-  await app.tab('Quiz');
-  const due = parseInt(await app.text(/cards? due/).textContent(), 10);
+  const { total, due } = await figuresOf(app);
+  expect(total).toBe(notions.length);
+  const live = new Set(categories.map(({ id }) => id));
   return {
-    notions: notions.length,
-    loose: notions.filter(({ categoryId }) => categoryId === null).length,
-    categories: categories.length,
+    settings: settings.length,
+    notions: total,
+    loose: notions.filter(({ categoryId }) => !live.has(categoryId)).length,
+    categories: live.size,
     answers: quizAnswers.length,
-    rescheduled: notions.length - due,
+    notDue: total - due,
   };
 }
 
@@ -101,55 +124,35 @@ const plus = (counts, changes = {}) =>
     Object.entries(counts).map(([name, count]) => [name, count + (changes[name] ?? 0)]),
   );
 
-async function launch(profile, origin) {
-  const context = await chromium.launchPersistentContext(profile, {
-    ...launchOptions(),
-    viewport: PHONE,
-  });
-  const cdp = await context.browser().newBrowserCDPSession();
-  const { processInfo } = await cdp.send('SystemInfo.getProcessInfo');
-  const browser = processInfo.find(({ type }) => type === 'browser');
-  const closed = context.waitForEvent('close', { timeout: 0 });
-  return {
-    app: new App(context.pages()[0], origin),
-    kill: () => process.kill(-browser.id, 'SIGKILL') && closed,
-  };
-}
+testWithKills(
+  'a kill during a write loses nothing confirmed, and leaves nothing half done',
+  { kills: ACTIONS.length, share: 0.45 },
+  async ({ launch, origin, random, note }) => {
+    const device = await launch(origin);
+    await device.app.seed(firstJournal());
+    let counts = await tally(device.app);
 
-test(`${KILLS} kills lose nothing confirmed, and leave nothing half done`, async ({
-  origin,
-}, testInfo) => {
-  test.setTimeout(KILLS * 30_000);
-  const random = seededRandom(SEED);
-  const profile = testInfo.outputPath('profile');
-  let { app, kill } = await launch(profile, origin);
-  // Older than all others, so that every quiz starts with one of these.
-  const cards = Array.from({ length: KILLS }, () => notion('Card', { localDate: '2019-01-01' }));
-  await app.seed({ notions: cards });
-  let counts = await tally(app);
-  const outcomes = { confirmed: 0, 'done unseen': 0, undone: 0 };
+    for (const prepare of ACTIONS) {
+      const action = await prepare(device.app, random);
+      let confirmed = false;
+      const confirmation = action.confirmed.waitFor().then(
+        () => (confirmed = true),
+        () => {},
+      );
+      action.start().catch(() => {});
+      // Some kills wait for the confirmation, which a slow machine would otherwise never reach.
+      const [waits, pause] = [random() < 0.25, random() * 2 * action.ms];
+      await (waits ? confirmation : Promise.race([confirmation, sleep(pause)]));
+      if (waits) expect(confirmed, prepare.name).toBe(true);
+      await device.kill();
 
-  for (let round = 0; round < KILLS; round++) {
-    const action = await ACTIONS[round % ACTIONS.length](app, round);
-    let confirmed = false;
-    const confirmation = action.confirmed.waitFor().then(
-      () => (confirmed = true),
-      () => {},
-    );
-    action.start().catch(() => {});
-    // Every third kill waits for the confirmation, which a slow machine would otherwise never reach.
-    await (round % 3 === 2 ? confirmation : sleep(random() * 2 * action.ms));
-    await kill();
-
-    ({ app, kill } = await launch(profile, origin));
-    const before = plus(counts, action.prepared);
-    const after = plus(before, action.adds);
-    counts = await tally(app);
-    expect(confirmed ? [after] : [before, after], `round ${round}`).toContainEqual(counts);
-    outcomes[
-      confirmed ? 'confirmed' : isDeepStrictEqual(counts, after) ? 'done unseen' : 'undone'
-    ]++;
-  }
-  await kill();
-  console.log(`Seed ${SEED}:`, outcomes);
-});
+      await device.launch();
+      const before = plus(counts, action.prepared);
+      const after = plus(before, action.adds);
+      counts = await tally(device.app);
+      expect(confirmed ? [after] : [before, after], prepare.name).toContainEqual(counts);
+      const unconfirmed = isDeepStrictEqual(counts, after) ? 'done unseen' : 'undone';
+      note(`the app, ${prepare.name}: ${confirmed ? 'confirmed' : unconfirmed}`);
+    }
+  },
+);
