@@ -5,10 +5,7 @@ import type { StackProps } from '../routes';
 
 type Navigation = StackProps<'Quiz'>['navigation'];
 
-/** After a reload, a browser's Back arrives as a navigation to the page before. */
-const WAYS_BACK = ['GO_BACK', 'NAVIGATE'];
-
-/** Leads to the result, after the last card and from every kind of Back. */
+/** Leads to the result, after the last card and from Quit or the system's Back. */
 export function useQuizEnd(
   navigation: Navigation,
   quiz: Quiz | null | undefined,
@@ -25,14 +22,14 @@ export function useQuizEnd(
   useEffect(() => {
     if (!quiz?.next) return;
     return navigation.addListener('beforeRemove', event => {
+      // Whatever else takes the screen away interrupts the quiz, and home offers to resume it.
+      if (event.data.action.type !== 'GO_BACK') return;
+      abandon();
       // Without an answer there is no result, but for the one that a retry came from.
       const id = answeredIn(quiz) > 0 ? quiz.id : quiz.retryOf;
-      if (id !== null && WAYS_BACK.includes(event.data.action.type)) {
-        event.preventDefault();
-        navigation.replace('QuizResult', { id });
-      } else {
-        abandon();
-      }
+      if (id === null) return;
+      event.preventDefault();
+      navigation.replace('QuizResult', { id });
     });
   }, [navigation, quiz, abandon]);
 }
