@@ -41,7 +41,24 @@
   </head>
   <body>
     <noscript>Notes Quiz Learning needs JavaScript.</noscript>
-    <div id="root"></div>
+    <!-- A browser's first date format and first use of each font are slow. These pay for them while
+         the app's code is still being compiled on other threads. -->
+    <div id="root">
+      <p
+        style="
+          visibility: hidden;
+          font-family:
+            -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        "
+      >
+        1
+        <b>2 <span style="font-family: 'Iowan Old Style', Georgia, 'Noto Serif', serif">3</span></b>
+      </p>
+    </div>
+    <script>
+      new Intl.DateTimeFormat(undefined, { dateStyle: 'full' }).format();
+      document.body.getBoundingClientRect();
+    </script>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

@@ -22,7 +22,7 @@ const lockJournal = (): Promise<void> =>
       );
   });
 
-export default async function initGuardedSqlite(): Promise<Sqlite3Static> {
+async function initGuardedSqlite(): Promise<Sqlite3Static> {
   const sqlite = await initSqlite();
   // WebAssembly is compiled at first use. This does most of that while the page is busy starting.
   const scratch = new sqlite.oo1.DB();
@@ -47,3 +47,8 @@ export default async function initGuardedSqlite(): Promise<Sqlite3Static> {
   };
   return sqlite;
 }
+
+// It starts with the worker: op-sqlite's first message would wait for a page that is busy starting.
+const starting = initGuardedSqlite();
+
+export default (): Promise<Sqlite3Static> => starting;
