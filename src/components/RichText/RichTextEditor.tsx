@@ -67,5 +67,5 @@ export function RichTextEditor({ ref, html, ...events }: Props): ReactNode {
     }
   }
 
-  return <Frame ref={frame} onMessage={receive} />;
+  return <Frame editable ref={frame} onMessage={receive} />;
 }

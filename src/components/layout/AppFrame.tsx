@@ -4,6 +4,7 @@ import { GestureRoot } from '../gestures/Swipe';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, palettes } from '../../shared/theme';
 import { KeyboardRoot } from './KeyboardArea';
+import { SharedWebViewRoot } from '../RichText/frame/SharedWebView';
 import { SchemeContext } from '../theme';
 import { ToastProvider } from '../feedback/Toast';
 
@@ -17,7 +18,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
         <SafeAreaProvider>
           <KeyboardRoot>
             <View style={styles.column}>
-              <ToastProvider>{children}</ToastProvider>
+              <SharedWebViewRoot>
+                <ToastProvider>{children}</ToastProvider>
+              </SharedWebViewRoot>
             </View>
           </KeyboardRoot>
         </SafeAreaProvider>

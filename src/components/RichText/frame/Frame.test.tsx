@@ -24,7 +24,22 @@ beforeEach(async () => {
   await tap('Notions', 'tab');
 });
 
-test('a WebView that dies comes back with the same notion', async () => {
+test('one WebView starts early, and moves from view to view', async () => {
+  await wait(1000);
+  const [warm] = pages;
+  await open('Osmosis');
+  expect(warm.html).toBe('<p>Water</p>');
+  expect(find('portal').props.hostName).toBe(find('portal-host').props.name);
+
+  await tap('Back');
+  expect(warm.html).toBe('');
+  expect(find('portal').props.hostName).toBeUndefined();
+  await open('Diffusion');
+  expect(pages).toEqual([warm]);
+  expect(warm.html).toBe('<p>Gas</p>');
+});
+
+test('a shared WebView that dies comes back with the same notion', async () => {
   await open('Osmosis');
   const [dead] = pages;
   await fireEvent(find('web-view'), 'renderProcessGone');

@@ -1,4 +1,7 @@
 import type { FrameComponent } from './frameTypes';
 import { PageWebView } from './PageWebView';
+import { BorrowedWebView } from './SharedWebView';
 
-export const Frame: FrameComponent = PageWebView;
+/** The editor has a WebView of its own, as a view that is moved loses the keyboard. */
+export const Frame: FrameComponent = ({ editable, ...props }) =>
+  editable ? <PageWebView {...props} /> : <BorrowedWebView {...props} />;

@@ -12,4 +12,4 @@ export interface FrameProps {
 }
 
 /** Holds the page and fills the space it is given. It restarts a page that has died. */
-export type FrameComponent = (props: FrameProps) => ReactNode;
+export type FrameComponent = (props: FrameProps & { editable?: boolean }) => ReactNode;
