@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { backupOf } from '../test/records.mjs';
+import { PASSWORD } from '../test/server.mjs';
 
 /** The app as a learner sees it: by names on screen. */
 export class App {
@@ -12,10 +13,11 @@ export class App {
     this.article = this.frame.getByRole('article');
     this.rows = page.getByTestId('notion-row').filter({ visible: true });
     this.streak = page.getByTestId('streak');
+    this.syncStatus = page.getByTestId('sync-status');
     this.alert = page.getByRole('alert');
   }
 
-  open = path => this.page.goto(this.origin + path);
+  goTo = path => this.page.goto(this.origin + path);
   button = name => this.page.getByRole('button', { name, exact: typeof name === 'string' });
   field = name => this.page.getByRole('textbox', { name, exact: true });
   text = text => this.page.getByText(text).filter({ visible: true });
@@ -23,6 +25,26 @@ export class App {
   item = name => this.page.getByRole('listitem').filter({ hasText: name });
   choose = name => this.page.getByRole('radio', { name, exact: true }).click();
   tab = name => this.page.getByRole('tab', { name }).click();
+
+  /** At the root, a new install goes on without an account. */
+  async open(path) {
+    const response = await this.goTo(path);
+    if (path !== '/') return response;
+    const title = await this.page.getByRole('heading', { level: 1 }).textContent();
+    if (title === 'Notes Quiz Learning') {
+      await this.button('Use without an account').press('Enter');
+      await this.page.getByRole('tablist').waitFor();
+    }
+    return response;
+  }
+
+  /** From the Sign-in screen. */
+  async signIn(email, { isNew = false, password = PASSWORD } = {}) {
+    if (isNew) await this.press('New here?');
+    await this.field('E-mail').fill(email);
+    await this.field('Password').fill(password);
+    await this.press(isNew ? 'Create account' : 'Sign in');
+  }
 
   async press(...names) {
     for (const name of names) await this.button(name).click();

@@ -9,9 +9,15 @@ afterEach(() => jest.useRealTimers());
 export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the app as after a kill: nothing is kept but the disk. */
-export async function launch() {
+export async function start() {
   await render(<App journal={reopen()} />);
   await wait(200);
+}
+
+/** The same, but a new install goes on without an account. */
+export async function launch() {
+  await start();
+  if (screen.queryByText('Use without an account')) await tap('Use without an account');
 }
 
 export async function tap(name, role = 'button') {

@@ -1,5 +1,6 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import type { Session } from './account/session';
 import type { Sql } from './database/sql';
 import { toFailure, type Failure } from './failure';
 import type { Journal } from './journal/journal';
@@ -8,6 +9,7 @@ import { TOPICS, type Transaction } from './journal/transaction';
 /** What the app is given at its start, and every endpoint can use. */
 export interface Services {
   journal: Journal;
+  session: Session;
 }
 
 type Outcome<T> = { data: T } | { error: Failure };

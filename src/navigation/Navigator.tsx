@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
@@ -7,6 +7,8 @@ import { Screen } from '../components/layout/Screen';
 import { useColors, useScheme } from '../components/theme';
 import { Reminders } from '../screens/reminder/Reminders';
 import type { StackParams, StackProps, TabParams } from '../screens/routes';
+import { FirstScreen } from '../screens/startup/FirstScreen';
+import { SyncStrip } from '../screens/startup/SyncStrip';
 import { strings } from '../shared/strings';
 import { linking } from './linking';
 import * as screens from './screens';
@@ -18,18 +20,23 @@ const Stack = createNativeStackNavigator<StackParams>();
 const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => strings.appName };
 
-const Tabs = (): ReactNode => (
-  <Tab.Navigator
-    screenOptions={NO_HEADER}
-    detachInactiveScreens
-    tabBar={props => <TabBar {...props} />}
-  >
-    <Tab.Screen name="Calendar" component={screens.CalendarScreen} />
-    <Tab.Screen name="Notions" component={screens.NotionsScreen} />
-    <Tab.Screen name="QuizSetup" component={screens.QuizSetupScreen} />
-    <Tab.Screen name="Statistics" component={screens.StatisticsScreen} />
-    <Tab.Screen name="Settings" component={screens.SettingsScreen} />
-  </Tab.Navigator>
+const tabBar = (props: BottomTabBarProps): ReactNode => (
+  <>
+    <SyncStrip isInSettings={props.state.routes[props.state.index]?.name === 'Settings'} />
+    <TabBar {...props} />
+  </>
+);
+
+const Tabs = (props: StackProps<'Tabs'>): ReactNode => (
+  <FirstScreen {...props}>
+    <Tab.Navigator screenOptions={NO_HEADER} detachInactiveScreens tabBar={tabBar}>
+      <Tab.Screen name="Calendar" component={screens.CalendarScreen} />
+      <Tab.Screen name="Notions" component={screens.NotionsScreen} />
+      <Tab.Screen name="QuizSetup" component={screens.QuizSetupScreen} />
+      <Tab.Screen name="Statistics" component={screens.StatisticsScreen} />
+      <Tab.Screen name="Settings" component={screens.SettingsScreen} />
+    </Tab.Navigator>
+  </FirstScreen>
 );
 
 const NotFound = ({ navigation }: StackProps<'NotFound'>): ReactNode => (
@@ -63,6 +70,12 @@ export function Navigator(): ReactNode {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="QuizResult" component={screens.QuizResultScreen} />
+        <Stack.Screen
+          name="SignIn"
+          component={screens.SignInScreen}
+          options={{ animation: 'fade' }}
+        />
+        <Stack.Screen name="ResetPassword" component={screens.SignInScreen} />
         <Stack.Screen name="NotFound" component={NotFound} />
       </Stack.Navigator>
       <Reminders />

@@ -24,6 +24,8 @@ export const linking: LinkingOptions<StackParams> = {
       Import: 'import',
       Quiz: 'quiz/:id',
       QuizResult: 'quiz/:id/result',
+      SignIn: 'sign-in',
+      ResetPassword: 'reset-password',
       NotFound: '*',
     },
   },

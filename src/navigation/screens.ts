@@ -34,3 +34,6 @@ export const StatisticsScreen = lazyScreen(
 export const ImportScreen = lazyScreen(
   async () => (await import('../screens/import/ImportScreen')).ImportScreen,
 );
+export const SignInScreen = lazyScreen(
+  async () => (await import('../screens/signIn/SignInScreen')).SignInScreen,
+);

@@ -26,6 +26,8 @@ export type StackParams = {
   Import: undefined;
   Quiz: { id: string };
   QuizResult: { id: string };
+  SignIn: undefined;
+  ResetPassword: undefined;
   NotFound: undefined;
 };
 

@@ -13,7 +13,7 @@ import { strings } from '../../shared/strings';
 
 const words = strings.settings;
 
-export function BackupSection(): ReactNode {
+export function BackupSection({ hasAccount }: { hasAccount: boolean }): ReactNode {
   const [backUp, backingUp] = useBackUpMutation();
   const [restore, restoring] = useRestoreMutation();
   const [progress, setProgress] = useState<{ label: string; fraction: number }>();
@@ -46,7 +46,7 @@ export function BackupSection(): ReactNode {
   }
 
   return (
-    <Section title={words.backup} about={words.aboutBackup}>
+    <Section title={words.backup} about={hasAccount ? words.aboutSyncedBackup : words.aboutBackup}>
       <View>
         <Row label={words.backUp} glyph={Download} disabled={busy} onPress={() => run(runBackUp)} />
         <Row label={words.restore} glyph={Upload} disabled={busy} onPress={() => run(runRestore)} />

@@ -1,44 +1,48 @@
 import { useState, type ReactNode } from 'react';
-import { useEraseMutation } from '../../api/endpoints/backup';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
 import { Sheet } from '../../components/layout/Sheet';
-import { useToast } from '../../components/feedback/Toast';
 import { strings } from '../../shared/strings';
 
 const words = strings.settings;
 
-export function EraseSheet({ onClose }: { onClose(): void }): ReactNode {
-  const [typed, setTyped] = useState('');
-  const [erase, { error, isLoading }] = useEraseMutation();
-  const toast = useToast();
+interface Props {
+  title: string;
+  message: string;
+  /** Gives the cause if it fails. If it succeeds, all screens start anew. */
+  erase(): Promise<string | undefined>;
+  onClose(): void;
+}
 
-  async function eraseAndClose(): Promise<void> {
-    if ((await erase()).error) return;
-    onClose();
-    toast(words.erased);
+/** Asks for the word DELETE before something that cannot be undone. */
+export function EraseSheet({ title, message, erase, onClose }: Props): ReactNode {
+  const [typed, setTyped] = useState('');
+  const [isErasing, setIsErasing] = useState(false);
+  const [problem, setProblem] = useState<string>();
+
+  async function confirm(): Promise<void> {
+    setProblem(undefined);
+    setIsErasing(true);
+    setProblem(await erase());
+    setIsErasing(false);
   }
 
   return (
-    <Sheet
-      title={words.erase}
-      message={words.eraseMessage}
-      onClose={isLoading ? undefined : onClose}
-    >
+    <Sheet title={title} message={message} onClose={isErasing ? undefined : onClose}>
       <Field
         label={words.eraseField}
         value={typed}
         onChangeText={setTyped}
-        error={error?.message}
+        error={problem}
         autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <Button
         kind="danger"
-        label={isLoading ? words.erasing : words.eraseConfirm}
-        disabled={typed.trim() !== words.eraseWord || isLoading}
-        onPress={eraseAndClose}
+        label={isErasing ? words.erasing : words.eraseConfirm}
+        disabled={typed.trim() !== words.eraseWord || isErasing}
+        onPress={confirm}
       />
     </Sheet>
   );

@@ -1,4 +1,95 @@
+import { counted } from './counting';
+
+const changeCount = counted('unsent change');
+const draftCount = counted('draft');
+
 export const account = {
+  title: 'Account',
+  signIn: 'Sign in',
+  signingIn: 'Signing in…',
+  create: 'Create account',
+  creating: 'Creating…',
+  tagline: 'Write down what you learned today, and be quizzed on it.',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: (limit: number): string => `At least ${limit} characters`,
+  reveal: 'Show what I type',
+  conceal: 'Mask what I type',
+  server: 'Server',
+  serverExample: 'notes.example.com',
+  serverRequired: 'Enter the address of your server.',
+  serverInvalid: 'Enter an address like notes.example.com.',
+  serverInsecure: 'The address must begin with https, so that your notes travel encrypted.',
+  newHere: 'New here?',
+  haveAccount: 'Have an account?',
+  forgot: 'Forgot password?',
+  remembered: 'Remembered it?',
+  without: 'Use without an account',
+  aboutWithout: 'It all stays on this device until you sign in.',
+  adoption: 'The journal on this device will be added to the account, and sent to its server.',
+  ownedBy: (email: string): string =>
+    `The journal of ${email} is safe on this device. Sign in again to sync it.`,
+  connectToSignIn: 'Connect to sign in',
+  connectToReset: 'Connect to reset your password',
+  connectToDelete: 'Connect to delete your account. Nothing was deleted.',
+  filesOnly: 'This address has no accounts',
+  aboutFilesOnly:
+    'It serves only the app’s files. Everything else works, and your journal stays in this browser.',
+
+  reset: 'Reset password',
+  aboutReset: 'You get a link with which to choose a new password.',
+  sendLink: 'Send reset link',
+  sendingLink: 'Sending…',
+  delivery: {
+    mailed: 'If this e-mail has an account, a link is on its way. It works once, for an hour.',
+    printed:
+      'This server sends no mail. If this e-mail has an account, the link is printed in the terminal where the server runs.',
+    notSetUp: 'Password reset is not set up on this server. Ask the person who runs it.',
+  },
+  newPassword: 'New password',
+  savePassword: 'Save password',
+  savingPassword: 'Saving…',
+  anotherLink: 'Ask for another link',
+  passwordChanged: 'Your password was changed',
+  aboutChanged: (email: string): string =>
+    `Sign in as ${email} here, or wherever you have the app open. Each device asks for the new password.`,
+
+  unsent: ({ changes, drafts }: { changes: number; drafts: number }): string =>
+    [changes > 0 && changeCount(changes), drafts > 0 && draftCount(drafts)]
+      .filter(Boolean)
+      .join(' and '),
+  handover: 'This journal is another account’s',
+  aboutHandover: (from: string, to: string): string =>
+    from === to
+      ? `It belongs to an earlier account of ${from}, which this server does not know. You can add it, whole, to the new one.`
+      : `It belongs to ${from}, and you signed in as ${to}. Nothing has been sent or changed.`,
+  handoverRisk: (unsent: string): string => `It holds ${unsent} that no server has.`,
+  addJournal: 'Add it to this account',
+  replaceJournal: 'Remove it from this device',
+  confirmReplace: 'Remove this journal?',
+  aboutReplace: 'Whatever its own account does not have will be gone for good.',
+  replace: 'Remove and sign in',
+
+  aboutNoAccount:
+    'Without an account the app sends nothing anywhere. Sign in to sync your devices.',
+  notKept:
+    'This browser may remove your journal, as when it runs short of space. An account or a backup keeps it safe.',
+  signOut: 'Sign out',
+  signingOut: 'Signing out…',
+  aboutLeaving: 'Signing out removes the journal from this device. Your account keeps it.',
+  confirmSignOut: 'Sign out now?',
+  signOutRisk: (unsent: string): string =>
+    `Only this device has ${unsent}, which signing out would remove for good.`,
+  signOutUnconfirmed:
+    'The server has not confirmed that it still has your journal. Signing out removes it from this device.',
+  draftsNotBackedUp: 'A backup holds no drafts. Stay, and save the ones you want.',
+  stay: 'Stay signed in',
+  discard: 'Discard and sign out',
+  signedOut: 'You are signed out',
+  delete: 'Delete my account and data',
+  aboutDelete:
+    'Your account and its whole journal will be gone for good: from this device now, from your others when they next connect, and from the server. Backup files are not touched.',
+
   offline: 'The server cannot be reached.',
   silent: 'The server did not answer in time.',
   unavailable: 'The server has a problem. Try again in a moment.',

@@ -7,9 +7,10 @@ export const settings = {
   backup: 'Backup',
   aboutBackup:
     'This device holds the only copy of your journal, so back it up now and then. Restore adds what a backup holds, and removes nothing.',
+  aboutSyncedBackup:
+    'A backup is a copy in your own hands, beside the one in your account. Restore adds what it holds, and removes nothing.',
   journal: 'Journal',
   device: 'This device',
-  aboutDevice: 'There is no account, and the app sends nothing anywhere.',
   backUp: 'Back up',
   backingUp: 'Backing up…',
   backedUp: (count: number): string => `Backed up ${notionCount(count)}`,

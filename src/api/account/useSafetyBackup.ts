@@ -1,0 +1,22 @@
+import { strings } from '../../shared/strings';
+import { useBackUpMutation } from '../endpoints/backup';
+
+interface SafetyBackup {
+  backUp(): void;
+  isBackingUp: boolean;
+  outcome: { message: string | undefined; kind: 'problem' | 'info' };
+}
+
+const ignoreProgress = (): void => undefined;
+
+/** The backup that is offered before a journal is removed from the device. */
+export function useSafetyBackup(): SafetyBackup {
+  const [backUp, { data, error, isLoading }] = useBackUpMutation();
+  const { backedUp, handedOver } = strings.settings;
+  const done = data ? (data.confirmed ? backedUp : handedOver)(data.notions) : undefined;
+  return {
+    backUp: () => void backUp(ignoreProgress),
+    isBackingUp: isLoading,
+    outcome: error ? { kind: 'problem', message: error.message } : { kind: 'info', message: done },
+  };
+}

@@ -1,0 +1,3 @@
+import type * as Twin from './address';
+
+export const ownServer: typeof Twin.ownServer = location.origin;

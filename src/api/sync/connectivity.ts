@@ -1,0 +1,8 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+
+// Left alone, the library probes a third party's host.
+configure({ reachabilityShouldRun: () => false });
+
+/** Soon says whether there is a connection, and then at each change of network. */
+export const watchConnection: (listener: (isConnected: boolean) => void) => () => void = listener =>
+  addEventListener(({ isConnected }) => listener(isConnected !== false));

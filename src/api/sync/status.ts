@@ -1,0 +1,12 @@
+export interface SyncStatus {
+  /** With `expired`, nothing is tried until the next sign-in. `failed` is tried again by itself. */
+  phase: 'syncing' | 'idle' | 'offline' | 'failed' | 'expired';
+  /** Why it failed. */
+  reason?: string;
+  /** How far a long sync has come, from 0 to 1. */
+  progress?: number;
+  lastSyncAt?: string;
+}
+
+/** Until a sync has gone through, nothing says that the device is up to date. */
+export const STARTING: SyncStatus = { phase: 'syncing' };

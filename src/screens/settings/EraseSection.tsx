@@ -1,0 +1,37 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useEraseMutation } from '../../api/endpoints/backup';
+import { Row } from '../../components/controls/Row';
+import { useToast } from '../../components/feedback/Toast';
+import { Section } from '../../components/layout/Section';
+import { strings } from '../../shared/strings';
+import { EraseSheet } from './EraseSheet';
+
+const words = strings.settings;
+
+/** For a journal without an account. */
+export function EraseSection(): ReactNode {
+  const [isAsking, setIsAsking] = useState(false);
+  const [eraseJournal] = useEraseMutation();
+  const toast = useToast();
+
+  async function erase(): Promise<string | undefined> {
+    const { error } = await eraseJournal();
+    if (!error) toast(words.erased);
+    return error?.message;
+  }
+
+  return (
+    <Section title={words.device}>
+      <Row danger label={words.erase} glyph={Trash} onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <EraseSheet
+          title={words.erase}
+          message={words.eraseMessage}
+          erase={erase}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </Section>
+  );
+}

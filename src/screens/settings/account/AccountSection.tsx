@@ -1,0 +1,48 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useSyncNowMutation } from '../../../api/endpoints/account';
+import { useStorageIsKeptQuery } from '../../../api/endpoints/backup';
+import type { Owner } from '../../../api/journal/device';
+import { useSyncStatus } from '../../../api/sync/useSyncStatus';
+import { Row } from '../../../components/controls/Row';
+import { Notice } from '../../../components/feedback/Notice';
+import { Section } from '../../../components/layout/Section';
+import { Text } from '../../../components/Text';
+import { strings } from '../../../shared/strings';
+import { SyncState } from './SyncState';
+
+const words = strings.account;
+
+interface Props {
+  onSignIn(): void;
+}
+
+function WithoutAccount({ onSignIn }: Props): ReactNode {
+  const { data: isKept } = useStorageIsKeptQuery();
+  return (
+    <Section title={words.title} about={words.aboutNoAccount}>
+      {isKept === false && <Text variant="small">{words.notKept}</Text>}
+      <Row label={words.signIn} glyph={LogIn} onPress={onSignIn} />
+    </Section>
+  );
+}
+
+function WithAccount({ owner, onSignIn }: Props & { owner: Owner }): ReactNode {
+  const status = useSyncStatus();
+  const [syncNow, { error, isLoading }] = useSyncNowMutation();
+  return (
+    <Section title={words.title} about={owner.email}>
+      <SyncState {...status} phase={isLoading ? 'syncing' : status.phase} />
+      {status.phase === 'expired' ? (
+        <Row label={words.signIn} glyph={LogIn} onPress={onSignIn} />
+      ) : (
+        <Row label={strings.sync.now} glyph={RefreshCw} onPress={() => syncNow()} />
+      )}
+      <Notice message={error?.message} />
+    </Section>
+  );
+}
+
+export const AccountSection = ({ owner, ...props }: Props & { owner: Owner | null }): ReactNode =>
+  owner ? <WithAccount owner={owner} {...props} /> : <WithoutAccount {...props} />;

@@ -1,0 +1,90 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudSync from 'lucide-react-native/icons/cloud-sync';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSetAsideQuery, useWaitingQuery, type SetAside } from '../../../api/endpoints/sync';
+import type { SyncStatus } from '../../../api/sync/status';
+import { ProgressBar } from '../../../components/feedback/ProgressBar';
+import { Icon, type Glyph } from '../../../components/Icon';
+import { Text, type Tone } from '../../../components/Text';
+import { dayLabels } from '../../../shared/dayLabels';
+import { localDay } from '../../../shared/localDay';
+import { strings } from '../../../shared/strings';
+import { space } from '../../../shared/theme';
+import { deviceTimeZone } from '../../../shared/timeZone';
+
+const words = strings.sync;
+const SHOWN_SET_ASIDE = 10;
+
+type State = SyncStatus['phase'] | 'incomplete';
+
+const LOOKS: Record<State, [label: string, Glyph, Tone]> = {
+  idle: [words.synced, CloudCheck, 'accent'],
+  syncing: [words.syncing, CloudSync, 'accent'],
+  offline: [words.offline, CloudOff, 'pencil'],
+  incomplete: [words.notSynced, CloudAlert, 'danger'],
+  failed: [words.failed, CloudAlert, 'danger'],
+  expired: [words.expired, CloudAlert, 'danger'],
+};
+
+function whenOf(instant: string): string {
+  const date = new Date(instant);
+  const time = date.toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: deviceTimeZone(),
+  });
+  return `${dayLabels.date(localDay(date))}, ${time}`;
+}
+
+const Detail = ({ children }: { children: string }): ReactNode => (
+  <Text variant="small" tone="pencil">
+    {children}
+  </Text>
+);
+
+const SetAsideList = ({ records }: { records: SetAside[] }): ReactNode => (
+  <View style={styles.setAside}>
+    <Text variant="label">{words.setAside(records.length)}</Text>
+    {records.slice(0, SHOWN_SET_ASIDE).map(({ kind, id, name, reason }) => (
+      <Text key={`${kind} ${id}`} variant="small">
+        {name ?? words.unnamed(kind)}: {reason}
+      </Text>
+    ))}
+    {records.length > SHOWN_SET_ASIDE && (
+      <Detail>{words.more(records.length - SHOWN_SET_ASIDE)}</Detail>
+    )}
+    <Detail>{words.aboutSetAside}</Detail>
+  </View>
+);
+
+export function SyncState({ phase, reason, progress, lastSyncAt }: SyncStatus): ReactNode {
+  const { data: waiting } = useWaitingQuery();
+  const { data: setAside } = useSetAsideQuery();
+  const unfinished = setAside?.length ? 'incomplete' : 'syncing';
+  const isWhole = waiting === 0 && setAside?.length === 0;
+  const [label, glyph, tone] = LOOKS[phase === 'idle' && !isWhole ? unfinished : phase];
+
+  return (
+    <View style={styles.state}>
+      <Icon glyph={glyph} tone={tone} />
+      <View style={styles.lines}>
+        <Text testID="sync-status" aria-live="polite">
+          {waiting ? `${label} · ${words.waiting(waiting)}` : label}
+        </Text>
+        {progress !== undefined && <ProgressBar label={words.progress} fraction={progress} />}
+        {phase === 'failed' && reason && <Detail>{reason}</Detail>}
+        <Detail>{words.last(lastSyncAt ? whenOf(lastSyncAt) : words.never)}</Detail>
+        {setAside && setAside.length > 0 && <SetAsideList records={setAside} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexDirection: 'row', gap: space.m, paddingTop: space.xs },
+  lines: { flex: 1, gap: space.xs },
+  setAside: { gap: space.xs, paddingTop: space.s },
+});

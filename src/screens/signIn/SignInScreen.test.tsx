@@ -1,0 +1,191 @@
+import { appears, otherDevice, reachesTabs, signIn, statusIs, until } from '../../../test/signedIn';
+import { act, screen } from '@testing-library/react-native';
+import { change, save, titles } from '../../../test/journal';
+import { see, start, tap, type } from '../../../test/phone';
+import { DAY, newEmail, startServer } from '../../../test/server.mjs';
+import { keychain } from '../../../test/standIns/keychain';
+import { setConnected } from '../../../test/standIns/netinfo';
+import { network } from '../../../test/standIns/networking';
+import { disk } from '../../../test/standIns/opSqlite';
+import { keepDraft } from '../../api/actions/drafts';
+import { BLANK_CONTENT } from '../../models/notion';
+
+let server, email;
+beforeAll(async () => (server = await startServer()));
+afterAll(() => server.dispose());
+beforeEach(() => (email = newEmail()));
+
+async function titlesOf(account) {
+  const device = await otherDevice(server, account);
+  await device.sync();
+  return device.titles();
+}
+
+/** Ends in Settings, with a new account that holds one notion. */
+async function beginWithNotion() {
+  await save({ title: 'Nephron' });
+  await start();
+  await tap('Settings', 'tab');
+  await tap('Sign in');
+  await see(/will be added to the account/);
+  await signIn(server, email, { isNew: true });
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+}
+
+/** The session ends while a change waits. It leads to Sign-in. */
+async function loseSession(onServer) {
+  await beginWithNotion();
+  await act(async () => setConnected(false));
+  await act(() => save({ title: 'Unsent' }));
+  await statusIs(/^Offline.*1 change waiting/);
+  await onServer();
+  await act(async () => setConnected(true));
+  await statusIs(/^Sign in again to sync/);
+  await tap('Calendar', 'tab');
+  await appears(/is safe on this device/);
+}
+
+const expire = () => server.advanceClock(91 * DAY);
+
+test('a new install signs in, gets the journal, and is still signed in after a restart', async () => {
+  const other = await otherDevice(server, email, { isNew: true });
+  await other.save({ title: 'Nephron' });
+  await other.sync();
+
+  await start();
+  await signIn(server, email);
+  await appears('1 notion added today');
+  const { accessToken, refreshToken } = JSON.parse(keychain().items.get('session').password);
+  expect([accessToken, refreshToken].some(disk.holds)).toBe(false);
+
+  await screen.unmount();
+  await other.save({ title: 'Axon' });
+  await other.sync();
+  await start();
+  await appears('2 notions added today');
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+  expect((await server.request('GET', '/me', { token: accessToken })).body.timezone).toBe(
+    new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  );
+  expect([...new Set(network().requests.map(({ url }) => url.origin))]).toEqual([server.origin]);
+});
+
+test('no password goes to a plain http address, and without an account nothing is sent', async () => {
+  await start();
+  await signIn({ origin: 'http://notes.example.com' }, email);
+  await see(/must begin with https/);
+  await tap('Use without an account');
+  await screen.unmount();
+  await start();
+  await see('Add your first notion.');
+  expect(network().requests).toEqual([]);
+});
+
+test('an expired session keeps the journal, asks once, and goes on after a sign-in', async () => {
+  await loseSession(expire);
+  await screen.unmount();
+  await start();
+  await appears('Sign in again to sync');
+  await see('2 notions added today');
+
+  await tap('Sign in');
+  await signIn(server, email);
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+  expect(await titlesOf(email)).toEqual(['Unsent', 'Nephron']);
+});
+
+test('the session expires with unsent changes, and someone else signs in', async () => {
+  const stranger = newEmail();
+  await loseSession(expire);
+  await signIn(server, stranger, { isNew: true });
+  await appears(/1 unsent change/);
+  await tap('Cancel');
+  expect(await titlesOf(stranger)).toEqual([]);
+
+  await tap('Have an account?');
+  await signIn(server, email);
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+  expect(await titlesOf(email)).toEqual(['Unsent', 'Nephron']);
+  expect(await titlesOf(stranger)).toEqual([]);
+});
+
+test('another account can take the device, after a backup is offered', async () => {
+  const stranger = newEmail();
+  await loseSession(expire);
+  await signIn(server, stranger, { isNew: true });
+  await appears('Remove it from this device');
+  await tap('Remove it from this device');
+  await tap('Back up');
+  await see('Backed up 2 notions');
+  await tap('Remove and sign in');
+  await appears('Add your first notion.');
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+  await see(stranger);
+  expect(await titlesOf(stranger)).toEqual([]);
+});
+
+test('the server is wiped, and the learner registers again', async () => {
+  await loseSession(() => server.wipe());
+  await signIn(server, email, { isNew: true });
+  await appears(/which this server does not know/);
+  expect(await titlesOf(email)).toEqual([]);
+
+  await tap('Add it to this account');
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+  expect((await titlesOf(email)).sort()).toEqual(['Nephron', 'Unsent']);
+});
+
+test('Sign out ends the tokens and removes the journal, which the account keeps', async () => {
+  await beginWithNotion();
+  const { accessToken: token } = JSON.parse(keychain().items.get('session').password);
+  await tap('Sign out');
+  await appears('Use without an account');
+  await until(async () => expect((await server.request('GET', '/me', { token })).status).toBe(401));
+  expect(keychain().items.size).toBe(0);
+  expect(disk.holds('Nephron')).toBe(false);
+  expect(await titlesOf(email)).toEqual(['Nephron']);
+});
+
+test('Sign out asks first about a draft', async () => {
+  await beginWithNotion();
+  await act(() => change(keepDraft, { base: null, content: { ...BLANK_CONTENT, title: 'Half' } }));
+  await tap('Sign out');
+  await appears(/Only this device has 1 draft/);
+  await tap('Stay signed in');
+  expect(disk.holds('Half')).toBe(true);
+});
+
+test('Sign out asks first if the server has lost the journal, though nothing waits', async () => {
+  await beginWithNotion();
+  await act(() => server.wipe());
+  await tap('Sign out');
+  await appears(/has not confirmed/);
+  expect(await titles()).toEqual(['Nephron']);
+});
+
+test('deleting the account needs the server’s answer', async () => {
+  await beginWithNotion();
+  await act(async () => setConnected(false));
+  await tap('Delete my account and data');
+  await type('Type DELETE to confirm', 'DELETE');
+  await tap('Delete everything');
+  await appears(/Connect to delete your account/);
+  expect(await titles()).toEqual(['Nephron']);
+
+  await act(async () => setConnected(true));
+  await tap('Delete everything');
+  await appears('Your account was deleted');
+  await signIn(server, email);
+  await appears('The e-mail or the password is wrong.');
+  expect(await titles()).toEqual([]);
+});

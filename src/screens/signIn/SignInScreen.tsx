@@ -1,0 +1,127 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useBelongingQuery,
+  useGoWithoutAccountMutation,
+  useServerCheckQuery,
+  type Handover,
+} from '../../api/endpoints/account';
+import type { Failure } from '../../api/failure';
+import { ownServer } from '../../api/server/address';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loaded } from '../../components/feedback/Loaded';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/Text';
+import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
+import type { StackProps } from '../routes';
+import { CredentialsForm } from './CredentialsForm';
+import { HandoverSheet } from './HandoverSheet';
+import type { Mode } from './useCredentialsForm';
+
+const words = strings.account;
+
+const TITLES: Record<Mode, string> = {
+  signIn: words.signIn,
+  create: words.create,
+  reset: words.reset,
+};
+
+function WithoutAccount({ isMain, onDone }: { isMain: boolean; onDone(): void }): ReactNode {
+  const [goWithout, { error }] = useGoWithoutAccountMutation();
+  return (
+    <View style={styles.without}>
+      <Notice message={error?.message} />
+      <Button
+        kind={isMain ? 'primary' : 'secondary'}
+        label={words.without}
+        onPress={async () => (await goWithout()).error || onDone()}
+      />
+      {!isMain && (
+        <Text variant="small" tone="pencil" centered>
+          {words.aboutWithout}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function SignInScreen({
+  navigation,
+  route,
+}: StackProps<'SignIn' | 'ResetPassword'>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const [mode, setMode] = useState<Mode>(route.name === 'SignIn' ? 'signIn' : 'reset');
+  const [handover, setHandover] = useState<Handover | null>(null);
+  const query = useBelongingQuery(undefined, { refetchOnMountOrArgChange: true });
+  const belonging = query.data;
+  const check = useServerCheckQuery(ownServer ?? skipToken);
+  const hasNoAccounts = (check.error as Failure | undefined)?.kind === 'noAccounts';
+
+  const toCalendar = (): void => navigation.reset({ routes: [{ name: 'Tabs' }] });
+  // A reload of the first screen puts the tabs beneath it, though the learner never saw them.
+  const isLinked = route.path !== undefined;
+  const isWelcome =
+    !navigation.canGoBack() || (isLinked && !belonging?.owner && !belonging?.hasData);
+
+  return (
+    <Screen
+      scrolls
+      title={isWelcome ? strings.appName : TITLES[mode]}
+      back={isWelcome ? undefined : { onPress: navigation.goBack }}
+    >
+      <Loaded query={query}>
+        {({ owner, hasData }) => (
+          <View style={[styles.page, isWelcome && { paddingBottom: bottom }]}>
+            {isWelcome && <Text tone="pencil">{words.tagline}</Text>}
+            {hasNoAccounts && !owner ? (
+              <EmptyState glyph={CloudOff} title={words.filesOnly} hint={words.aboutFilesOnly} />
+            ) : (
+              <View style={styles.form}>
+                {isWelcome && (
+                  <Text variant="title" level={2}>
+                    {TITLES[mode]}
+                  </Text>
+                )}
+                {(mode === 'reset' || hasData || owner) && (
+                  <Text variant="small" tone="pencil">
+                    {mode === 'reset'
+                      ? words.aboutReset
+                      : owner
+                        ? words.ownedBy(owner.email)
+                        : words.adoption}
+                  </Text>
+                )}
+                <CredentialsForm
+                  mode={mode}
+                  owner={owner}
+                  onMode={setMode}
+                  onSignedIn={waiting => (waiting ? setHandover(waiting) : toCalendar())}
+                />
+              </View>
+            )}
+            {!owner && <WithoutAccount isMain={hasNoAccounts} onDone={toCalendar} />}
+          </View>
+        )}
+      </Loaded>
+      {handover && (
+        <HandoverSheet
+          handover={handover}
+          onAdded={toCalendar}
+          onCancel={() => setHandover(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: space.l },
+  form: { flexGrow: 1, gap: space.m },
+  without: { gap: space.s },
+});
