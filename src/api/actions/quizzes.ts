@@ -10,7 +10,13 @@ import { applyEdits, applyOwn } from '../journal/apply';
 import { answersWith, getRecord } from '../journal/records';
 import type { Transaction } from '../journal/transaction';
 import { buildDeck, countDue } from '../queries/decks';
-import { forgottenCards, getQuiz, lastQuizId } from '../queries/quizzes';
+import {
+  forgottenCards,
+  getOpenQuiz,
+  getQuiz,
+  lastQuizId,
+  type OpenQuiz,
+} from '../queries/quizzes';
 import { stopCard } from './notions';
 
 async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'): Promise<void> {
@@ -21,8 +27,12 @@ async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'
   );
 }
 
-async function finishIfDone(tx: Transaction, id: string): Promise<void> {
-  if ((await getQuiz(tx.sql, id))?.notAsked === 0) await end(tx, id, 'finished');
+/** Gives the quiz as it now stands, and finishes it if no card is left. */
+async function moveOn(tx: Transaction, id: string): Promise<OpenQuiz | null> {
+  const quiz = await getOpenQuiz(tx.sql, id);
+  if (quiz?.notAsked !== 0) return quiz;
+  await end(tx, id, 'finished');
+  return { ...quiz, status: 'finished' };
 }
 
 async function sessionOf(tx: Transaction, id: string): Promise<QuizSession> {
@@ -74,13 +84,14 @@ export async function continueQuiz(tx: Transaction, id: string): Promise<string>
 export async function answerCard(
   tx: Transaction,
   answer: CardId & { sessionId: string; result: AnswerResult },
-): Promise<void> {
+): Promise<OpenQuiz | null> {
   const { sessionId, notionId } = answer;
   const log = logOf(await answersWith(tx.sql, 'notionId', [notionId]));
-  if (log.some(other => other.sessionId === sessionId && cardKey(other) === cardKey(answer)))
-    return;
-  await applyOwn(tx, 'quizAnswers', [newAnswer(answer, log.at(-1), tx)]);
-  await finishIfDone(tx, sessionId);
+  const isRepeat = log.some(
+    other => other.sessionId === sessionId && cardKey(other) === cardKey(answer),
+  );
+  if (!isRepeat) await applyOwn(tx, 'quizAnswers', [newAnswer(answer, log.at(-1), tx)]);
+  return moveOn(tx, sessionId);
 }
 
 export async function stopCardInQuiz(
@@ -88,7 +99,7 @@ export async function stopCardInQuiz(
   { sessionId, ...card }: CardId & { sessionId: string },
 ): Promise<void> {
   await stopCard(tx, { ...card, isStopped: true });
-  await finishIfDone(tx, sessionId);
+  await moveOn(tx, sessionId);
 }
 
 /** The card's schedule is a replay, so without the answer it is exactly as before. */

@@ -31,6 +31,15 @@ export interface QuizChoices {
   lastSetup: ChosenSetup;
 }
 
+const quizApi = journalApi.injectEndpoints({
+  endpoints: build => ({
+    quiz: build.query<OpenQuiz | null, string>({
+      queryFn: reading(getOpenQuiz),
+      providesTags: ['quizSessions', 'quizAnswers', 'cards', 'notions'],
+    }),
+  }),
+});
+
 export const {
   useQuizChoicesQuery,
   useDueCountsQuery,
@@ -44,7 +53,7 @@ export const {
   useStopCardInQuizMutation,
   useUndoLastCardMutation,
   useAbandonQuizMutation,
-} = journalApi.injectEndpoints({
+} = quizApi.injectEndpoints({
   endpoints: build => ({
     // The screen holds the set-up once it has changed, so remembering that needs no new read.
     quizChoices: build.query<QuizChoices, Day>({
@@ -61,20 +70,29 @@ export const {
       queryFn: reading(countDue),
       providesTags: ['cards'],
     }),
-    quiz: build.query<OpenQuiz | null, string>({
-      queryFn: reading(getOpenQuiz),
-      providesTags: ['quizSessions', 'quizAnswers', 'cards', 'notions'],
-    }),
     forgottenNotions: build.query<NotionSummary[], string>({
       queryFn: reading(forgottenNotions),
       providesTags: ['notions', 'quizAnswers', 'synced'],
     }),
     rememberSetup: build.mutation<void, ChosenSetup>({ queryFn: writing(lastSetup.set) }),
-    startQuiz: build.mutation<string, QuizSetup>({ queryFn: writing(startQuiz) }),
+    startQuiz: build.mutation<string, QuizSetup>({
+      queryFn: writing(startQuiz),
+      // The first card is read while its screen is built.
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        const started = await queryFulfilled.catch(() => undefined);
+        if (started) dispatch(quizApi.util.prefetch('quiz', started.data));
+      },
+    }),
     retryForgotten: build.mutation<string, string>({ queryFn: writing(retryForgotten) }),
     continueQuiz: build.mutation<string, string>({ queryFn: writing(continueQuiz) }),
-    answerCard: build.mutation<void, Parameters<typeof answerCard>[1]>({
+    answerCard: build.mutation<OpenQuiz | null, Parameters<typeof answerCard>[1]>({
       queryFn: writing(answerCard),
+      // The next card comes with the commit, ahead of the read that follows it.
+      async onQueryStarted({ sessionId }, { dispatch, queryFulfilled }) {
+        const answered = await queryFulfilled.catch(() => undefined);
+        if (answered)
+          dispatch(quizApi.util.updateQueryData('quiz', sessionId, () => answered.data));
+      },
     }),
     stopCardInQuiz: build.mutation<void, Parameters<typeof stopCardInQuiz>[1]>({
       queryFn: writing(stopCardInQuiz),
