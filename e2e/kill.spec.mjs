@@ -141,7 +141,9 @@ testWithKills(
       );
       action.start().catch(() => {});
       // Some kills wait for the confirmation, which a slow machine would otherwise never reach.
-      const [waits, pause] = [random() < 0.25, random() * 2 * action.ms];
+      const waits = random() < 0.2;
+      // From a quarter of the usual time to four times it.
+      const pause = (action.ms / 4) * 16 ** random();
       await (waits ? confirmation : Promise.race([confirmation, sleep(pause)]));
       if (waits) expect(confirmed, prepare.name).toBe(true);
       await device.kill();
