@@ -1,4 +1,5 @@
-import { notion, quizOn, tableOf } from '../test/records.mjs';
+import { notion, NOW, quizOn, tableOf } from '../test/records.mjs';
+import { newEmail } from '../test/server.mjs';
 import { setClock } from './clock.mjs';
 import { expect, test } from './test.mjs';
 
@@ -115,4 +116,25 @@ test('a double tap on Review reveals nothing, and a later tap on the card does',
   await expect(app.button('Show answer')).toBeVisible();
   await tapAt(900);
   await expect(app.article).toHaveText('Water');
+});
+
+test('their histories reach a second device, and so does an Undo', async ({ newDevice }) => {
+  const email = newEmail();
+  const [first, second] = [await newDevice(), await newDevice()];
+  for (const app of [first, second]) {
+    await setClock(app.page, NOW);
+    await app.goTo('/');
+    await app.signIn(email, { isNew: app === first });
+    await expect(app.streak).toBeVisible();
+  }
+  await first.seed({ notions: [notion('Capitals', { bodyHtml: TABLE })] });
+  await studyCapitals(first);
+  await expect(second.text('All done for today.')).toBeVisible();
+
+  await first.press('Undo');
+  await expect(second.button('Review 1 due')).toBeVisible();
+  const country = await askedCountry(first).textContent();
+  await first.press('Show answer', country === 'Peru' ? 'Forgot' : 'Knew it');
+  await expect(second.text('All done for today.')).toBeVisible();
+  await expectHistories(second);
 });

@@ -21,6 +21,7 @@ export function Unfinished({ home, navigation }: TabProps & { home: Home }): Rea
         <Row
           key={notionId}
           label={strings.calendar.draft(title)}
+          aria-label={`${strings.calendar.draft(title)}, ${strings.calendar.notSaved}`}
           glyph={PencilLine}
           onPress={() => edit(notionId)}
         >
