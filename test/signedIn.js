@@ -12,10 +12,10 @@ const POLL_MS = 10;
 const PATIENCE_MS = 20_000;
 
 /** Waits until `check` passes. No fake time goes by meanwhile, so no retry or timeout fires. */
-export async function until(check) {
+export async function until(check, fakeMsPerPoll = 0) {
   const deadline = jest.getRealSystemTime() + PATIENCE_MS;
   for (;;) {
-    await act(() => sleep(POLL_MS).then(() => jest.advanceTimersByTimeAsync(0)));
+    await act(() => sleep(POLL_MS).then(() => jest.advanceTimersByTimeAsync(fakeMsPerPoll)));
     try {
       return await check();
     } catch (error) {
@@ -24,7 +24,8 @@ export async function until(check) {
   }
 }
 
-export const appears = text => until(() => screen.getByText(text));
+/** Lets just enough time go by for what a screen shows after its first frame. */
+export const appears = text => until(() => screen.getByText(text), 2);
 
 /** From the Sign-in screen. */
 export async function signIn(server, email, { isNew = false } = {}) {
