@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Provider } from 'react-redux';
-import { createStore, journalApi, type Services } from './store';
+import { createStore, refresh, type Services } from './store';
 
 const ServicesContext = createContext<Services | null>(null);
 
@@ -27,7 +27,7 @@ export function ServicesProvider({
     () =>
       services.journal.onChange(changed => {
         if (changed.has('erased')) setCache({ store: createStore(services), life: life + 1 });
-        else store.dispatch(journalApi.util.invalidateTags([...changed]));
+        else void refresh(store, changed);
       }),
     [services, store, life],
   );

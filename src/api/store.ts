@@ -1,10 +1,15 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Session } from './account/session';
 import type { Sql } from './database/sql';
 import { toFailure, type Failure } from './failure';
 import type { Journal } from './journal/journal';
-import { TOPICS, type Transaction } from './journal/transaction';
+import { TOPICS, type Topic, type Transaction } from './journal/transaction';
 
 /** What the app is given at its start, and every endpoint can use. */
 export interface Services {
@@ -23,6 +28,8 @@ export const journalApi = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: TOPICS,
   keepUnusedDataFor: 10,
+  // By default every screen would wait for any long job, such as a sync or an open file dialog.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
@@ -54,3 +61,10 @@ export const createStore = (services: Services): Store =>
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
+
+/** Fetches again what a commit changed. A query under way may predate it, and so ends first. */
+export async function refresh(store: Store, changed: ReadonlySet<Topic>): Promise<void> {
+  const dispatch = store.dispatch as ThunkDispatch<never, Services, UnknownAction>;
+  await Promise.all(dispatch(journalApi.util.getRunningQueriesThunk()));
+  dispatch(journalApi.util.invalidateTags([...changed]));
+}
