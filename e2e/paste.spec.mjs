@@ -96,11 +96,14 @@ test('text that stands loose beside a skipped list level is kept', async ({ app 
   await expect(app.body).toHaveText(/deep.*loose/);
 });
 
-test('a picture is left out with a word', async ({ app }) => {
+test('a picture is left out with a word, which the next paste takes away', async ({ app }) => {
   await app.startNotion('Pasted');
   await app.paste({ html: '<p>Cell<img src="cell.png"></p>' });
   await expect(app.alert).toHaveText(/pictures/);
   await expect(app.body).toHaveText('Cell');
+
+  await app.paste({ html: '<p>wall</p>' });
+  await expect(app.alert).toBeHidden();
 });
 
 const numbered = (rows, columns) => rows.map(row => columns.map(column => `${row}.${column}`));

@@ -19,7 +19,7 @@ interface Props {
   onContent(html: string): void;
   onCursor(cursor: Cursor): void;
   onFormula(formula: OpenFormula | null): void;
-  onNotice(message: string): void;
+  onNotice(message: string | undefined): void;
 }
 
 export function RichTextEditor({ ref, html, ...events }: Props): ReactNode {

@@ -106,7 +106,7 @@ export type FromPage =
   | { type: 'cursor'; cursor: Cursor }
   /** A formula was opened, or with null, closed. */
   | { type: 'formula'; formula: OpenFormula | null }
-  | { type: 'notice'; message: string }
+  | { type: 'notice'; message?: string }
   // The next three come only from a page that is not editable.
   | { type: 'tap' }
   | { type: 'link'; url: string }

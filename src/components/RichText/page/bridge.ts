@@ -13,6 +13,7 @@ export function send(message: FromPage): void {
 }
 
 export const notify = (message: string): void => send({ type: 'notice', message });
+export const withdrawNotice = (): void => send({ type: 'notice' });
 
 export function listen(receive: (message: ToPage) => void): void {
   // Android dispatches on the document and iOS on the window; capturing hears both.

@@ -1,7 +1,7 @@
 import { Plugin } from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
 import { strings } from '../../../../shared/strings';
-import { notify } from '../bridge';
+import { notify, withdrawNotice } from '../bridge';
 import { checkText } from './bounds';
 import { Refusal, type Notices } from './notices';
 import { markdownSlice, pasteInTwoSteps, plainSlice } from './pasteText';
@@ -26,6 +26,7 @@ function telling<T>(read: (notices: Notices) => T, ifRefused: T): T {
 
 /** Whether the data must be kept from ProseMirror. */
 function refuse(event: Event, data: DataTransfer | null): boolean {
+  withdrawNotice();
   plainText = data?.getData('text/plain') ?? '';
   if (!data || data.getData('text/html')) return false;
   const refused = telling(() => {
