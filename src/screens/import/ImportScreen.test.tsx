@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { stored } from '../../../test/journal';
 import { launch, see, tap, type } from '../../../test/phone';
 import { device } from '../../../test/standIns/files';
@@ -40,4 +42,19 @@ test('pasted rows can be split another way, and are kept on going back', async (
   await tap('Back');
   await tap('Preview');
   await see('Semicolon');
+});
+
+test('the system’s Back goes back one step at a time', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const back = () => act(() => listen.mock.calls.at(-1)[1]());
+  await launch();
+  await tap('Settings', 'tab');
+  await tap('Import');
+  await type('Rows', 'a,b');
+  await tap('Preview');
+  await see('1 of 1');
+  await back();
+  await see('Or paste rows');
+  await back();
+  await tap('Import');
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { Imported } from '../../api/endpoints/import';
 import type { StackProps } from '../routes';
@@ -11,6 +12,12 @@ export function ImportScreen({ navigation }: StackProps<'Import'>): ReactNode {
   const [rows, setRows] = useState('');
   const [choices, setChoices] = useState<Choices>();
   const [imported, setImported] = useState<Imported>();
+
+  // The system's Back goes back one step, as the screen's own does. A link may still lead away.
+  usePreventRemove(choices !== undefined && !imported, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') setChoices(undefined);
+    else navigation.dispatch(action);
+  });
 
   if (imported) {
     return (
