@@ -4,10 +4,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 export type ChoiceRole = 'radio' | 'checkbox' | 'tab' | 'toggle';
 
 /** The props that tell assistive technology about a choice and its state. */
-export const choiceProps: (role: ChoiceRole, chosen: boolean, choose: () => void) => object = (
-  role,
-  chosen,
-) =>
+export const choiceProps = (role: ChoiceRole, chosen: boolean): object =>
   role === 'radio' || role === 'checkbox'
     ? { role, 'aria-checked': chosen }
     : { role: role === 'tab' ? 'tab' : 'button', 'aria-selected': chosen };

@@ -1,18 +1,9 @@
 import type * as Twin from './accessibility';
 
-export const choiceProps: typeof Twin.choiceProps = (role, chosen, choose) =>
+export const choiceProps: typeof Twin.choiceProps = (role, chosen) =>
   role === 'toggle'
     ? { 'aria-pressed': chosen }
-    : {
-        role,
-        [role === 'tab' ? 'aria-selected' : 'aria-checked']: chosen,
-        // react-native-web lets Space press only buttons.
-        onKeyDown(event: KeyboardEvent) {
-          if (event.key !== ' ') return;
-          event.preventDefault();
-          choose();
-        },
-      };
+    : { role, [role === 'tab' ? 'aria-selected' : 'aria-checked']: chosen };
 
 export const keepsFocus: typeof Twin.keepsFocus = {
   onMouseDown: (event: MouseEvent) => event.preventDefault(),

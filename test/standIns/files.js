@@ -101,8 +101,4 @@ export const FileSystem = {
       encoding,
     );
   },
-
-  readFile: async (path, encoding) => bytesOf(path).toString(encoding),
-  appendFile: async (path, text) =>
-    void store(path, Buffer.concat([bytesOf(path), Buffer.from(text)])),
 };

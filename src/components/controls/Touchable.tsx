@@ -40,8 +40,7 @@ export function Touchable({
       // False would override the wait's aria-disabled.
       disabled={disabled || undefined}
       {...waitProps}
-      // Pressable answers Space itself, and a second handler would undo a tick.
-      {...(choice && choiceProps(choice.role, choice.chosen, () => undefined))}
+      {...(choice && choiceProps(choice.role, choice.chosen))}
       {...props}
       style={({ pressed }) => [
         styles.target,
