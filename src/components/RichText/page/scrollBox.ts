@@ -3,8 +3,8 @@ import type { NodeView } from '@tiptap/pm/view';
 function update(box: HTMLElement): void {
   const beyond = box.scrollWidth - box.clientWidth;
   box.classList.toggle('has-more', beyond - Math.abs(box.scrollLeft) > 2);
-  // A keyboard can scroll only what it can focus. In the editor, the cursor does it.
-  if (beyond > 0 && !box.closest('[contenteditable="true"]')) box.tabIndex = 0;
+  // A keyboard can scroll only what it can focus. Where a cursor can go, that does it.
+  if (beyond > 0 && !box.isContentEditable) box.tabIndex = 0;
   else box.removeAttribute('tabindex');
 }
 
