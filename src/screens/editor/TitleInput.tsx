@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Input } from '../../components/controls/Field';
 import { MAX_SCALES, typography } from '../../components/Text';
 import { strings } from '../../shared/strings';
+import { space } from '../../shared/theme';
 
 export type TitleHandle = ComponentRef<typeof TextInput>;
 
@@ -35,10 +36,10 @@ const styles = StyleSheet.create({
   title: {
     // Three lines. A longer title scrolls.
     maxHeight: 110,
-    paddingHorizontal: 0,
+    // A browser's focus ring clears the text, which stays in line with the body.
+    marginHorizontal: -space.s,
+    paddingHorizontal: space.s,
     borderWidth: 0,
     backgroundColor: 'transparent',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -39,7 +39,7 @@ export function Choice<T>({
         <Icon glyph={ChevronDown} size={16} tone="pencil" />
       </Touchable>
       {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
+        <Sheet closesAtTop title={label} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={label}>
             {options.map(option => (
               <Touchable

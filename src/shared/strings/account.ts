@@ -37,7 +37,7 @@ export const account = {
     'It serves only the app’s files. Everything else works, and your journal stays in this browser.',
 
   reset: 'Reset password',
-  aboutReset: 'You get a link with which to choose a new password.',
+  aboutReset: 'You will get a link to choose a new password.',
   sendLink: 'Send reset link',
   sendingLink: 'Sending…',
   delivery: {
@@ -73,7 +73,7 @@ export const account = {
   aboutNoAccount:
     'Without an account the app sends nothing anywhere. Sign in to sync your devices.',
   notKept:
-    'This browser may remove your journal, as when it runs short of space. An account or a backup keeps it safe.',
+    'This browser may remove your journal if it runs short of space. An account or a backup keeps it safe.',
   signOut: 'Sign out',
   signingOut: 'Signing out…',
   aboutLeaving: 'Signing out removes the journal from this device. Your account keeps it.',

@@ -5,7 +5,7 @@ type Standing = 'new' | 'fading' | 'solid';
 export const memory = {
   schedule: {
     title: 'Review schedule',
-    about: 'Both follow from your answers, so switching loses nothing.',
+    about: 'You can switch at any time, and lose nothing.',
     names: { leitner: 'Leitner', adaptive: 'Adaptive' },
     hints: {
       leitner:

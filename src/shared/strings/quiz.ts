@@ -33,7 +33,7 @@ export const quiz = {
   undo: 'Undo',
   stop: 'Stop quizzing this',
   stopped: 'Card stopped. Its notion can bring it back.',
-  keys: 'Space turns the card · 1 and 2 answer · U takes back',
+  keys: 'Space turns the card · 1 and 2 answer · U undoes',
   resultTitle: 'Quiz result',
   score: (knew: number, total: number): string => `${knew} of ${total}`,
   notAsked: (count: number): string => `, ${count} not asked`,

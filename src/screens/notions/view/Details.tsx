@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSaveCategoryMutation } from '../../../api/endpoints/categories';
 import { useCategoriesQuery, type StoredNotion } from '../../../api/endpoints/journal';
 import { useMoveNotionMutation } from '../../../api/endpoints/notions';
 import { useToday } from '../../../api/useToday';
@@ -26,6 +27,7 @@ function historyOf(notion: StoredNotion, today: Day): string {
 export function Details({ notion }: { notion: StoredNotion }): ReactNode {
   const { data: categories = [] } = useCategoriesQuery();
   const [move, { error }] = useMoveNotionMutation();
+  const [createCategory] = useSaveCategoryMutation();
   const today = useToday();
   return (
     <>
@@ -40,6 +42,7 @@ export function Details({ notion }: { notion: StoredNotion }): ReactNode {
           <CategoryPicker
             categories={categories}
             value={notion.categoryId}
+            create={createCategory}
             onChange={to => move({ id: notion.id, to })}
           />
         </View>

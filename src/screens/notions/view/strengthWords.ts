@@ -26,8 +26,9 @@ export function strengthWords(cards: Strength[]): [strength: string, review: str
   const quizzed = cards.filter(isQuizzed);
   const [first] = quizzed;
   if (!first) return [words.stopped, words.historyKept];
+  const isAllNew = cards.every(({ standing }) => standing === 'new');
   return [
-    cards.length === 1 ? estimateOf(first) : countsOf(cards),
+    cards.length === 1 || isAllNew ? estimateOf(first) : countsOf(cards),
     words.nextReview(Math.min(...quizzed.map(({ daysToReview }) => daysToReview))),
   ];
 }
