@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { startPostgres } from '../../scripts/postgres.mjs';
+import { certificateIn } from '../../test/certificate.mjs';
 import { NOW } from '../../test/records.mjs';
 import { PASSWORD, startServer } from '../../test/server.mjs';
 
@@ -50,17 +50,7 @@ export function temporaryFolder(t) {
   return folder;
 }
 
-/** The files of a new certificate for 127.0.0.1, which is its own authority. */
-export function certificateFor(t) {
-  const folder = temporaryFolder(t);
-  const options =
-    'req -x509 -nodes -newkey rsa:2048 -days 2 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', `${options} -keyout key.pem -out cert.pem`.split(' '), {
-    cwd: folder,
-    stdio: 'pipe',
-  });
-  return { cert: join(folder, 'cert.pem'), key: join(folder, 'key.pem') };
-}
+export const certificateFor = t => certificateIn(temporaryFolder(t));
 
 export async function assertRefused(reply, status, code, message = /./) {
   const { status: actual, body } = await reply;

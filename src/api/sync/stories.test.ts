@@ -1,10 +1,12 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { plusDays } from '../../../test/arbitraries';
+import { certificateIn } from '../../../test/certificate.mjs';
 import { signedIn, stateOf, syncAll } from '../../../test/devices';
 import { newDevice } from '../../../test/journal';
 import { category, NOW, notion, quizOn, TODAY } from '../../../test/records.mjs';
 import { DAY, PASSWORD, startServer } from '../../../test/server.mjs';
+import { network } from '../../../test/standIns/networking';
 import { disk } from '../../../test/standIns/opSqlite';
 import { deleteCategory, saveCategory } from '../actions/categories';
 import { keepDraft } from '../actions/drafts';
@@ -433,5 +435,22 @@ test('A full account says so, and deleting makes room', async () => {
     expect(await device.waiting()).toBe(0);
   } finally {
     await small.dispose();
+  }
+});
+
+test('Two devices sync over TLS, once they can verify the certificate', async () => {
+  const { cert, key } = certificateIn(disk.folder);
+  const secure = await startServer({ env: { TLS_CERT: cert, TLS_KEY: key } });
+  try {
+    const [ca, body] = [readFileSync(cert), { email: session.user.email, password: PASSWORD }];
+    const { body: grant } = await secure.request('POST', '/auth/register', { body, ca });
+    const [first, second] = [await signedIn(secure, grant, a), await signedIn(secure, grant)];
+    await expect(first.sync()).rejects.toMatchObject({ kind: 'offline' });
+
+    network().ca = ca;
+    await syncAll(first, second);
+    expect(await textsOn(second)).toEqual(['Rome: first']);
+  } finally {
+    await secure.dispose();
   }
 });
