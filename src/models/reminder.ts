@@ -1,5 +1,5 @@
-import { dayInZone, daysIn, shiftDay, type Day } from '../shared/days';
-import { instantInZone, type Time } from '../shared/times';
+import { daysIn, shiftDay, type Day } from '../shared/days';
+import { dayInZone, instantInZone, type Time } from '../shared/times';
 import type { Activity } from './activity';
 
 export const DEFAULT_REMINDER_TIME: Time = '20:00';

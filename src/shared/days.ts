@@ -20,7 +20,7 @@ export interface DayRange {
 const toDate = (day: Day): Date => new UTCDateMini(day);
 const toDay = (date: Date): Day => date.toISOString().slice(0, 10);
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 /** Only a month's last days need a calendar, which matters over the records of a large journal. */
@@ -59,20 +59,4 @@ export function weeksCovering({ first, last }: DayRange, weekStart: Weekday): Da
     last: weekOf(last, weekStart).last,
   });
   return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
-}
-
-const zoneFormats = new Map<string, Intl.DateTimeFormat>();
-
-export function dayInZone(instant: Date, timeZone: string): Day {
-  const format =
-    zoneFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-  zoneFormats.set(timeZone, format);
-  const [month, day, year = ''] = format.format(instant).split('/');
-  return `${year.padStart(4, '0')}-${month}-${day}`;
 }

@@ -1,4 +1,5 @@
-import { dayInZone, type Day } from './days';
+import type { Day } from './days';
+import { dayInZone } from './times';
 import { deviceTimeZone } from './timeZone';
 
 /** The date that the device's clock shows at an instant. */

@@ -1,23 +1,27 @@
-import { dayInZone, type Day } from './days';
+import { DAY_MS, type Day } from './days';
 
 /** A time of day as ASCII `HH:mm`. */
 export type Time = string;
 
-const DAY_MS = 86_400_000;
+/** Writes instants as a zone's clock shows them. Each zone's format is built once, which is slow. */
+function zoneFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (instant: Date, timeZone: string) => string {
+  const formats = new Map<string, Intl.DateTimeFormat>();
+  return (instant, timeZone) => {
+    const format =
+      formats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
+    formats.set(timeZone, format);
+    return format.format(instant);
+  };
+}
 
-const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+const dateInZone = zoneFormatter({ year: 'numeric', month: '2-digit', day: '2-digit' });
+const timeInZone = zoneFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 
-export function timeInZone(instant: Date, timeZone: string): Time {
-  const format =
-    zoneFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-  zoneFormats.set(timeZone, format);
-  return format.format(instant);
+export function dayInZone(instant: Date, timeZone: string): Day {
+  const [day, month, year = ''] = dateInZone(instant, timeZone).split('/');
+  return `${year.padStart(4, '0')}-${month}-${day}`;
 }
 
 const asUtc = (day: Day, time: Time): number => Date.parse(`${day}T${time}:00Z`);

@@ -112,11 +112,7 @@ export const healthReply = v.object({
 /** `code` is an ErrorCode, or one that a later server added. */
 export const errorReply = v.object({ code: v.string(), message: v.string() });
 
-export type RegisterRequest = v.InferInput<typeof registerRequest>;
-export type LoginRequest = v.InferInput<typeof loginRequest>;
-export type RefreshRequest = v.InferInput<typeof refreshRequest>;
 export type ProfileRequest = v.InferInput<typeof profileRequest>;
 export type User = v.InferOutput<typeof user>;
 export type SessionReply = v.InferOutput<typeof sessionReply>;
 export type ResetReply = v.InferOutput<typeof resetReply>;
-export type ErrorReply = v.InferOutput<typeof errorReply>;
