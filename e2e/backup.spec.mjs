@@ -114,3 +114,21 @@ for (const isKept of [false, true]) {
     });
   });
 }
+
+test('screens keep up while the browser’s question and the server go unanswered', async ({
+  app,
+  page,
+  context,
+}) => {
+  // Firefox asks the learner whether to keep the journal, and waits for as long as that takes.
+  await page.addInitScript(() => (StorageManager.prototype.persist = () => new Promise(() => {})));
+  await context.route('**/health', () => {});
+  await app.open('/');
+  await app.tab('Settings');
+  await expect(app.button('Sign in')).toBeVisible();
+  await app.tab('Calendar');
+  await app.press('Add notion');
+  await app.field('Title').fill('Osmosis');
+  await app.save();
+  await expect(app.text('1 notion added today')).toBeVisible();
+});

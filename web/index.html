@@ -14,6 +14,7 @@
     <style>
       html {
         color-scheme: light dark;
+        scrollbar-color: light-dark(#675f52, #aba394) transparent;
         background: light-dark(#f8f4eb, #191816);
       }
       html,

@@ -62,7 +62,10 @@ export const createStore = (services: Services): Store =>
     devTools: false,
   });
 
-/** Fetches again what a commit changed. A query under way may predate it, and so ends first. */
+/**
+ * Fetches again what a commit changed. A query under way may predate it, and so ends first.
+ * Whatever waits for a person or a server must therefore be a mutation.
+ */
 export async function refresh(store: Store, changed: ReadonlySet<Topic>): Promise<void> {
   const dispatch = store.dispatch as ThunkDispatch<never, Services, UnknownAction>;
   await Promise.all(dispatch(journalApi.util.getRunningQueriesThunk()));

@@ -23,7 +23,7 @@ const withAuth = <Arg, T>(
 export const {
   useOwnerQuery,
   useBelongingQuery,
-  useServerCheckQuery,
+  useCheckServerMutation,
   useGoWithoutAccountMutation,
   useSignInMutation,
   useSettleHandoverMutation,
@@ -44,7 +44,7 @@ export const {
       queryFn: reading(getBelonging),
       keepUnusedDataFor: 0,
     }),
-    serverCheck: build.query<void, string>({
+    checkServer: build.mutation<void, string>({
       queryFn: withAuth((auth, server) => auth.checkServer(server)),
     }),
     goWithoutAccount: build.mutation<void, void>({

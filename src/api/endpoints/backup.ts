@@ -45,12 +45,12 @@ async function restore({ journal }: Services, onProgress: OnProgress): Promise<R
   }
 }
 
-export const { useBackUpMutation, useRestoreMutation, useEraseMutation, useStorageIsKeptQuery } =
+export const { useBackUpMutation, useRestoreMutation, useEraseMutation, useKeepStorageMutation } =
   journalApi.injectEndpoints({
     endpoints: build => ({
       backUp: build.mutation<BackedUp | null, OnProgress>({ queryFn: using(backUp) }),
       restore: build.mutation<Restored | null, OnProgress>({ queryFn: using(restore) }),
       erase: build.mutation<void, void>({ queryFn: using(({ journal }) => eraseJournal(journal)) }),
-      storageIsKept: build.query<boolean, void>({ queryFn: using(keepStorage) }),
+      keepStorage: build.mutation<boolean, void>({ queryFn: using(keepStorage) }),
     }),
   });

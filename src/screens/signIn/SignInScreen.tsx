@@ -1,12 +1,11 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   useBelongingQuery,
+  useCheckServerMutation,
   useGoWithoutAccountMutation,
-  useServerCheckQuery,
   type Handover,
 } from '../../api/endpoints/account';
 import type { Failure } from '../../api/failure';
@@ -60,7 +59,8 @@ export function SignInScreen({
   const [handover, setHandover] = useState<Handover | null>(null);
   const query = useBelongingQuery(undefined, { refetchOnMountOrArgChange: true });
   const belonging = query.data;
-  const check = useServerCheckQuery(ownServer ?? skipToken);
+  const [checkServer, check] = useCheckServerMutation();
+  useEffect(() => void (ownServer && checkServer(ownServer)), [checkServer]);
   const hasNoAccounts = (check.error as Failure | undefined)?.kind === 'noAccounts';
 
   const toCalendar = (): void => navigation.reset({ routes: [{ name: 'Tabs' }] });

@@ -1,8 +1,8 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSyncNowMutation } from '../../../api/endpoints/account';
-import { useStorageIsKeptQuery } from '../../../api/endpoints/backup';
+import { useKeepStorageMutation } from '../../../api/endpoints/backup';
 import type { Owner } from '../../../api/journal/device';
 import { useSyncStatus } from '../../../api/sync/useSyncStatus';
 import { Row } from '../../../components/controls/Row';
@@ -19,7 +19,8 @@ interface Props {
 }
 
 function WithoutAccount({ onSignIn }: Props): ReactNode {
-  const { data: isKept } = useStorageIsKeptQuery();
+  const [keepStorage, { data: isKept }] = useKeepStorageMutation();
+  useEffect(() => void keepStorage(), [keepStorage]);
   return (
     <Section title={words.title} about={words.aboutNoAccount}>
       {isKept === false && <Text variant="small">{words.notKept}</Text>}
