@@ -87,3 +87,16 @@ test('Space ticks a choice once', async ({ app, page }) => {
   await choice.press('Space');
   await expect(choice).toBeChecked();
 });
+
+test('a double tap on Back up saves one file', async ({ app, page }) => {
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  await app.seed(journal);
+  await app.tab('Settings');
+  const outcome = app.text(/^A backup of 2 notions/);
+  await tapTwice(app, 'Back up', 150, outcome);
+  // Jobs take turns, so a second backup would be over by the time this shows.
+  await app.tab('Statistics');
+  await expect(app.text('Added this week')).toBeVisible();
+  expect(downloads).toHaveLength(1);
+});

@@ -1,0 +1,20 @@
+import { expect } from '@playwright/test';
+import { account } from './account.mjs';
+import { browsing, empty } from './browsing.mjs';
+import { importing, settings } from './settings.mjs';
+import { studying } from './studying.mjs';
+import { writing } from './writing.mjs';
+
+/** Together they reach every screen, sheet and empty state. Each starts from a new install. */
+const WALKS = { empty, browsing, writing, studying, importing, settings, account };
+
+export const AREAS = Object.keys(WALKS);
+
+/** Goes through one area, calling `visit` with the name of each thing that it shows. */
+export function tour(area, app, server, visit) {
+  async function stop(name, landmark) {
+    await expect(landmark.first()).toBeVisible();
+    await visit(name);
+  }
+  return WALKS[area](app, stop, server);
+}
