@@ -17,6 +17,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   onPress(): void;
   /** Makes it one of several choices, or a toggle. */
   choice?: { role: ChoiceRole; chosen: boolean };
+  /** A double tap acts once. For what is over before the second tap, and should not repeat. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,12 +27,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({
   label,
   choice,
+  once,
   style,
   onPress,
   disabled,
   ...props
 }: TouchableProps): ReactNode {
-  const guard = useTapGuard(label, onPress);
+  const guard = useTapGuard(label, onPress, once);
   const waitProps = useWaitProps(guard.id);
   return (
     <Pressable

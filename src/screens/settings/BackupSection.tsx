@@ -48,7 +48,13 @@ export function BackupSection({ hasAccount }: { hasAccount: boolean }): ReactNod
   return (
     <Section title={words.backup} about={hasAccount ? words.aboutSyncedBackup : words.aboutBackup}>
       <View>
-        <Row label={words.backUp} glyph={Download} disabled={busy} onPress={() => run(runBackUp)} />
+        <Row
+          once
+          label={words.backUp}
+          glyph={Download}
+          disabled={busy}
+          onPress={() => run(runBackUp)}
+        />
         <Row label={words.restore} glyph={Upload} disabled={busy} onPress={() => run(runRestore)} />
       </View>
       {/* A dialog, since every other screen would have to wait for the journal. */}

@@ -33,7 +33,7 @@ export function ExportRow(): ReactNode {
 
   return (
     <View style={styles.box}>
-      <Row label={words.row} glyph={FolderOutput} disabled={isLoading} onPress={run}>
+      <Row once label={words.row} glyph={FolderOutput} disabled={isLoading} onPress={run}>
         <Text variant="caption" tone="pencil">
           {words.format}
         </Text>

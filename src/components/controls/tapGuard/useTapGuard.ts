@@ -5,10 +5,11 @@ import { isDoubleTap, type Tap } from './tap';
 
 let last: { tap: Tap; id: string } | undefined;
 
-function admit(event: GestureResponderEvent, id: string): boolean {
+function admit(event: GestureResponderEvent, id: string, once: boolean): boolean {
   const tap = tapOf(event);
   if (!tap) return true;
-  if (last && last.id !== id && isDoubleTap(last.tap, tap) && !wasScrolledTo(id)) return false;
+  if (last && isDoubleTap(last.tap, tap) && (last.id === id ? once : !wasScrolledTo(id)))
+    return false;
   last = { tap, id };
   announceWait(tap, id);
   return true;
@@ -22,9 +23,9 @@ interface TapGuard {
 /**
  * Drops the second half of a double tap when it lands on another control than the first did: on
  * what the first brought up. A control whose label changed is another one. Repeated taps on one
- * control, taps elsewhere and keys all pass.
+ * control pass unless it acts only `once`. So do taps elsewhere, and keys.
  */
-export function useTapGuard(label: string | null, act: () => void): TapGuard {
+export function useTapGuard(label: string | null, act: () => void, once = false): TapGuard {
   const id = `${useId()} ${label}`;
-  return { id, onPress: event => void (admit(event, id) && act()) };
+  return { id, onPress: event => void (admit(event, id, once) && act()) };
 }
