@@ -174,7 +174,7 @@ test('home leads from what is due to a ring, and Day tells of both', async ({ ap
   // As after closing the app.
   await app.open('/');
   await expect(app.button('Review 2 due')).toBeVisible();
-  await app.press('Resume quiz, 2 cards left', 'Show answer', 'Knew it');
+  await app.press('Resume quiz 2 cards left', 'Show answer', 'Knew it');
   await app.press('Show answer', 'Forgot', 'Done');
   await expect(app.text('All done for today.')).toBeVisible();
   await expect(page.getByTestId('ring')).toHaveCount(1);

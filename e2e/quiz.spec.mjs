@@ -170,7 +170,7 @@ test('Back shows the result, and an unfinished quiz can be resumed', async ({ ap
 
   await app.press('Quit quiz', 'Done');
   await app.tab('Quiz');
-  await app.press('Resume quiz, 2 cards left');
+  await app.press('Resume quiz 2 cards left');
   await expect(app.text('Card 2 of 3')).toBeVisible();
 });
 

@@ -4,7 +4,12 @@ import { serif, textLength } from '../shared/fonts';
 import { themedStyles } from './theme';
 
 /** Large type grows less than the rest, or one word would be wider than the screen. */
-export const MAX_SCALES: Record<string, number> = { display: 1.3, title: 1.4, heading: 1.7 };
+export const MAX_SCALES: Record<string, number> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+  aside: 1.3,
+};
 
 const size = (font: number, line: number, maxScale?: number): TextStyle => ({
   fontSize: textLength(font, maxScale),
@@ -19,6 +24,8 @@ export const typography = StyleSheet.create({
   label: { ...size(16, 22), fontWeight: '600' },
   small: size(14, 20),
   caption: size(12, 16),
+  /** For a card's tools. It grows little, so that the card keeps its room. */
+  aside: size(14, 20, MAX_SCALES.aside),
   /** For labels in columns that cannot widen, such as tabs. It ignores the system's text size. */
   fixed: { fontSize: 12, lineHeight: 16 },
   centered: { textAlign: 'center' },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { space } from '../../shared/theme';
 import { Icon, type Glyph } from '../Icon';
 import { Text } from '../Text';
@@ -7,20 +8,38 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'label'> {
   label: string;
+  /** Stands at the end of the line, or below a label that needs the room. It is read out too. */
+  detail?: string;
   glyph: Glyph;
   glyphColor?: string;
   danger?: boolean;
 }
 
 /** A ruled line in a list of actions or choices. Children stand at its end. */
-export function Row({ glyph, glyphColor, danger, style, children, ...props }: Props): ReactNode {
+export function Row({
+  label,
+  detail,
+  glyph,
+  glyphColor,
+  danger,
+  style,
+  children,
+  ...props
+}: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={[styles.row, style]}>
+    <Touchable label={detail ? null : label} {...props} style={[styles.row, style]}>
       <Icon glyph={glyph} tone={danger ? 'danger' : 'accent'} color={glyphColor} />
-      <Text variant="label" tone={danger ? 'danger' : 'ink'} style={styles.text}>
-        {props.label}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="label" tone={danger ? 'danger' : 'ink'} style={styles.text}>
+          {label}
+        </Text>
+        {detail && (
+          <Text variant="small" tone="pencil">
+            {detail}
+          </Text>
+        )}
+      </View>
       {children}
     </Touchable>
   );
@@ -35,5 +54,12 @@ const useStyles = themedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  text: { flex: 1 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

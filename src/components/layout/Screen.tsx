@@ -52,7 +52,7 @@ export function Screen({
         >
           {title}
         </Text>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, back && styles.pushedActions]}>{actions}</View>
       </View>
       <KeyboardArea>
         <View style={styles.fill}>
@@ -89,6 +89,7 @@ const useStyles = themedStyles(colors => ({
   title: { flexGrow: 1, flexBasis: '35%' },
   tabTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', gap: space.xs },
+  pushedActions: { marginStart: 'auto' },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.l, padding: space.l, paddingTop: space.s },
   footer: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { Quiz } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { Row } from '../controls/Row';
-import { Text } from '../Text';
 
 interface Props {
   quiz: Quiz;
@@ -11,18 +10,12 @@ interface Props {
 }
 
 export function ResumeRow({ quiz, onResume }: Props): ReactNode {
-  const { resume } = strings.quiz;
-  const left = strings.quiz.left(quiz.notAsked);
   return (
     <Row
-      label={resume}
-      aria-label={`${resume}, ${left}`}
+      label={strings.quiz.resume}
+      detail={strings.quiz.left(quiz.notAsked)}
       glyph={Play}
       onPress={() => onResume(quiz.id)}
-    >
-      <Text variant="small" tone="pencil">
-        {left}
-      </Text>
-    </Row>
+    />
   );
 }

@@ -96,7 +96,7 @@ test('waiting drafts open from the calendar, also one whose notion was deleted e
   await change(tx => applyEdits(tx, 'notions', [base.id], old => tombstoneOf('notions', old, tx)));
   await launch();
   await see('Draft: no title yet');
-  await tap('Draft: Reworded, Not saved');
+  await tap(/^Draft: Reworded.*Not saved/);
   await tap('Save');
   await see('Draft: no title yet');
   expect(screen.queryByText('Draft: Reworded')).toBeNull();

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { Home } from '../../api/endpoints/calendar';
 import { Row } from '../../components/controls/Row';
 import { ResumeRow } from '../../components/quiz/ResumeRow';
-import { Text } from '../../components/Text';
 import { strings } from '../../shared/strings';
 import type { TabProps } from '../routes';
 
@@ -21,14 +20,10 @@ export function Unfinished({ home, navigation }: TabProps & { home: Home }): Rea
         <Row
           key={notionId}
           label={strings.calendar.draft(title)}
-          aria-label={`${strings.calendar.draft(title)}, ${strings.calendar.notSaved}`}
+          detail={strings.calendar.notSaved}
           glyph={PencilLine}
           onPress={() => edit(notionId)}
-        >
-          <Text variant="small" tone="pencil">
-            {strings.calendar.notSaved}
-          </Text>
-        </Row>
+        />
       ))}
     </>
   );

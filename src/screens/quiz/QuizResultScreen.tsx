@@ -113,6 +113,6 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
 }
 
 const styles = StyleSheet.create({
-  remaining: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  count: { flex: 1 },
+  remaining: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  count: { flexGrow: 1, flexShrink: 1 },
 });

@@ -31,7 +31,7 @@ export function Answers({ revealed, onReveal, onAnswer }: Props): ReactNode {
         {!revealed && <Button label={showAnswer} onPress={onReveal} style={styles.button} />}
       </View>
       {hasKeyboard() && (
-        <Text variant="caption" tone="pencil" centered>
+        <Text variant="fixed" tone="pencil" centered>
           {keys}
         </Text>
       )}

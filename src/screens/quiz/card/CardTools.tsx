@@ -15,7 +15,7 @@ function Tool({ glyph, ...props }: { label: string; glyph: Glyph; onPress(): voi
   return (
     <Touchable {...props} {...keepsFocus} style={styles.tool}>
       <Icon glyph={glyph} size={16} tone="pencil" />
-      <Text variant="small" tone="pencil" style={styles.text}>
+      <Text variant="aside" tone="pencil" style={styles.text}>
         {props.label}
       </Text>
     </Touchable>
@@ -40,10 +40,10 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.m,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  tool: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
+  tool: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.s },
   text: { flexShrink: 1 },
 }));

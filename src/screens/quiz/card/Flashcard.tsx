@@ -98,7 +98,6 @@ export function Flashcard({
         {isReverse && (
           <ScrollView tabIndex={0} style={styles.answer} contentContainerStyle={styles.fill}>
             <TapArea onTap={onReveal} style={styles.middle}>
-              <View style={styles.chip}>{chip}</View>
               {revealed ? (
                 <LargeTitle title={title} />
               ) : (
@@ -106,6 +105,7 @@ export function Flashcard({
                   {strings.quiz.askTitle}
                 </Text>
               )}
+              <View style={styles.chip}>{chip}</View>
             </TapArea>
           </ScrollView>
         )}
