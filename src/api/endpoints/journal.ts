@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
 import type { Activity } from '../../models/activity';
 import type { CountedCategory } from '../../models/category';
 import { getActivity } from '../queries/activity';
@@ -16,13 +18,7 @@ import { journalApi, reading, using } from '../store';
 export type { StoredNotion, WaitingDraft };
 
 /** The reads that most screens share. */
-export const {
-  useActivityQuery,
-  useCategoriesQuery,
-  useDraftsQuery,
-  useNotionQuery,
-  useNotionsInfiniteQuery,
-} = journalApi.injectEndpoints({
+const sharedApi = journalApi.injectEndpoints({
   endpoints: build => ({
     activity: build.query<Activity, void>({
       queryFn: reading(getActivity),
@@ -52,3 +48,25 @@ export const {
     }),
   }),
 });
+
+export const {
+  useActivityQuery,
+  useCategoriesQuery,
+  useDraftsQuery,
+  useNotionQuery,
+  useNotionsInfiniteQuery,
+} = sharedApi;
+
+type CacheState = Parameters<typeof sharedApi.util.selectCachedArgsForQuery>[0];
+
+/** A notion as a list last read it, if one did. It can be shown while its own read is under way. */
+export function useListedNotion(id: string): StoredNotion | undefined {
+  const store = useStore<CacheState>();
+  return useMemo(() => {
+    const state = store.getState();
+    return sharedApi.util
+      .selectCachedArgsForQuery(state, 'notions')
+      .flatMap(filter => sharedApi.endpoints.notions.select(filter)(state).data?.pages.flat() ?? [])
+      .find(notion => notion.id === id);
+  }, [store, id]);
+}

@@ -7,7 +7,7 @@ import type { Journal } from '../journal/journal';
 import { gramQuery } from '../search/grams';
 import { foldAllTexts } from '../search/indexer';
 import { atStage, FOLDED, INDEXED } from '../search/searchIndex';
-import { SYNC_STATE } from './notions';
+import { NOTION_COLUMNS, storedNotion, type NotionColumns, type StoredNotion } from './notions';
 
 export const PAGE_SIZE = 20;
 /** Few enough that a keystroke hardly waits for a step of counting. */
@@ -21,7 +21,8 @@ export interface NotionFilter {
   search?: string;
 }
 
-export interface ListedNotion extends NotionSummary {
+/** The preview needs the whole notion read, so a row keeps it for the view to start from. */
+export interface ListedNotion extends NotionSummary, StoredNotion {
   key: number;
   /** The search terms that found it. */
   terms: string[];
@@ -93,17 +94,16 @@ export async function notionSummaries(
   keys: number[],
   terms: string[] = [],
 ): Promise<ListedNotion[]> {
-  const rows = await sql.all<Omit<ListedNotion, 'title' | 'preview' | 'terms'> & { json: string }>(
-    `SELECT notions.key, notions.id, categoryId, localDate, ${SYNC_STATE} AS syncState, json
-     FROM notions CROSS JOIN records ON records.key = recordKey
+  const rows = await sql.all<NotionColumns & { key: number }>(
+    `SELECT notions.key, ${NOTION_COLUMNS} FROM notions CROSS JOIN records ON records.key = recordKey
      WHERE notions.key ${IN_LIST} ORDER BY notions.key DESC`,
     [JSON.stringify(keys)],
   );
-  return rows.map(({ json, ...row }) => {
-    const { title, bodyHtml } = JSON.parse(json);
+  return rows.map(({ key, ...row }) => {
+    const notion = storedNotion(row);
     // The preview shows what the title does not, and so need not read a body to its end in vain.
-    const inBody = terms.filter(term => !fold(title).includes(term));
-    return { ...row, title, preview: previewOf(bodyHtml, inBody), terms };
+    const inBody = terms.filter(term => !fold(notion.title).includes(term));
+    return { ...notion, key, preview: previewOf(notion.bodyHtml, inBody), terms };
   });
 }
 

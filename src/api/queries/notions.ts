@@ -1,4 +1,4 @@
-import type { NotionSummary, SyncState } from '../../models/notion';
+import type { NotionSummary } from '../../models/notion';
 import type { Notion } from '../../models/records';
 import type { Sql } from '../database/sql';
 import { HAS_OWNER } from '../journal/device';
@@ -10,7 +10,7 @@ export interface StoredNotion
 }
 
 /** An SQL expression for the `SyncState` of a row of `notions`. */
-export const SYNC_STATE = `CASE
+const SYNC_STATE = `CASE
   WHEN isCopy THEN 'conflict'
   WHEN NOT ${HAS_OWNER} THEN NULL
   WHEN EXISTS (SELECT 1 FROM outbox WHERE outbox.key = recordKey) THEN 'pending'
@@ -21,19 +21,23 @@ export const joinNotion = (id: string): string =>
   `CROSS JOIN records ON kind = 'notions' AND records.id = ${id}
    CROSS JOIN notions ON recordKey = records.key`;
 
+/** What `storedNotion` needs of a row of `notions` joined to its record. */
+export const NOTION_COLUMNS = `json, categoryId, timesReviewed, ${SYNC_STATE} AS syncState`;
+
+export interface NotionColumns extends Pick<StoredNotion, 'categoryId' | 'timesReviewed' | 'syncState'> {
+  json: string;
+}
+
+export const storedNotion = ({ json, ...derived }: NotionColumns): StoredNotion => ({
+  ...JSON.parse(json),
+  ...derived,
+});
+
 /** Null if it is deleted or has never been here. */
 export async function getNotion(sql: Sql, id: string): Promise<StoredNotion | null> {
-  const row = await sql.get<{
-    json: string;
-    categoryId: string;
-    timesReviewed: number;
-    syncState: SyncState;
-  }>(
-    `SELECT json, categoryId, timesReviewed, ${SYNC_STATE} AS syncState
-     FROM (SELECT ? AS wanted) ${joinNotion('wanted')}`,
+  const row = await sql.get<NotionColumns>(
+    `SELECT ${NOTION_COLUMNS} FROM (SELECT ? AS wanted) ${joinNotion('wanted')}`,
     [id],
   );
-  if (!row) return null;
-  const { json, ...derived } = row;
-  return { ...JSON.parse(json), ...derived };
+  return row ? storedNotion(row) : null;
 }

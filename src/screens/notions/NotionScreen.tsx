@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useDraftsQuery, useNotionQuery } from '../../api/endpoints/journal';
+import { useDraftsQuery, useListedNotion, useNotionQuery } from '../../api/endpoints/journal';
 import { useDeleteNotionMutation } from '../../api/endpoints/notions';
 import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Button, IconButton } from '../../components/controls/Button';
@@ -20,9 +20,9 @@ const words = strings.memory;
 
 export function NotionScreen({ navigation, route }: StackProps<'Notion'>): ReactNode {
   const { id } = route.params;
-  // Asked first, so that it is known by the time the notion is drawn.
   const hasDraft = useDraftsQuery().data?.some(({ notionId }) => notionId === id);
-  const query = useNotionQuery(id);
+  const listed = useListedNotion(id);
+  const { data = listed, ...reading } = useNotionQuery(id);
   const [remove, removal] = useDeleteNotionMutation();
   const [confirming, setConfirming] = useState(false);
 
@@ -44,7 +44,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
       title={strings.notions.one}
       back={{ onPress: navigation.goBack }}
       actions={
-        query.data && (
+        data && (
           <>
             <IconButton label={strings.delete} glyph={Trash} onPress={() => setConfirming(true)} />
             <Button label={strings.edit} onPress={edit} />
@@ -52,7 +52,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
         )
       }
     >
-      <Loaded query={query}>
+      <Loaded query={{ ...reading, data }}>
         {notion =>
           notion ? (
             <>
