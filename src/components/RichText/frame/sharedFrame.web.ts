@@ -16,13 +16,16 @@ let missedPingsLimit = MISSED_PINGS_LIMIT;
 const parking = document.body.appendChild(document.createElement('div'));
 parking.inert = true;
 parking.ariaHidden = 'true';
-parking.style.cssText = 'position: fixed; inset: 0; visibility: hidden';
+// Chromium stops drawing a frame that is `hidden`, and needs a whole display frame to wake it.
+parking.style.cssText = 'position: fixed; inset: 0; z-index: -1; opacity: 0';
 
 function moveTo(slot: HTMLElement = parking): void {
   missedPingsLimit = MISSED_PINGS_LIMIT;
   // Only moveBefore keeps a moved frame running.
   if ('moveBefore' in Element.prototype && frame.isConnected && slot.isConnected) {
     slot.moveBefore(frame, null);
+    // Laid out now, it learns its size before the next display frame and not during it.
+    frame.getBoundingClientRect();
   } else {
     restartIn(slot);
   }
