@@ -4,7 +4,6 @@ import type { Activity } from '../../models/activity';
 import type { CountedCategory } from '../../models/category';
 import { getActivity } from '../queries/activity';
 import { listCategories } from '../queries/categories';
-import { listDrafts, type WaitingDraft } from '../queries/drafts';
 import {
   FIRST_PAGE,
   listNotions,
@@ -15,7 +14,7 @@ import {
 import { getNotion, type StoredNotion } from '../queries/notions';
 import { journalApi, reading, using } from '../store';
 
-export type { StoredNotion, WaitingDraft };
+export type { StoredNotion };
 
 /** The reads that most screens share. */
 const sharedApi = journalApi.injectEndpoints({
@@ -28,13 +27,9 @@ const sharedApi = journalApi.injectEndpoints({
       queryFn: reading(listCategories),
       providesTags: ['categories', 'notions'],
     }),
-    drafts: build.query<WaitingDraft[], void>({
-      queryFn: reading(listDrafts),
-      providesTags: ['drafts'],
-    }),
     notion: build.query<StoredNotion | null, string>({
       queryFn: reading(getNotion),
-      providesTags: ['notions', 'quizAnswers', 'synced', 'owner'],
+      providesTags: ['notions', 'quizAnswers', 'drafts', 'synced', 'owner'],
     }),
     notions: build.infiniteQuery<ListedNotion[], NotionFilter, number>({
       infiniteQueryOptions: {
@@ -49,13 +44,8 @@ const sharedApi = journalApi.injectEndpoints({
   }),
 });
 
-export const {
-  useActivityQuery,
-  useCategoriesQuery,
-  useDraftsQuery,
-  useNotionQuery,
-  useNotionsInfiniteQuery,
-} = sharedApi;
+export const { useActivityQuery, useCategoriesQuery, useNotionQuery, useNotionsInfiniteQuery } =
+  sharedApi;
 
 type CacheState = Parameters<typeof sharedApi.util.selectCachedArgsForQuery>[0];
 

@@ -7,6 +7,7 @@ import { HAS_OWNER } from '../journal/device';
 export interface StoredNotion
   extends Omit<Notion, 'categoryId'>, Pick<NotionSummary, 'categoryId' | 'syncState'> {
   timesReviewed: number;
+  hasDraft: boolean;
 }
 
 /** An SQL expression for the `SyncState` of a row of `notions`. */
@@ -22,15 +23,21 @@ export const joinNotion = (id: string): string =>
    CROSS JOIN notions ON recordKey = records.key`;
 
 /** What `storedNotion` needs of a row of `notions` joined to its record. */
-export const NOTION_COLUMNS = `json, categoryId, timesReviewed, ${SYNC_STATE} AS syncState`;
+export const NOTION_COLUMNS = `json, categoryId, timesReviewed, ${SYNC_STATE} AS syncState,
+  EXISTS (SELECT 1 FROM drafts WHERE slot = notions.id) AS hasDraft`;
 
-export interface NotionColumns extends Pick<StoredNotion, 'categoryId' | 'timesReviewed' | 'syncState'> {
+export interface NotionColumns extends Pick<
+  StoredNotion,
+  'categoryId' | 'timesReviewed' | 'syncState'
+> {
   json: string;
+  hasDraft: 0 | 1;
 }
 
-export const storedNotion = ({ json, ...derived }: NotionColumns): StoredNotion => ({
+export const storedNotion = ({ json, hasDraft, ...derived }: NotionColumns): StoredNotion => ({
   ...JSON.parse(json),
   ...derived,
+  hasDraft: hasDraft === 1,
 });
 
 /** Null if it is deleted or has never been here. */

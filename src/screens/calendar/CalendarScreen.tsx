@@ -5,7 +5,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHomeQuery } from '../../api/endpoints/calendar';
 import { useActivityQuery } from '../../api/endpoints/journal';
-import { useStartQuizMutation } from '../../api/endpoints/quiz';
+import { useQuizStart } from '../../api/useQuizStart';
 import { useToday } from '../../api/useToday';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/controls/AddButton';
 import { Button, IconButton } from '../../components/controls/Button';
@@ -13,6 +13,7 @@ import { Loaded } from '../../components/feedback/Loaded';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { currentStreak } from '../../models/activity';
 import { EVERYTHING_DUE } from '../../models/quiz';
 import { dayLabels } from '../../shared/dayLabels';
@@ -25,7 +26,6 @@ import { Review } from './Review';
 import { Streak } from './Streak';
 import { TodayNotions } from './TodayNotions';
 import { Unfinished } from './Unfinished';
-import { useAfterPaint } from './useAfterPaint';
 
 export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const today = useToday();
@@ -34,21 +34,15 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const streak = useMemo(() => activity && currentStreak(activity, today), [activity, today]);
 
   // The rest waits for the month to be painted, and reads nothing while a quiz needs the journal.
-  const [startQuiz, starting] = useStartQuizMutation();
+  const quiz = useQuizStart(id => navigation.navigate('Quiz', { id }));
   const isFocused = useIsFocused();
   const isPainted = useAfterPaint(activity !== undefined);
-  const homeQuery = useHomeQuery(today, { skip: !isPainted || !isFocused || starting.isLoading });
-
-  async function review(): Promise<void> {
-    if (starting.isLoading) return;
-    const { data: id } = await startQuiz(EVERYTHING_DUE);
-    if (id) navigation.navigate('Quiz', { id });
-  }
+  const homeQuery = useHomeQuery(today, { skip: !isPainted || !isFocused || quiz.isStarting });
 
   // Counted from today, so that the calendar follows it into a new month.
   const [monthsAway, setMonthsAway] = useState(0);
-  const month = monthOf(shiftMonth(today, monthsAway));
-  const turn = (months: number): void => setMonthsAway(away => away + months);
+  const month = useMemo(() => monthOf(shiftMonth(today, monthsAway)), [today, monthsAway]);
+  const turn = useCallback((months: number) => setMonthsAway(away => away + months), []);
   const openDay = useCallback((day: Day) => navigation.navigate('Day', { day }), [navigation]);
 
   return (
@@ -102,10 +96,10 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
                     <Review
                       due={home.due}
                       hasAnsweredToday={today in home.answerCounts}
-                      onReview={review}
+                      onReview={() => quiz.start(EVERYTHING_DUE)}
                     />
                   )}
-                  <Notice message={starting.error?.message} />
+                  <Notice message={quiz.problem} />
                   <Unfinished home={home} navigation={navigation} />
                 </View>
                 <TodayNotions

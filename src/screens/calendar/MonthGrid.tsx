@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Swipe } from '../../components/gestures/Swipe';
 import { Text } from '../../components/Text';
@@ -19,7 +19,7 @@ interface Props {
   onTurn(months: 1 | -1): void;
 }
 
-export function MonthGrid({
+export const MonthGrid = memo(function MonthGrid({
   month,
   today,
   activity,
@@ -59,7 +59,7 @@ export function MonthGrid({
       ))}
     </Swipe>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   week: {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { change, query, save, seed, stored } from '../../../test/journal';
-import { launch, see, tap } from '../../../test/phone';
+import { change, query, save, seed, stored, theJournal } from '../../../test/journal';
+import { launch, see, tap, wait } from '../../../test/phone';
 import { inlineMath, notion, quizOn, TODAY } from '../../../test/records.mjs';
 import { keepDraft } from '../../api/actions/drafts';
 import { saveNotion, stopCard } from '../../api/actions/notions';
@@ -83,4 +83,21 @@ test('an edit by a clock that was ahead is not dated after today', async () => {
   await save({ id, title: 'Pie' }, '2028-03-10T12:00:00.000Z');
   await open(/^Pie/);
   await see(/Edited Mar 10, 2027/);
+});
+
+test('a notion opens from its list while the journal is busy, and is then read afresh', async () => {
+  const { base, saved } = await query(getEditorStart, await save({ title: 'Pi' }));
+  await launch();
+  await tap('Notions', 'tab');
+  // No list is read again for a draft.
+  await change(keepDraft, { base, content: { ...saved, title: 'Pie' } });
+  let release;
+  theJournal().read(() => new Promise(resolve => (release = resolve)));
+  await tap(/^Pi/);
+  await wait(100);
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  expect(screen.queryByText('Open draft')).toBeNull();
+
+  release();
+  await see('Open draft');
 });

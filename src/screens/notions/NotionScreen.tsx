@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useDraftsQuery, useListedNotion, useNotionQuery } from '../../api/endpoints/journal';
+import { useListedNotion, useNotionQuery } from '../../api/endpoints/journal';
 import { useDeleteNotionMutation } from '../../api/endpoints/notions';
+import { useToday } from '../../api/useToday';
 import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Button, IconButton } from '../../components/controls/Button';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -10,6 +11,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { NotionBody } from '../../components/notion/NotionBody';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 import { Details } from './view/Details';
@@ -20,9 +22,11 @@ const words = strings.memory;
 
 export function NotionScreen({ navigation, route }: StackProps<'Notion'>): ReactNode {
   const { id } = route.params;
-  const hasDraft = useDraftsQuery().data?.some(({ notionId }) => notionId === id);
+  // From a list, the first frame is drawn with no read at all.
   const listed = useListedNotion(id);
-  const { data = listed, ...reading } = useNotionQuery(id);
+  const isPainted = useAfterPaint(true);
+  const { data = listed, ...reading } = useNotionQuery(id, { skip: listed && !isPainted });
+  const today = useToday();
   const [remove, removal] = useDeleteNotionMutation();
   const [confirming, setConfirming] = useState(false);
 
@@ -57,14 +61,14 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
           notion ? (
             <>
               <BodyHeader>
-                <Details notion={notion} />
+                <Details notion={notion} today={today} />
                 {notion.syncState === 'conflict' && (
                   <Remark
                     text={words.conflictCopy}
                     action={notion.copyOf ? toOriginal(notion.copyOf) : undefined}
                   />
                 )}
-                {hasDraft && (
+                {notion.hasDraft && (
                   <Remark
                     text={words.draftWaiting}
                     action={{ label: words.openDraft, onPress: edit }}
@@ -72,7 +76,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
                 )}
               </BodyHeader>
               <NotionBody bodyHtml={notion.bodyHtml} />
-              <StrengthBar notion={notion} />
+              <StrengthBar notion={notion} today={today} />
             </>
           ) : (
             !removal.isSuccess && <Missing title={strings.notions.missing} />

@@ -3,11 +3,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCategoriesQuery } from '../../api/endpoints/journal';
-import {
-  useQuizChoicesQuery,
-  useRememberSetupMutation,
-  useStartQuizMutation,
-} from '../../api/endpoints/quiz';
+import { useQuizChoicesQuery, useRememberSetupMutation } from '../../api/endpoints/quiz';
+import { useQuizStart } from '../../api/useQuizStart';
 import { useToday } from '../../api/useToday';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -30,13 +27,14 @@ function whyNoCards(notions: number, cards: number): string {
 }
 
 export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
-  const [startQuiz, starting] = useStartQuizMutation();
+  const ask = (id: string): void => navigation.navigate('Quiz', { id });
+  const { start, isStarting, problem } = useQuizStart(ask);
   const [rememberSetup] = useRememberSetupMutation();
   const categoriesQuery = useCategoriesQuery();
   const categories = categoriesQuery.data ?? [];
   // It reads nothing while a quiz needs the journal.
   const isFocused = useIsFocused();
-  const query = useQuizChoicesQuery(useToday(), { skip: !isFocused || starting.isLoading });
+  const query = useQuizChoicesQuery(useToday(), { skip: !isFocused || isStarting });
   const choices = query.data;
 
   const [changed, setChanged] = useState<ChosenSetup>();
@@ -54,8 +52,6 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
   const available = setup.size === 'allDue' ? due : cards;
   const obstacle =
     choices && hasNotions && available === 0 ? whyNoCards(notions, cards) : undefined;
-
-  const ask = (id: string | undefined): void => void (id && navigation.navigate('Quiz', { id }));
 
   const options = (
     <Loaded query={query}>
@@ -90,12 +86,12 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
       title={strings.quiz.title}
       footer={
         <>
-          <Notice message={starting.error?.message} />
+          <Notice message={problem} />
           <Notice kind="info" message={obstacle} />
           <Button
             label={strings.quiz.start}
-            disabled={!hasNotions || available === 0 || starting.isLoading}
-            onPress={async () => ask((await startQuiz(setup)).data)}
+            disabled={!hasNotions || available === 0 || isStarting}
+            onPress={() => start(setup)}
           />
         </>
       }

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStartQuizMutation } from '../../api/endpoints/quiz';
+import { useQuizStart } from '../../api/useQuizStart';
 import { ColorDot } from '../../components/category/CategoryChip';
 import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
@@ -67,12 +67,12 @@ interface Props {
 
 export function Remembered({ categories, onStarted }: Props): ReactNode {
   const styles = useStyles();
-  const [start, { error, isLoading, originalArgs }] = useStartQuizMutation();
+  const { start, problem } = useQuizStart(onStarted);
+  const [tappedId, setTappedId] = useState<string>();
 
-  async function quizFading({ id, cards }: CategoryMemory): Promise<void> {
-    if (isLoading) return;
-    const { data } = await start({ categoryIds: [id], source: 'fading', size: cards.fading });
-    if (data) onStarted(data);
+  function quizFading({ id, cards }: CategoryMemory): void {
+    setTappedId(id);
+    void start({ categoryIds: [id], source: 'fading', size: cards.fading });
   }
 
   if (categories.length === 0) return null;
@@ -88,7 +88,7 @@ export function Remembered({ categories, onStarted }: Props): ReactNode {
               style={styles.row}
             >
               <CategoryLines category={category} />
-              {originalArgs?.categoryIds[0] === category.id && <Notice message={error?.message} />}
+              {tappedId === category.id && <Notice message={problem} />}
             </Touchable>
           ) : (
             <View key={category.id} accessible style={styles.row}>

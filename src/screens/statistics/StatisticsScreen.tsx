@@ -1,22 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useState, type ReactNode } from 'react';
-import { useRememberedQuery, useStatisticsQuery } from '../../api/endpoints/statistics';
+import { memo, useState, type ReactNode } from 'react';
+import { useStatisticsQuery } from '../../api/endpoints/statistics';
 import { useToday } from '../../api/useToday';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Screen } from '../../components/layout/Screen';
 import { Segmented } from '../../components/controls/Segmented';
-import { PERIODS, type Period } from '../../models/statistics';
+import { PERIODS, type Period, type Statistics } from '../../models/statistics';
 import { strings } from '../../shared/strings';
 import { deviceWeekStart } from '../../shared/weekStart';
 import type { TabProps } from '../routes';
 import { ActivityBars } from './ActivityBars';
 import { CategoryPie } from './CategoryPie';
 import { Figures } from './Figures';
-import { MostForgotten } from './MostForgotten';
+import { Memory } from './Memory';
 import { PeriodArrows } from './PeriodArrows';
-import { Remembered } from './Remembered';
+
+/** Not drawn again while the next period is read. */
+const Charts = memo(function Charts({ statistics }: { statistics: Statistics }): ReactNode {
+  return (
+    <>
+      <Figures statistics={statistics} />
+      <ActivityBars statistics={statistics} />
+      <CategoryPie statistics={statistics} />
+    </>
+  );
+});
 
 export function StatisticsScreen({ navigation }: TabProps): ReactNode {
   const [{ period, periodsAgo }, show] = useState({ period: 'week' as Period, periodsAgo: 0 });
@@ -27,7 +37,6 @@ export function StatisticsScreen({ navigation }: TabProps): ReactNode {
     { period, periodsAgo, today, weekStart: deviceWeekStart() },
     inView,
   );
-  const remembered = useRememberedQuery(today, inView);
 
   return (
     <Screen scrolls title={strings.statistics.title}>
@@ -52,23 +61,8 @@ export function StatisticsScreen({ navigation }: TabProps): ReactNode {
                 statistics={statistics}
                 onBack={steps => show({ period, periodsAgo: Math.max(0, periodsAgo + steps) })}
               />
-              <Figures statistics={statistics} />
-              <ActivityBars statistics={statistics} />
-              <CategoryPie statistics={statistics} />
-              <Loaded query={remembered}>
-                {({ categories, mostForgotten }) => (
-                  <>
-                    <Remembered
-                      categories={categories}
-                      onStarted={id => navigation.navigate('Quiz', { id })}
-                    />
-                    <MostForgotten
-                      notions={mostForgotten}
-                      onOpen={id => navigation.navigate('Notion', { id })}
-                    />
-                  </>
-                )}
-              </Loaded>
+              <Charts statistics={statistics} />
+              <Memory today={today} navigation={navigation} />
             </>
           )
         }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSaveCategoryMutation } from '../../../api/endpoints/categories';
 import { useCategoriesQuery, type StoredNotion } from '../../../api/endpoints/journal';
 import { useMoveNotionMutation } from '../../../api/endpoints/notions';
-import { useToday } from '../../../api/useToday';
 import { CategoryPicker } from '../../../components/category/CategoryPicker';
 import { Notice } from '../../../components/feedback/Notice';
 import { SyncMark } from '../../../components/notion/SyncMark';
@@ -24,11 +23,10 @@ function historyOf(notion: StoredNotion, today: Day): string {
   return [created(dayLabels.date(localDate)), ...edit, reviewed(timesReviewed)].join(' · ');
 }
 
-export function Details({ notion }: { notion: StoredNotion }): ReactNode {
+export function Details({ notion, today }: { notion: StoredNotion; today: Day }): ReactNode {
   const { data: categories = [] } = useCategoriesQuery();
   const [move, { error }] = useMoveNotionMutation();
   const [createCategory] = useSaveCategoryMutation();
-  const today = useToday();
   return (
     <>
       <Text variant="title" level={2} selectable>

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import type { StoredNotion } from '../../../api/endpoints/journal';
 import { useNotionCardsQuery } from '../../../api/endpoints/memory';
 import { useStopCardMutation } from '../../../api/endpoints/notions';
-import { useToday } from '../../../api/useToday';
 import { Button } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Notice } from '../../../components/feedback/Notice';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../components/theme';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { strengthOf } from '../../../models/cards/strength';
+import type { Day } from '../../../shared/days';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
 import { CardsSheet } from './CardsSheet';
@@ -21,10 +22,9 @@ import { isQuizzed, strengthWords } from './strengthWords';
 const BLANK = '\u00A0';
 
 /** Below the body, and of one height before and after the cards are read, so that nothing jumps. */
-export function StrengthBar({ notion }: { notion: StoredNotion }): ReactNode {
+export function StrengthBar({ notion, today }: { notion: StoredNotion; today: Day }): ReactNode {
   const styles = useStyles();
-  const today = useToday();
-  const { data, error } = useNotionCardsQuery(notion.id);
+  const { data, error } = useNotionCardsQuery(notion.id, { skip: !useAfterPaint(true) });
   const [stop, resuming] = useStopCardMutation();
   const [isOpen, setOpen] = useState(false);
 
