@@ -5,7 +5,7 @@ import { expect, test } from './test.mjs';
 
 async function exportedFiles(app) {
   await app.tab('Settings');
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.press('Export')]);
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.press(/^Export/)]);
   expect(download.suggestedFilename()).toBe(`notes-quiz-export-${TODAY}.zip`);
   const files = Object.entries(unzipSync(await readFile(await download.path())));
   return Object.fromEntries(files.map(([path, bytes]) => [path, strFromU8(bytes)]));
@@ -67,6 +67,6 @@ test('an exported notion, pasted back, has the same body', async ({ app }) => {
 
 test('an empty journal is not exported', async ({ app }) => {
   await app.open('/settings');
-  await app.press('Export');
+  await app.press(/^Export/);
   await expect(app.alert).toHaveText(/Write a notion first/);
 });

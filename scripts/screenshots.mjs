@@ -11,7 +11,10 @@ const ANIMATION_MS = 300;
 
 const [folder = 'test-results/screens', ...areas] = process.argv.slice(2);
 const server = await startServer();
-const browser = await chromium.launch(launchOptions());
+const options = launchOptions();
+// The page's own scale does not reach the editor's frame, which would come out blurred.
+options.args.push('--force-device-scale-factor=2');
+const browser = await chromium.launch(options);
 
 async function photograph(area, colorScheme) {
   const page = await browser.newPage({ viewport: PHONE, deviceScaleFactor: 2, colorScheme });

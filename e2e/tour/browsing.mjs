@@ -68,7 +68,7 @@ export async function browsing(app, stop) {
   await stop('category-form', app.field('Name'));
   await app.press('Cancel', 'Back');
   await app.page.getByPlaceholder('Search').fill('the');
-  await stop('search', app.text(/^\d+ notions$/));
+  await stop('search', app.text(/^10 notions$/));
 
   await app.seed({
     categories: Array.from({ length: 50 }, (_, at) => category(`Chapter ${at + 1}`)),

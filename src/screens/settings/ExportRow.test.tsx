@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 test('Export saves a zip of Markdown files', async () => {
-  await tap('Export');
+  await tap(/^Export/);
   await see('Exported 2 notions as Markdown files.');
   expect(device.saved).toMatchObject({
     name: 'notes-quiz-export-2027-03-10.zip',
@@ -30,13 +30,13 @@ test('Export saves a zip of Markdown files', async () => {
 
 test('a cancelled dialog claims nothing', async () => {
   device.cancelsSave = true;
-  await tap('Export');
+  await tap(/^Export/);
   expect(screen.queryByText(/xported/)).toBeNull();
 });
 
 test('a full phone is said, and nothing is saved', async () => {
   device.capacity = 100;
-  await tap('Export');
+  await tap(/^Export/);
   await see(/^Nothing was exported/);
   expect(device.saved).toBeNull();
 });

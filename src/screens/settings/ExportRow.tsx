@@ -7,7 +7,6 @@ import { Row } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Sheet } from '../../components/layout/Sheet';
-import { Text } from '../../components/Text';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 
@@ -33,11 +32,14 @@ export function ExportRow(): ReactNode {
 
   return (
     <View style={styles.box}>
-      <Row once label={words.row} glyph={FolderOutput} disabled={isLoading} onPress={run}>
-        <Text variant="caption" tone="pencil">
-          {words.format}
-        </Text>
-      </Row>
+      <Row
+        once
+        label={words.row}
+        detail={words.format}
+        glyph={FolderOutput}
+        disabled={isLoading}
+        onPress={run}
+      />
       {/* A dialog, since every other screen would have to wait for the journal. */}
       {isLoading && (
         <Sheet title={words.exporting}>
