@@ -8,7 +8,7 @@ export class App {
   constructor(page, origin) {
     this.page = page;
     this.origin = origin;
-    this.frame = page.frameLocator('iframe:visible');
+    this.frame = page.frameLocator(':not([inert]) > iframe:visible');
     this.body = this.frame.getByRole('textbox', { name: 'Body' });
     this.article = this.frame.getByRole('article');
     this.rows = page.getByTestId('notion-row').filter({ visible: true });

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '../shared/days';
+import { daysBetween, type Day } from '../shared/days';
 import { recallOn, type Card } from './cards/replay';
 
 /** How many live notions each day has. Days with none are absent. */
@@ -10,20 +10,30 @@ export type DotLevel = 0 | 1 | 2 | 3;
 export const dotLevel = (count: number): DotLevel =>
   count >= 4 ? 3 : count >= 2 ? 2 : count >= 1 ? 1 : 0;
 
-function runEndingOn(activity: Activity, last: Day): number {
+/** How many days ago each active day up to today was. Numbers, as stepping through dates is slow. */
+const agesOf = (activity: Activity, today: Day): Set<number> =>
+  new Set(
+    Object.keys(activity)
+      .filter(day => day <= today)
+      .map(day => daysBetween(day, today)),
+  );
+
+function runFrom(ages: Set<number>, youngest: number): number {
   let length = 0;
-  for (let day = last; activity[day]; day = shiftDay(day, -1)) length++;
+  while (ages.has(youngest + length)) length++;
   return length;
 }
 
 /** A streak lasts through today, even before today has a notion. */
 export const currentStreak = (activity: Activity, today: Day): number =>
-  runEndingOn(activity, activity[today] ? today : shiftDay(today, -1));
+  runFrom(agesOf(activity, today), activity[today] ? 0 : 1);
 
-export const bestStreak = (activity: Activity, today: Day): number =>
-  Object.keys(activity)
-    .filter(day => day === today || (day < today && !activity[shiftDay(day, 1)]))
-    .reduce((best, last) => Math.max(best, runEndingOn(activity, last)), 0);
+export function bestStreak(activity: Activity, today: Day): number {
+  const ages = agesOf(activity, today);
+  return [...ages]
+    .filter(age => !ages.has(age - 1))
+    .reduce((best, age) => Math.max(best, runFrom(ages, age)), 0);
+}
 
 /** Some cards that were last answered alike. */
 export interface CardGroup extends Pick<Card, 'stability' | 'answeredOn' | 'fadesOn'> {

@@ -1,4 +1,7 @@
-export const number = (value: number): string => value.toLocaleString('en-US');
+let numberFormat: Intl.NumberFormat | undefined;
+
+export const number = (value: number): string =>
+  (numberFormat ??= new Intl.NumberFormat('en-US')).format(value);
 
 export const counted =
   (one: string, many = `${one}s`) =>
