@@ -1,11 +1,14 @@
-import { createBackupReader, type RecordBatch } from '../../models/backup/reader';
+import { createBackupReader } from '../../models/backup/reader';
 import { asRestored } from '../../models/changes/restoring';
+import type { AnyRecord } from '../../models/records';
 import type { PickedFile } from '../files/types';
 import { apply } from '../journal/apply';
 import { STEP } from '../journal/records';
 import type { Transaction } from '../journal/transaction';
 import type { OnProgress } from '../progress';
 import { started } from '../started';
+
+const PIECE_BYTES = STEP.bytes / 8;
 
 /** What a restore added, brought back or updated. */
 export interface Restored {
@@ -26,15 +29,23 @@ export async function restoreBackup(
   const notionIds = new Set<string>();
   const restored = { conflicts: 0, categories: 0, answers: 0 };
 
-  const readFrom = async (offset: number): Promise<RecordBatch[]> =>
-    offset < file.size ? reader.push(await file.read(offset, STEP.bytes)) : [];
+  /** One step's records by kind. Its small pieces leave SQLite's replies room in between. */
+  async function readFrom(start: number): Promise<Map<string, AnyRecord[]>> {
+    const byKind = new Map<string, AnyRecord[]>();
+    for (let at = start; at < Math.min(start + STEP.bytes, file.size); at += PIECE_BYTES) {
+      for (const { kind, records } of reader.push(await file.read(at, PIECE_BYTES))) {
+        byKind.set(kind, (byKind.get(kind) ?? []).concat(records));
+      }
+    }
+    return byKind;
+  }
 
   let coming = readFrom(0);
   for (let offset = 0; offset < file.size; offset += STEP.bytes) {
     const batches = await coming;
-    // The next piece is checked while SQLite stores this one.
+    // The next step is checked while SQLite stores this one.
     coming = started(readFrom(offset + STEP.bytes));
-    for (const { kind, records } of batches) {
+    for (const [kind, records] of batches) {
       const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
         record: asRestored(kind, record, stored?.record, tx),
       }));

@@ -47,8 +47,8 @@ export async function apply<Item extends { id: string }>(
 ): Promise<Applied> {
   const { sql } = writer;
   const ids = items.map(({ id }) => id);
-  const here = await storedRecords(sql, kind, ids);
-  let newKey = here.size < items.length ? await lastKey(sql) : 0;
+  const [here, last] = await Promise.all([storedRecords(sql, kind, ids), lastKey(sql)]);
+  let newKey = last;
 
   const outcomes: Outcome[] = [];
   const copies: Notion[] = [];

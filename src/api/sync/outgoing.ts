@@ -4,7 +4,7 @@ import { oneStepOf } from '../journal/records';
 import type { Transaction } from '../journal/transaction';
 
 /** Each is one commit on the server, and so one step for a device that pulls it. */
-const PAGE = { records: 4000, bytes: PAGE_BYTES / 2 };
+const PAGE = { records: 8000, bytes: PAGE_BYTES * 0.9 };
 
 /** A waiting record, and how many edits it had when it was read for sending. */
 type Sent = [key: number, edits: number, kind: string, id: string];

@@ -6,7 +6,7 @@ import { decode } from '../records/codec';
 import { BACKUP_FORMAT, BACKUP_VERSION, REQUIRED_LISTS } from './format';
 import { createSplitter, type Run } from './splitter';
 
-export interface RecordBatch {
+interface RecordBatch {
   kind: string;
   records: AnyRecord[];
 }

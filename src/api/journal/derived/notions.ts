@@ -1,7 +1,8 @@
-import { planOf } from '../../../models/cards/replay';
+import { dequal } from 'dequal/lite';
+import { planOf, type CardPlan } from '../../../models/cards/replay';
 import { COPY_SUFFIX } from '../../../models/limits';
 import { sameText } from '../../../models/notion';
-import type { Notion } from '../../../models/records';
+import type { Notion, QuizAnswer } from '../../../models/records';
 import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
 import { eraseStaleTexts, queueTexts, retireTexts } from '../../search/searchIndex';
 import { answersWith } from '../records';
@@ -34,42 +35,63 @@ async function withNotionKeys(sql: Sql, changes: Change<Notion>[]): Promise<Keye
 
 const keysOf = (changes: Keyed[]): number[] => changes.map(({ notionKey }) => notionKey);
 
-/** A live notion has a row, cards and a search text, and its answers count in statistics. */
-export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): Promise<void> {
+/** What a notion's row and cards follow from. */
+const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown } => ({
+  namedCategoryId: notion.categoryId,
+  localDate: notion.localDate,
+  isCopy: notion.title.endsWith(COPY_SUFFIX),
+  plan: planOf(notion),
+});
+
+async function replaceRows(writer: Writer, changes: Keyed[]): Promise<void> {
   const { sql } = writer;
-  const changes = await withNotionKeys(sql, all);
   const wereLive = changes.filter(({ before }) => isLive(before));
   const areLive = changes.filter(({ after }) => isLive(after));
-  const deleted = wereLive.filter(({ after }) => !isLive(after));
-  const { shownId } = await unitedCategories(sql);
   const ids = changes.map(({ after }) => after.id);
-  const answers = byNotion(await answersWith(sql, 'notionId', ids));
-  const answersTo = ({ after }: Keyed): ReturnType<typeof answers> => answers(after.id);
+  const [{ shownId }, answers] = await Promise.all([
+    unitedCategories(sql),
+    answersWith(sql, 'notionId', ids).then(byNotion),
+  ]);
+  const answersTo = ({ after }: Keyed): QuizAnswer[] => answers(after.id);
 
-  const scheduled = areLive.map(change => ({
+  const rows = areLive.map(change => ({
     key: change.notionKey,
     recordKey: change.key,
     id: change.after.id,
     categoryId: shownId(change.after.categoryId),
-    namedCategoryId: change.after.categoryId,
-    localDate: change.after.localDate,
-    isCopy: change.after.title.endsWith(COPY_SUFFIX),
-    plan: planOf(change.after),
+    ...rowFields(change.after),
     ...reviewCounts(answersTo(change)),
   }));
   await runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(wereLive));
-  await insertAll(sql, 'notions', scheduled);
-  await replaceCards(writer, keysOf(wereLive), scheduled, answers);
-
+  await insertAll(sql, 'notions', rows);
+  await replaceCards(writer, keysOf(wereLive), rows, answers);
   await tallyAnswers(
     sql,
-    deleted.flatMap(answersTo),
+    wereLive.filter(({ after }) => !isLive(after)).flatMap(answersTo),
     areLive.filter(({ before }) => !isLive(before)).flatMap(answersTo),
   );
+}
 
-  const isRewritten = ({ before, after }: Keyed): boolean => !before || !sameText(before, after);
-  await retireTexts(sql, keysOf(wereLive.filter(isRewritten)));
-  await queueTexts(sql, keysOf(areLive.filter(isRewritten)));
+async function replaceTexts(sql: Sql, changes: Keyed[]): Promise<void> {
+  await retireTexts(sql, keysOf(changes.filter(({ before }) => isLive(before))));
+  await queueTexts(sql, keysOf(changes.filter(({ after }) => isLive(after))));
   // A delete is complete when it is confirmed. An edit leaves the erasing for an idle moment.
-  if (deleted.length > 0) await eraseStaleTexts(sql);
+  if (changes.some(({ after }) => !isLive(after))) await eraseStaleTexts(sql);
+}
+
+const keepsRow = ({ before, after }: Keyed): boolean =>
+  isLive(before) && isLive(after) && dequal(rowFields(before), rowFields(after));
+
+const keepsText = ({ before, after }: Keyed): boolean =>
+  before !== undefined && sameText(before, after);
+
+/** A live notion has a row, cards and a search text, and its answers count in statistics. */
+export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): Promise<void> {
+  const changes = await withNotionKeys(writer.sql, all);
+  const replaced = changes.filter(change => !keepsRow(change));
+  if (replaced.length > 0) await replaceRows(writer, replaced);
+  await replaceTexts(
+    writer.sql,
+    changes.filter(change => !keepsText(change)),
+  );
 }
