@@ -1,4 +1,4 @@
-import type { Queries } from './database/types';
+import type { Queries, Transact } from './database/types';
 import type { Limits } from './limits';
 import type { Background } from './log';
 import type { Mailer } from './mail/mailer';
@@ -7,6 +7,8 @@ import type { News } from './sync/news';
 /** What the routes work with. */
 export interface Context {
   db: Queries;
+  reader: Queries;
+  transact: Transact;
   news: News;
   mailer: Mailer;
   background: Background;

@@ -55,6 +55,8 @@ export async function startServer(
   let origin = '';
   const context: Context = {
     db: database.db,
+    reader: database.reader,
+    transact: database.transact,
     news: new News(database.relay),
     mailer: createMailer(settings),
     background,

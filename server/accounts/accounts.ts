@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { User } from '../../src/models/protocol/account';
-import type { Account, Queries } from '../database/types';
+import { compiledOnce } from '../database/compiled';
+import type { Account, Queries, Transact } from '../database/types';
 import { Refusal } from '../http/refusal';
 
 export const randomId = (bytes = 12): string => randomBytes(bytes).toString('base64url');
@@ -42,22 +43,27 @@ export async function createAccount(
   return account;
 }
 
+/** It is an update because SQLite has no FOR UPDATE. */
+const lockAccount = compiledOnce((db, id: string) =>
+  db
+    .updateTable('accounts')
+    .set(({ ref }) => ({ revision: ref('revision') }))
+    .where('id', '=', id)
+    .returningAll(),
+);
+
 /**
  * Runs a transaction that begins by locking the account's row, so that all changes to one account
- * take turns, in any number of processes. It is an update because SQLite has no FOR UPDATE.
+ * take turns, in any number of processes.
  */
 export const withAccountLocked = <T>(
-  db: Queries,
+  transact: Transact,
   id: string,
   work: (transaction: Queries, account: Account) => Promise<T>,
 ): Promise<T> =>
-  db.transaction().execute(async transaction => {
-    const account = await transaction
-      .updateTable('accounts')
-      .set(({ ref }) => ({ revision: ref('revision') }))
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+  transact(async transaction => {
+    const [account] = await lockAccount(transaction, id);
+    if (!account) throw new Error('The account has no row.');
     if (account.deletionRequestedAt !== null) throw accountDeleted();
     return work(transaction, account);
   });

@@ -6,7 +6,7 @@ import { asUser, withAccountLocked } from './accounts';
 import { authenticate, endAllTokens } from './tokens';
 
 export function profileRoutes(app: FastifyInstance, context: Context): void {
-  const { db, news, now } = context;
+  const { transact, news, now } = context;
 
   app.get(
     '/me',
@@ -26,7 +26,7 @@ export function profileRoutes(app: FastifyInstance, context: Context): void {
     },
     async request => {
       const { id } = await authenticate(context, request);
-      const changed = await withAccountLocked(db, id, (transaction, account) => {
+      const changed = await withAccountLocked(transact, id, (transaction, account) => {
         const { reminderTime, timezone } = { ...account, ...request.body };
         return transaction
           .updateTable('accounts')
@@ -52,7 +52,7 @@ export function profileRoutes(app: FastifyInstance, context: Context): void {
     async (request, reply) => {
       const { id } = await authenticate(context, request);
       // The records go at the next upkeep.
-      await withAccountLocked(db, id, async transaction => {
+      await withAccountLocked(transact, id, async transaction => {
         await transaction
           .updateTable('accounts')
           .set({

@@ -15,7 +15,7 @@ import { hashPassword } from './passwords';
 import { endAllTokens, findToken, issueToken } from './tokens';
 
 export function resetRoutes(app: FastifyInstance, context: Context): void {
-  const { db, mailer, now } = context;
+  const { db, transact, mailer, now } = context;
 
   async function sendLink(email: string): Promise<void> {
     const account = await findByEmail(db, email);
@@ -68,7 +68,7 @@ export function resetRoutes(app: FastifyInstance, context: Context): void {
       const { accountId } = await checkLink(db, token);
       const passwordHash = await hashPassword(password);
 
-      const email = await withAccountLocked(db, accountId, async (transaction, account) => {
+      const email = await withAccountLocked(transact, accountId, async (transaction, account) => {
         // Of two uses at once, the second finds the link gone.
         await checkLink(transaction, token);
         await transaction

@@ -30,25 +30,25 @@ async function issueSession(
 }
 
 export async function register(
-  { db, now }: Context,
+  { transact, now }: Context,
   email: string,
   password: string,
 ): Promise<Session> {
   const passwordHash = await hashPassword(password);
-  return db.transaction().execute(async transaction => {
+  return transact(async transaction => {
     const account = await createAccount(transaction, { email, passwordHash, createdAt: now() });
     return issueSession(transaction, account, now());
   });
 }
 
 export async function signIn(
-  { db, now }: Context,
+  { db, transact, now }: Context,
   email: string,
   password: string,
 ): Promise<Session> {
   const found = await findByEmail(db, email);
   if (!(await isPassword(password, found?.passwordHash)) || !found) throw wrongCredentials();
-  return withAccountLocked(db, found.id, (transaction, account) => {
+  return withAccountLocked(transact, found.id, (transaction, account) => {
     // A reset may have come in while the password was being checked.
     if (account.passwordHash !== found.passwordHash) throw wrongCredentials();
     return issueSession(transaction, account, now());
@@ -56,14 +56,14 @@ export async function signIn(
 }
 
 export async function refresh(
-  { db, now }: Context,
+  { db, transact, now }: Context,
   refreshToken: string,
   accountId = claimedAccount(refreshToken),
 ): Promise<Session> {
   const token = await findToken(db, 'refresh', refreshToken, now());
   if (token?.accountId !== accountId) throw await tokenRefusal(db, accountId);
 
-  return withAccountLocked(db, accountId, async (transaction, account) => {
+  return withAccountLocked(transact, accountId, async (transaction, account) => {
     // A sign-out may have come in before the lock was taken.
     if (!(await findToken(transaction, 'refresh', refreshToken, now()))) {
       throw await tokenRefusal(transaction, accountId);
@@ -80,8 +80,8 @@ export async function refresh(
   });
 }
 
-export async function signOut({ db, news }: Context, token: Token): Promise<void> {
-  await withAccountLocked(db, token.accountId, transaction =>
+export async function signOut({ transact, news }: Context, token: Token): Promise<void> {
+  await withAccountLocked(transact, token.accountId, transaction =>
     transaction
       .deleteFrom('tokens')
       .where('accountId', '=', token.accountId)

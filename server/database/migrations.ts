@@ -56,8 +56,8 @@ const MIGRATIONS: ((key: RawBuilder<unknown>) => RawBuilder<unknown>[])[] = [
 ];
 
 /** One transaction on both databases. Kysely's own migrator uses none on SQLite. */
-export const migrate = ({ db, keyType, lockLayout }: Database): Promise<void> =>
-  db.transaction().execute(async transaction => {
+export const migrate = ({ transact, keyType, lockLayout }: Database): Promise<void> =>
+  transact(async transaction => {
     await lockLayout(transaction);
     await sql`create table if not exists layout (version integer primary key)`.execute(transaction);
     const { length: done } = await transaction.selectFrom('layout').select('version').execute();

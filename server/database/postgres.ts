@@ -5,6 +5,7 @@ import { logFailure } from '../log';
 import type { Database, Queries, Relay } from './types';
 
 const CHANNEL = 'account_changed';
+const NOTIFY_EACH = 'select pg_notify($1, payload) from unnest($2::text[]) as payload';
 const RECONNECT_MS = 1000;
 /** Any number that no other program on this database locks. */
 const LAYOUT_LOCK = 4827;
@@ -17,8 +18,10 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 /** Lost news is harmless: it holds a pull back only until its wait is over. */
 class NotifyRelay implements Relay {
   private readonly sender = randomUUID();
+  private readonly unsent = new Set<string>();
   private client?: pg.Client;
   private retry?: NodeJS.Timeout;
+  private isSending = false;
   private isClosed = false;
 
   constructor(
@@ -28,8 +31,19 @@ class NotifyRelay implements Relay {
 
   // Outside the change's transaction, where NOTIFY would make all commits take turns.
   send(accountId: string): void {
-    const payload = `${this.sender} ${accountId}`;
-    this.pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(ignore);
+    this.unsent.add(accountId);
+    if (!this.isSending) void this.sendAll();
+  }
+
+  /** What gathers while one query is under way goes in the next. */
+  private async sendAll(): Promise<void> {
+    this.isSending = true;
+    while (this.unsent.size > 0) {
+      const payloads = [...this.unsent].map(accountId => `${this.sender} ${accountId}`);
+      this.unsent.clear();
+      await this.pool.query(NOTIFY_EACH, [CHANNEL, payloads]).catch(ignore);
+    }
+    this.isSending = false;
   }
 
   listen(listener: (accountId?: string) => void): void {
@@ -68,6 +82,8 @@ export function openPostgres(connectionString: string): Database {
   const relay = new NotifyRelay(config, pool);
   return {
     db,
+    reader: db,
+    transact: work => db.transaction().execute(work),
     keyType: 'text collate "C"',
     relay,
     lockLayout: transaction =>

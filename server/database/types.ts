@@ -65,6 +65,9 @@ interface Tables {
 /** The database, or a transaction in it. */
 export type Queries = Kysely<Tables>;
 
+/** Runs the work as a transaction, and settles once that is on disk or undone. */
+export type Transact = <T>(work: (transaction: Queries) => Promise<T>) => Promise<T>;
+
 /** Carries the news of a change between server processes. */
 export interface Relay {
   send(accountId: string): void;
@@ -75,6 +78,9 @@ export interface Relay {
 /** All that differs between the two databases. */
 export interface Database {
   db: Queries;
+  /** For queries that change nothing. It sees what is on disk, and waits for no commit. */
+  reader: Queries;
+  transact: Transact;
   /** The column type for ids: text that compares by bytes. */
   keyType: string;
   relay?: Relay;

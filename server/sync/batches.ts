@@ -1,21 +1,27 @@
-import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { isKind, KINDS } from '../../src/models/records';
+import { compiledOnce } from '../database/compiled';
 import type { Queries, StoredRecord } from '../database/types';
 import { partsOf } from './keys';
 import { toWire } from './revisions';
 
-type RecordFilter = (
-  where: ExpressionBuilder<{ records: StoredRecord }, 'records'>,
-) => Expression<SqlBool>;
+interface Batch {
+  revision: number;
+  kind: string;
+  records: string | null;
+  purged: string | null;
+}
 
 const COMMA = Buffer.from(',');
 
 /** Kinds come in the order in which they refer to one another, and unknown ones last. */
 const kindOrder = (kind: string): number => (isKind(kind) ? KINDS.indexOf(kind) : KINDS.length);
 
-/** The JSON of each batch. The database joins the stored texts, and nothing parses them. */
-export async function readBatches(db: Queries, filter: RecordFilter): Promise<Buffer[]> {
-  const batches = await db
+/** The database joins the stored texts, and nothing parses them. */
+const selectBatches = (
+  db: Queries,
+): SelectQueryBuilder<{ records: StoredRecord }, 'records', Batch> =>
+  db
     .selectFrom('records')
     .select([
       'revision',
@@ -23,10 +29,28 @@ export async function readBatches(db: Queries, filter: RecordFilter): Promise<Bu
       sql<string | null>`string_agg(json, ',')`.as('records'),
       sql<string | null>`string_agg(case when json is null then key end, ',')`.as('purged'),
     ])
-    .where(filter)
-    .groupBy(['revision', 'kind'])
-    .execute();
+    .groupBy(['revision', 'kind']);
 
+const selectBetween = compiledOnce((db, accountId: string, since: number, until: number) =>
+  selectBatches(db)
+    .where('accountId', '=', accountId)
+    .where('revision', '>', since)
+    .where('revision', '<=', until),
+);
+
+/** The JSON of each batch that an account has after `since`, up to `until`. */
+export const batchesBetween = async (
+  db: Queries,
+  accountId: string,
+  since: number,
+  until: number,
+): Promise<Buffer[]> => asJson(await selectBetween(db, accountId, since, until));
+
+/** The JSON of the batches that these records make. */
+export const batchesOf = async (db: Queries, keys: string[]): Promise<Buffer[]> =>
+  asJson(await selectBatches(db).where('key', 'in', keys).execute());
+
+function asJson(batches: Batch[]): Buffer[] {
   return batches
     .sort((a, b) => a.revision - b.revision || kindOrder(a.kind) - kindOrder(b.kind))
     .map(({ kind, revision, records, purged }) =>

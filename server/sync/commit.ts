@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { chunks, values } from '../database/bulk';
+import { compiledOnce } from '../database/compiled';
 import type { Account, Commit, StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
 import type { Limits } from '../limits';
@@ -14,6 +15,7 @@ export interface Write {
   replaced?: Held;
 }
 
+type SizeChange = Pick<Commit, 'revision' | 'bytes'>;
 type Usage = Pick<Account, 'liveRecords' | 'bytes'>;
 
 function usageAfter({ liveRecords, bytes }: Usage, writes: Write[]): Usage {
@@ -41,7 +43,7 @@ function checkRoom(limits: Limits, before: Usage, after: Usage, writes: Write[])
 }
 
 /** By how much each commit's size changes: the new one gains what the older ones lose. */
-function sizeChanges(revision: number, writes: Write[]): Pick<Commit, 'revision' | 'bytes'>[] {
+function sizeChanges(revision: number, writes: Write[]): SizeChange[] {
   const changes = new Map<number, number>();
   const add = (at: number, bytes: number): unknown =>
     changes.set(at, (changes.get(at) ?? 0) + bytes);
@@ -51,6 +53,43 @@ function sizeChanges(revision: number, writes: Write[]): Pick<Commit, 'revision'
   }
   return [...changes].map(([at, bytes]) => ({ revision: at, bytes }));
 }
+
+const storeRecords = compiledOnce(
+  (db, accountId: string, revision: number, records: Incoming[]) => {
+    const rows = records.map(({ key, kind, bytes, deleted, json }) => [
+      key,
+      kind,
+      bytes,
+      deleted,
+      json,
+    ]);
+    // `where true` tells SQLite that `on conflict` is no part of a join.
+    const query = sql`
+    insert into records ("accountId", revision, key, kind, bytes, deleted, json)
+    select ${accountId}, ${revision}, column1, column2,
+      cast(column3 as integer), cast(column4 as integer), column5
+    from (${values(rows)}) as pushed where true
+    on conflict (key) do update set revision = excluded.revision,
+      bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json`;
+    return { compile: () => query.compile(db) };
+  },
+);
+
+const resizeCommits = compiledOnce((db, accountId: string, writes: number, changes: SizeChange[]) =>
+  db
+    .insertInto('commits')
+    .values(changes.map(change => ({ ...change, accountId, writes })))
+    .onConflict(conflict =>
+      conflict
+        .columns(['accountId', 'revision'])
+        .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
+    ),
+);
+
+const updateAccount = compiledOnce(
+  (db, id: string, fields: Usage & Pick<Account, 'revision' | 'writes'>) =>
+    db.updateTable('accounts').set(fields).where('id', '=', id),
+);
 
 /** Stores records under the account's next revision, which it returns. The account is locked. */
 export async function commit(
@@ -64,38 +103,12 @@ export async function commit(
   const revision = Math.max(now(), account.revision + 1);
   const writeCount = account.writes + writes.length;
 
-  for (const chunk of chunks(writes)) {
-    const rows = chunk.map(({ record: { key, kind, bytes, deleted, json } }) => [
-      key,
-      kind,
-      bytes,
-      deleted,
-      json,
-    ]);
-    // `where true` tells SQLite that `on conflict` is no part of a join.
-    await sql`
-      insert into records ("accountId", revision, key, kind, bytes, deleted, json)
-      select ${accountId}, ${revision}, column1, column2,
-        cast(column3 as integer), cast(column4 as integer), column5
-      from (${values(rows)}) as pushed where true
-      on conflict (key) do update set revision = excluded.revision,
-        bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json`.execute(db);
+  for (const chunk of chunks(writes.map(({ record }) => record))) {
+    await storeRecords(db, accountId, revision, chunk);
   }
   for (const chunk of chunks(sizeChanges(revision, writes))) {
-    await db
-      .insertInto('commits')
-      .values(chunk.map(change => ({ ...change, accountId, writes: writeCount })))
-      .onConflict(conflict =>
-        conflict
-          .columns(['accountId', 'revision'])
-          .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
-      )
-      .execute();
+    await resizeCommits(db, accountId, writeCount, chunk);
   }
-  await db
-    .updateTable('accounts')
-    .set({ ...usage, revision, writes: writeCount })
-    .where('id', '=', accountId)
-    .execute();
+  await updateAccount(db, accountId, { ...usage, revision, writes: writeCount });
   return revision;
 }

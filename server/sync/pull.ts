@@ -1,6 +1,7 @@
 import { PAGE_BYTES } from '../../src/models/protocol/sync';
+import { compiledOnce } from '../database/compiled';
 import type { Account, Commit, Queries } from '../database/types';
-import { readBatches, withJson } from './batches';
+import { batchesBetween, withJson } from './batches';
 import { toWire } from './revisions';
 
 const MAX_PAGE_COMMITS = 2000;
@@ -9,17 +10,20 @@ const ENVELOPE_BYTES = 200;
 
 type PageEnd = Pick<Commit, 'revision' | 'writes'>;
 
-async function endOfPage(db: Queries, account: Account, since: number): Promise<PageEnd> {
-  const commits = await db
+const commitsBetween = compiledOnce((db, accountId: string, since: number, until: number) =>
+  db
     .selectFrom('commits')
     .select(['revision', 'writes', 'bytes'])
-    .where('accountId', '=', account.id)
+    .where('accountId', '=', accountId)
     .where('revision', '>', since)
-    .where('revision', '<=', account.revision)
+    .where('revision', '<=', until)
     .where('bytes', '>', 0)
     .orderBy('revision')
-    .limit(MAX_PAGE_COMMITS + 1)
-    .execute();
+    .limit(MAX_PAGE_COMMITS + 1),
+);
+
+async function endOfPage(db: Queries, account: Account, since: number): Promise<PageEnd> {
+  const commits = await commitsBetween(db, account.id, since, account.revision);
 
   let bytes = 0;
   const firstLeftOut = commits.findIndex((commit, index) => {
@@ -36,13 +40,7 @@ async function endOfPage(db: Queries, account: Account, since: number): Promise<
 export async function readPage(db: Queries, account: Account, since: number): Promise<Buffer> {
   const hasNews = since < account.revision;
   const end = hasNews ? await endOfPage(db, account, since) : account;
-  const batches = hasNews
-    ? await readBatches(db, where =>
-        where('accountId', '=', account.id)
-          .and('revision', '>', since)
-          .and('revision', '<=', end.revision),
-      )
-    : [];
+  const batches = hasNews ? await batchesBetween(db, account.id, since, end.revision) : [];
   const fields = {
     until: toWire(end.revision),
     // Counting would take longer as the account grows. This includes records since replaced.

@@ -2,14 +2,19 @@ import { PAGE_BYTES, type PushRequest } from '../../src/models/protocol/sync';
 import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
 import { chunks } from '../database/bulk';
+import { compiledOnce } from '../database/compiled';
 import type { Queries } from '../database/types';
-import { readBatches, withJson } from './batches';
+import { batchesOf, withJson } from './batches';
 import { commit, type Held, type Write } from './commit';
 import { decodeChanges, type Incoming } from './incoming';
 import { partsOf } from './keys';
 import { checkSeen, toWire } from './revisions';
 
 const keysOf = (records: { key: string }[]): string[] => records.map(({ key }) => key);
+
+const selectHeld = compiledOnce((db, keys: string[]) =>
+  db.selectFrom('records').select(['key', 'revision', 'bytes', 'deleted']).where('key', 'in', keys),
+);
 
 /** What can be stored, and the server's own records where the base is not theirs. */
 async function compareBases(
@@ -19,11 +24,7 @@ async function compareBases(
   const writes: Write[] = [];
   const stale: Held[] = [];
   for (const chunk of chunks(incoming)) {
-    const rows = await db
-      .selectFrom('records')
-      .select(['key', 'revision', 'bytes', 'deleted'])
-      .where('key', 'in', keysOf(chunk))
-      .execute();
+    const rows = await selectHeld(db, keysOf(chunk));
     const held = new Map(rows.map(row => [row.key, row]));
     for (const record of chunk) {
       const replaced = held.get(record.key);
@@ -52,7 +53,7 @@ export async function push(
   const { incoming, refused } = decodeChanges(accountId, changes);
 
   const { batches, ...fields } = await withAccountLocked(
-    context.db,
+    context.transact,
     accountId,
     async (db, account) => {
       await checkSeen(db, account, seen);
@@ -60,7 +61,7 @@ export async function push(
       const [returned, deferred] = splitAtPage(stale);
       const batches = [];
       for (const chunk of chunks(returned)) {
-        batches.push(...(await readBatches(db, where => where('key', 'in', keysOf(chunk)))));
+        batches.push(...(await batchesOf(db, keysOf(chunk))));
       }
       const revision =
         writes.length > 0 ? await commit({ ...context, db }, account, writes) : account.revision;

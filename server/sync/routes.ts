@@ -69,7 +69,7 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
       if (watch) reply.raw.once('close', watch.end);
 
       let account = await authenticate(context, request);
-      await checkSeen(context.db, account, seen);
+      await checkSeen(context.reader, account, seen);
       const { revision, reminderTime } = account;
       let isWaiting = revision <= Math.max(since, 0);
       while (watch && isWaiting) {
@@ -80,7 +80,7 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
         isWaiting =
           hasTimeLeft && account.revision === revision && account.reminderTime === reminderTime;
       }
-      return reply.type('application/json').send(await readPage(context.db, account, since));
+      return reply.type('application/json').send(await readPage(context.reader, account, since));
     },
   );
 }
