@@ -4,8 +4,9 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import { fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Session } from './account/session';
+import { createQuietApi } from './createQuietApi';
 import type { Sql } from './database/sql';
 import { toFailure, type Failure } from './failure';
 import type { Journal } from './journal/journal';
@@ -24,7 +25,7 @@ type QueryFn<Arg, T> = (arg: Arg, api: BaseQueryApi) => Promise<Outcome<T>>;
  * A cache over the journal. A query names the topics that it reads, and is fetched again when a
  * commit reports one. Each area adds its endpoints, so its code loads with its screens.
  */
-export const journalApi = createApi({
+export const journalApi = createQuietApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: TOPICS,
   keepUnusedDataFor: 10,

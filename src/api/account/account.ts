@@ -7,7 +7,7 @@ import { logIn, logOut, register, type Credentials, type Grant } from '../server
 import { createClient } from '../server/client';
 import { createTokenStore, usesCookie } from '../server/tokens';
 import { startSyncLoop, type SyncLoop } from '../sync/loop';
-import { adoptJournal, retrySetAside } from '../sync/state';
+import { adoptJournal, listSetAside, retrySetAside } from '../sync/state';
 import { STARTING, type SyncStatus } from '../sync/status';
 import { lastSync, untoldServer, wasAskedToSignIn } from './state';
 import { getUnsent, type Unsent } from './unsent';
@@ -153,8 +153,10 @@ export function createAccount(journal: Journal, { onStatus, onErasure }: Listene
     signOut,
 
     async syncNow() {
+      if (!loop) await resume();
+      const [, setAside] = await Promise.all([loop?.syncNow(), journal.read(listSetAside)]);
+      if (setAside.length === 0) return;
       await journal.write(retrySetAside);
-      await resume();
       await loop?.syncNow();
     },
 

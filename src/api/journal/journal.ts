@@ -14,7 +14,10 @@ export interface Journal {
   read<T>(job: (sql: Sql) => Promise<T>): Promise<T>;
   /** Resolves only once the job's changes are committed, all or none. */
   write<T>(job: (tx: Transaction) => Promise<T>): Promise<T>;
-  /** Hears what each commit changed. Gives the function that stops that. */
+  /**
+   * Hears what each commit changed. Gives the function that stops that. If no other job waits, a
+   * read that a listener starts at once ends before the write resolves, and so before any drawing.
+   */
   onChange(listener: (changed: ReadonlySet<Topic>) => void): () => void;
   /** How many jobs it has been given, by which work in the background can tell that it is busy. */
   jobCount(): number;
@@ -47,7 +50,7 @@ export function createJournal({
 
   async function write<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
     const changed = new Set<Topic>();
-    const result = await read(sql =>
+    const committing = read(sql =>
       inTransaction(sql, async () => {
         const now = clock();
         const moment = { now: now.toISOString(), today: localDay(now), newId: () => uuid() };
@@ -56,7 +59,11 @@ export function createJournal({
         return outcome;
       }),
     );
+    const jobsSoFar = jobs;
+    const result = await committing;
+    const isIdle = jobs === jobsSoFar;
     if (changed.size > 0) for (const listener of [...listeners]) listener(changed);
+    if (isIdle) await lastJob;
     return result;
   }
 

@@ -11,8 +11,6 @@ import type { Tokens, TokenStore } from './tokens';
 export interface Client extends Remote {
   saveTimeZone(timezone: string): Promise<void>;
   deleteAccount(): Promise<void>;
-  /** Gives up the pulls that wait for news. */
-  stopWaiting(): void;
   /** Gives up every request, now and later, and writes to the token store no more. */
   close(): void;
 }

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { latest } from '../../models/merge/order';
 import {
   MAX_WAIT_SECONDS,
@@ -8,7 +9,7 @@ import {
 import { isFailure, UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
 import type { Sql } from '../database/sql';
-import { owner, reminderChoice } from '../journal/device';
+import { owner, reminderChoice, type Owner, type ReminderChoice } from '../journal/device';
 import type { Journal } from '../journal/journal';
 import type { Transaction } from '../journal/transaction';
 import type { OnProgress } from '../progress';
@@ -23,6 +24,8 @@ export interface Remote {
   push(body: string): Promise<PushReply>;
   pull(query: PullQuery): Promise<PullReply>;
   saveReminder(time: string | null): Promise<void>;
+  /** Gives up the pulls that wait for news. */
+  stopWaiting(): void;
 }
 
 /** The steps of sync. They take turns, so any may be called at any time. */
@@ -31,14 +34,20 @@ export interface Exchange {
   pull(onProgress?: OnProgress): Promise<void>;
   /** Sends all that waits. */
   push(onProgress?: OnProgress): Promise<void>;
-  /** Waits some seconds for news and takes it in. Pushes go on meanwhile. */
-  listen(onProgress?: OnProgress): Promise<void>;
+  /** Waits some seconds for news and takes it in. False if another step cut in, as a push does. */
+  listen(onProgress?: OnProgress): Promise<boolean>;
 }
 
 /** A record that is stale this often in a row is left for the next push. */
 const MAX_ROUNDS = 50;
 
 type PulledPage = Omit<PullReply, 'batches'> & { news: SortedNews };
+
+/** What a pass over the outbox starts with. */
+type Outset = [from: Cursor, page: Page | null];
+
+const getOutset = (sql: Sql, onlyDeletes: boolean): Promise<Outset> =>
+  Promise.all([getCursor(sql), nextPage(sql, 0, onlyDeletes)]);
 
 async function takeNews(tx: Transaction, { byKind, unreadable }: SortedNews): Promise<void> {
   for (const [kind, news] of byKind) await applyNews(tx, kind, news);
@@ -47,17 +56,27 @@ async function takeNews(tx: Transaction, { byKind, unreadable }: SortedNews): Pr
 
 export function createExchange(journal: Journal, remote: Remote, ownerId: string): Exchange {
   let lastTurn: Promise<unknown> = Promise.resolve();
+  let turnsOpen = 0;
   /** Rises when a reply that is on its way may no longer be believed. */
   let generation = 0;
+  /** The cursor of the pull that is waiting for news, if one is. */
+  let waitingAt: Cursor | undefined;
 
   // A reply can outlive a sign-out, and must then reach no journal.
-  async function requireOwner(sql: Sql): Promise<void> {
-    if ((await owner.get(sql))?.id !== ownerId) throw new UserError(strings.failure.otherOwner);
+  function requireOwner(account: Owner | null): void {
+    if (account?.id !== ownerId) throw new UserError(strings.failure.otherOwner);
   }
   const read = <T>(job: (sql: Sql) => Promise<T>): Promise<T> =>
-    journal.read(sql => requireOwner(sql).then(() => job(sql)));
+    journal.read(async sql => {
+      const [account, result] = await Promise.all([owner.get(sql), job(sql)]);
+      requireOwner(account);
+      return result;
+    });
   const write = <T>(job: (tx: Transaction) => Promise<T>): Promise<T> =>
-    journal.write(tx => requireOwner(tx.sql).then(() => job(tx)));
+    journal.write(async tx => {
+      requireOwner(await owner.get(tx.sql));
+      return job(tx);
+    });
 
   /** The records are checked here, so that this overlaps the storing of the page before. */
   async function fetchPage(from: Cursor, wait?: number): Promise<PulledPage> {
@@ -98,6 +117,23 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
     }
   }
 
+  /** A waiting pull's cursor is nearly always the stored one, so the request need not wait for that. */
+  async function pullNow(onProgress?: OnProgress): Promise<void> {
+    const likely = waitingAt;
+    const early = likely && started(fetchPage(likely));
+    const from = await read(getCursor);
+    await pullAll(from, onProgress, dequal(from, likely) ? await early : undefined);
+  }
+
+  function sendPage({ changes }: Page, { seen }: Cursor): Promise<PushReply> {
+    // The push would wake the waiting pull, which would only bring the same records back.
+    if (waitingAt) {
+      generation++;
+      remote.stopWaiting();
+    }
+    return remote.push(`{"seen":${JSON.stringify(seen)},"changes":${changes}}`);
+  }
+
   const takeReply = (page: Page, reply: PushReply, to: Cursor): Promise<void> =>
     write(async tx => {
       await acknowledge(tx, page, reply);
@@ -114,21 +150,17 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
    * the reply to the one before is stored and the one after is read.
    */
   async function pushRound(
+    [from, page]: Outset,
     onSent: (count: number) => void,
     onlyDeletes: boolean,
   ): Promise<boolean> {
-    let [from, page] = await read(sql =>
-      Promise.all([getCursor(sql), nextPage(sql, 0, onlyDeletes)]),
-    );
     let storing: Promise<void> | undefined;
     let goesAgain = false;
     try {
       while (page) {
-        const { changes, lastKey, sent } = page;
+        const { lastKey, sent } = page;
         const following = started(read(sql => nextPage(sql, lastKey, onlyDeletes)));
-        const reply = await remote.push(
-          `{"seen":${JSON.stringify(from.seen)},"changes":${changes}}`,
-        );
+        const reply = await sendPage(page, from);
         const since = reply.previous === from.since ? reply.revision : from.since;
         from = { since, seen: latest(from.seen, reply.revision) };
         await storing;
@@ -143,9 +175,7 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
     return goesAgain;
   }
 
-  async function pushReminder(): Promise<void> {
-    const choice = await read(reminderChoice.get);
-    if (!choice?.isUnsent) return;
+  async function pushReminder(choice: ReminderChoice): Promise<void> {
     await remote.saveReminder(choice.time);
     generation++;
     await write(async tx => {
@@ -155,17 +185,23 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
   }
 
   async function pushAll(onProgress?: OnProgress): Promise<void> {
-    const total = await read(countWaiting);
+    // One job, which is ahead of those of the screens that the same commit refreshes.
+    const [total, choice, outset] = await read(sql =>
+      Promise.all([countWaiting(sql), reminderChoice.get(sql), getOutset(sql, false)]),
+    );
     let sent = 0;
     const onSent = (count: number): void => {
       if ((sent += count) < total) onProgress?.(sent / total);
     };
-    const send = async (onlyDeletes: boolean): Promise<void> => {
-      for (let round = 0; round < MAX_ROUNDS && (await pushRound(onSent, onlyDeletes)); round++);
+    const send = async (onlyDeletes: boolean, first?: Outset): Promise<void> => {
+      const readOutset = (): Promise<Outset> => read(sql => getOutset(sql, onlyDeletes));
+      let goesAgain = await pushRound(first ?? (await readOutset()), onSent, onlyDeletes);
+      for (let round = 1; goesAgain && round < MAX_ROUNDS; round++) {
+        goesAgain = await pushRound(await readOutset(), onSent, onlyDeletes);
+      }
     };
-    await pushReminder();
-    if (total === 0) return;
-    await send(false).catch(async (error: unknown) => {
+    if (choice?.isUnsent) await pushReminder(choice);
+    await send(false, outset).catch(async (error: unknown) => {
       if (!isFailure(error, 'accountFull')) throw error;
       // A full account still takes deletes by themselves, which may make room for the rest.
       await send(true);
@@ -173,33 +209,41 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
     });
   }
 
-  /** Runs a step in its turn. If the server has lost history, it is filled again from here. */
+  /** Runs a step in its turn, at once if it can. A server that has lost history is filled again. */
   function inTurn(step: () => Promise<void>, onProgress?: OnProgress): Promise<void> {
-    const turn = lastTurn.then(step).catch(async (error: unknown) => {
+    const running = turnsOpen++ === 0 ? step() : lastTurn.then(step);
+    const turn = running.catch(async (error: unknown) => {
       if (!isFailure(error, 'historyLost')) throw error;
       generation++;
       await write(forgetServer);
       await pullAll(await read(getCursor), onProgress);
       await pushAll(onProgress);
     });
-    lastTurn = turn.catch(() => undefined);
-    return turn;
+    const ending = turn.finally(() => turnsOpen--);
+    lastTurn = ending.catch(() => undefined);
+    return ending;
   }
 
   return {
-    pull: onProgress => inTurn(async () => pullAll(await read(getCursor), onProgress), onProgress),
+    pull: onProgress => inTurn(() => pullNow(onProgress), onProgress),
     push: onProgress => inTurn(() => pushAll(onProgress), onProgress),
 
     async listen(onProgress) {
       await lastTurn;
       const [from, asked] = [await read(getCursor), generation];
-      const waiting = fetchPage(from, MAX_WAIT_SECONDS);
+      // News that a push has told of is fetched without waiting, so that no further push ends that.
+      const isBehind = from.since !== from.seen;
+      waitingAt = isBehind ? undefined : from;
+      const waiting = fetchPage(from, isBehind ? undefined : MAX_WAIT_SECONDS);
       await waiting.catch(() => undefined);
+      waitingAt = undefined;
+      let isCurrent = false;
       await inTurn(async () => {
         const now = await read(getCursor);
-        const isCurrent = generation === asked && now.since === from.since;
+        isCurrent = generation === asked && now.since === from.since;
         if (isCurrent) await pullAll(now, onProgress, await waiting);
       }, onProgress);
+      return isCurrent;
     },
   };
 }

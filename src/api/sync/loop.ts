@@ -101,7 +101,7 @@ export function startSyncLoop({ journal, client, ownerId, onStatus, onEnd }: Opt
     while (!isStopped && !failure && !isInBackground()) {
       const before = interruptions;
       await exchange.listen(onProgress).then(
-        () => (lastSyncAt = new Date().toISOString()),
+        hasHeard => hasHeard && (lastSyncAt = new Date().toISOString()),
         error => interruptions === before && fail(error),
       );
       progress = undefined;

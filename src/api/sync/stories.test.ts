@@ -18,7 +18,7 @@ import { eraseJournal } from '../journal/erase';
 import { listCategories } from '../queries/categories';
 import { getEditorStart } from '../queries/drafts';
 import { getQuiz } from '../queries/quizzes';
-import { getCursor, listSetAside, retrySetAside } from './state';
+import { forgetServer, getCursor, listSetAside, retrySetAside } from './state';
 
 let server, session, a, b, rome;
 
@@ -387,6 +387,44 @@ test('A waiting device hears of an edit, and a pull brings the reminder’s time
   await a.push();
   await b.pull();
   expect(await b.query(reminderChoice.get)).toEqual({ time: '19:30', isUnsent: false });
+});
+
+/** Resolves once the device's pull is waiting, to `{ hearing }`, which is its end. */
+async function waitForNews(device) {
+  const hearing = device.listen();
+  await new Promise(resolve => setImmediate(resolve));
+  await device.waiting();
+  return { hearing };
+}
+
+test('A push ends the waiting pull, which would only bring its records back', async () => {
+  const { hearing } = await waitForNews(a);
+  const replies = [];
+  a.line.afterReply = reply => void replies.push(reply);
+  await write(a, 'second');
+  await a.push();
+  expect(await hearing).toBe(false);
+  expect(replies).toEqual([expect.objectContaining({ stale: [] })]);
+});
+
+test('A device that pushes all the time still hears of other devices', async () => {
+  await write(b, 'second');
+  await b.push();
+  await createCategory(a, 'History');
+  await a.push();
+  const { hearing } = await waitForNews(a);
+  await createCategory(a, 'Latin');
+  await Promise.all([a.push(), hearing]);
+  expect(await textsOn(a)).toEqual(['Rome: second']);
+});
+
+test('A pull goes by the stored cursor, even if a waiting one has another', async () => {
+  const { hearing } = await waitForNews(a);
+  await a.change(forgetServer);
+  await a.pull();
+  expect(await a.waiting()).toBe(0);
+  await write(a, 'second');
+  await Promise.all([a.push(), hearing]);
 });
 
 test('A reply that outlives a sign-out reaches no journal', async () => {

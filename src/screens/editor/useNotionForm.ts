@@ -13,6 +13,9 @@ import { useLeaving, type Leaving } from './useLeaving';
 /** Gives the body with the last word in it, or null if the editor died first. */
 type FreshBody = () => Promise<string | null>;
 
+/** Each drawing of the form would hold up the statements of its save. */
+const UNWATCHED = { selectFromResult: () => ({}) };
+
 interface NotionForm {
   content: NotionContent;
   unsaved: boolean;
@@ -44,7 +47,7 @@ export function useNotionForm(
   const [busy, setBusy] = useState(false);
   // State is a render behind, which is too late for a second tap or a last syllable.
   const latest = useRef({ content, busy });
-  const [saveNotion] = useSaveNotionMutation();
+  const [saveNotion] = useSaveNotionMutation(UNWATCHED);
   const [discardDraft] = useDiscardDraftMutation();
 
   const unsaved = !sameContent(content, saved);
@@ -75,12 +78,13 @@ export function useNotionForm(
   async function commit(freshBody: FreshBody): Promise<NotionContent | undefined> {
     const bodyHtml = await freshBody();
     if (bodyHtml === null) return;
-    change({ bodyHtml });
-    setAttempted(true);
+    if (bodyHtml !== latest.current.content.bodyHtml) change({ bodyHtml });
     const tooLarge = bodyProblem(bodyHtml);
     report(tooLarge);
     const committed = latest.current.content;
-    if (tooLarge || titleProblem(committed.title)) return;
+    const hasBadTitle = titleProblem(committed.title) !== undefined;
+    if (hasBadTitle) setAttempted(true);
+    if (tooLarge || hasBadTitle) return;
     const { error } = await saveNotion({ base, content: committed });
     if (!error) return committed;
     report(strings.editor.notSaved(error.message));
