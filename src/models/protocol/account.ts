@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { strings } from '../../shared/strings';
 import { id, instant, text } from '../records/fields';
 
-// The requests and replies of docs/accounts.md.
+// The requests and replies of docs/api.md.
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
