@@ -9,9 +9,9 @@ const shown = page =>
     return (await registration.getNotifications()).map(({ title, tag }) => `${tag} ${title}`);
   });
 
-async function turnOn({ page, ...app }) {
+async function turnOn(app) {
   await app.open('/settings');
-  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await app.page.getByRole('switch', { name: 'Daily reminder' }).click();
 }
 
 test('the reminder appears at its time, opens the editor, and skips a day with a notion', async ({
