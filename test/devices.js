@@ -9,11 +9,13 @@ import { newDevice } from './journal';
 /** The app's own client. `line.afterReply` runs once the server has acted, and may throw. */
 function remoteFor(account, session, line) {
   const client = createClient(account, { load: async () => session, save: async () => {} });
-  const tapped = name => async request => {
-    const reply = await client[name](request);
-    await line.afterReply?.(reply);
-    return reply;
-  };
+  const tapped =
+    name =>
+    async (...request) => {
+      const reply = await client[name](...request);
+      await line.afterReply?.(reply);
+      return reply;
+    };
   return { ...client, push: tapped('push'), pull: tapped('pull') };
 }
 

@@ -52,7 +52,8 @@ export function createClient(owner: Owner, store: TokenStore): Client {
   }
 
   return {
-    push: body => signedIn({ method: 'POST', path: '/sync/push', body, reply: pushReply }),
+    push: (body, after) =>
+      signedIn({ method: 'POST', path: '/sync/push', body, after, reply: pushReply }),
     pull: query =>
       signedIn({
         method: 'GET',

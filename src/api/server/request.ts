@@ -36,6 +36,8 @@ export interface Call<T> {
   query?: object;
   /** JSON. */
   body?: string;
+  /** The request is made ready meanwhile, and is not sent if this fails. */
+  after?: Promise<unknown>;
   /** Without it, the reply must be a 204. */
   reply?: v.GenericSchema<unknown, T>;
   accessToken?: string;
@@ -84,14 +86,16 @@ function refusal({ status, data }: AxiosResponse): UserError {
 
 /** One request to the server at this origin. Gives the checked reply, or throws a UserError. */
 export async function request<T = void>(server: string, call: Call<T>): Promise<T> {
-  const { method, path, query, body, reply, accessToken, signal } = call;
+  const { method, path, query, body, after, reply, accessToken, signal } = call;
   const isLarge = body !== undefined && body.length >= GZIP_FROM;
+  const data = isLarge ? await gzipBody(body) : body;
+  if (after) await after;
   const response = await send(
     {
       method,
       url: server + path,
       params: query,
-      data: isLarge ? await gzipBody(body) : body,
+      data,
       headers: {
         ...(body !== undefined && { 'Content-Type': 'application/json' }),
         ...(isLarge && { 'Content-Encoding': 'gzip' }),

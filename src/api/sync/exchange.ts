@@ -20,8 +20,8 @@ import { countWaiting, cursor, forgetServer, getCursor, type Cursor } from './st
 
 /** One account on its server. Replies have been checked, and a failure is a UserError. */
 export interface Remote {
-  /** `body` is a push request, as JSON. */
-  push(body: string): Promise<PushReply>;
+  /** `body` is a push request, as JSON. It is packed at once, and sent once `after` has succeeded. */
+  push(body: string, after?: Promise<unknown>): Promise<PushReply>;
   pull(query: PullQuery): Promise<PullReply>;
   saveReminder(time: string | null): Promise<void>;
   /** Gives up the pulls that wait for news. */
@@ -42,6 +42,11 @@ export interface Exchange {
 const MAX_ROUNDS = 50;
 
 type PulledPage = Omit<PullReply, 'batches'> & { news: SortedNews };
+
+interface Sending {
+  page: Page;
+  replying: Promise<PushReply>;
+}
 
 /** What a pass over the outbox starts with. */
 type Outset = [from: Cursor, page: Page | null];
@@ -125,13 +130,14 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
     await pullAll(from, onProgress, dequal(from, likely) ? await early : undefined);
   }
 
-  function sendPage({ changes }: Page, { seen }: Cursor): Promise<PushReply> {
+  function sendPage(page: Page, { seen }: Cursor, after?: Promise<PushReply>): Sending {
     // The push would wake the waiting pull, which would only bring the same records back.
     if (waitingAt) {
       generation++;
       remote.stopWaiting();
     }
-    return remote.push(`{"seen":${JSON.stringify(seen)},"changes":${changes}}`);
+    const body = `{"seen":${JSON.stringify(seen)},"changes":${page.changes}}`;
+    return { page, replying: started(remote.push(body, after)) };
   }
 
   const takeReply = (page: Page, reply: PushReply, to: Cursor): Promise<void> =>
@@ -147,27 +153,35 @@ export function createExchange(journal: Journal, remote: Remote, ownerId: string
 
   /**
    * One pass over the outbox, which says whether any record has to go again. While a page travels,
-   * the reply to the one before is stored and the one after is read.
+   * the reply to the one before is stored and the one after is read and packed.
    */
   async function pushRound(
-    [from, page]: Outset,
+    [from, first]: Outset,
     onSent: (count: number) => void,
     onlyDeletes: boolean,
   ): Promise<boolean> {
     let storing: Promise<void> | undefined;
     let goesAgain = false;
     try {
-      while (page) {
-        const { lastKey, sent } = page;
-        const following = started(read(sql => nextPage(sql, lastKey, onlyDeletes)));
-        const reply = await sendPage(page, from);
+      for (let sending = first && sendPage(first, from); sending;) {
+        const { page, replying }: Sending = sending;
+        const following = started(
+          read(sql => nextPage(sql, page.lastKey, onlyDeletes)).then(
+            next => next && sendPage(next, from, replying),
+          ),
+        );
+        const reply = await replying;
+        // It may have been packed before the last reply, whose revision it then could not name.
+        if (latest(from.seen, reply.previous) !== reply.previous) {
+          throw new UserError(strings.account.unavailable, { kind: 'historyLost' });
+        }
         const since = reply.previous === from.since ? reply.revision : from.since;
         from = { since, seen: latest(from.seen, reply.revision) };
         await storing;
         storing = started(takeReply(page, reply, from));
         goesAgain ||= reply.stale.length + reply.deferred.length > 0;
-        onSent(sent.length);
-        page = await following;
+        onSent(page.sent.length);
+        sending = await following;
       }
     } finally {
       await storing;

@@ -492,3 +492,19 @@ test('Two devices sync over TLS, once they can verify the certificate', async ()
     await secure.dispose();
   }
 });
+
+test('The server loses a page of a long push, unseen by the page that follows it', async () => {
+  await a.seed({
+    notions: Array.from({ length: 25 }, (_, at) =>
+      notion(`N${at}`, { bodyHtml: 'x'.repeat(100_000) }),
+    ),
+  });
+  const snapshot = await server.snapshot();
+  a.line.afterReply = async () => {
+    a.line.afterReply = undefined;
+    await server.restore(snapshot);
+  };
+  await a.push();
+  await b.pull();
+  expect(await b.titles()).toHaveLength(26);
+});
