@@ -6,6 +6,7 @@ import { space } from '../../shared/theme';
 import { ADD_BUTTON_CLEARANCE } from '../controls/AddButton';
 import { Loaded, type Query } from '../feedback/Loaded';
 import { NotionRow } from './NotionRow';
+import { recheckPlace } from './recheckPlace';
 
 const ROWS_ON_A_SCREEN = 8;
 
@@ -42,6 +43,7 @@ export function NotionList({ query, subject, empty, ...row }: Props): ReactNode 
           ListEmptyComponent={empty}
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
           onEndReachedThreshold={1}
+          onLayout={() => recheckPlace(list.current)}
           initialNumToRender={ROWS_ON_A_SCREEN}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
