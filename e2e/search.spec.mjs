@@ -15,12 +15,12 @@ test('results show their count, and the matching words in context', async ({ app
   const count = page.getByTestId('result-count');
 
   await app.field('Search').fill('michaelis-menten');
-  await expect(app.rows).toContainText('They follow Michaelis–Menten kinetics.');
+  await expect(app.rows).toHaveText([/They follow Michaelis–Menten kinetics\./]);
   await expect(page.getByTestId('match')).toHaveText('Michaelis–Menten');
   await expect(count).toHaveText('1 notion');
 
   await app.field('Search').fill('photon');
-  await expect(app.rows).toContainText('Its energy is hν.');
+  await expect(app.rows).toHaveText([/Its energy is hν\./]);
 
   await app.field('Search').fill('word');
   await expect(count).toHaveText('2,100 notions');
