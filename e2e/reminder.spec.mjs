@@ -2,6 +2,8 @@ import { advanceClock } from './clock.mjs';
 import { expect, test } from './test.mjs';
 
 const HOUR = 3_600_000;
+/** Nothing on the page tells when a reminder has been planned, or has been handed to the browser. */
+const SETTLING_MS = 1000;
 
 const shown = page =>
   page.evaluate(async () => {
@@ -28,9 +30,14 @@ test('the reminder appears at its time, opens the editor, and skips a day with a
   // Jobs take turns, so once this shows, the time is saved.
   await app.tab('Statistics');
   await expect(app.text('No data yet.')).toBeVisible();
+  await worker.evaluate(async () => {
+    while (!globalThis.registration.active) await new Promise(done => setTimeout(done, 20));
+  });
+  await page.waitForTimeout(SETTLING_MS);
   expect(await shown(page)).toEqual([]);
 
   await advanceClock(page, HOUR);
+  await page.waitForTimeout(SETTLING_MS);
   await expect.poll(() => shown(page)).toEqual(['2027-03-10 What did you learn today?']);
 
   // No test can click outside the page, so the browser's event is given to the worker.
@@ -48,6 +55,7 @@ test('the reminder appears at its time, opens the editor, and skips a day with a
   await advanceClock(page, HOUR);
   expect(await shown(page)).toEqual([]);
   await advanceClock(page, 24 * HOUR);
+  await page.waitForTimeout(SETTLING_MS);
   await expect.poll(() => shown(page)).toEqual(['2027-03-12 What did you learn today?']);
 });
 
