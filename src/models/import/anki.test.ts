@@ -105,3 +105,22 @@ test.each([
       '<p>So <span data-type="inline-math" data-latex="y = \\frac{a}{b^{2}} + 1" data-hidden="c0000001"></span></p>',
   });
 });
+
+test('code holds no math', () => {
+  expect(note('q', '<code>s/\\(a\\)/b/</code> \\(a\\)').bodyHtml).toBe(
+    '<p><code>s/\\(a\\)/b/</code> <span data-type="inline-math" data-latex="a"></span></p>',
+  );
+});
+
+test('terms stay apart, and struck text stays struck', () => {
+  expect(note('q', '<dt>a</dt><dd><del>b</del></dd>').bodyHtml).toBe(
+    '<div>a</div><div><s>b</s></div>',
+  );
+});
+
+test('a note of masks on a picture is left out', () => {
+  expect(plan('#html:true\n{{c1::image-occlusion:rect:left=.2}}<br>\t<img src=a>')).toMatchObject({
+    entries: [],
+    unusable: [{ cause: expect.stringContaining('pictures') }],
+  });
+});

@@ -5,14 +5,20 @@ import { HIDDEN_ATTRIBUTE, MATH_TYPES, PART_ID_LENGTH, UNREAD_ELEMENTS } from '.
 
 export const CLOZE = /\{\{c(\d{1,7})(?:,\d+)*::/;
 const CLOZE_SIGNS = /(\{\{c\d{1,7}(?:,\d+)*::|::|\}\})/;
-const SOUND = /\[sound:[^[\]]*\]/g;
+/** A sound, or a mask on a picture. */
+const MEDIA_CODE = /\[sound:[^[\]]*\]|\{\{c\d+::image-occlusion:[^{}]*\}\}/g;
 const MEDIA = /^(img|audio|video|svg|object)$/;
 // \(…\), \[…\], and the older [$]…[/$] and [$$]…[/$$].
 const MATH =
   /\\\(((?:[^\\]|\\[^()])+)\\\)|\\\[((?:[^\\]|\\[^[\]])+)\\\]|\[\$\]([^$]+)\[\/\$\]|\[\$\$\]([^$]+)\[\/\$\$\]/g;
+/** Anki looks for no math in these. */
+const CODE = /(<(?:code|pre)\b[^]*?(?:<\/(?:code|pre)>|$))/;
 
 const BLOCK = /^(p|div|h[1-6r]|[uo]l|li|blockquote|pre|table|caption|t(head|body|[rdh]))$/;
 const INLINE = /^(b|strong|i|em|u|s|su[bp]|code|a|br|ruby|r[tp])$/;
+const STRUCK = /^(del|strike)$/;
+const OTHER_BLOCK =
+  /^(d[ldt]|section|article|header|footer|center|details|summary|figure|figcaption)$/;
 const EMPTY = /^[bh]r$/;
 const KEPT_ATTRIBUTES = ['href', 'colspan', 'rowspan', 'start'];
 
@@ -62,6 +68,12 @@ function formulaElement(content: string, block: boolean): string {
 
 const withFormulas = (html: string): string =>
   html
+    .split(CODE)
+    .map(piece => (CODE.test(piece) ? piece : proseWithFormulas(piece)))
+    .join('');
+
+const proseWithFormulas = (html: string): string =>
+  html
     .replace(/<anki-mathjax( block="true")?>([^<]*)<\/anki-mathjax>/g, (_, block, latex) =>
       formulaElement(latex, Boolean(block)),
     )
@@ -69,12 +81,18 @@ const withFormulas = (html: string): string =>
       formulaElement(inline ?? block ?? oldInline ?? oldBlock, Boolean(block ?? oldBlock)),
     );
 
+/** The tag that a body has for an element's meaning. */
+function tagFor(name: string, style = ''): string {
+  if (OTHER_BLOCK.test(name)) return 'div';
+  return /vertical-align:\s*(su[pb])/.exec(style)?.[1] ?? (STRUCK.test(name) ? 's' : name);
+}
+
 /**
  * Turns one of Anki's fields into a body: clozes become hidden parts and math formulas, and pictures
  * and sounds are left out. With `hiddenAs`, all that no cloze covers joins that hidden part.
  */
 export function ankiField(source: string, isHtml: boolean, hiddenAs?: string): Field {
-  const silent = source.replace(SOUND, '');
+  const silent = source.replace(MEDIA_CODE, '');
   const field: Field = { html: '', covered: '', hadMedia: silent !== source };
   const clozes: { part?: string; hint?: string }[] = [];
   const closers: string[] = [];
@@ -135,7 +153,7 @@ export function ankiField(source: string, isHtml: boolean, hiddenAs?: string): F
       field.hadMedia ||= MEDIA.test(name);
       if (UNREAD_ELEMENTS.includes(name)) unread++;
       if (name === 'formula' && unread === 0) writeFormula(attributes);
-      const tag = /vertical-align:\s*(su[pb])/.exec(attributes.style ?? '')?.[1] ?? name;
+      const tag = tagFor(name, attributes.style);
       const isKept = unread === 0 && (BLOCK.test(tag) || INLINE.test(tag));
       const kept = KEPT_ATTRIBUTES.map(key => [key, attributes[key]]);
       if (isKept) write(openingTag(tag, Object.fromEntries(kept)));

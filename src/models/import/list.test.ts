@@ -42,6 +42,9 @@ test.each([
   ['tabs', joined('\t')],
   ['Excel’s sep line', `sep=;\n${joined(';')}`],
   ['dashes', joined(' - ')],
+  ['dashes of several lengths', joined(' - ').replace(' - ', ' – ').replace(' - ', ' — ')],
+  ['tabs that line it up', joined('\t\t').replace('\t\t', '\t')],
+  ['its header repeated', CLEAN.replace('gato', 'Word,Meaning\ngato')],
   ['colons', joined(': ')],
   ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
   ['Markdown’s bars', `| Word | Meaning |\n|---|---|\n${joined(' | ').replace(/.+/g, '| $& |')}`],
@@ -66,6 +69,17 @@ test('a quoted line break makes a paragraph in a body, and a space in a title', 
     title: 'a b',
     bodyHtml: '<p>c</p><p></p><p>d</p>',
   });
+});
+
+test('a spreadsheet’s empty cell stays empty', () => {
+  expect(pairs('a\t\tnote\nb\tc\t')).toEqual([
+    ['a', ''],
+    ['b', 'c'],
+  ]);
+});
+
+test('a line is split at the dash that most lines have', () => {
+  expect(pairs('1914 - 1918 – war\n1789 – revolution')[0]).toEqual(['1914 - 1918', 'war']);
 });
 
 test('a word that could name a column is no header beside its translation', () => {

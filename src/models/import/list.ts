@@ -3,13 +3,13 @@ import { strings } from '../../shared/strings';
 import { CLOZE } from './ankiField';
 import { readDirectives, type Directives } from './directives';
 import { isHeader, preambleLength } from './header';
-import { commonest, NO_SEPARATOR, readRows, TAB, type Row } from './rows';
+import { commonest, NO_SEPARATOR, readRows, TAB, withoutAligningTabs, type Row } from './rows';
 import { likelySeparators } from './separator';
 
-export const MAX_LIST_MEGABYTES = 10;
+const MAX_LIST_MEGABYTES = 10;
 export const MAX_LIST_BYTES = MAX_LIST_MEGABYTES * 1024 * 1024;
 export const MAX_ROWS = 50_000;
-export const MAX_COLUMNS = 100;
+const MAX_COLUMNS = 100;
 
 const causes = strings.importing.refused;
 
@@ -67,7 +67,8 @@ export function readList(source: string, chosenSeparator?: string): List {
 
   const all = readRows(text, separator, { hasComments, limit: MAX_ROWS + 2 });
   const start = directives.isAnki ? 0 : preambleLength(all);
-  const rows = all.slice(start);
+  const table = all.slice(start);
+  const rows = separator === TAB && !directives.isAnki ? withoutAligningTabs(table) : table;
   const [first] = rows;
   if (!first || !/[^\s,;]/.test(text)) throw new UserError(causes.empty);
   const hasHeader = !directives.isAnki && isHeader(first);

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { strings } from '../../shared/strings';
 import { bodyText } from '../body/bodyText';
 import {
@@ -67,9 +68,11 @@ export function withColumn<Side extends 'titleColumn' | 'bodyColumn'>(
 }
 
 /** The row's entry, or why it has none. */
-function entryOf(row: Row, list: List, { titleColumn, bodyColumn }: Layout): Entry | string {
+function entryOf(row: Row, list: List, layout: Layout): Entry | string {
+  const { titleColumn, bodyColumn, hasHeader } = layout;
   const cell = (column?: number | null): string => storable(row.cells[column ?? -1] ?? '');
   if (row.hasOpenQuote) return causes.openQuote;
+  if (hasHeader && dequal(row.cells, list.rows[0]?.cells)) return causes.repeatedHeader;
   if (row.cells.some(text => CONTROL_CHARACTER.test(text))) return causes.controlCharacter;
   if (row.cells.slice(list.width).some(Boolean)) return causes.tooWide;
 

@@ -10,8 +10,10 @@ export interface Row {
 /** Stands for a list of one column. */
 export const NO_SEPARATOR = '';
 export const TAB = '\t';
+/** Word and phone keyboards lengthen some of a list's hyphens, so each stands in for the others. */
+const DASHES = [' - ', ' – ', ' — '];
 /** Separators of a list that a person typed. It has two columns, and its quotes are text. */
-export const PROSE_SEPARATORS = [' - ', ' – ', ' — ', ' = ', ': '];
+export const PROSE_SEPARATORS = [...DASHES, ' = ', ': '];
 
 /** More would not fit in a body, and would overflow the stack of the pattern that counts them. */
 const MAX_QUOTES = 100_000;
@@ -46,8 +48,21 @@ function requote(text: string, separator: string, hasComments: boolean): [string
 }
 
 function splitOnce(line: string, separator: string): string[] {
-  const at = separator === NO_SEPARATOR ? -1 : line.indexOf(separator);
-  return at < 0 ? [line] : [line.slice(0, at), line.slice(at + separator.length)];
+  const signs = DASHES.includes(separator) ? [separator, ...DASHES] : [separator];
+  const sign = signs.find(each => line.includes(each));
+  if (!sign) return [line];
+  const at = line.indexOf(sign);
+  return [line.slice(0, at), line.slice(at + sign.length)];
+}
+
+/** A person lines two columns up with as many tabs as it takes. A spreadsheet's rows are all as long. */
+export function withoutAligningTabs(rows: Row[]): Row[] {
+  const closed = rows.map(row => ({
+    ...row,
+    cells: row.cells.filter((cell, column) => column === 0 || cell !== ''),
+  }));
+  const lengths = new Set(rows.map(({ cells }) => cells.length).filter(length => length > 1));
+  return lengths.size > 1 && closed.every(({ cells }) => cells.length <= 2) ? closed : rows;
 }
 
 interface Options {

@@ -29,7 +29,11 @@ function fitOf(separator: string, sample: string, hasComments: boolean): number 
 /** The separators that a list might have, the likeliest first. */
 export function likelySeparators(text: string, hasComments: boolean): string[] {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  return [TAB, ';', ',', '|', ...PROSE_SEPARATORS]
+  const lines = sample.split('\n');
+  const linesWith = (sign: string): number => lines.filter(line => line.includes(sign)).length;
+  // The dashes fit alike, so the one that most lines have must come first.
+  const typed = [...PROSE_SEPARATORS].sort((a, b) => linesWith(b) - linesWith(a));
+  return [TAB, ';', ',', '|', ...typed]
     .filter(separator => sample.includes(separator))
     .map(separator => ({
       separator,

@@ -27,7 +27,7 @@ export const importing = {
   rowsExample: 'el perro, the dog\nel gato, the cat',
   pastedRows: 'Pasted rows',
   preview: 'Preview',
-  cardOf: (place: number, count: number): string => `${place} of ${number(count)}`,
+  cardOf: (place: number, count: number): string => `${number(place)} of ${number(count)}`,
   previous: 'Previous notion',
   next: 'Next notion',
   columns: 'Columns',
@@ -61,7 +61,7 @@ export const importing = {
   importing: 'Importing',
   notImported: (cause = ''): string => `Nothing was imported. ${cause}`,
   imported: (count: number): string => `Imported ${notionCount(count)}.`,
-  dueToday: (count: number): string => `${count} ${count === 1 ? 'is' : 'are'} due today.`,
+  dueToday: (count: number): string => `${number(count)} ${count === 1 ? 'is' : 'are'} due today.`,
   last: 'Last import',
   aboutLast: (count: number, date: string): string => `${notionCount(count)} on ${date}.`,
   undoLast: 'Undo this import',
@@ -70,7 +70,7 @@ export const importing = {
   undo: 'Undo',
   undoing: 'Undoing the import',
   undone: (removed: number, kept: number): string =>
-    `Removed ${notionCount(removed)}${kept > 0 ? `, and kept ${kept} that you had changed` : ''}.`,
+    `Removed ${notionCount(removed)}${kept > 0 ? `, and kept ${number(kept)} that you had changed` : ''}.`,
   refused: {
     empty: 'The list has no rows.',
     tooLarge: (megabytes: number): string =>
@@ -84,6 +84,7 @@ export const importing = {
   },
   unusable: {
     aboveTable: 'it stands above the table.',
+    repeatedHeader: 'it repeats the header.',
     openQuote: 'a quotation mark is never closed.',
     controlCharacter: 'it holds characters that are not text.',
     tooWide: 'it has too many columns. Put quotes around text that holds the separator.',
