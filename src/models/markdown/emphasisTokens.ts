@@ -2,7 +2,7 @@ import { Tokenizer, type TokenizerAndRendererExtension, type TokenizerObject } f
 import { DOLLAR_FORMULA, MAX_EMPHASIS_LENGTH, OPERAND } from './syntax';
 
 /** Escapes, code, formulas, tags and addresses: their signs end no emphasis. */
-const OPAQUE = new RegExp(
+export const OPAQUE = new RegExp(
   [
     /\\\(.*?\\\)|\\[^\w\s]|\\_/,
     /`[^`]+`/,

@@ -40,6 +40,13 @@ test.each([
   ['`a` List<String> \\[1\\]', '<p><code>a</code> List&lt;String&gt; [1]</p>'],
   ['`a`<script>b</script>', '<p><code>a</code>&lt;script&gt;b&lt;/script&gt;</p>'],
   ['`a`[^1]\n\n[^1]: note', '<p><code>a</code>[^1]</p><p>[^1]: note</p>'],
+  ['`a` [Ca](aq) π*r*h', '<p><code>a</code> [Ca](aq) π*r*h</p>'],
+  ['- >5 mg\n- > 10 mg', '<ul><li>&gt;5 mg</li><li>&gt; 10 mg</li></ul>'],
+  ['`a`|b\n-|-\nP(A|B)|c', '<p><code>a</code>|b<br>-|-<br>P(A|B)|c</p>'],
+  [
+    '| $|x|$ |\n|---|\n| `a|b` |',
+    `<table><thead><tr><th>${math('|x|')}</th></tr></thead><tbody><tr><td><code>a|b</code></td></tr></tbody></table>`,
+  ],
   ['3. a\n4. b\n9. c', '<ol start="3"><li>a</li><li>b</li></ol><ol start="9"><li>c</li></ol>'],
   ['---\ntags:\n  - a\n---\nb', '<pre>tags:  - a</pre><p>b</p>'],
 ])('%j is read', (text, html) => {

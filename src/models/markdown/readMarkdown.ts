@@ -1,8 +1,9 @@
 import { escapeUTF8 } from 'entities';
-import { Marked, type Token, type Tokens } from 'marked';
+import { Marked, Tokenizer, type Token, type Tokens } from 'marked';
 import { emStrong, pairTokens } from './emphasisTokens';
 import { formulaTokens } from './formulaTokens';
-import { NOTHING, PROPERTIES } from './syntax';
+import { COMPARISON, NOTHING, PROPERTIES } from './syntax';
+import { table } from './tableTokens';
 
 /** Other tags are text, as in `List<String>`. */
 const KNOWN_TAG =
@@ -21,6 +22,13 @@ const marked: Marked = new Marked({
   // A tokenizer that gives false leaves the work to marked's own, and undefined turns it off.
   tokenizer: {
     emStrong,
+    table,
+    blockquote: text => (COMPARISON.test(text) ? undefined : false),
+    // A body keeps only whole addresses, and `[Ca](aq)` or `f[i](x)` would lose its brackets.
+    link(text) {
+      const link = Tokenizer.prototype.link.call(this, text);
+      return link?.type === 'image' || link?.href.includes(':') ? link : undefined;
+    },
     del: () => undefined,
     url: () => undefined,
     // A definition that nothing refers to, such as a footnote, would vanish.
@@ -72,7 +80,7 @@ function isDeliberate(token: Token, text: string): boolean {
     case 'strong':
       return token.raw.startsWith('*');
     case 'link':
-      return token.raw.startsWith('[') && token.href.includes(':');
+      return token.raw.startsWith('[');
     case 'formula':
     case 'table':
     case 'codespan':

@@ -19,7 +19,10 @@ export function dollarFormula(text: string): RegExpExecArray | undefined {
 }
 
 /** Signs right after one of these are arithmetic, as in `2*3*4` or `a==b`, and never emphasis. */
-export const OPERAND = /[a-z\d)\]]/i;
+export const OPERAND = /[a-zα-ω\d²³)\]]/i;
+
+/** `> 5 mg` and `>= 5` compare, and are no quotes. */
+export const COMPARISON = /^ {0,3}>(=(?!=)| ?\d(?!\d*[.)](\s|$)))/;
 
 /** The keys of an exported file's front matter. */
 export const PROPERTIES = ['title', 'category', 'date', 'created', 'updated'] as const;

@@ -17,6 +17,7 @@ test.each([
   ['<p><a href="https://example.org">the manual</a></p>', '[the manual](https://example.org)'],
   ['<pre><code class="language-js">a\n\n\tb</code></pre>', '```js\na\n\n\tb\n```'],
   ['<table><tr><th>a</th></tr><tr><td>b|c</td></tr></table>', '| a |\n| --- |\n| b\\|c |'],
+  ['<blockquote><p>5 mg</p></blockquote>', '>\n> 5 mg'],
   [tableOf([['a', 'b']]), '|  |  |\n| --- | --- |\n| a | b |'],
   [
     '<table><tr><td colspan="2">a</td></tr></table>',

@@ -1,5 +1,6 @@
 import { MATH_TYPES } from '../body/html';
 import { bodyTree, isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
+import { COMPARISON } from './syntax';
 import { formulaAsHtml } from './writeHtml';
 import { writeInline } from './writeInline';
 import { writeTable } from './writeTable';
@@ -49,13 +50,18 @@ function list({ tag, attributes, children }: BodyElement, previous: string): str
   return written.join('\n');
 }
 
+function quote({ children }: BodyElement): string {
+  const text = indented(blocks(children).join('\n\n'), '> ', '> ');
+  return COMPARISON.test(text) ? `>\n${text}` : text;
+}
+
 function block(node: BodyElement, previous: string): string {
   switch (node.tag) {
     case 'ul':
     case 'ol':
       return list(node, previous);
     case 'blockquote':
-      return indented(blocks(node.children).join('\n\n'), '> ', '> ');
+      return quote(node);
     case 'pre':
       return codeBlock(node);
     case 'hr':
