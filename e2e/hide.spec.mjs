@@ -162,6 +162,35 @@ test('a part that is moved keeps its id, and a copy gets another', async ({ app,
   expect(copy).not.toBe(original);
 });
 
+test('words pasted over or into a part join it, and those after it do not', async ({ app }) => {
+  await edit(app, `<p>In ${hidden('aaaaaaaa', 'Lyon')}</p>`);
+  await select(app, 'Lyon');
+  await app.paste({ plain: 'Le Mns' });
+  await select(app, 'Mns', 1);
+  await app.paste({ html: '<span>a</span>' });
+  await select(app, 'Mans', 4);
+  await app.paste({ plain: ' they race' });
+  await expect(app.body).toHaveText('In Le Mans they race');
+  await expect(partsIn(app)).toHaveText(['Le Mans']);
+  expect(await idsIn(app)).toEqual(['aaaaaaaa']);
+});
+
+test('typing after a refused paste makes no new card', async ({ app, page }) => {
+  await edit(app, `<p>In ${hidden('aaaaaaaa', 'Lyo')}</p>`);
+  await select(app, 'Lyo', 3);
+  await app.paste({ html: '<img src="cell.png">' });
+  await page.keyboard.type('n');
+  await expect(partsIn(app)).toHaveText(['Lyon']);
+});
+
+test('a part inside a word with a reading, or a power in code, stays hidden', async ({ app }) => {
+  await edit(
+    app,
+    `<p><ruby>${hidden('aaaaaaaa', '肩')}<rt>かた</rt></ruby> <code>x<sup>${hidden('bbbbbbbb', '2')}</sup></code></p>`,
+  );
+  await expect(partsIn(app)).toHaveText(['肩かた', '²']);
+});
+
 test('a row that is moved keeps its card, and a copy of it is a new one', async ({ app, page }) => {
   const { keyboard } = page;
   const row = ['Peru', hidden('aaaaaaaa', 'Lima')];

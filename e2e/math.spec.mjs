@@ -1,4 +1,5 @@
 import { blockMath, inlineMath, notion, tableOf } from '../test/records.mjs';
+import { savedBody } from './pasting.mjs';
 import { expect, test } from './test.mjs';
 
 test('a fraction is previewed as it is typed, and rendered in the view', async ({ app, page }) => {
@@ -136,6 +137,21 @@ test('Math over a selection drops nothing', async ({ app, page }) => {
   await app.insertFormula('y');
   await expect(app.body.locator('annotation')).toHaveText([/50/, 'y']);
   await expect(app.body).toContainText('Second line');
+});
+
+test('Math keeps a word with a reading, and leaves a block of code whole', async ({ app }) => {
+  await app.startNotion('Kept');
+  await app.paste({ html: '<p><ruby>肩<rt>かた</rt></ruby></p>' });
+  await app.body.evaluate(body => void body.editor.commands.setTextSelection({ from: 1, to: 2 }));
+  await app.press('Math');
+  await expect(app.field('LaTeX')).toHaveValue('\\text{肩(かた)}');
+  await app.press('Cancel');
+
+  await app.body.evaluate(({ editor }) => {
+    editor.chain().setContent('<pre>abc</pre>').setTextSelection(2).run();
+  });
+  await app.insertFormula('x');
+  expect(await savedBody(app)).toBe(`<pre><code>abc</code></pre><p>${inlineMath('x')}</p>`);
 });
 
 test('typing goes on right after a block formula, in a line and in a cell', async ({

@@ -35,6 +35,16 @@ const CLEANED = {
     wordItem(1, '3.', 'a') + wordItem(2, 'a)', 'b') + wordItem(1, '·', 'c', 'l1'),
     '<ol start="3"><li><p>a</p><ol type="a"><li><p>b</p></li></ol></li></ol><ul><li><p>c</p></li></ul>',
   ],
+  'Word’s Roman numbers': [
+    wordItem(1, 'IV.', 'a'),
+    '<ol start="4" type="I"><li><p>a</p></li></ol>',
+  ],
+  'lists that skip numbers or count down': [
+    '<ol><li value="3">a</li><li>b</li><li value="7">c</li></ol><ol reversed><li>d</li><li>e</li></ol>',
+    '<ol start="3"><li><p>a</p></li><li><p>b</p></li></ol><ol start="7"><li><p>c</p></li></ol>' +
+      '<ol start="2"><li><p>d</p></li></ol><ol><li><p>e</p></li></ol>',
+  ],
+  'a power of a power': ['<p>2<sup>3<sup>2</sup></sup></p>', '<p>2<sup>3²</sup></p>'],
   'Greek in the Symbol font': [
     '<p>5 <span style="font-family:Symbol">m</span>g <font face="Symbol">³ \uf044</font>G</p>',
     '<p>5 µg ≥ ΔG</p>',

@@ -33,6 +33,8 @@ a\mp b\lesssim c\mapsto\varepsilon    a ∓ b ≲ c \mapsto ε
 {}^{14}_{6}\mathrm{C}    {}_{6}^{14} \mathrm{C}
 \left(\frac12\right)^2    {\left( \frac{1}{2} \right)}^{2}
 \begin{vmatrix}1&2\\3&4\end{vmatrix}    \left| \begin{matrix}1 & 2 \\ 3 & 4\end{matrix} \right|
+a\overset{?}{=}b    a \overset{?}{=} b
+x=1\quad2y    x = 1 \quad 2 y
 |x|\not\equiv y    | x | \not \equiv y
 \text{5\% a\_b}\mathbb{R}    \text{5\% a\_b} \mathbb{R}
 `

@@ -1,7 +1,7 @@
 import { combineTransactionSteps, getChangedRanges } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
-import { Plugin } from '@tiptap/pm/state';
-import { newPartId, runsIn, setPart, type Run, type Span } from './parts';
+import { Plugin, type EditorState } from '@tiptap/pm/state';
+import { newPartId, partOf, runsIn, setPart, type Run, type Span } from './parts';
 
 /** The pasted runs of parts that are also somewhere else. A part that was cut is not. */
 function copiesIn(doc: Node, pasted: Span[]): Run[] {
@@ -16,18 +16,26 @@ function copiesIn(doc: Node, pasted: Span[]): Run[] {
     .filter(run => originals.has(run.part));
 }
 
+/** The hidden part that holds all of the selection, or has the cursor between its ends. */
+function partHolding({ doc, selection }: EditorState): string | null {
+  const [first, last] = [selection.$from.nodeAfter, selection.$to.nodeBefore].map(partOf);
+  return first && first === last && runsIn(doc, selection).length <= 1 ? first : null;
+}
+
 /** The next change comes from the clipboard or a drag. Tables make theirs without saying so. */
 let arriving = false;
 
-/** A part that is moved keeps its id, and a copy gets a new one. */
+/** A part that is moved keeps its id, and a copy gets a new one. Words pasted into a part join it. */
 export const pastedParts: Plugin = new Plugin({
   props: {
-    transformPasted(slice, _, plain) {
-      arriving = !plain;
+    transformPasted(slice) {
+      arriving = true;
+      // A paste that is refused makes no change.
+      queueMicrotask(() => (arriving = false));
       return slice;
     },
   },
-  appendTransaction(changes, before, { doc, tr: change }) {
+  appendTransaction(changes, before, { doc, selection, tr: change }) {
     if (!arriving || !changes.some(({ docChanged }) => docChanged)) return;
     arriving = false;
     const pasted = getChangedRanges(combineTransactionSteps(before.doc, [...changes]));
@@ -39,6 +47,13 @@ export const pastedParts: Plugin = new Plugin({
       const part = renewed.get(copy.part) ?? newPartId();
       renewed.set(copy.part, part);
       setPart(change, copy, part);
+    }
+
+    const { from } = before.selection;
+    const host = changes[0]?.getMeta('uiEvent') === 'paste' && partHolding(before);
+    if (host && from >= selection.$to.start()) {
+      const words = runsIn(doc, { from, to: selection.to }).filter(run => !run.part);
+      for (const run of words) setPart(change, run, host);
     }
     return change.docChanged ? change : null;
   },

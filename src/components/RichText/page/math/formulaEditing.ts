@@ -25,10 +25,13 @@ export function openFormula(editor: Editor): void {
   let formula = selectedFormula(editor.state);
   if (!formula) {
     const { $from, $to, empty } = editor.state.selection;
-    const inOneLine = $from.sameParent($to) && $from.parent.inlineContent;
-    // A formula cannot hold paragraphs or cells, so it goes after them.
-    if (!inOneLine && !empty) {
-      const after = Selection.findFrom($to, -1, true) ?? new GapCursor($to);
+    const inCode = $to.parent.type.spec.code;
+    const inOneLine = $from.sameParent($to) && $from.parent.inlineContent && !inCode;
+    // A formula cannot hold paragraphs or cells, nor stand in code, so it goes after them.
+    if (inCode || (!inOneLine && !empty)) {
+      const after = inCode
+        ? new GapCursor($to.doc.resolve($to.after()))
+        : (Selection.findFrom($to, -1, true) ?? new GapCursor($to));
       editor.view.dispatch(editor.state.tr.setSelection(after));
     }
     const selected = inOneLine ? $from.parent.cut($from.parentOffset, $to.parentOffset) : null;

@@ -1,15 +1,9 @@
 import type { Node } from '@tiptap/pm/model';
+import { rubyText } from '../paste/ruby';
+import { latexText } from './latexText';
 import { formulaOf } from './mathNodes';
 
 const SHIFTS: Record<string, string> = { superscript: '^', subscript: '_' };
-const SPELLED_OUT: Record<string, string> = {
-  '\\': '\\textbackslash{}',
-  '^': '\\textasciicircum{}',
-  '~': '\\textasciitilde{}',
-};
-
-const asProse = (text: string): string =>
-  `\\text{${text.replace(/[\\^~#$%&_{}]/g, sign => SPELLED_OUT[sign] ?? `\\${sign}`)}}`;
 
 /**
  * A line's selected content as LaTeX. Text alone is taken for source that the learner typed, while
@@ -20,8 +14,9 @@ export function sourceOf(selected: readonly Node[]): string {
   return selected
     .map(node => {
       const { text, marks } = node;
+      if (node.type.name === 'ruby') return latexText(rubyText(node));
       if (text === undefined) return formulaOf(node)?.latex.concat(' ') ?? ' ';
-      const source = hasFormula && /\p{L}{2}|[%#$&]/u.test(text) ? asProse(text) : text;
+      const source = hasFormula && /\p{L}{2}|[%#$&]/u.test(text) ? latexText(text) : text;
       const shift = marks.map(({ type }) => SHIFTS[type.name]).find(Boolean);
       return shift ? `${shift}{${source}}` : source;
     })

@@ -1,6 +1,6 @@
-import { UNREAD_ELEMENTS } from '../../../../models/body/html';
+import { HIDDEN_ATTRIBUTE, UNREAD_ELEMENTS } from '../../../../models/body/html';
 import { lowered, raised } from '../../../../models/text/raisedAndLowered';
-import { annotatedLatex, formulaElement } from './dom';
+import { annotatedLatex, create, formulaElement } from './dom';
 
 /** Wider or taller cells would only make the table's layout slow. */
 const MAX_SPAN = 50;
@@ -28,9 +28,7 @@ export function tidy(body: HTMLElement): HTMLElement {
   });
   each(UNREAD_ELEMENTS.join(), element => element.remove());
   each('table > caption', caption => {
-    const paragraph = body.ownerDocument.createElement('div');
-    paragraph.append(...caption.childNodes);
-    caption.parentElement?.before(paragraph);
+    caption.parentElement?.before(create(caption, 'div', ...caption.childNodes));
     caption.remove();
   });
   // A list that skips a level has no item to nest under, and would be given an empty one.
@@ -39,11 +37,15 @@ export function tidy(body: HTMLElement): HTMLElement {
     outer?.before(inner);
     if (outer?.innerHTML.trim() === '') outer.remove();
   });
-  // Google Docs marks all white space as meant, but breaks its lines only with <br>.
-  each('[id^="docs-internal-guid"] span:not(:has(*))', span => {
-    span.textContent = span.textContent.replace(/\s*\n\s*/g, ' ');
+  // These become one piece, which would show a hidden part that is inside it.
+  each(`:is(ruby, :is(pre, code) :is(sup, sub)) [${HIDDEN_ATTRIBUTE}]`, part => {
+    const piece = part.closest('ruby, sup, sub') ?? part;
+    const around = create(part, 'span');
+    around.setAttribute(HIDDEN_ATTRIBUTE, part.getAttribute(HIDDEN_ATTRIBUTE) ?? '');
+    piece.before(around);
+    around.append(piece);
   });
-  // Code takes no other format.
+  // A block of code takes no format, and code in a line is treated alike.
   each(':is(pre, code) sup', sup => sup.replaceWith(raised(sup.textContent)));
   each(':is(pre, code) sub', sub => sub.replaceWith(lowered(sub.textContent)));
   for (const span of ['colspan', 'rowspan']) {

@@ -6,15 +6,17 @@ import { bodyProblem } from '../../../../models/limits';
 import { readMarkdown } from '../../../../models/markdown/readMarkdown';
 import { strings } from '../../../../shared/strings';
 import { serializeBody } from '../content';
+import { isHiddenMark } from '../hiding/parts';
 import type { Notices } from './notices';
 import { readHtml } from './readHtml';
 
 /** A paragraph for each line, blank ones too. */
 export function plainSlice(text: string, at: ResolvedPos): Slice {
   const { schema } = at.doc.type;
+  const marks = at.marks().filter(mark => !isHiddenMark(mark));
   const paragraphs = text
     .split(/\r\n?|\n/)
-    .map(line => schema.node('paragraph', null, line ? schema.text(line, at.marks()) : undefined));
+    .map(line => schema.node('paragraph', null, line ? schema.text(line, marks) : undefined));
   return new Slice(Fragment.from(paragraphs), 1, 1);
 }
 

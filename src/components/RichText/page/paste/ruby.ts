@@ -1,4 +1,5 @@
 import { Node } from '@tiptap/core';
+import type { Node as DocNode } from '@tiptap/pm/model';
 
 const textOf = (nodes: Iterable<ChildNode>): string =>
   Array.from(nodes, node => node.textContent)
@@ -7,6 +8,8 @@ const textOf = (nodes: Iterable<ChildNode>): string =>
 
 const baseOf = (ruby: HTMLElement): string =>
   textOf([...ruby.childNodes].filter(node => !/^(RT|RP|RTC|#comment)$/.test(node.nodeName)));
+
+export const rubyText = ({ attrs }: DocNode): string => `${attrs.base}(${attrs.reading})`;
 
 /** A word with its reading above it, such as furigana. It is one piece, like a formula. */
 export const Ruby = Node.create({
@@ -24,5 +27,5 @@ export const Ruby = Node.create({
   }),
   parseHTML: () => [{ tag: 'ruby:has(rt)' }],
   renderHTML: ({ node }) => ['ruby', node.attrs.base, ['rt', node.attrs.reading]],
-  renderText: ({ node }) => `${node.attrs.base}(${node.attrs.reading})`,
+  renderText: ({ node }) => rubyText(node),
 });

@@ -1,6 +1,6 @@
 import { MathMLToLaTeX } from 'mathml-to-latex';
 import { all, annotatedLatex } from '../dom';
-import { signsAsLatex, tokenAsLatex } from './tokens';
+import { signsAsLatex, spaceAsLatex, tokenAsLatex } from './tokens';
 
 // mathml-to-latex is right about structure, but changes some signs, drops accents and adds
 // brackets. So those parts are written here, and pass through it as private-use characters.
@@ -26,6 +26,10 @@ const UNDER_ACCENTS = [
   ['⏟', 'underbrace', 'underbrace'],
 ] as const;
 
+const TOKENS = 'mi, mo, mn, mtext, ms';
+/** KaTeX puts these inside a token, as in `\overset{def}{=}`. */
+const STACKS = 'mover, munder, munderover, msub, msup, msubsup, mfrac, msqrt';
+
 const OPENER = /^[([{|‖∣∥⟨⌊⌈]$/;
 const CLOSER = /^[)\]}|‖∣∥⟩⌋⌉]?$/;
 
@@ -50,7 +54,10 @@ function convert(math: Element): string {
   }
 
   function visit(element: Element): void {
-    if (element.matches('mi, mo, mn, mtext, ms')) return settle(element, tokenAsLatex(element));
+    if (element.matches('mspace[width]')) return settle(element, spaceAsLatex(element));
+    if (element.matches(TOKENS) && !element.querySelector(STACKS)) {
+      return settle(element, tokenAsLatex(element));
+    }
 
     const [open = '', close] = [element.firstElementChild, element.lastElementChild].map(signOf);
     const opens = element.matches('mrow') && element.childElementCount > 1 && OPENER.test(open);
@@ -73,7 +80,9 @@ function convert(math: Element): string {
     const [base, ...others] = element.children;
     if (!base) return;
 
-    if (isFenced) {
+    if (element.matches(TOKENS)) {
+      settle(element, written(base, ...others));
+    } else if (isFenced) {
       const inside = written(...(closes ? others.slice(0, -1) : others));
       settle(
         element,

@@ -1,5 +1,6 @@
 import katex from 'katex';
 import { MathMLToLaTeX } from 'mathml-to-latex';
+import { latexText } from '../../math/latexText';
 
 const FONTS: Record<string, string | undefined> = {
   bold: 'mathbf',
@@ -25,12 +26,6 @@ const SIGNS: Record<string, string | undefined> = {
   '∥': '\\|',
   '∣': '|',
   µ: '\\mu ',
-};
-
-const TEXT_SIGNS: Record<string, string | undefined> = {
-  '\\': '\\textbackslash{}',
-  '^': '\\textasciicircum{}',
-  '~': '\\textasciitilde{}',
 };
 
 const FUNCTIONS =
@@ -68,7 +63,7 @@ export function tokenAsLatex(token: Element): string {
   const text = token.textContent.replace(INVISIBLE, '').replace(/\s+/g, ' ');
   if (token.matches('mtext, ms')) {
     if (!text.trim()) return text && '\\,';
-    return `\\text{${text.replace(/[#$%&_{}\\^~]/g, sign => TEXT_SIGNS[sign] ?? `\\${sign}`)}}`;
+    return latexText(text);
   }
   const name = text.trim();
   if (name.endsWith(STRUCK_OUT)) return `\\not ${signsAsLatex(name.slice(0, -1))}`;
@@ -77,4 +72,10 @@ export function tokenAsLatex(token: Element): string {
   const upright = /^[a-z]{2,}$/i.test(name) || (variant === 'normal' && /^[a-z]$/i.test(name));
   const font = FONTS[variant] ?? (upright && 'mathrm');
   return font ? `\\${font}{${signsAsLatex(name)}}` : signsAsLatex(name);
+}
+
+/** LaTeX ignores spaces, so without this `x = 1 \quad 2x` would read as "x = 12x". */
+export function spaceAsLatex(space: Element): string {
+  const ems = Number(/^([\d.]+)em$/.exec(space.getAttribute('width') ?? '')?.[1]);
+  return ems >= 1 ? '\\quad' : ems > 0 ? '\\;' : '';
 }

@@ -1,6 +1,5 @@
 import { all } from '../dom';
-import { latexOf } from '../math/latexOf';
-import { placeFormula } from '../math/placeFormula';
+import { placeMathMl } from '../math/placeFormula';
 import type { Notices } from '../notices';
 
 /** KaTeX draws each formula twice: as MathML, and as spans whose text is in no useful order. */
@@ -11,11 +10,6 @@ export function readKatex(body: HTMLElement, notices: Notices): void {
     const twin = drawing.previousElementSibling?.closest('.katex-mathml');
     const math = (twin ?? drawing).querySelector('math');
     twin?.remove();
-    placeFormula(
-      drawing,
-      math && latexOf(math),
-      math?.getAttribute('display') === 'block',
-      notices,
-    );
+    placeMathMl(drawing, math, notices);
   }
 }

@@ -1,7 +1,6 @@
 import { parseInert } from '../cleanHtml';
 import { all } from '../dom';
-import { latexOf } from '../math/latexOf';
-import { placeFormula } from '../math/placeFormula';
+import { placeMathMl } from '../math/placeFormula';
 import type { Notices } from '../notices';
 
 const DRAWINGS = '[data-mathml], mjx-container, mjx-math, .MathJax, .MathJax_CHTML, .MathJax_SVG';
@@ -13,11 +12,6 @@ export function readMathJax(body: HTMLElement, notices: Notices): void {
     if (!drawing.isConnected) continue;
     const { mathml } = drawing.dataset;
     const math = (mathml ? parseInert(mathml) : drawing).querySelector('math');
-    placeFormula(
-      drawing,
-      math && latexOf(math),
-      math?.getAttribute('display') === 'block',
-      notices,
-    );
+    placeMathMl(drawing, math, notices);
   }
 }

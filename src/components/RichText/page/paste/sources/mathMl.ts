@@ -1,12 +1,11 @@
 import { all } from '../dom';
-import { latexOf } from '../math/latexOf';
-import { placeFormula } from '../math/placeFormula';
+import { placeMathMl } from '../math/placeFormula';
 import type { Notices } from '../notices';
 
 /** MathML that the browser drew itself. */
 export function readMathMl(body: HTMLElement, notices: Notices): void {
   for (const math of all(body, 'math')) {
     if (!math.isConnected) continue;
-    placeFormula(math, latexOf(math), math.getAttribute('display') === 'block', notices);
+    placeMathMl(math, math, notices);
   }
 }

@@ -1,3 +1,4 @@
+import { lowered, raised } from '../../../../../models/text/raisedAndLowered';
 import { all, create, rename } from '../dom';
 
 const UNKNOWN_BLOCKS = 'details, summary, dt, legend, main, nav, center, menu';
@@ -39,6 +40,32 @@ function splitRuby(ruby: HTMLElement): void {
   ruby.replaceWith(...word.childNodes);
 }
 
+/** A list counts up by one, so it starts again wherever the page's numbers do not. */
+function keepNumbers(list: HTMLOListElement): void {
+  const items = [...list.children].filter(child => child instanceof HTMLLIElement);
+  let number = list.reversed && !list.hasAttribute('start') ? items.length : list.start;
+  let [part, expected] = [list, list.start];
+  for (const child of [...list.children]) {
+    if (child instanceof HTMLLIElement) {
+      if (child.hasAttribute('value')) number = child.value;
+      if (number !== expected && child !== items[0]) {
+        const next = list.cloneNode() as HTMLOListElement;
+        part.after(next);
+        part = next;
+      }
+      if (number !== expected) part.start = number;
+      expected = number + 1;
+      number += list.reversed ? -1 : 1;
+    }
+    if (part !== list) part.append(child);
+  }
+}
+
+/** Text is raised or lowered only once, so a power of a power would read as a product. */
+function spellInnerShift(inner: HTMLElement): void {
+  inner.replaceWith((inner.matches('sup') ? raised : lowered)(inner.textContent));
+}
+
 /** What a page says by its layout and its controls. */
 export function readWebPage(body: HTMLElement, plainText: string): void {
   for (const bracket of all(body, 'rp')) bracket.remove();
@@ -46,6 +73,10 @@ export function readWebPage(body: HTMLElement, plainText: string): void {
   for (const box of all(body, 'input[type="checkbox"]')) {
     box.replaceWith(box.hasAttribute('checked') ? '☑' : '☐');
   }
+  body.querySelectorAll<HTMLOListElement>('ol[reversed], ol:has(> [value])').forEach(keepNumbers);
+  all(body, ':is(sup, sub) :is(sup, sub):not(:has([data-latex]))')
+    .reverse()
+    .forEach(spellInnerShift);
   keepWordsApart(body, plainText);
   all(body, 'ruby:not(:has(rb + rb))').forEach(splitRuby);
 }

@@ -21,13 +21,22 @@ function takeMarker(paragraph: HTMLElement): string {
   return drawn?.textContent.trim() ?? '';
 }
 
+function romanValue(numeral: string): number {
+  const values = [...numeral.toLowerCase()].map(sign => ({ i: 1, v: 5 })[sign] ?? 10);
+  return values.reduce(
+    (sum, value, at) => sum + (value < (values[at + 1] ?? 0) ? -value : value),
+    0,
+  );
+}
+
 function listFor(paragraph: HTMLElement, number: string | undefined): HTMLElement {
   const list = create(paragraph, number ? 'ol' : 'ul');
   if (!number) return list;
   if (/\d/.test(number)) {
     list.setAttribute('start', number);
-  } else if (/^(i|[ivx]{2,})$/i.test(number)) {
+  } else if (/^[ivx]+$/i.test(number)) {
     list.setAttribute('type', number < 'a' ? 'I' : 'i');
+    list.setAttribute('start', String(romanValue(number)));
   } else {
     list.setAttribute('type', number < 'a' ? 'A' : 'a');
     list.setAttribute('start', String(parseInt(number.charAt(0), 36) - 9));
