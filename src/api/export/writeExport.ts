@@ -1,4 +1,4 @@
-import { UNCATEGORIZED } from '../../models/category';
+import { notionsIn, UNCATEGORIZED } from '../../models/category';
 import { createNamer } from '../../models/markdown/fileNames';
 import { notionFile } from '../../models/markdown/notionFile';
 import type { Notion } from '../../models/records';
@@ -18,7 +18,7 @@ export async function writeExport(
   onProgress: OnProgress,
 ): Promise<number> {
   const categories = await listCategories(sql);
-  const total = categories.reduce((sum, { notionCount }) => sum + notionCount, 0);
+  const total = notionsIn(categories);
   if (total === 0) throw new UserError(strings.exporting.nothing);
 
   const nameFolder = createNamer();

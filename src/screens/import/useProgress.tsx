@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { Sheet } from '../../components/layout/Sheet';
+import { ProgressSheet } from '../../components/feedback/ProgressSheet';
 
 interface Progress {
-  /** A dialog while the job runs, since every other screen would have to wait for the journal. */
+  /** Shows while the job runs. */
   dialog: ReactNode;
   run<T>(job: (onProgress: (fraction: number) => void) => Promise<T>): Promise<T>;
 }
@@ -11,11 +10,7 @@ interface Progress {
 export function useProgress(label: string): Progress {
   const [fraction, setFraction] = useState<number>();
   return {
-    dialog: fraction !== undefined && (
-      <Sheet title={label}>
-        <ProgressBar label={label} fraction={fraction} />
-      </Sheet>
-    ),
+    dialog: fraction !== undefined && <ProgressSheet label={label} fraction={fraction} />,
     async run(job) {
       setFraction(0);
       const outcome = await job(setFraction);

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useExportNotionsMutation } from '../../api/endpoints/export';
 import { Row } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { Sheet } from '../../components/layout/Sheet';
+import { ProgressSheet } from '../../components/feedback/ProgressSheet';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 
@@ -40,12 +39,7 @@ export function ExportRow(): ReactNode {
         disabled={isLoading}
         onPress={run}
       />
-      {/* A dialog, since every other screen would have to wait for the journal. */}
-      {isLoading && (
-        <Sheet title={words.exporting}>
-          <ProgressBar label={words.exporting} fraction={fraction} />
-        </Sheet>
-      )}
+      {isLoading && <ProgressSheet label={words.exporting} fraction={fraction} />}
       <Notice message={outcome?.message} kind={outcome?.kind} />
     </View>
   );
