@@ -18,8 +18,12 @@ const OPTIONAL =
 
 const ASCII = /^[ -~\t\n]*$/;
 
-/** The smallest pieces that fold by themselves as they do within a text. */
-const CLUSTER = /[⁰¹²³⁴-⁾]+|[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
+/**
+ * Pieces that fold by themselves as they do within a text: a run of ASCII in which each character
+ * stays one, or else the smallest there is.
+ */
+const PIECE =
+  /([ !#-~]+)(?![\p{M}\u1160-\u11ff\uff9e\uff9f])|[⁰¹²³⁴-⁾]+|[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 
 function foldLetters(text: string): string {
   if (ASCII.test(text)) return text.toLowerCase().replace(/`/g, "'").replace(/"/g, "''");
@@ -46,28 +50,33 @@ export interface Range {
   end: number;
 }
 
-/** The folded text and, for each of its units, the part of `text` that it came from. */
-function foldWithSources(text: string): { folded: string; sources: Range[] } {
+/** The folded text, and for any of its units the part of `text` that it came from. */
+function foldWithSources(text: string): { folded: string; sourceOf(unit: number): Range } {
   let letters = '';
-  const sources: Range[] = [];
-  for (const { 0: cluster, index: start } of text.matchAll(CLUSTER)) {
-    letters += foldLetters(cluster);
-    const source = { start, end: start + cluster.length };
-    while (sources.length < letters.length) sources.push(source);
+  const pieces = [...text.matchAll(PIECE)].map(({ 0: piece, 1: plain, index: start }) => {
+    const foldedAt = letters.length;
+    letters += foldLetters(piece);
+    return { start, end: start + piece.length, foldedAt, isPlain: plain !== undefined };
+  });
+  const dropped = [...letters.matchAll(OPTIONAL)].map(({ index }) => index);
+
+  function sourceOf(unit: number): Range {
+    const letter = dropped.reduce((at, gap) => (gap <= at ? at + 1 : at), unit);
+    const { start, end, foldedAt, isPlain } = pieces.findLast(each => each.foldedAt <= letter)!;
+    const own = start + letter - foldedAt;
+    return isPlain ? { start: own, end: own + 1 } : { start, end };
   }
-  const dropped = new Set([...letters.matchAll(OPTIONAL)].map(({ index }) => index));
-  return { folded: closeUp(letters), sources: sources.filter((_, at) => !dropped.has(at)) };
+  return { folded: closeUp(letters), sourceOf };
 }
 
 /** The parts of a short text that match any of the terms: in order, apart, and of whole letters. */
 export function matchRanges(text: string, terms: string[]): Range[] {
   if (!holdsAny(text, terms)) return [];
-  const { folded, sources } = foldWithSources(text);
+  const { folded, sourceOf } = foldWithSources(text);
   const matches: Range[] = [];
   for (const term of terms) {
     for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
-      const [first, last] = [sources[at], sources[at + term.length - 1]];
-      if (first && last) matches.push({ start: first.start, end: last.end });
+      matches.push({ start: sourceOf(at).start, end: sourceOf(at + term.length - 1).end });
     }
   }
 
