@@ -5,7 +5,6 @@ import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const fromRoot = path => resolve(import.meta.dirname, path);
-const GUARDED_WASM = fromRoot('src/api/database/guardedWasm.web.ts');
 
 /** Without this transform, animations freeze silently. */
 const worklets = {
@@ -24,25 +23,6 @@ const worklets = {
       }).then(result => ({ code: result.code, map: null })),
   },
 };
-
-/** Fails the build if op-sqlite's worker ever stops going through the guard. */
-function guardedSqlite() {
-  let used = false;
-  return {
-    name: 'guarded-sqlite',
-    enforce: 'pre',
-    resolveId(source, importer) {
-      if (source !== '@sqlite.org/sqlite-wasm' || !importer.includes('opsqlite-web.worker')) return;
-      used = true;
-      return GUARDED_WASM;
-    },
-    buildEnd() {
-      if (!used && [...this.getModuleIds()].some(id => id.includes('op-sqlite'))) {
-        this.error('op-sqlite would open the journal unguarded');
-      }
-    },
-  };
-}
 
 /** What the first screen needs, in the order in which the chunks claim their modules. */
 const STARTING_CHUNKS = {
@@ -117,13 +97,9 @@ export default defineConfig({
         find: /^(react-native|expo)-linear-gradient$/,
         replacement: fromRoot('src/screens/statistics/noGradient.ts'),
       },
-      {
-        find: /^@sqlite\.org\/sqlite-wasm\/sqlite3\.wasm$/,
-        replacement: `${fromRoot('node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm')}?url`,
-      },
     ],
   },
-  worker: { format: 'es', plugins: () => [guardedSqlite()] },
+  worker: { format: 'es' },
   build: {
     outDir: fromRoot('dist'),
     emptyOutDir: true,

@@ -24,14 +24,14 @@ test('when SQLite fails to start once, Retry shows everything', async ({ app, co
 test('an open that fails inside the storage layer erases nothing', async ({ app, context }) => {
   await app.seed(journal);
   // The one failure for which sqlite-wasm would, by default, delete its folder.
-  await context.route('**/opsqlite-web.worker-*', async route => {
+  await context.route('**/sqliteWorker*', async route => {
     const breakReads = `FileSystemSyncAccessHandle.prototype.read = () => { throw new Error('Bad sector') };`;
     const response = await route.fetch();
     await route.fulfill({ response, body: breakReads + (await response.text()) });
   });
   await app.open('/notions');
   await expect(app.alert).toContainText('Bad sector');
-  await context.unroute('**/opsqlite-web.worker-*');
+  await context.unroute('**/sqliteWorker*');
   await expectRetryToWork(app);
 });
 

@@ -21,7 +21,7 @@ function classify(error: unknown): Failure {
   const [, kind, message] = KNOWN_CAUSES.find(([pattern]) => pattern.test(text)) ?? [];
   return {
     kind: kind ?? 'unexpected',
-    message: message ?? strings.failure.other(text.replace(/^.*Original error: /s, '')),
+    message: message ?? strings.failure.other(text),
   };
 }
 

@@ -47,7 +47,7 @@ export const reading = <Arg, T>(query: (sql: Sql, arg: Arg) => Promise<T>): Quer
   using(({ journal }, arg) => journal.read(sql => query(sql, arg)));
 
 export const writing = <Arg, T>(
-  action: (tx: Transaction, arg: Arg) => Promise<T>,
+  action: (tx: Transaction, arg: Arg) => T | Promise<T>,
 ): QueryFn<Arg, T> => using(({ journal }, arg) => journal.write(tx => action(tx, arg)));
 
 export const createStore = (services: Services): Store =>

@@ -18,8 +18,8 @@ export function useQuizStart(open: (quizId: string) => void): QuizStart {
   async function start(setup: QuizSetup): Promise<void> {
     if (isStarting) return;
     setStarting(true);
-    const { data: id } = await startQuiz(setup);
-    if (id) open(id);
+    const { data: quiz } = await startQuiz(setup);
+    if (quiz) open(quiz.id);
     setStarting(false);
   }
   return { start, isStarting, problem: error?.message };

@@ -16,7 +16,7 @@ const DELETED_PER_STEP = 250;
 
 /** Saves the editor's content, merged with whatever has happened since its base. Gives the id. */
 export async function saveNotion(tx: Transaction, { base, content }: NotionEdit): Promise<string> {
-  await discardDrafts(tx, [base?.id]);
+  discardDrafts(tx, [base?.id]);
   if (!base) {
     const notion = newNotion(content, tx);
     await applyOwn(tx, 'notions', [notion]);
@@ -57,7 +57,7 @@ export const stopCard = (
   editLiveNotions(tx, [notionId], notion => withCardStopped(notion, part, isStopped, tx));
 
 export async function deleteNotions(tx: Transaction, ids: string[]): Promise<void> {
-  await discardDrafts(tx, ids);
+  discardDrafts(tx, ids);
   for (let done = 0; done < ids.length; done += DELETED_PER_STEP) {
     await editLiveNotions(tx, ids.slice(done, done + DELETED_PER_STEP), notion =>
       tombstoneOf('notions', notion, tx),

@@ -56,7 +56,7 @@ async function begin(
   await abandonQuiz(tx);
   const quiz = newQuiz(origin, deck, tx);
   await applyOwn(tx, 'quizSessions', [quiz]);
-  await lastQuizId.set(tx, quiz.id);
+  lastQuizId.set(tx, quiz.id);
   return quiz.id;
 }
 

@@ -3,7 +3,7 @@ import { KINDS } from '../../models/records';
 import type { Sql } from '../database/sql';
 import type { Append } from '../files/types';
 import type { OnProgress } from '../progress';
-import { liveRecords } from '../queries/liveRecords';
+import { forLiveRecords } from '../queries/liveRecords';
 
 /** Writes the backup in pages, so that a large journal is never in memory. Gives its notions. */
 export async function writeBackup(
@@ -23,15 +23,13 @@ export async function writeBackup(
   for (const kind of new Set([...KINDS, ...stored.map(each => each.kind)])) {
     await append(`,\n"${kind}":[`);
     let separator = '\n';
-    let page = await liveRecords(sql, kind, 0);
-    for (; page; page = await liveRecords(sql, kind, page.last)) {
-      if (page.count === 0) continue;
+    await forLiveRecords(sql, kind, async page => {
       await append(separator + page.json);
       separator = ',\n';
       written += page.count;
       if (kind === 'notions') notions += page.count;
       onProgress(written / total);
-    }
+    });
     await append(']');
   }
   await append('}\n');

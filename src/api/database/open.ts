@@ -1,7 +1,8 @@
-import { openAsync } from '@op-engineering/op-sqlite';
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
 import type { OnProgress } from '../progress';
+import { connect } from './connection';
+import type { Execute } from './inOrder';
 import { inTransaction, sqlOver, type Sql } from './sql';
 
 /** The number of steps in `migrations`. */
@@ -32,21 +33,20 @@ async function knownVersion(sql: Sql): Promise<number> {
 }
 
 /** Opens a journal's file. An older one is upgraded in one transaction, which reports progress. */
-export async function openDatabase(name: string, onUpgrade: OnProgress): Promise<Sql> {
-  const db = await openAsync({ name });
-  const sql = sqlOver(db);
+export async function openDatabase(name: string, onUpgrade: OnProgress): Promise<Execute> {
+  const { execute, close } = await connect(name);
   try {
-    const version = await knownVersion(sql);
-    await Promise.all(SETTINGS.map(setting => sql.run(setting)));
+    const version = await knownVersion(sqlOver(execute));
+    await Promise.all(SETTINGS.map(setting => execute(setting)));
     if (version < DATABASE_VERSION) {
       // With the rules that it needs, it would slow every start.
       const { migrate } = await import('./migrations');
       const onProgress = version > 0 ? onUpgrade : () => undefined;
-      await inTransaction(sql, () => migrate(sql, version, onProgress));
+      await inTransaction(execute, sql => migrate(sql, version, onProgress));
     }
-    return sql;
+    return execute;
   } catch (error) {
-    await db.closeAsync();
+    await close();
     throw error;
   }
 }

@@ -1,22 +1,27 @@
-import type { DB } from '@op-engineering/op-sqlite';
+import { started } from '../started';
+import type { Execute, Param } from './inOrder';
 
-export type Param = string | number | null;
+export type { Param };
 
 /** One statement a call: the phones' driver would bind the same parameters to any that follow. */
 export interface Sql {
-  run(statement: string, params?: Param[]): Promise<void>;
   all<Row>(statement: string, params?: Param[]): Promise<Row[]>;
   get<Row>(statement: string, params?: Param[]): Promise<Row | undefined>;
   /** Parses the one JSON value that a statement selects; far quicker than as many rows. */
   json<Value>(statement: string, params?: Param[]): Promise<Value>;
 }
 
-export function sqlOver(db: DB): Sql {
-  const all = async <Row>(statement: string, params?: Param[]): Promise<Row[]> =>
-    (await db.execute(statement, params)).rows as Row[];
+/** Within a transaction. */
+export interface WritingSql extends Sql {
+  /** Nothing waits for a write. If it fails, so do the reads after it, and the commit. */
+  run(statement: string, params?: Param[]): void;
+}
+
+export function sqlOver(execute: Execute): Sql {
+  const all = <Row>(statement: string, params?: Param[]): Promise<Row[]> =>
+    execute(statement, params) as Promise<Row[]>;
   return {
     all,
-    run: async (statement, params) => void (await all(statement, params)),
     get: async <Row>(statement: string, params?: Param[]) => (await all<Row>(statement, params))[0],
     json: async (statement, params) => {
       const [row = {}] = await all<object>(statement, params);
@@ -29,15 +34,15 @@ export function sqlOver(db: DB): Sql {
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 /** Inserts many rows with one statement. `onConflict` is SQLite's upsert clause. */
-export async function insertAll<Row extends object>(
-  sql: Sql,
+export function insertAll<Row extends object>(
+  sql: WritingSql,
   table: string,
   rows: Row[],
   onConflict = '',
-): Promise<void> {
+): void {
   if (rows[0] === undefined) return;
   const columns = Object.keys(rows[0]) as (keyof Row & string)[];
-  await sql.run(
+  sql.run(
     `INSERT INTO ${table} (${columns.join(', ')})
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}
      FROM jsonb_each(?) WHERE true ${onConflict}`,
@@ -46,23 +51,38 @@ export async function insertAll<Row extends object>(
 }
 
 /** Runs a statement whose one parameter is a list, unless that is empty. */
-export async function runOver(sql: Sql, statement: string, list: unknown[]): Promise<void> {
-  if (list.length > 0) await sql.run(statement, [JSON.stringify(list)]);
+export function runOver(sql: WritingSql, statement: string, list: unknown[]): void {
+  if (list.length > 0) sql.run(statement, [JSON.stringify(list)]);
 }
 
 /** Selects as one JSON array the JSON text that `text` gives for each row, without parsing it. */
 export const arrayOf = (text: string): string =>
   `'[' || coalesce(group_concat(${text}), '') || ']'`;
 
-export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
-  await sql.run('BEGIN IMMEDIATE');
+let transactions = 0;
+
+export async function inTransaction<T>(
+  execute: Execute,
+  work: (sql: WritingSql) => Promise<T>,
+): Promise<T> {
+  const transaction = ++transactions;
+  let isOver = false;
+  const sql: WritingSql = {
+    ...sqlOver(async (statement, params) => {
+      // When one part of the work fails, another may still be under way.
+      if (isOver) throw new Error('The transaction is over');
+      return execute(statement, params, transaction);
+    }),
+    run: (statement, params) => void started(sql.all(statement, params)),
+  };
+  sql.run('BEGIN IMMEDIATE');
   try {
-    const result = await work();
-    await sql.run('COMMIT');
+    const result = await work(sql).finally(() => (isOver = true));
+    await execute('COMMIT', [], transaction);
     return result;
   } catch (error) {
     // After a storage error SQLite has rolled back already, and refuses to do it again.
-    await sql.run('ROLLBACK').catch(() => undefined);
+    await execute('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }

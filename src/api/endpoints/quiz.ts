@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { NotionSummary } from '../../models/notion';
 import type { CardCounts, ChosenSetup, Quiz, QuizSetup } from '../../models/quiz';
 import type { Day } from '../../shared/days';
@@ -40,6 +41,18 @@ const quizApi = journalApi.injectEndpoints({
   }),
 });
 
+interface Lifecycle {
+  dispatch(action: UnknownAction): unknown;
+  queryFulfilled: Promise<{ data: OpenQuiz | null }>;
+}
+
+/** The card to ask comes with the commit, ahead of the read that follows it. */
+async function showAtOnce(_: unknown, { dispatch, queryFulfilled }: Lifecycle): Promise<void> {
+  const value = (await queryFulfilled.catch(() => undefined))?.data;
+  if (!value) return;
+  dispatch(quizApi.util.upsertQueryEntries([{ endpointName: 'quiz', arg: value.id, value }]));
+}
+
 export const {
   useQuizChoicesQuery,
   useDueCountsQuery,
@@ -75,24 +88,15 @@ export const {
       providesTags: ['notions', 'quizAnswers', 'synced'],
     }),
     rememberSetup: build.mutation<void, ChosenSetup>({ queryFn: writing(lastSetup.set) }),
-    startQuiz: build.mutation<string, QuizSetup>({
-      queryFn: writing(startQuiz),
-      // The first card is read while its screen is built.
-      async onQueryStarted(_, { dispatch, queryFulfilled }) {
-        const started = await queryFulfilled.catch(() => undefined);
-        if (started) dispatch(quizApi.util.prefetch('quiz', started.data));
-      },
+    startQuiz: build.mutation<OpenQuiz | null, QuizSetup>({
+      queryFn: writing(async (tx, setup) => getOpenQuiz(tx.sql, await startQuiz(tx, setup))),
+      onQueryStarted: showAtOnce,
     }),
     retryForgotten: build.mutation<string, string>({ queryFn: writing(retryForgotten) }),
     continueQuiz: build.mutation<string, string>({ queryFn: writing(continueQuiz) }),
     answerCard: build.mutation<OpenQuiz | null, Parameters<typeof answerCard>[1]>({
       queryFn: writing(answerCard),
-      // The next card comes with the commit, ahead of the read that follows it.
-      async onQueryStarted({ sessionId }, { dispatch, queryFulfilled }) {
-        const answered = await queryFulfilled.catch(() => undefined);
-        if (answered)
-          dispatch(quizApi.util.updateQueryData('quiz', sessionId, () => answered.data));
-      },
+      onQueryStarted: showAtOnce,
     }),
     stopCardInQuiz: build.mutation<void, Parameters<typeof stopCardInQuiz>[1]>({
       queryFn: writing(stopCardInQuiz),

@@ -8,7 +8,7 @@ import type { Sql } from '../database/sql';
 import type { Append } from '../files/types';
 import type { OnProgress } from '../progress';
 import { listCategories } from '../queries/categories';
-import { liveRecords } from '../queries/liveRecords';
+import { forLiveRecords } from '../queries/liveRecords';
 import { createZip } from './zip';
 
 /** Writes a zip with a folder for each category, a page of notions at a time. Gives their count. */
@@ -30,8 +30,7 @@ export async function writeExport(
   );
   const zip = createZip(append);
   let written = 0;
-  let page = await liveRecords(sql, 'notions', 0);
-  for (; page; page = await liveRecords(sql, 'notions', page.last)) {
+  await forLiveRecords(sql, 'notions', async page => {
     for (const notion of JSON.parse(`[${page.json}]`) as Notion[]) {
       const folder = folders.get(notion.categoryId ?? UNCATEGORIZED);
       if (!folder) throw new Error(`Notion ${notion.id} is in no live category`);
@@ -40,7 +39,7 @@ export async function writeExport(
     }
     written += page.count;
     onProgress(written / total);
-  }
+  });
   await zip.end();
   return written;
 }

@@ -5,6 +5,7 @@ import { decode } from '../../models/records/codec';
 import { UserError } from '../../shared/errors';
 import { insertAll, type Sql } from '../database/sql';
 import type { OnProgress } from '../progress';
+import { started } from '../started';
 import { derive, type Change } from './derived';
 import { trackSync, type Incoming, type Outcome } from './outbox';
 import { storedRecords, type Stored } from './records';
@@ -65,20 +66,18 @@ export async function apply<Item extends { id: string }>(
   const changes = outcomes
     .filter(({ isChanged }) => isChanged)
     .map(({ key, stored, record }) => ({ key, before: stored?.record, after: record }));
-  await insertAll(
+  const isDerived = changes.length > 0 && isKind(kind);
+  // Begun first, so that it has what it reads and can compute while SQLite stores the records.
+  const deriving = isDerived ? started(derive(writer, kind, changes, onProgress)) : [];
+  insertAll(
     sql,
     'records',
     changes.map(({ key, after }) => ({ key, kind, id: after.id, json: after })),
     'ON CONFLICT (key) DO UPDATE SET json = excluded.json',
   );
-  await trackSync(writer, kind, outcomes);
-
-  let refiled: string[] = [];
-  if (changes.length > 0 && isKind(kind)) {
-    writer.changed.add(kind);
-    refiled = await derive(writer, kind, changes, onProgress);
-  }
-  return { changes, refiled, copies: await keepCopies(writer, copies) };
+  trackSync(writer, kind, outcomes);
+  if (isDerived) writer.changed.add(kind);
+  return { changes, refiled: await deriving, copies: await keepCopies(writer, copies) };
 }
 
 /** The record as the codec lets it in. It throws the reason if the codec does not. */

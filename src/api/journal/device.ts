@@ -4,14 +4,14 @@ import type { Topic, Writer } from './transaction';
 /** Something that this device remembers for itself. It is neither synced nor backed up. */
 export interface DeviceValue<T> {
   get(sql: Sql): Promise<T | null>;
-  set(writer: Writer, value: T | null): Promise<void>;
+  set(writer: Writer, value: T | null): void;
 }
 
 /** The name is stored, so it never changes. A change is reported under `topic`, if there is one. */
 export const deviceValue = <T>(name: string, topic: Topic | null = 'device'): DeviceValue<T> => ({
   get: sql => sql.json(`SELECT coalesce((SELECT json FROM device WHERE name = ?), 'null')`, [name]),
-  async set({ sql, changed }, value) {
-    await sql.run('REPLACE INTO device VALUES (?, ?)', [name, JSON.stringify(value)]);
+  set({ sql, changed }, value) {
+    sql.run('REPLACE INTO device VALUES (?, ?)', [name, JSON.stringify(value)]);
     if (topic) changed.add(topic);
   },
 });

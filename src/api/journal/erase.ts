@@ -10,9 +10,9 @@ const TABLES = [
 ];
 
 /** Leaves the journal as a new install has it. `secure_delete` overwrites what is removed. */
-async function emptyJournal({ sql, changed }: Transaction): Promise<void> {
-  for (const table of TABLES) await sql.run(`DELETE FROM ${table}`);
-  await clearSearchIndex(sql);
+function emptyJournal({ sql, changed }: Transaction): void {
+  for (const table of TABLES) sql.run(`DELETE FROM ${table}`);
+  clearSearchIndex(sql);
   changed.add('erased');
 }
 
@@ -20,5 +20,5 @@ export async function eraseJournal(journal: Journal): Promise<void> {
   await files.discardCopies();
   await journal.write(emptyJournal);
   // This only gives the space back, so the deletion stands whether or not it succeeds.
-  await journal.read(sql => sql.run('VACUUM')).catch(() => undefined);
+  await journal.read(sql => sql.all('VACUUM')).catch(() => undefined);
 }

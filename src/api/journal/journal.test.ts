@@ -16,3 +16,19 @@ test('a write does not wait for a job that came after it', async () => {
   void journal.read(() => new Promise(() => {}));
   expect(await writing).toBe('written');
 });
+
+test('a read waits for no other read, but for the write that came before it', async () => {
+  const { journal } = newDevice();
+  const order = [];
+  let endLongRead;
+  const gate = new Promise(resolve => (endLongRead = resolve));
+  const long = journal.read(() => gate.then(() => order.push('long read')));
+  await journal.read(async () => order.push('short read'));
+  const rest = [
+    journal.write(() => order.push('write')),
+    journal.read(async () => order.push('last')),
+  ];
+  endLongRead();
+  await Promise.all([long, ...rest]);
+  expect(order).toEqual(['short read', 'long read', 'write', 'last']);
+});

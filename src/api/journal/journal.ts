@@ -1,26 +1,28 @@
 import { v4 as uuid } from 'uuid';
 import { localDay } from '../../shared/localDay';
+import type { Execute } from '../database/inOrder';
 import { openDatabase } from '../database/open';
-import { inTransaction, type Sql } from '../database/sql';
+import { inTransaction, sqlOver, type Sql } from '../database/sql';
 import { checkStorage, resetDriver } from '../database/storage';
 import type { OnProgress } from '../progress';
 import type { Topic, Transaction } from './transaction';
+import { createTurns, type JobCount } from './turns';
 
 export interface Journal {
   /** Opens it once. A failure stands until `reset`, so that every screen reports it. */
   open(onUpgrade?: OnProgress): Promise<void>;
   reset(): void;
-  /** Jobs take turns on one connection, so none sees another's uncommitted writes. */
+  /** Reads run side by side, and never beside a write, so none sees what is not committed. */
   read<T>(job: (sql: Sql) => Promise<T>): Promise<T>;
   /** Resolves only once the job's changes are committed, all or none. */
-  write<T>(job: (tx: Transaction) => Promise<T>): Promise<T>;
+  write<T>(job: (tx: Transaction) => T | Promise<T>): Promise<T>;
   /**
    * Hears what each commit changed. Gives the function that stops that. If no other job waits, a
    * read that a listener starts at once ends before the write resolves, and so before any drawing.
    */
   onChange(listener: (changed: ReadonlySet<Topic>) => void): () => void;
-  /** How many jobs it has been given, by which work in the background can tell that it is busy. */
-  jobCount(): number;
+  /** By this, work in the background can tell that the journal is wanted. */
+  jobs(): JobCount;
 }
 
 export interface JournalOptions {
@@ -34,24 +36,18 @@ export function createJournal({
 }: JournalOptions = {}): Journal {
   const listeners = new Set<(changed: ReadonlySet<Topic>) => void>();
   let reportUpgrade: OnProgress | undefined;
-  let opening: Promise<Sql> | undefined;
-  let lastJob: Promise<unknown> = Promise.resolve();
-  let jobs = 0;
+  let opening: Promise<Execute> | undefined;
+  const turns = createTurns();
 
-  const connect = (): Promise<Sql> =>
+  const connect = (): Promise<Execute> =>
     (opening ??= openDatabase(file, fraction => reportUpgrade?.(fraction)));
 
-  function read<T>(job: (sql: Sql) => Promise<T>): Promise<T> {
-    jobs++;
-    const result = lastJob.then(connect).then(job);
-    lastJob = result.catch(() => undefined);
-    return result;
-  }
+  const read: Journal['read'] = job => turns.shared(async () => job(sqlOver(await connect())));
 
-  async function write<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
+  const write: Journal['write'] = async job => {
     const changed = new Set<Topic>();
-    const committing = read(sql =>
-      inTransaction(sql, async () => {
+    const result = await turns.alone(async () =>
+      inTransaction(await connect(), async sql => {
         const now = clock();
         const moment = { now: now.toISOString(), today: localDay(now), newId: () => uuid() };
         const outcome = await job({ sql, changed, ...moment });
@@ -59,13 +55,11 @@ export function createJournal({
         return outcome;
       }),
     );
-    const jobsSoFar = jobs;
-    const result = await committing;
-    const isIdle = jobs === jobsSoFar;
+    const isIdle = turns.count().open === 0;
     if (changed.size > 0) for (const listener of [...listeners]) listener(changed);
-    if (isIdle) await lastJob;
+    if (isIdle) await turns.allOver();
     return result;
-  }
+  };
 
   return {
     read,
@@ -82,6 +76,6 @@ export function createJournal({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    jobCount: () => jobs,
+    jobs: turns.count,
   };
 }

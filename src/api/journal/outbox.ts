@@ -26,24 +26,20 @@ export interface Outcome {
 }
 
 /** A record waits in the outbox for as long as it differs from the server's. */
-export async function trackSync(
-  { sql, changed }: Writer,
-  kind: string,
-  all: Outcome[],
-): Promise<void> {
+export function trackSync({ sql, changed }: Writer, kind: string, all: Outcome[]): void {
   const own = all.filter(({ incoming, isChanged }) => !incoming.revision && isChanged);
   const pulled = all.filter(({ incoming }) => incoming.revision);
   const differs = ({ record, incoming }: Outcome): boolean =>
     incoming.isOnServer === false || !dequal(record, incoming.record);
   const outgrown = pulled.filter(differs);
 
-  await insertAll(
+  insertAll(
     sql,
     'outbox',
     own.map(({ key, stored }) => ({ key, base: stored ? asBase(kind, stored.record) : null })),
     'ON CONFLICT DO UPDATE SET edits = edits + 1',
   );
-  await insertAll(
+  insertAll(
     sql,
     'outbox',
     outgrown.map(({ key, incoming }) => ({
@@ -52,19 +48,19 @@ export async function trackSync(
     })),
     'ON CONFLICT DO UPDATE SET base = excluded.base',
   );
-  await runOver(
+  runOver(
     sql,
     `DELETE FROM outbox WHERE key ${IN_LIST}`,
     pulled.filter(each => each.stored?.isWaiting && !differs(each)).map(({ key }) => key),
   );
-  await insertAll(
+  insertAll(
     sql,
     'revisions',
     pulled.map(({ key, incoming }) => ({ key, revision: incoming.revision })),
     'ON CONFLICT DO UPDATE SET revision = excluded.revision',
   );
   // A record that was set aside has another chance once it changes.
-  await runOver(
+  runOver(
     sql,
     `DELETE FROM setAside WHERE kind || ' ' || id ${IN_LIST}`,
     [...own, ...pulled].filter(({ stored }) => stored).map(({ record }) => `${kind} ${record.id}`),

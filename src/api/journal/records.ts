@@ -1,5 +1,5 @@
 import type { AnyRecord, Kind, QuizAnswer, RecordOf } from '../../models/records';
-import { arrayOf, IN_LIST, type Sql } from '../database/sql';
+import { arrayOf, IN_LIST, type Param, type Sql } from '../database/sql';
 
 // Reading the table of records. Only `apply` writes it.
 
@@ -71,9 +71,27 @@ export const answersWith = (
 export const STEP = { records: 4000, bytes: 1_000_000 };
 
 /**
- * Cuts a query down to one step. `rows` selects a rising `key` and a `size` in bytes, in key order;
- * the result selects the keys. It holds at least one, however large that is.
+ * The keys for one step: at least one if there are any, however large that is. `rows` selects a
+ * `key` and a `size` in bytes.
  */
-export const oneStepOf = (rows: string, { records, bytes } = STEP): string =>
-  `SELECT key FROM (SELECT key, sum(size) OVER (ORDER BY key) - size AS before
-                    FROM (${rows} LIMIT ${records})) WHERE before < ${bytes}`;
+export async function oneStepOf(
+  sql: Sql,
+  rows: string,
+  params: Param[],
+  { records, bytes } = STEP,
+): Promise<number[]> {
+  const [keys, sizes] = await sql.json<[number[], number[]]>(
+    `SELECT json_array(json_group_array(key), json_group_array(size)) FROM (${rows} LIMIT ${records})`,
+    params,
+  );
+  const last = sizes.findIndex(size => (bytes -= size) <= 0);
+  return last < 0 ? keys : keys.slice(0, last + 1);
+}
+
+/** One step of a kind's records, from those after the key `after`. */
+export const stepOfKind = (sql: Sql, kind: string, after: number): Promise<number[]> =>
+  oneStepOf(
+    sql,
+    'SELECT key, octet_length(json) AS size FROM records WHERE +kind = ? AND key > ? ORDER BY key',
+    [kind, after],
+  );

@@ -1,6 +1,6 @@
 import type { Moment } from '../../models/changes/moment';
 import { KINDS } from '../../models/records';
-import type { Sql } from '../database/sql';
+import type { WritingSql } from '../database/sql';
 
 /** What a commit can report as changed: each kind of record, and these. */
 export const TOPICS = [
@@ -24,7 +24,7 @@ export const TOPICS = [
 export type Topic = (typeof TOPICS)[number];
 
 export interface Writer {
-  sql: Sql;
+  sql: WritingSql;
   /** Whatever writes adds its topics. They are reported once the transaction commits. */
   changed: Set<Topic>;
 }

@@ -8,14 +8,15 @@ import {
 } from '../../models/cards/choice';
 import type { CardId } from '../../models/cards/parts';
 import { lastPlausibleDay } from '../../models/cards/replay';
-import { chosenCategories } from '../../models/category';
 import { MAX_DECK, type CardCounts, type QuizSetup } from '../../models/quiz';
 import type { Day } from '../../shared/days';
-import { IN_LIST, type Param, type Sql } from '../database/sql';
-import { listCategories } from './categories';
+import { type Param, type Sql } from '../database/sql';
 
 /** Cards that are due only because a wrong clock answered them. They are few. */
 const MISDATED = 'cards INDEXED BY cardsByLastAsked WHERE lastAskedOn > ? AND dueDate > ?';
+
+/** Matches the categories in a list, or all if it is empty. */
+const CHOSEN = `IN (SELECT categoryId FROM categoryCounts LEFT JOIN json_each(?) WHERE value IS NULL OR value = categoryId)`;
 
 /** Read beyond a quiz's size, so that the shuffle also varies which cards of a day it takes. */
 const SPARE_CARDS = 100;
@@ -60,17 +61,19 @@ interface Choice {
 }
 
 async function dueCards(sql: Sql, { categories, size, today }: Choice): Promise<Candidate[]> {
-  const due = await candidates(
-    sql,
-    `cards INDEXED BY cardsByDueDate WHERE dueDate <= ? AND +categoryId ${IN_LIST}
-     ORDER BY dueDate, timesReviewed = 0 LIMIT ?`,
-    [today, categories, size + SPARE_CARDS],
-  );
-  const misdated = await candidates(sql, `${MISDATED} AND categoryId ${IN_LIST} LIMIT ?`, [
-    lastPlausibleDay(today),
-    today,
-    categories,
-    size,
+  const [due, misdated] = await Promise.all([
+    candidates(
+      sql,
+      `cards INDEXED BY cardsByDueDate WHERE dueDate <= ? AND +categoryId ${CHOSEN}
+       ORDER BY dueDate, timesReviewed = 0 LIMIT ?`,
+      [today, categories, size + SPARE_CARDS],
+    ),
+    candidates(sql, `${MISDATED} AND categoryId ${CHOSEN} LIMIT ?`, [
+      lastPlausibleDay(today),
+      today,
+      categories,
+      size,
+    ]),
   ]);
   return [...due, ...misdated];
 }
@@ -81,7 +84,7 @@ async function dueThenWeakest(sql: Sql, choice: Choice): Promise<Candidate[]> {
   if (due.length >= size) return dueFirst(due, today, random);
   const others = await candidates(
     sql,
-    `cards INDEXED BY cardsByBox WHERE box IN (1, 2, 3, 4, 5) AND dueDate > ? AND +categoryId ${IN_LIST}
+    `cards INDEXED BY cardsByBox WHERE box IN (1, 2, 3, 4, 5) AND dueDate > ? AND +categoryId ${CHOSEN}
      ORDER BY box, dueDate, timesReviewed = 0 LIMIT ?`,
     [today, categories, size],
   );
@@ -90,18 +93,24 @@ async function dueThenWeakest(sql: Sql, choice: Choice): Promise<Candidate[]> {
 
 /** Draws from the counts by category and day, and then steps through one day's cards only. */
 async function randomCards(sql: Sql, { categories, size, random }: Choice): Promise<Candidate[]> {
-  const chosen = `FROM dueCounts WHERE categoryId ${IN_LIST} ORDER BY categoryId, dueDate`;
-  const counts = await sql.json<number[]>(
-    `SELECT json_group_array(count) FROM (SELECT count ${chosen})`,
+  const byCategory = await sql.json<[id: string, counts: number[]][]>(
+    `SELECT json_group_array(json_array(categoryId, json((
+       SELECT json_group_array(count) FROM (
+         SELECT count FROM dueCounts WHERE categoryId = chosen.categoryId ORDER BY dueDate)))))
+     FROM categoryCounts AS chosen WHERE categoryId ${CHOSEN}`,
     [categories],
   );
-  const cards = drawAtRandom(counts, size, random).map(({ group, place }) =>
+  const cards = drawAtRandom(
+    byCategory.map(([, counts]) => counts),
+    size,
+    random,
+  ).map(({ set, group, place }) =>
     candidates(
       sql,
-      `cards INDEXED BY cardsByDueDate
-       WHERE (categoryId, dueDate) = (SELECT categoryId, dueDate ${chosen} LIMIT 1 OFFSET ?)
+      `cards INDEXED BY cardsByDueDate WHERE (categoryId, dueDate) = (
+         SELECT categoryId, dueDate FROM dueCounts WHERE categoryId = ? ORDER BY dueDate LIMIT 1 OFFSET ?)
        LIMIT 1 OFFSET ?`,
-      [categories, group, place],
+      [byCategory[set]![0], group, place],
     ),
   );
   return (await Promise.all(cards)).flat();
@@ -112,7 +121,7 @@ async function fadingCards(sql: Sql, choice: Choice): Promise<Candidate[]> {
   const { categories, size, today, random } = choice;
   const longestFading = await candidates(
     sql,
-    `cards INDEXED BY cardsByFading WHERE categoryId ${IN_LIST} AND fadesOn <> '' AND fadesOn <= ?
+    `cards INDEXED BY cardsByFading WHERE categoryId ${CHOSEN} AND fadesOn <> '' AND fadesOn <= ?
      ORDER BY fadesOn LIMIT ?`,
     [categories, today, 2 * size],
   );
@@ -127,9 +136,8 @@ export async function buildDeck(
   today: Day,
   random: () => number,
 ): Promise<CardId[]> {
-  const chosen = chosenCategories(await listCategories(sql), setup.categoryIds);
   const size = setup.size === 'allDue' ? MAX_DECK : Math.min(setup.size, MAX_DECK);
-  const choice = { categories: JSON.stringify(chosen.map(({ id }) => id)), size, today, random };
+  const choice = { categories: JSON.stringify(setup.categoryIds), size, today, random };
   const cards =
     setup.size === 'allDue'
       ? dueFirst(await dueCards(sql, choice), today, random)

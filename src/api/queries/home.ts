@@ -21,14 +21,11 @@ export interface Home {
   newest: NotionSummary[];
 }
 
-async function newestOn(sql: Sql, day: Day): Promise<NotionSummary[]> {
-  const keys = await sql.json<number[]>(
-    `SELECT json_group_array(key)
-     FROM (SELECT key FROM notions WHERE localDate = ? ORDER BY key DESC LIMIT ${NOTIONS_SHOWN})`,
-    [day],
-  );
-  return notionSummaries(sql, keys);
-}
+const newestOn = (sql: Sql, day: Day): Promise<NotionSummary[]> =>
+  notionSummaries(sql, [
+    `SELECT key FROM notions WHERE localDate = ? ORDER BY key DESC LIMIT ${NOTIONS_SHOWN}`,
+    day,
+  ]);
 
 export async function getHome(sql: Sql, today: Day): Promise<Home> {
   const [answerCounts, due, unfinished, drafts, newest] = await Promise.all([

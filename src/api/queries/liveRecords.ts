@@ -1,14 +1,12 @@
 import { UNCATEGORIZED } from '../../models/category';
-import type { Sql } from '../database/sql';
+import { IN_LIST, type Sql } from '../database/sql';
 import { unitedCategories } from '../journal/derived/categories';
-import { oneStepOf } from '../journal/records';
+import { stepOfKind } from '../journal/records';
 
 export interface RecordPage {
   /** The records as JSON, with a comma and a line break between them. */
   json: string;
   count: number;
-  /** Where the next page starts. */
-  last: number;
 }
 
 const NOTION_IS_LIVE = `EXISTS (SELECT 1 FROM records AS notion CROSS JOIN notions ON recordKey = notion.key
@@ -28,24 +26,34 @@ const ANY_SHAPE = [`json ->> 'deletedAt' IS NULL`, 'json'];
 
 async function liveCategories(sql: Sql): Promise<RecordPage> {
   const own = (await unitedCategories(sql)).shown.filter(({ id }) => id !== UNCATEGORIZED);
-  return { json: own.map(each => JSON.stringify(each)).join(',\n'), count: own.length, last: 1 };
+  return { json: own.map(each => JSON.stringify(each)).join(',\n'), count: own.length };
 }
 
-/** The next page of a kind's live records, bounded in bytes, or null at the end. Start after 0. */
-export async function liveRecords(
+function liveAmong(sql: Sql, kind: string, keys: number[]): Promise<RecordPage | undefined> {
+  const [isLive, json] = (Object.hasOwn(SHAPES, kind) && SHAPES[kind]) || ANY_SHAPE;
+  return sql.get(
+    `SELECT group_concat(${json}, ',\n') AS json, count(*) AS count
+     FROM records WHERE key ${IN_LIST} AND ${isLive}`,
+    [JSON.stringify(keys)],
+  );
+}
+
+/** Hands over a kind's live records in pages, bounded in bytes. Each is read while the last is used. */
+export async function forLiveRecords(
   sql: Sql,
   kind: string,
-  after: number,
-): Promise<RecordPage | null> {
-  if (kind === 'categories') return after === 0 ? liveCategories(sql) : null;
-  const [isLive, json] = (Object.hasOwn(SHAPES, kind) && SHAPES[kind]) || ANY_SHAPE;
-  const keys = oneStepOf(
-    'SELECT key, octet_length(json) AS size FROM records WHERE +kind = ? AND key > ? ORDER BY key',
-  );
-  const page = await sql.get<RecordPage>(
-    `SELECT coalesce(group_concat(text, ',\n'), '') AS json, count(text) AS count, max(key) AS last
-     FROM (SELECT key, iif(${isLive}, ${json}, NULL) AS text FROM records WHERE key IN (${keys}) LIMIT -1)`,
-    [kind, after],
-  );
-  return page?.last ? page : null;
+  take: (page: RecordPage) => Promise<void>,
+): Promise<void> {
+  const hand = async (page?: RecordPage): Promise<unknown> => page?.count && take(page);
+  if (kind === 'categories') return void (await hand(await liveCategories(sql)));
+
+  let page: RecordPage | undefined;
+  for (let keys = await stepOfKind(sql, kind, 0); keys.length > 0;) {
+    [page, keys] = await Promise.all([
+      liveAmong(sql, kind, keys),
+      stepOfKind(sql, kind, Math.max(...keys)),
+      hand(page),
+    ]);
+  }
+  await hand(page);
 }

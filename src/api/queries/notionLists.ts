@@ -2,10 +2,10 @@ import { previewOf } from '../../models/body/preview';
 import type { NotionSummary } from '../../models/notion';
 import { fold, searchTerms } from '../../models/text/search';
 import type { Day } from '../../shared/days';
-import { IN_LIST, type Param, type Sql } from '../database/sql';
+import { type Param, type Sql } from '../database/sql';
 import type { Journal } from '../journal/journal';
 import { gramQuery } from '../search/grams';
-import { foldAllTexts } from '../search/indexer';
+import { onceSearchable } from '../search/indexer';
 import { atStage, FOLDED, INDEXED } from '../search/searchIndex';
 import { NOTION_COLUMNS, storedNotion, type NotionColumns, type StoredNotion } from './notions';
 
@@ -34,15 +34,21 @@ export interface CountStep {
   next?: number;
 }
 
-type Condition = [text: string, ...params: Param[]];
+/** A piece of SQL. */
+type Clause = [text: string, ...params: Param[]];
+
+const joined = (clauses: Clause[], separator: string): Clause => [
+  clauses.map(([text]) => text).join(separator),
+  ...clauses.flatMap(([, ...params]) => params),
+];
 
 /** Where a scan takes its notions from, the column that orders them, and its own conditions. */
-type Source = [from: string, order: string, conditions: Condition[]];
+type Source = [from: string, order: string, conditions: Clause[]];
 
 // CROSS JOIN keeps the index in the lead, so that a scan ends once it has enough.
 function sourcesFor(terms: string[]): Source[] {
   if (terms.length === 0) return [['notions', 'notions.key', []]];
-  const holdsTerms: Condition = [
+  const holdsTerms: Clause = [
     'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(folded, value) = 0)',
     JSON.stringify(terms),
   ];
@@ -61,43 +67,37 @@ function sourcesFor(terms: string[]): Source[] {
   ];
 }
 
-/** The keys of up to `limit` matching notions, newest first, starting below the key `before`. */
-async function matchingKeys(
-  sql: Sql,
+/** Selects the keys of up to `limit` matching notions, newest first, below the key `before`. */
+function matchingKeys(
   { day, categoryId, conflictsOnly, search = '' }: NotionFilter,
   before: number,
   limit: number,
-): Promise<number[]> {
-  const filters: Condition[] = [];
+): Clause {
+  const filters: Clause[] = [];
   if (day) filters.push(['localDate = ?', day]);
   if (categoryId) filters.push(['categoryId = ?', categoryId]);
   if (conflictsOnly) filters.push(['isCopy']);
 
-  const scans = sourcesFor(searchTerms(search)).map(([from, order, own]) => {
-    const conditions: Condition[] = [[`${order} < CAST(? AS INTEGER)`, before], ...filters, ...own];
-    return sql.json<number[]>(
-      `SELECT json_group_array(key) FROM (
-         SELECT notions.key FROM ${from} WHERE ${conditions.map(([text]) => text).join(' AND ')}
-         ORDER BY ${order} DESC LIMIT ${limit})`,
-      conditions.flatMap(([, ...params]) => params),
-    );
+  const scans = sourcesFor(searchTerms(search)).map(([from, order, own]): Clause => {
+    const below: Clause = [`${order} < CAST(? AS INTEGER)`, before];
+    const [where, ...params] = joined([below, ...filters, ...own], ' AND ');
+    const scan = `SELECT notions.key FROM ${from} WHERE ${where} ORDER BY ${order} DESC LIMIT ${limit}`;
+    return [`SELECT key FROM (${scan})`, ...params];
   });
-  return (await Promise.all(scans))
-    .flat()
-    .sort((a, b) => b - a)
-    .slice(0, limit);
+  const [all, ...params] = joined(scans, ' UNION ALL ');
+  return [`SELECT key FROM (${all}) ORDER BY key DESC LIMIT ${limit}`, ...params];
 }
 
-/** The rows for some keys of `notions`, newest first. */
+/** The rows for the keys of `notions` that a query selects, newest first. */
 export async function notionSummaries(
   sql: Sql,
-  keys: number[],
+  [keys, ...params]: Clause,
   terms: string[] = [],
 ): Promise<ListedNotion[]> {
   const rows = await sql.all<NotionColumns & { key: number }>(
     `SELECT notions.key, ${NOTION_COLUMNS} FROM notions CROSS JOIN records ON records.key = recordKey
-     WHERE notions.key ${IN_LIST} ORDER BY notions.key DESC`,
-    [JSON.stringify(keys)],
+     WHERE notions.key IN (${keys}) ORDER BY notions.key DESC`,
+    params,
   );
   return rows.map(({ key, ...row }) => {
     const notion = storedNotion(row);
@@ -107,18 +107,21 @@ export async function notionSummaries(
   });
 }
 
+const readFor = <T>(
+  journal: Journal,
+  { search }: NotionFilter,
+  job: (sql: Sql) => Promise<T>,
+): Promise<T> => (search ? onceSearchable(journal, job) : journal.read(job));
+
 /** One page of notions, newest first, starting below the key `before`. */
-export async function listNotions(
+export const listNotions = (
   journal: Journal,
   filter: NotionFilter,
   before: number,
-): Promise<ListedNotion[]> {
-  const terms = searchTerms(filter.search ?? '');
-  if (terms.length > 0) await foldAllTexts(journal);
-  return journal.read(async sql =>
-    notionSummaries(sql, await matchingKeys(sql, filter, before, PAGE_SIZE), terms),
+): Promise<ListedNotion[]> =>
+  readFor(journal, filter, sql =>
+    notionSummaries(sql, matchingKeys(filter, before, PAGE_SIZE), searchTerms(filter.search ?? '')),
   );
-}
 
 /** Counts some of the matching notions, starting below the key `before`. */
 export async function countNotions(
@@ -126,7 +129,9 @@ export async function countNotions(
   filter: NotionFilter,
   before: number,
 ): Promise<CountStep> {
-  if (filter.search) await foldAllTexts(journal);
-  const keys = await journal.read(sql => matchingKeys(sql, filter, before, COUNT_STEP));
-  return { count: keys.length, next: keys[COUNT_STEP - 1] };
+  const [keys, ...params] = matchingKeys(filter, before, COUNT_STEP);
+  const [count, last] = await readFor(journal, filter, sql =>
+    sql.json<[number, number]>(`SELECT json_array(count(*), min(key)) FROM (${keys})`, params),
+  );
+  return { count, next: count === COUNT_STEP ? last : undefined };
 }

@@ -34,10 +34,13 @@ async function lastStoppedOf(sql: Sql, passedOver: CardId[]): Promise<CardId | n
 }
 
 export async function getQuiz(sql: Sql, id: string): Promise<Quiz | null> {
-  const session = await getRecord(sql, 'quizSessions', id);
+  const [session, logged, lastId] = await Promise.all([
+    getRecord(sql, 'quizSessions', id),
+    answersWith(sql, 'sessionId', [id]),
+    lastQuizId.get(sql),
+  ]);
   if (!session) return null;
-  const log = logOf(await answersWith(sql, 'sessionId', [id]));
-  const answers = new Map(log.map(answer => [cardKey(answer), answer]));
+  const answers = new Map(logOf(logged).map(answer => [cardKey(answer), answer]));
   const deck = deckOf(session);
   const isAnswered = (card: CardId): boolean => answers.has(cardKey(card));
   const left = await askable(
@@ -51,9 +54,7 @@ export async function getQuiz(sql: Sql, id: string): Promise<Quiz | null> {
   const { categoryIds, retryOf, status } = session;
   const score = { knew, forgot: given.length - knew, notAsked: left.length };
   const quiz = { id, categoryIds, retryOf, status, ...score };
-  if ((await lastQuizId.get(sql)) !== id) {
-    return { ...quiz, next: null, lastAnswer: null, lastStopped: null };
-  }
+  if (lastId !== id) return { ...quiz, next: null, lastAnswer: null, lastStopped: null };
 
   const [next = null] = left;
   const passedOver = deck.slice(
@@ -92,9 +93,7 @@ export async function forgottenCards(sql: Sql, quizId: string): Promise<CardId[]
 
 export async function forgottenNotions(sql: Sql, quizId: string): Promise<ListedNotion[]> {
   const ids = (await forgottenCards(sql, quizId)).map(({ notionId }) => notionId);
-  const keys = await sql.json<number[]>(
-    `SELECT json_group_array(notions.key) FROM json_each(?) ${joinNotion('value')}`,
-    [JSON.stringify(ids)],
-  );
-  return (await notionSummaries(sql, keys)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const keys = `SELECT notions.key FROM json_each(?) ${joinNotion('value')}`;
+  const notions = await notionSummaries(sql, [keys, JSON.stringify(ids)]);
+  return notions.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }

@@ -1,3 +1,4 @@
+import type { Sql } from '../database/sql';
 import { toFailure } from '../failure';
 import type { Journal } from '../journal/journal';
 import type { Transaction } from '../journal/transaction';
@@ -13,11 +14,19 @@ import {
 /** How long the journal must have had no other job. */
 const QUIET_MS = 400;
 
-/** Makes a search right: every text is folded, though perhaps not yet indexed. */
-export async function foldAllTexts(journal: Journal): Promise<void> {
-  while (await journal.read(sql => hasTextsAt(sql, QUEUED))) {
-    await journal.write(({ sql }) => foldSomeTexts(sql));
-  }
+/** Runs a search when it is right: every text is folded, though perhaps not yet indexed. */
+export async function onceSearchable<T>(
+  journal: Journal,
+  search: (sql: Sql) => Promise<T>,
+): Promise<T> {
+  // Texts are seldom waiting, so the search does not wait to hear.
+  const [isBehind, found] = await journal.read(sql =>
+    Promise.all([hasTextsAt(sql, QUEUED), search(sql)]),
+  );
+  if (!isBehind) return found;
+  do await journal.write(({ sql }) => foldSomeTexts(sql));
+  while (await journal.read(sql => hasTextsAt(sql, QUEUED)));
+  return journal.read(search);
 }
 
 /** Does a little of the waiting work, and says whether there was any. */
@@ -35,18 +44,23 @@ export function startIndexer(journal: Journal): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
+  function hasBeenWanted(givenBefore: number): boolean {
+    const { given, open } = journal.jobs();
+    return given > givenBefore || open > 0;
+  }
+
   function stepAfter(pause: number): void {
     if (isStopped) return;
-    const jobs = journal.jobCount();
+    const { given } = journal.jobs();
     clearTimeout(timer);
-    timer = setTimeout(() => (journal.jobCount() > jobs ? stepAfter(QUIET_MS) : step()), pause);
+    timer = setTimeout(() => (hasBeenWanted(given) ? stepAfter(QUIET_MS) : step()), pause);
   }
 
   function step(): void {
     const stepping = journal.write(indexOneStep);
-    const jobs = journal.jobCount();
+    const { given } = journal.jobs();
     stepping.then(
-      didWork => didWork && stepAfter(journal.jobCount() > jobs ? QUIET_MS : 0),
+      didWork => didWork && stepAfter(hasBeenWanted(given) ? QUIET_MS : 0),
       // The next change tries again, and search is right meanwhile.
       toFailure,
     );

@@ -1,6 +1,6 @@
 import { bodyText } from '../../models/body/bodyText';
 import { fold } from '../../models/text/search';
-import { IN_LIST, insertAll, runOver, type Sql } from '../database/sql';
+import { IN_LIST, insertAll, runOver, type Sql, type WritingSql } from '../database/sql';
 import { oneStepOf } from '../journal/records';
 import { indexedGrams } from './grams';
 
@@ -25,34 +25,34 @@ type Text = [key: number, folded: string];
 const gramRows = (texts: Text[]): { rowid: number; grams: string }[] =>
   texts.map(([rowid, folded]) => ({ rowid, grams: indexedGrams(folded) }));
 
-export const queueTexts = (sql: Sql, keys: number[]): Promise<void> =>
+export const queueTexts = (sql: WritingSql, keys: number[]): void =>
   runOver(sql, 'INSERT INTO searchTexts (key) SELECT value FROM json_each(?)', keys);
 
-export async function clearSearchIndex(sql: Sql): Promise<void> {
-  await sql.run(`INSERT INTO searchIndex (searchIndex) VALUES ('delete-all')`);
-  await sql.run('DELETE FROM staleTexts');
-  await sql.run(`UPDATE searchTexts SET stage = ${FOLDED} WHERE stage = ${INDEXED}`);
+export function clearSearchIndex(sql: WritingSql): void {
+  sql.run(`INSERT INTO searchIndex (searchIndex) VALUES ('delete-all')`);
+  sql.run('DELETE FROM staleTexts');
+  sql.run(`UPDATE searchTexts SET stage = ${FOLDED} WHERE stage = ${INDEXED}`);
 }
 
 /** Takes texts out of search. Their pieces stay in the index until `eraseStaleTexts`. */
-export async function retireTexts(sql: Sql, keys: number[]): Promise<void> {
+export function retireTexts(sql: WritingSql, keys: number[]): void {
   const indexed = `FROM searchTexts WHERE key ${IN_LIST} AND stage = ${INDEXED}`;
-  await runOver(sql, `INSERT INTO staleTexts SELECT key, folded ${indexed}`, keys);
-  await runOver(sql, `DELETE FROM searchTexts WHERE key ${IN_LIST}`, keys);
+  runOver(sql, `INSERT INTO staleTexts SELECT key, folded ${indexed}`, keys);
+  runOver(sql, `DELETE FROM searchTexts WHERE key ${IN_LIST}`, keys);
 }
 
 /** Erases the pieces of retired texts, as the words could be rebuilt from them. Says if it had any. */
-export async function eraseStaleTexts(sql: Sql): Promise<boolean> {
+export async function eraseStaleTexts(sql: WritingSql): Promise<boolean> {
   const texts = await sql.json<Text[]>(
     `SELECT json_group_array(json_array(key, folded))
      FROM (SELECT * FROM staleTexts LIMIT ${MAX_ERASED + 1})`,
   );
   if (texts.length > MAX_ERASED) {
-    await clearSearchIndex(sql);
+    clearSearchIndex(sql);
   } else if (texts.length > 0) {
     const commands = gramRows(texts).map(row => ({ searchIndex: 'delete', ...row }));
-    await insertAll(sql, 'searchIndex', commands);
-    await sql.run('DELETE FROM staleTexts');
+    insertAll(sql, 'searchIndex', commands);
+    sql.run('DELETE FROM staleTexts');
   }
   return texts.length > 0;
 }
@@ -63,18 +63,21 @@ export const hasTextsAt = async (
 ): Promise<boolean> =>
   (await sql.get(`SELECT 1 FROM searchTexts WHERE ${atStage(stage)} LIMIT 1`)) !== undefined;
 
-export async function foldSomeTexts(sql: Sql): Promise<void> {
+export async function foldSomeTexts(sql: WritingSql): Promise<void> {
   const records = 'notions CROSS JOIN records ON records.key = recordKey';
-  const keys = oneStepOf(
+  const keys = await oneStepOf(
+    sql,
     `SELECT searchTexts.key, octet_length(json) AS size FROM searchTexts CROSS JOIN ${records}
      WHERE ${atStage(QUEUED)} AND notions.key = searchTexts.key ORDER BY searchTexts.key`,
+    [],
     FOLDING_STEP,
   );
   const notions = await sql.json<[key: number, title: string, bodyHtml: string][]>(
     `SELECT json_group_array(json_array(notions.key, json -> 'title', json -> 'bodyHtml'))
-     FROM ${records} WHERE notions.key IN (${keys})`,
+     FROM ${records} WHERE notions.key ${IN_LIST}`,
+    [JSON.stringify(keys)],
   );
-  await runOver(
+  runOver(
     sql,
     `UPDATE searchTexts SET stage = ${FOLDED}, folded = value ->> 1
      FROM jsonb_each(?) WHERE searchTexts.key = value ->> 0`,
@@ -82,18 +85,17 @@ export async function foldSomeTexts(sql: Sql): Promise<void> {
   );
 }
 
-export async function indexSomeTexts(sql: Sql): Promise<void> {
-  const keys = oneStepOf(
+export async function indexSomeTexts(sql: WritingSql): Promise<void> {
+  const keys = await oneStepOf(
+    sql,
     `SELECT key, octet_length(folded) AS size FROM searchTexts WHERE ${atStage(FOLDED)} ORDER BY key`,
+    [],
     INDEXING_STEP,
   );
   const texts = await sql.json<Text[]>(
-    `SELECT json_group_array(json_array(key, folded)) FROM searchTexts WHERE key IN (${keys})`,
+    `SELECT json_group_array(json_array(key, folded)) FROM searchTexts WHERE key ${IN_LIST}`,
+    [JSON.stringify(keys)],
   );
-  await insertAll(sql, 'searchIndex', gramRows(texts));
-  await runOver(
-    sql,
-    `UPDATE searchTexts SET stage = ${INDEXED} WHERE key ${IN_LIST}`,
-    texts.map(([key]) => key),
-  );
+  insertAll(sql, 'searchIndex', gramRows(texts));
+  runOver(sql, `UPDATE searchTexts SET stage = ${INDEXED} WHERE key ${IN_LIST}`, keys);
 }

@@ -2,7 +2,7 @@ import { user, type ProfileRequest } from '../../models/protocol/account';
 import { pullReply, pushReply } from '../../models/protocol/sync';
 import { isFailure } from '../../shared/errors';
 import type { Owner } from '../journal/device';
-import type { Remote } from '../sync/exchange';
+import type { Remote } from '../sync/remote';
 import { refresh } from './auth';
 import { request, type Call } from './request';
 import type { Tokens, TokenStore } from './tokens';

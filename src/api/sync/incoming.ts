@@ -9,37 +9,19 @@ import type { Stored } from '../journal/records';
 import type { Transaction } from '../journal/transaction';
 
 /** The server's word on one record. Without `record`, it was deleted and has been purged. */
-export interface News {
+interface News {
   id: string;
   revision: string;
   record?: AnyRecord;
 }
 
-export interface SortedNews {
-  /** By kind, with a kind before those that refer to it. */
-  byKind: [kind: string, news: News[]][];
-  unreadable: { kind: string; id: string; reason: string }[];
-}
+type Refusal = { kind: string; id: string; reason: string };
 
-/** Checks the server's records with the codec. It needs no transaction, and so holds none up. */
-export function sortNews(batches: Batch[]): SortedNews {
-  const byKind = new Map<string, News[]>(KINDS.map(kind => [kind, []]));
-  const unreadable: SortedNews['unreadable'] = [];
-  for (const { kind, revision, records, purged } of batches) {
-    const news = byKind.get(kind) ?? [];
-    byKind.set(kind, news);
-    for (const id of purged) news.push({ id, revision });
-    for (const value of records) {
-      const { record, problem } = decode(kind, value);
-      if (record) news.push({ id: record.id, revision, record });
-      else {
-        const id = String((value as Partial<AnyRecord> | null)?.id);
-        unreadable.push({ kind, id, reason: strings.failure.unreadableRecord(problem.field) });
-      }
-    }
-  }
-  return { byKind: [...byKind].filter(([, news]) => news.length > 0), unreadable };
-}
+/** A part of taking in the server's records. A commit may follow any of them. */
+export type Step = (tx: Transaction) => Promise<void> | void;
+
+/** Few enough that an answer or a save hardly waits for a step. */
+const RECORDS_PER_STEP = 2000;
 
 function incomingOf(
   tx: Transaction,
@@ -60,14 +42,46 @@ function incomingOf(
     : { record: stored.record, revision, isOnServer: false };
 }
 
-export async function applyNews(tx: Transaction, kind: string, news: News[]): Promise<void> {
-  await apply(tx, kind, news, (item, stored) => incomingOf(tx, kind, item, stored));
+export function setAside({ sql, changed }: Transaction, records: Refusal[]): void {
+  insertAll(sql, 'setAside', records, 'ON CONFLICT DO UPDATE SET reason = excluded.reason');
+  if (records.length > 0) changed.add('synced');
 }
 
-export async function setAside(
-  { sql, changed }: Transaction,
-  records: SortedNews['unreadable'],
-): Promise<void> {
-  await insertAll(sql, 'setAside', records, 'ON CONFLICT DO UPDATE SET reason = excluded.reason');
-  if (records.length > 0) changed.add('synced');
+/** The server's word on one record, before the codec has seen it. */
+type Unchecked = { revision: string } & ({ value: unknown } | { id: string });
+
+async function takeNews(tx: Transaction, kind: string, all: Unchecked[]): Promise<void> {
+  const news: News[] = [];
+  const unreadable: Refusal[] = [];
+  for (const item of all) {
+    if ('id' in item) {
+      news.push(item);
+      continue;
+    }
+    const { record, problem } = decode(kind, item.value);
+    if (record) news.push({ id: record.id, revision: item.revision, record });
+    else {
+      const id = String((item.value as Partial<AnyRecord> | null)?.id);
+      unreadable.push({ kind, id, reason: strings.failure.unreadableRecord(problem.field) });
+    }
+  }
+  await apply(tx, kind, news, (item, stored) => incomingOf(tx, kind, item, stored));
+  setAside(tx, unreadable);
+}
+
+/** A kind comes before those that refer to it. */
+export function stepsToTake(batches: Batch[]): Step[] {
+  const byKind = new Map<string, Unchecked[]>(KINDS.map(kind => [kind, []]));
+  for (const { kind, revision, records, purged } of batches) {
+    const news = byKind.get(kind) ?? [];
+    byKind.set(kind, news);
+    for (const id of purged) news.push({ id, revision });
+    for (const value of records) news.push({ value, revision });
+  }
+  return [...byKind].flatMap(([kind, news]) =>
+    Array.from({ length: Math.ceil(news.length / RECORDS_PER_STEP) }, (_, at): Step => {
+      const some = news.slice(at * RECORDS_PER_STEP, (at + 1) * RECORDS_PER_STEP);
+      return tx => takeNews(tx, kind, some);
+    }),
+  );
 }

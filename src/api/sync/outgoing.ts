@@ -22,48 +22,47 @@ export async function nextPage(
   after: number,
   onlyDeletes: boolean,
 ): Promise<Page | null> {
-  const keys = oneStepOf(
+  const keys = await oneStepOf(
+    sql,
     `SELECT key, octet_length(json) AS size FROM outbox CROSS JOIN records USING (key)
      WHERE key > ? AND (kind, id) NOT IN (SELECT kind, id FROM setAside)
        ${onlyDeletes ? `AND json ->> 'deletedAt' IS NOT NULL` : ''} ORDER BY key`,
+    [after],
     PAGE,
   );
-  const rows = await sql.json<[...Sent, base: string | null][]>(
-    `SELECT json_group_array(json_array(key, edits, kind, id, revision))
-     FROM outbox CROSS JOIN records USING (key) LEFT JOIN revisions USING (key) WHERE key IN (${keys})`,
-    [after],
-  );
-  if (rows.length === 0) return null;
+  if (keys.length === 0) return null;
 
-  const groups = new Map<string, number[]>();
-  for (const [key, , kind, , base] of rows) {
-    const head = JSON.stringify({ kind, base }).slice(0, -1);
-    const group = groups.get(head) ?? [];
-    group.push(key);
-    groups.set(head, group);
-  }
-  // The records go out as they are stored, without being parsed.
-  const { changes = '' } =
-    (await sql.get<{ changes: string }>(
-      `SELECT group_concat(concat(part.value ->> 0, ',"records":[', (
-         SELECT group_concat(json) FROM records
-         WHERE key IN (SELECT value FROM json_each(part.value -> 1))), ']}')) AS changes
-       FROM json_each(?) AS part`,
-      [JSON.stringify([...groups])],
+  // The records go out as they are stored, without being parsed. JSON has no raw line break.
+  const { heads = '[]', lines = '' } =
+    (await sql.get<{ heads: string; lines: string }>(
+      `SELECT json_group_array(json_array(key, edits, kind, id, revision)) AS heads,
+              group_concat(json, char(10)) AS lines
+       FROM outbox CROSS JOIN records USING (key) LEFT JOIN revisions USING (key) WHERE key ${IN_LIST}`,
+      [JSON.stringify(keys)],
     )) ?? {};
+  const rows: [...Sent, base: string | null][] = JSON.parse(heads);
+  const records = lines.split('\n');
+
+  const groups = new Map<string, string[]>();
+  rows.forEach(([, , kind, , base], at) => {
+    const head = `"kind":"${kind}","base":${JSON.stringify(base)}`;
+    const group = groups.get(head) ?? [];
+    group.push(records[at]!);
+    groups.set(head, group);
+  });
   return {
-    changes: `[${changes}]`,
+    changes: `[${[...groups].map(([head, group]) => `{${head},"records":[${group}]}`)}]`,
     sent: rows.map(([key, edits, kind, id]) => [key, edits, kind, id]),
-    lastKey: Math.max(...rows.map(([key]) => key)),
+    lastKey: Math.max(...keys),
   };
 }
 
 /** Marks what the server stored. A record that was edited again meanwhile goes on waiting. */
-export async function acknowledge(
+export function acknowledge(
   { sql, changed }: Transaction,
   { sent }: Page,
   { revision, stale, deferred, refused }: PushReply,
-): Promise<void> {
+): void {
   const notStored = new Set([
     ...[...deferred, ...refused].map(({ kind, id }) => `${kind} ${id}`),
     ...stale.flatMap(({ kind, records, purged }) =>
@@ -75,18 +74,18 @@ export async function acknowledge(
   const stored = sent.filter(([, , kind, id]) => !notStored.has(`${kind} ${id}`));
   if (stored.length === 0) return;
 
-  await sql.run(
+  sql.run(
     `INSERT INTO revisions SELECT value, ? FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET revision = excluded.revision`,
     [revision, JSON.stringify(stored.map(([key]) => key))],
   );
-  await runOver(
+  runOver(
     sql,
     `DELETE FROM outbox WHERE (key, edits) IN (SELECT value ->> 0, value ->> 1 FROM jsonb_each(?))`,
     stored.map(([key, edits]) => [key, edits]),
   );
   // The server's record has moved past their base, which must not pass for it any longer.
-  await runOver(
+  runOver(
     sql,
     `UPDATE outbox SET base = NULL WHERE key ${IN_LIST}`,
     stored.map(([key]) => key),

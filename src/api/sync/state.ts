@@ -26,15 +26,15 @@ export interface SetAside {
 /** Takes nothing for known of the server: all is pulled again, and what it lacks is pushed. */
 export async function forgetServer(writer: Writer): Promise<void> {
   const { sql, changed } = writer;
-  await sql.run('DELETE FROM revisions');
-  await sql.run('DELETE FROM setAside');
-  await sql.run(
+  sql.run('DELETE FROM revisions');
+  sql.run('DELETE FROM setAside');
+  sql.run(
     `INSERT INTO outbox (key) SELECT key FROM records WHERE true
      ON CONFLICT DO UPDATE SET base = NULL WHERE base IS NOT NULL`,
   );
-  await cursor.set(writer, null);
+  cursor.set(writer, null);
   const reminder = await reminderChoice.get(sql);
-  if (reminder?.time) await reminderChoice.set(writer, { ...reminder, isUnsent: true });
+  if (reminder?.time) reminderChoice.set(writer, { ...reminder, isUnsent: true });
   changed.add('outbox').add('synced');
 }
 
@@ -42,7 +42,7 @@ export async function forgetServer(writer: Writer): Promise<void> {
 export async function adoptJournal(writer: Writer, account: Owner): Promise<void> {
   const previous = await owner.get(writer.sql);
   if (previous && previous.id !== account.id) await forgetServer(writer);
-  await owner.set(writer, account);
+  owner.set(writer, account);
 }
 
 /** How many records the server does not have yet. */
@@ -57,7 +57,7 @@ export const listSetAside = (sql: Sql): Promise<SetAside[]> =>
 /** Gives those that were set aside another chance, in either direction. */
 export async function retrySetAside(writer: Writer): Promise<void> {
   if ((await listSetAside(writer.sql)).length === 0) return;
-  await writer.sql.run('DELETE FROM setAside');
-  await cursor.set(writer, { ...(await getCursor(writer.sql)), since: null });
+  writer.sql.run('DELETE FROM setAside');
+  cursor.set(writer, { ...(await getCursor(writer.sql)), since: null });
   writer.changed.add('outbox').add('synced');
 }

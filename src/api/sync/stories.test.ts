@@ -311,6 +311,26 @@ describe('Either side is killed in the middle of a first sync', () => {
   });
 });
 
+test('A pull makes way for the learner within a page, and the server then loses that page', async () => {
+  const count = async device => (await device.rows('SELECT count(*) AS n FROM notions'))[0].n;
+  const snapshot = await server.snapshot();
+  await a.seed({ notions: Array.from({ length: 2500 }, (_, at) => notion(`N${at}`)) });
+  await a.sync();
+
+  let killed;
+  const stop = b.journal.onChange(() => void (killed ??= copyOf(b)));
+  const { write } = b.journal;
+  b.journal.write = job => Promise.all([write(job), count(b)]).then(([result]) => result);
+  await b.pull();
+  stop();
+  expect([await count(killed), await count(b)]).toEqual([2001, 2501]);
+
+  await server.restore(snapshot);
+  const [resumed, fresh] = [await signIn(killed), await signIn()];
+  await syncAll(resumed, fresh);
+  expect(await count(fresh)).toBe(2001);
+});
+
 const pushRaw = (kind, records, { accessToken } = session) =>
   server.request('POST', '/sync/push', {
     token: accessToken,

@@ -62,14 +62,14 @@ test('a deck has one direction of a notion: the one answered today, if any', () 
 test('a random draw is capped, in range and without repeats', () => {
   fc.assert(
     fc.property(
-      fc.array(fc.nat(8)),
+      fc.array(fc.array(fc.nat(8)), { maxLength: 3 }),
       fc.constantFrom(5, 10, 20),
       fc.integer({ min: 1, max: 1e9 }),
-      (counts, size, seed) => {
-        const draws = drawAtRandom(counts, size, seededRandom(seed));
-        const total = counts.reduce((sum, count) => sum + count, 0);
+      (sets, size, seed) => {
+        const draws = drawAtRandom(sets, size, seededRandom(seed));
+        const total = sets.flat().reduce((sum, count) => sum + count, 0);
         expect(new Set(draws.map(draw => JSON.stringify(draw))).size).toBe(Math.min(size, total));
-        expect(draws.filter(({ group, place }) => !(place < counts[group]))).toEqual([]);
+        expect(draws.filter(({ set, group, place }) => !(place < sets[set][group]))).toEqual([]);
       },
     ),
   );
@@ -79,8 +79,8 @@ test('a card in a small group is drawn as often as one in a large group', () => 
   const random = seededRandom(7);
   const hits = {};
   for (let round = 0; round < 4000; round++) {
-    for (const { group, place } of drawAtRandom([1, 0, 19], 5, random)) {
-      hits[[group, place]] = (hits[[group, place]] ?? 0) + 1;
+    for (const { set, group, place } of drawAtRandom([[1], [], [2, 0, 17]], 5, random)) {
+      hits[[set, group, place]] = (hits[[set, group, place]] ?? 0) + 1;
     }
   }
   expect(Object.values(hits)).toHaveLength(20);

@@ -52,23 +52,28 @@ export function deckFrom(candidates: Candidate[], size: number, today: Day): Car
   return [...deck.values()];
 }
 
-/** A uniform draw without repeats, made from the sizes of groups so that no card is loaded. */
+/** The group that a place falls in, when groups of these sizes are laid end to end. */
+function locate(sizes: number[], place: number): [group: number, place: number] {
+  const group = sizes.findIndex(size => (place -= size) < 0);
+  return [group, place + sizes[group]!];
+}
+
+const sum = (sizes: number[]): number => sizes.reduce((total, size) => total + size, 0);
+
+/** A uniform draw without repeats, made from the sizes of sets of groups so that no card is loaded. */
 export function drawAtRandom(
-  groupSizes: number[],
+  sets: number[][],
   size: number,
   random: Random,
-): { group: number; place: number }[] {
-  const total = groupSizes.reduce((sum, count) => sum + count, 0);
+): { set: number; group: number; place: number }[] {
+  const setSizes = sets.map(sum);
+  const total = sum(setSizes);
   const drawn = new Set<number>();
   while (drawn.size < Math.min(size, total)) drawn.add(Math.floor(random() * total));
 
-  return [...drawn].map(place => {
-    let group = 0;
-    for (const count of groupSizes) {
-      if (place < count) break;
-      place -= count;
-      group++;
-    }
-    return { group, place };
+  return [...drawn].map(lot => {
+    const [set, placeInSet] = locate(setSizes, lot);
+    const [group, place] = locate(sets[set]!, placeInSet);
+    return { set, group, place };
   });
 }

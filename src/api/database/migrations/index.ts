@@ -1,10 +1,10 @@
 import { deriveAll } from '../../journal/derived';
 import type { OnProgress } from '../../progress';
-import type { Sql } from '../sql';
+import type { WritingSql } from '../sql';
 import { version1 } from './version1';
 import { version2 } from './version2';
 
-type Migration = string[] | ((sql: Sql, onProgress: OnProgress) => Promise<void>);
+type Migration = string[] | ((sql: WritingSql, onProgress: OnProgress) => Promise<void>);
 
 /**
  * Step N takes the schema from version N to N + 1, and leaves the derived tables empty: they are
@@ -12,13 +12,17 @@ type Migration = string[] | ((sql: Sql, onProgress: OnProgress) => Promise<void>
  */
 const MIGRATIONS: Migration[] = [version1, version2];
 
-export async function migrate(sql: Sql, from: number, onProgress: OnProgress): Promise<void> {
+export async function migrate(
+  sql: WritingSql,
+  from: number,
+  onProgress: OnProgress,
+): Promise<void> {
   const steps = [...MIGRATIONS.slice(from), deriveAll];
   for (const [index, step] of steps.entries()) {
     const report: OnProgress = fraction => onProgress((index + fraction) / steps.length);
     report(0);
     if (typeof step === 'function') await step(sql, report);
-    else for (const statement of step) await sql.run(statement);
+    else for (const statement of step) sql.run(statement);
   }
-  await sql.run(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  sql.run(`PRAGMA user_version = ${MIGRATIONS.length}`);
 }

@@ -1,5 +1,5 @@
 import type { OnProgress } from '../../progress';
-import type { Sql } from '../sql';
+import type { WritingSql } from '../sql';
 
 const ROWS_PER_STEP = 2000;
 
@@ -163,13 +163,13 @@ const DERIVED = [
 ];
 
 async function copy(
-  sql: Sql,
+  sql: WritingSql,
   [kind, rows, json]: (typeof COPIES)[number],
   onStep: () => void,
 ): Promise<void> {
   for (let after = Number.MIN_SAFE_INTEGER; ; onStep()) {
     const step = `FROM ${rows} AND old.rowid > CAST(? AS INTEGER) ORDER BY old.rowid LIMIT ${ROWS_PER_STEP}`;
-    await sql.run(
+    sql.run(
       `INSERT INTO records (kind, id, json) SELECT '${kind}', id, json_object(${json}) ${step}`,
       [after],
     );
@@ -183,14 +183,14 @@ async function copy(
 }
 
 /** Every record becomes JSON in one table. All other tables now follow from that one. */
-export async function version2(sql: Sql, onProgress: OnProgress): Promise<void> {
+export async function version2(sql: WritingSql, onProgress: OnProgress): Promise<void> {
   const total = await sql.json<number>(
     `SELECT ${COPIES.map(([table]) => `(SELECT count(*) FROM ${table})`).join(' + ')}`,
   );
   let steps = 0;
   const onStep = (): void => onProgress(Math.min(1, (++steps * ROWS_PER_STEP) / total));
 
-  for (const statement of STORED) await sql.run(statement);
+  for (const statement of STORED) sql.run(statement);
   for (const table of COPIES) await copy(sql, table, onStep);
-  for (const statement of [...AFTER_COPYING, ...DERIVED]) await sql.run(statement);
+  for (const statement of [...AFTER_COPYING, ...DERIVED]) sql.run(statement);
 }

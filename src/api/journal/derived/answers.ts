@@ -1,9 +1,22 @@
 import type { QuizAnswer } from '../../../models/records';
 import type { Day } from '../../../shared/days';
-import { arrayOf, IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
+import {
+  arrayOf,
+  IN_LIST,
+  insertAll,
+  runOver,
+  type Sql,
+  type WritingSql,
+} from '../../database/sql';
 import { answersWith } from '../records';
 import type { Writer } from '../transaction';
-import { replaceCards, reviewCounts, type AnswersOf, type ScheduledNotion } from './cards';
+import {
+  getSchedule,
+  replaceCards,
+  reviewCounts,
+  type AnswersOf,
+  type ScheduledNotion,
+} from './cards';
 import { isLive, type Change } from './change';
 
 export function byNotion(answers: QuizAnswer[]): AnswersOf {
@@ -17,11 +30,7 @@ export function byNotion(answers: QuizAnswer[]): AnswersOf {
 }
 
 /** Keeps each day's count of the answers to live notions. */
-export async function tallyAnswers(
-  sql: Sql,
-  removed: QuizAnswer[],
-  added: QuizAnswer[],
-): Promise<void> {
+export function tallyAnswers(sql: WritingSql, removed: QuizAnswer[], added: QuizAnswer[]): void {
   const days = new Map<Day, { localDate: Day; answers: number; knew: number }>();
   const count = ({ localDate, result }: QuizAnswer, step: number): void => {
     const day = days.get(localDate) ?? { localDate, answers: 0, knew: 0 };
@@ -31,13 +40,22 @@ export async function tallyAnswers(
   };
   for (const answer of removed) count(answer, -1);
   for (const answer of added) count(answer, 1);
-  await insertAll(
+  insertAll(
     sql,
     'studyDays',
     [...days.values()],
     'ON CONFLICT DO UPDATE SET answers = answers + excluded.answers, knew = knew + excluded.knew',
   );
 }
+
+const scheduledNotions = (sql: Sql, ids: string[]): Promise<ScheduledNotion[]> =>
+  sql.json(
+    `SELECT ${arrayOf(`json_object(
+       'key', notions.key, 'id', notions.id, 'categoryId', categoryId, 'plan', json(plan))`)}
+     FROM records CROSS JOIN notions ON recordKey = records.key
+     WHERE kind = 'notions' AND records.id ${IN_LIST}`,
+    [JSON.stringify(ids)],
+  );
 
 /** Replays whole logs, as an answer may sort before others. One whose notion is not here waits. */
 export async function deriveFromAnswers(
@@ -47,28 +65,24 @@ export async function deriveFromAnswers(
   const { sql } = writer;
   const removed = changes.map(({ before }) => before).filter(isLive);
   const added = changes.map(({ after }) => after).filter(isLive);
-  const notions = await sql.json<ScheduledNotion[]>(
-    `SELECT ${arrayOf(`json_object(
-       'key', notions.key, 'id', notions.id, 'categoryId', categoryId, 'plan', json(plan))`)}
-     FROM records CROSS JOIN notions ON recordKey = records.key
-     WHERE kind = 'notions' AND records.id ${IN_LIST}`,
-    [JSON.stringify([...new Set([...removed, ...added].map(({ notionId }) => notionId))])],
-  );
+  const notionIds = [...new Set([...removed, ...added].map(({ notionId }) => notionId))];
+  const changedKeys = changes.map(({ key }) => key);
+  const [notions, others, schedule] = await Promise.all([
+    scheduledNotions(sql, notionIds),
+    answersWith(sql, 'notionId', notionIds, changedKeys),
+    getSchedule(sql),
+  ]);
   const ids = new Set(notions.map(({ id }) => id));
   const counts = ({ notionId }: QuizAnswer): boolean => ids.has(notionId);
-
-  // Those that were just written are at hand, and need not be read back.
-  const writtenKeys = changes.map(({ key }) => key);
-  const others = await answersWith(sql, 'notionId', [...ids], writtenKeys);
   const answers = byNotion([...others, ...added]);
 
-  await runOver(
+  runOver(
     sql,
     `UPDATE notions SET timesReviewed = value ->> 1, timesForgotten = value ->> 2
      FROM jsonb_each(?) WHERE notions.key = value ->> 0`,
     notions.map(({ key, id }) => [key, ...Object.values(reviewCounts(answers(id)))]),
   );
   const keys = notions.map(({ key }) => key);
-  await replaceCards(writer, keys, notions, answers);
-  await tallyAnswers(sql, removed.filter(counts), added.filter(counts));
+  replaceCards(writer, keys, notions, answers, schedule);
+  tallyAnswers(sql, removed.filter(counts), added.filter(counts));
 }

@@ -50,20 +50,20 @@ function cardRow({ key, categoryId }: ScheduledNotion, card: Card, schedule: Sch
 }
 
 /** Drops the cards of the notions with `oldKeys`, and stores a replay of `notions`. */
-export async function replaceCards(
+export function replaceCards(
   { sql, changed }: Writer,
   oldKeys: number[],
   notions: ScheduledNotion[],
   answersOf: AnswersOf,
-): Promise<void> {
-  const schedule = await getSchedule(sql);
+  schedule: Schedule,
+): void {
+  runOver(sql, `DELETE FROM cards WHERE notionKey ${IN_LIST}`, oldKeys);
   const rows = notions.flatMap(notion =>
     replay(notion.plan, answersOf(notion.id))
       .filter(({ isStopped }) => !isStopped)
       .map(card => cardRow(notion, card, schedule)),
   );
-  await runOver(sql, `DELETE FROM cards WHERE notionKey ${IN_LIST}`, oldKeys);
-  await insertAll(sql, 'cards', rows);
+  insertAll(sql, 'cards', rows);
   changed.add('cards');
 }
 
@@ -81,10 +81,10 @@ export async function deriveFromSettings(
     'SELECT json_group_array(key) FROM (SELECT key FROM notions ORDER BY key)',
   );
   for (let done = 0; done < keys.length; done += STEP.records) {
-    await runOver(
-      sql,
+    // Awaited, as progress counts what is done.
+    await sql.all(
       `UPDATE cards SET dueDate = ${column} WHERE notionKey ${IN_LIST} AND dueDate IS NOT ${column}`,
-      keys.slice(done, done + STEP.records),
+      [JSON.stringify(keys.slice(done, done + STEP.records))],
     );
     onProgress?.(Math.min(1, (done + STEP.records) / keys.length));
   }

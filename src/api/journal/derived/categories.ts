@@ -13,11 +13,10 @@ export async function refileNotions(
   { sql, changed }: Writer,
   changes: Change<Category>[],
 ): Promise<string[]> {
-  const records = await allRecords(sql, 'categories');
-  const befores = new Map(changes.map(({ before, after }) => [after.id, before]));
-  const then = uniteCategories(
-    records.flatMap(record => (befores.has(record.id) ? (befores.get(record.id) ?? []) : record)),
-  );
+  const ids = new Set(changes.map(({ after }) => after.id));
+  const others = (await allRecords(sql, 'categories')).filter(({ id }) => !ids.has(id));
+  const records = [...others, ...changes.map(({ after }) => after)];
+  const then = uniteCategories([...others, ...changes.flatMap(({ before }) => before ?? [])]);
   const now = uniteCategories(records);
   const moved = records.map(({ id }) => id).filter(id => then.shownId(id) !== now.shownId(id));
   if (moved.length === 0) return [];
@@ -32,7 +31,7 @@ export async function refileNotions(
     ['notions', 'notions.key'],
     ['cards', 'notionKey'],
   ] as const) {
-    await runOver(
+    runOver(
       sql,
       `UPDATE ${table} SET categoryId = value ->> 1 FROM jsonb_each(?) WHERE ${key} = value ->> 0`,
       places,

@@ -1,7 +1,7 @@
 import type { Kind, Notion, RecordOf } from '../../../models/records';
-import { arrayOf, type Sql } from '../../database/sql';
+import { arrayOf, IN_LIST, type WritingSql } from '../../database/sql';
 import type { OnProgress } from '../../progress';
-import { oneStepOf } from '../records';
+import { stepOfKind } from '../records';
 import type { Writer } from '../transaction';
 import { deriveFromAnswers } from './answers';
 import { deriveFromSettings } from './cards';
@@ -24,7 +24,10 @@ const DERIVERS: { [K in Kind]?: Deriver<RecordOf<K>> } = {
   quizAnswers: deriveFromAnswers,
 };
 
-/** Brings the derived tables up to records that have just been written. Gives any refiled notions. */
+/**
+ * Brings the derived tables up to some changes, and gives any refiled notions. The changed records
+ * may or may not be written yet, so a deriver takes them from `changes` alone.
+ */
 export async function derive(
   writer: Writer,
   kind: Kind,
@@ -36,19 +39,17 @@ export async function derive(
 }
 
 /** Fills the empty derived tables from the records. */
-export async function deriveAll(sql: Sql, onProgress: OnProgress): Promise<void> {
+export async function deriveAll(sql: WritingSql, onProgress: OnProgress): Promise<void> {
   const total = await sql.json<number>(`SELECT count(*) FROM records WHERE kind = 'notions'`);
-  const nextKeys = oneStepOf(
-    `SELECT key, octet_length(json) AS size FROM records WHERE +kind = 'notions' AND key > ? ORDER BY key`,
-  );
   for (let [done, last] = [0, 0]; done < total; onProgress(done / total)) {
+    const keys = await stepOfKind(sql, 'notions', last);
     const changes = await sql.json<Change<Notion>[]>(
       `SELECT ${arrayOf(`concat('{"key":', key, ',"after":', json, '}')`)}
-       FROM records WHERE key IN (${nextKeys})`,
-      [last],
+       FROM records WHERE key ${IN_LIST}`,
+      [JSON.stringify(keys)],
     );
     await deriveFromNotions({ sql, changed: new Set() }, changes);
-    done += changes.length;
-    last = Math.max(...changes.map(({ key }) => key));
+    done += keys.length;
+    last = Math.max(...keys);
   }
 }

@@ -14,6 +14,17 @@ function stretches(starts: number[], length: number): [first: number, last: numb
   return merged;
 }
 
+/** The keys in use within `reach` of any start, or further on if a search could get that far. */
+async function takenNear(sql: Sql, starts: number[], reach: number): Promise<Set<number>> {
+  const taken = await sql.json<number[]>(
+    `SELECT json_group_array(notions.key) FROM jsonb_each(?) CROSS JOIN notions
+     WHERE notions.key BETWEEN value ->> 0 AND value ->> 1`,
+    [JSON.stringify(stretches(starts, reach))],
+  );
+  const passable = starts.length + taken.length;
+  return passable <= reach ? new Set(taken) : takenNear(sql, starts, 8 * passable);
+}
+
 /**
  * Row keys for new notions: each takes the first free number from the instant of its creation. Key
  * order is thus "oldest first" in every index, also after older notions arrive.
@@ -21,16 +32,10 @@ function stretches(starts: number[], length: number): [first: number, last: numb
 export async function newNotionKeys(sql: Sql, createdAts: string[]): Promise<number[]> {
   if (createdAts.length === 0) return [];
   const wanted = createdAts.map(instant => Date.parse(instant) * KEYS_PER_MILLISECOND);
-  // No search for a free key can pass more keys than there are notions.
-  const reach =
-    wanted.length + (await sql.json<number>('SELECT coalesce(sum(count), 0) FROM categoryCounts'));
-  const starts = [...wanted].sort((a, b) => a - b);
-  const taken = new Set(
-    await sql.json<number[]>(
-      `SELECT json_group_array(notions.key) FROM jsonb_each(?) CROSS JOIN notions
-       WHERE notions.key BETWEEN value ->> 0 AND value ->> 1`,
-      [JSON.stringify(stretches(starts, reach))],
-    ),
+  const taken = await takenNear(
+    sql,
+    [...wanted].sort((a, b) => a - b),
+    2 * wanted.length,
   );
 
   // Remembers where each search ended, or many notions of one instant would take quadratic time.

@@ -1,14 +1,15 @@
 import { dequal } from 'dequal/lite';
-import { planOf, type CardPlan } from '../../../models/cards/replay';
+import { planOf, type CardPlan, type Schedule } from '../../../models/cards/replay';
 import { COPY_SUFFIX } from '../../../models/limits';
+import type { UnitedCategories } from '../../../models/merge/categories';
 import { sameText } from '../../../models/notion';
 import type { Notion, QuizAnswer } from '../../../models/records';
-import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
+import { IN_LIST, insertAll, runOver, type Sql, type WritingSql } from '../../database/sql';
 import { eraseStaleTexts, queueTexts, retireTexts } from '../../search/searchIndex';
 import { answersWith } from '../records';
 import type { Writer } from '../transaction';
 import { byNotion, tallyAnswers } from './answers';
-import { replaceCards, reviewCounts } from './cards';
+import { getSchedule, replaceCards, reviewCounts, type AnswersOf } from './cards';
 import { unitedCategories } from './categories';
 import { isLive, type Change } from './change';
 import { newNotionKeys } from './notionKeys';
@@ -17,15 +18,19 @@ type Keyed = Change<Notion> & { notionKey: number };
 
 /** Adds each notion's row key: the one it has, or a new one. A tombstone that had no row is left out. */
 async function withNotionKeys(sql: Sql, changes: Change<Notion>[]): Promise<Keyed[]> {
-  const keys = new Map(
-    await sql.json<[number, number][]>(
+  const added = changes.filter(({ before, after }) => !isLive(before) && isLive(after));
+  const [held, fresh] = await Promise.all([
+    sql.json<[number, number][]>(
       `SELECT json_group_array(json_array(recordKey, key)) FROM notions WHERE recordKey ${IN_LIST}`,
       [JSON.stringify(changes.filter(({ before }) => isLive(before)).map(({ key }) => key))],
     ),
-  );
-  const added = changes.filter(({ before, after }) => !isLive(before) && isLive(after));
-  const createdAts = added.map(({ after }) => after.createdAt);
-  (await newNotionKeys(sql, createdAts)).forEach((key, at) => keys.set(added[at]!.key, key));
+    newNotionKeys(
+      sql,
+      added.map(({ after }) => after.createdAt),
+    ),
+  ]);
+  const keys = new Map(held);
+  fresh.forEach((key, at) => keys.set(added[at]!.key, key));
 
   return changes.flatMap(change => {
     const notionKey = keys.get(change.key);
@@ -43,15 +48,24 @@ const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown 
   plan: planOf(notion),
 });
 
-async function replaceRows(writer: Writer, changes: Keyed[]): Promise<void> {
+/** What rows and cards follow from, besides their notions. */
+type Surroundings = [UnitedCategories, AnswersOf, Schedule];
+
+const surroundingsOf = (sql: Sql, ids: string[]): Promise<Surroundings> =>
+  Promise.all([
+    unitedCategories(sql),
+    answersWith(sql, 'notionId', ids).then(byNotion),
+    getSchedule(sql),
+  ]);
+
+function replaceRows(
+  writer: Writer,
+  changes: Keyed[],
+  [{ shownId }, answers, schedule]: Surroundings,
+): void {
   const { sql } = writer;
   const wereLive = changes.filter(({ before }) => isLive(before));
   const areLive = changes.filter(({ after }) => isLive(after));
-  const ids = changes.map(({ after }) => after.id);
-  const [{ shownId }, answers] = await Promise.all([
-    unitedCategories(sql),
-    answersWith(sql, 'notionId', ids).then(byNotion),
-  ]);
   const answersTo = ({ after }: Keyed): QuizAnswer[] => answers(after.id);
 
   const rows = areLive.map(change => ({
@@ -62,24 +76,24 @@ async function replaceRows(writer: Writer, changes: Keyed[]): Promise<void> {
     ...rowFields(change.after),
     ...reviewCounts(answersTo(change)),
   }));
-  await runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(wereLive));
-  await insertAll(sql, 'notions', rows);
-  await replaceCards(writer, keysOf(wereLive), rows, answers);
-  await tallyAnswers(
+  runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(wereLive));
+  insertAll(sql, 'notions', rows);
+  replaceCards(writer, keysOf(wereLive), rows, answers, schedule);
+  tallyAnswers(
     sql,
     wereLive.filter(({ after }) => !isLive(after)).flatMap(answersTo),
     areLive.filter(({ before }) => !isLive(before)).flatMap(answersTo),
   );
 }
 
-async function replaceTexts(sql: Sql, changes: Keyed[]): Promise<void> {
-  await retireTexts(sql, keysOf(changes.filter(({ before }) => isLive(before))));
-  await queueTexts(sql, keysOf(changes.filter(({ after }) => isLive(after))));
+async function replaceTexts(sql: WritingSql, changes: Keyed[]): Promise<void> {
+  retireTexts(sql, keysOf(changes.filter(({ before }) => isLive(before))));
+  queueTexts(sql, keysOf(changes.filter(({ after }) => isLive(after))));
   // A delete is complete when it is confirmed. An edit leaves the erasing for an idle moment.
   if (changes.some(({ after }) => !isLive(after))) await eraseStaleTexts(sql);
 }
 
-const keepsRow = ({ before, after }: Keyed): boolean =>
+const keepsRow = ({ before, after }: Change<Notion>): boolean =>
   isLive(before) && isLive(after) && dequal(rowFields(before), rowFields(after));
 
 const keepsText = ({ before, after }: Keyed): boolean =>
@@ -87,9 +101,13 @@ const keepsText = ({ before, after }: Keyed): boolean =>
 
 /** A live notion has a row, cards and a search text, and its answers count in statistics. */
 export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): Promise<void> {
-  const changes = await withNotionKeys(writer.sql, all);
-  const replaced = changes.filter(change => !keepsRow(change));
-  if (replaced.length > 0) await replaceRows(writer, replaced);
+  const ids = new Set(all.filter(change => !keepsRow(change)).map(({ after }) => after.id));
+  const [changes, surroundings] = await Promise.all([
+    withNotionKeys(writer.sql, all),
+    ids.size > 0 && surroundingsOf(writer.sql, [...ids]),
+  ]);
+  const replaced = changes.filter(({ after }) => ids.has(after.id));
+  if (surroundings && replaced.length > 0) replaceRows(writer, replaced, surroundings);
   await replaceTexts(
     writer.sql,
     changes.filter(change => !keepsText(change)),

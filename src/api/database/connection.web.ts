@@ -1,0 +1,14 @@
+import { callsTo } from '../workerCalls.web';
+import type * as Twin from './connection';
+import type { Execute } from './inOrder';
+
+// Not op-sqlite's browser build, whose worker prepares each statement anew and lets a write follow
+// one that failed.
+export const connect: typeof Twin.connect = async file => {
+  const worker = new Worker(
+    new URL('./worker/sqliteWorker.web.ts', import.meta.url),
+    /* @vite-ignore */ { type: 'module', name: file },
+  );
+  const call = callsTo<Parameters<Execute>, object[]>(worker);
+  return { execute: (...request) => call(request), close: async () => worker.terminate() };
+};
