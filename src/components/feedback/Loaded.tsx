@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { strings } from '../../shared/strings';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
@@ -9,23 +10,38 @@ interface FailureProps {
   /** For when it is all that the screen shows. */
   pageTitle?: string;
   message?: string;
+  retryLabel?: string;
   onRetry(): void;
 }
 
 const FILL = { flexGrow: 1 };
+const PAGE = { flex: 1 };
 
-export const FailureState = ({ pageTitle, message, onRetry }: FailureProps): ReactNode => (
-  <View role="alert" style={FILL}>
-    <EmptyState
-      glyph={CircleAlert}
-      title={pageTitle ?? strings.failure.loadTitle}
-      level={pageTitle ? 1 : undefined}
-      hint={message}
-    >
-      <Button label={strings.retry} onPress={onRetry} />
-    </EmptyState>
-  </View>
-);
+export function FailureState({
+  pageTitle,
+  message,
+  retryLabel = strings.retry,
+  onRetry,
+}: FailureProps): ReactNode {
+  const failure = (
+    <View role="alert" style={FILL}>
+      <EmptyState
+        glyph={CircleAlert}
+        title={pageTitle ?? strings.failure.loadTitle}
+        level={pageTitle ? 1 : undefined}
+        hint={message}
+      >
+        <Button label={retryLabel} onPress={onRetry} />
+      </EmptyState>
+    </View>
+  );
+  if (!pageTitle) return failure;
+  return (
+    <SafeAreaView style={PAGE}>
+      <ScrollView contentContainerStyle={FILL}>{failure}</ScrollView>
+    </SafeAreaView>
+  );
+}
 
 export interface Query<T> {
   data?: T;

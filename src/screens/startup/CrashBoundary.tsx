@@ -1,8 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/controls/Button';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { FailureState } from '../../components/feedback/Loaded';
 import { strings } from '../../shared/strings';
 import { forgetPlace } from './forgetPlace';
 
@@ -22,9 +20,12 @@ export class CrashBoundary extends Component<PropsWithChildren, { crashed: boole
     const { crashTitle, crash, startAgain } = strings.failure;
     return (
       <View role="main" style={styles.page}>
-        <EmptyState glyph={CircleAlert} level={1} title={crashTitle} hint={crash}>
-          <Button label={startAgain} onPress={this.startAgain} />
-        </EmptyState>
+        <FailureState
+          pageTitle={crashTitle}
+          message={crash}
+          retryLabel={startAgain}
+          onRetry={this.startAgain}
+        />
       </View>
     );
   }
