@@ -12,8 +12,7 @@ const ignoreProgress = (): void => undefined;
 /** The backup that is offered before a journal is removed from the device. */
 export function useSafetyBackup(): SafetyBackup {
   const [backUp, { data, error, isLoading }] = useBackUpMutation();
-  const { backedUp, handedOver } = strings.settings;
-  const done = data ? (data.confirmed ? backedUp : handedOver)(data.notions) : undefined;
+  const done = data ? strings.settings.backedUp(data) : undefined;
   return {
     backUp: () => void backUp(ignoreProgress),
     isBackingUp: isLoading,

@@ -5,10 +5,9 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackUpMutation, useRestoreMutation } from '../../api/endpoints/backup';
 import { Notice } from '../../components/feedback/Notice';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { ProgressSheet } from '../../components/feedback/ProgressSheet';
 import { Row } from '../../components/controls/Row';
 import { Section } from '../../components/layout/Section';
-import { Sheet } from '../../components/layout/Sheet';
 import { strings } from '../../shared/strings';
 
 const words = strings.settings;
@@ -27,10 +26,7 @@ export function BackupSection({ hasAccount }: { hasAccount: boolean }): ReactNod
   async function runBackUp(): Promise<void> {
     const { data, error } = await backUp(reportAs(words.backingUp));
     if (error) setOutcome({ kind: 'problem', message: error.message });
-    else if (data) {
-      const wording = data.confirmed ? words.backedUp : words.handedOver;
-      setOutcome({ kind: 'info', message: wording(data.notions) });
-    }
+    else if (data) setOutcome({ kind: 'info', message: words.backedUp(data) });
   }
 
   async function runRestore(): Promise<void> {
@@ -57,12 +53,7 @@ export function BackupSection({ hasAccount }: { hasAccount: boolean }): ReactNod
         />
         <Row label={words.restore} glyph={Upload} disabled={busy} onPress={() => run(runRestore)} />
       </View>
-      {/* A dialog, since every other screen would have to wait for the journal. */}
-      {progress && (
-        <Sheet title={progress.label}>
-          <ProgressBar {...progress} />
-        </Sheet>
-      )}
+      {progress && <ProgressSheet {...progress} />}
       <Notice message={outcome?.message} kind={outcome?.kind} />
     </Section>
   );

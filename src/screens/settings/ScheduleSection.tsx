@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useChooseScheduleMutation, useScheduleQuery } from '../../api/endpoints/memory';
 import { Segmented } from '../../components/controls/Segmented';
 import { Notice } from '../../components/feedback/Notice';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { ProgressSheet } from '../../components/feedback/ProgressSheet';
 import { Section } from '../../components/layout/Section';
-import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/Text';
 import { SCHEDULES, type Schedule } from '../../models/cards/replay';
 import { strings } from '../../shared/strings';
@@ -38,11 +37,7 @@ export function ScheduleSection(): ReactNode {
       <Text variant="small" tone="pencil">
         {words.hints[schedule]}
       </Text>
-      {progress !== undefined && (
-        <Sheet title={words.switching}>
-          <ProgressBar label={words.switching} fraction={progress} />
-        </Sheet>
-      )}
+      {progress !== undefined && <ProgressSheet label={words.switching} fraction={progress} />}
       <Notice message={(choosing.error ?? error)?.message} />
     </Section>
   );

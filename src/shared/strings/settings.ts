@@ -13,9 +13,10 @@ export const settings = {
   device: 'This device',
   backUp: 'Back up',
   backingUp: 'Backing up…',
-  backedUp: (count: number): string => `Backed up ${notionCount(count)}`,
-  handedOver: (count: number): string =>
-    `A backup of ${notionCount(count)} went to the browser. Check that it is in your downloads.`,
+  backedUp: ({ notions, confirmed }: { notions: number; confirmed: boolean }): string =>
+    confirmed
+      ? `Backed up ${notionCount(notions)}`
+      : `A backup of ${notionCount(notions)} went to the browser. Check that it is in your downloads.`,
   restore: 'Restore',
   restoring: 'Restoring…',
   restored(counts: Record<'notions' | 'conflicts' | 'categories' | 'answers', number>): string {
