@@ -4,17 +4,21 @@ import { newEmail } from '../../test/server.mjs';
 
 export async function account(app, stop, server) {
   const [first, second] = [newEmail(), newEmail()];
+  const forgetful = (await server.register()).user.email;
 
   await app.goTo('/');
   await stop('sign-in', app.field('E-mail'));
   await app.press('New here?', 'Create account');
   await stop('create-account', app.alert);
   await app.press('Forgot password?');
-  await app.field('E-mail').fill(first);
+  await app.field('E-mail').fill(forgetful);
   await app.press('Send reset link');
   await stop('reset', app.text('printed in the terminal'));
-  await app.goTo('/reset-password#token=wrong');
+  await app.page.goto(await server.resetLink(forgetful));
   await stop('new-password', app.field('New password'));
+  await app.field('New password').fill('a new staple');
+  await app.page.keyboard.press('Enter');
+  await stop('password-changed', app.text('Your password was changed'));
 
   await app.seed({ notions: [notion('Nephron')] });
   await app.tab('Settings');

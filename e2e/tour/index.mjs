@@ -1,12 +1,25 @@
 import { expect } from '@playwright/test';
 import { account } from './account.mjs';
 import { browsing, empty } from './browsing.mjs';
+import { failures } from './failures.mjs';
 import { importing, settings } from './settings.mjs';
 import { studying } from './studying.mjs';
+import { progress, syncing } from './waiting.mjs';
 import { writing } from './writing.mjs';
 
-/** Together they reach every screen, sheet and empty state. Each starts from a new install. */
-const WALKS = { empty, browsing, writing, studying, importing, settings, account };
+/** Together they reach every screen, sheet, empty state and failure. Each starts from a new install. */
+const WALKS = {
+  empty,
+  browsing,
+  writing,
+  studying,
+  importing,
+  settings,
+  account,
+  syncing,
+  progress,
+  failures,
+};
 
 export const AREAS = Object.keys(WALKS);
 
