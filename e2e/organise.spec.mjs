@@ -55,6 +55,15 @@ test('categories are created, renamed and dragged into order', async ({ app, pag
   await expect(categoryRows(app)).toHaveText([/Maths/, /Tax/, /Art/, /Uncategorized/]);
 });
 
+test('a touch on a category’s handle is no change of order', async ({ app, page }) => {
+  await app.seed({ categories: [category('Art'), category('Tax')] });
+  await app.open('/categories');
+  await app.drag(await app.centerOf(page.getByTestId('drag-handle').first()), [0, 8]);
+  await app.press('Back');
+  const { categories } = await app.downloadBackup();
+  expect(categories.map(({ movedAt }) => movedAt)).toEqual([null, null]);
+});
+
 test('of 1,000 categories few are drawn, and each can be reached', async ({ app, page }) => {
   const categories = Array.from({ length: 1000 }, (_, at) => category(`Subject ${at}`));
   await app.seed({ categories, notions: [...fill(categories[0], 1), ...fill(categories[987], 2)] });

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { seed, stored } from '../../../test/journal';
+import { act, screen } from '@testing-library/react-native';
+import { save, seed, stored } from '../../../test/journal';
 import { launch, see, tap, type } from '../../../test/phone';
 import { category, notion } from '../../../test/records.mjs';
 
@@ -30,4 +30,17 @@ test('a category is created, moved and deleted', async () => {
   await tap('Move notions to Uncategorized');
   expect(screen.queryByText('History')).toBeNull();
   expect(screen.getAllByTestId('category-row').at(-1)).toHaveTextContent('Uncategorized1 notion');
+});
+
+test('the question before a delete counts a notion that arrives while it is open', async () => {
+  const history = category('History');
+  await seed({ categories: [history], notions: [notion('Rome', { categoryId: history.id })] });
+  await launch();
+  await tap('Settings', 'tab');
+  await tap('Categories');
+  await tap('Actions for History');
+  await tap('Delete');
+  await see('It holds 1 notion.');
+  await act(() => save({ title: 'Carthage', categoryId: history.id }));
+  await see('It holds 2 notions.');
 });

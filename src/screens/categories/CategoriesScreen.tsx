@@ -15,8 +15,7 @@ import { CategoryActions } from './CategoryActions';
 import { CategoryForm } from './CategoryForm';
 import { CategoryList } from './CategoryList';
 
-type OpenSheet =
-  { kind: 'form'; category?: CountedCategory } | { kind: 'actions'; category: CountedCategory };
+type OpenSheet = { kind: 'form'; category?: CountedCategory } | { kind: 'actions'; id: string };
 
 export function CategoriesScreen({ navigation }: StackProps<'Categories'>): ReactNode {
   const query = useCategoriesQuery();
@@ -26,6 +25,8 @@ export function CategoriesScreen({ navigation }: StackProps<'Categories'>): Reac
   const close = (): void => setSheet(undefined);
   const all = query.data ?? [];
   const ids = all.map(({ id }) => id).filter(id => id !== UNCATEGORIZED);
+  // As it is now: a sync may add to the notions that a delete would take.
+  const actedOn = sheet?.kind === 'actions' && all.find(({ id }) => id === sheet.id);
 
   async function move({ id, name }: CountedCategory, place: number): Promise<void> {
     close();
@@ -53,7 +54,7 @@ export function CategoriesScreen({ navigation }: StackProps<'Categories'>): Reac
             categories={categories}
             onReorder={reorder}
             onEdit={category => setSheet({ kind: 'form', category })}
-            onActions={category => setSheet({ kind: 'actions', category })}
+            onActions={category => setSheet({ kind: 'actions', id: category.id })}
           >
             {ids.length === 0 && (
               <EmptyState
@@ -68,11 +69,11 @@ export function CategoriesScreen({ navigation }: StackProps<'Categories'>): Reac
       {sheet?.kind === 'form' && (
         <CategoryForm category={sheet.category} all={all} onClose={close} />
       )}
-      {sheet?.kind === 'actions' && (
+      {actedOn && (
         <CategoryActions
-          category={sheet.category}
+          category={actedOn}
           order={ids}
-          onMove={place => move(sheet.category, place)}
+          onMove={place => move(actedOn, place)}
           onClose={close}
         />
       )}

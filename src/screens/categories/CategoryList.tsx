@@ -108,7 +108,10 @@ export function CategoryList({
         itemEntering={null}
         itemExiting={null}
         scrollableRef={scroller}
-        onDragEnd={({ data }) => onReorder(data.map(({ id }) => id))}
+        // A mere touch must not count as a new order, which would beat another device's.
+        onDragEnd={({ data, fromIndex, toIndex }) =>
+          fromIndex !== toIndex && onReorder(data.map(({ id }) => id))
+        }
         renderItem={renderItem}
       />
       {lastRow}
