@@ -14,7 +14,6 @@ interface Props {
   categories: Category[];
   /** Empty means all. */
   chosenIds: string[];
-  multiple?: boolean;
   onChange(ids: string[]): void;
 }
 
@@ -22,16 +21,10 @@ interface Props {
 export const CategoryFilter = memo(function CategoryFilter({
   categories,
   chosenIds,
-  multiple,
   onChange,
 }: Props): ReactNode {
   const styles = useStyles();
   const [finding, setFinding] = useState(false);
-
-  const toggled = (id: string): string[] => {
-    if (!multiple) return [id];
-    return chosenIds.includes(id) ? chosenIds.filter(other => other !== id) : [...chosenIds, id];
-  };
 
   const first = categories.slice(0, CHOICES_SHOWN);
   const rest = categories.slice(CHOICES_SHOWN);
@@ -45,8 +38,8 @@ export const CategoryFilter = memo(function CategoryFilter({
       <Touchable
         key={category?.id ?? ''}
         label={name}
-        choice={{ role: multiple ? 'checkbox' : 'radio', chosen }}
-        onPress={() => onChange(category ? toggled(category.id) : [])}
+        choice={{ role: 'radio', chosen }}
+        onPress={() => onChange(category ? [category.id] : [])}
         style={[styles.pill, chosen && styles.chosen]}
       >
         {category && <ColorDot color={category.color} />}
@@ -68,10 +61,9 @@ export const CategoryFilter = memo(function CategoryFilter({
           <CategoryChoices
             categories={categories}
             chosenIds={chosenIds}
-            multiple={multiple}
             onChoose={id => {
               setFinding(false);
-              onChange(toggled(id));
+              onChange([id]);
             }}
           />
         </Sheet>
