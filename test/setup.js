@@ -14,6 +14,7 @@ jest.mock(
 jest.mock('react-native-localize', () => ({
   getCountry: jest.fn(() => 'US'),
   getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
+  uses24HourClock: jest.fn(() => true),
 }));
 
 // Failures log their cause, and many tests bring one about.

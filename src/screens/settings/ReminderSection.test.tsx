@@ -1,7 +1,7 @@
 import { dialog } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
-import { getTimeZone } from 'react-native-localize';
+import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import { system } from 'react-native-notify-kit';
 import { change, query, save, seed, theJournal } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
@@ -11,12 +11,6 @@ import { owner, reminderChoice } from '../../api/journal/device';
 import { eraseJournal } from '../../api/journal/erase';
 import { remindInBackground } from '../../api/reminder/background';
 import { createExchange } from '../../api/sync/exchange';
-
-jest.mock('react-native-localize', () => ({
-  getCountry: () => 'US',
-  getTimeZone: jest.fn(),
-  uses24HourClock: () => true,
-}));
 
 const MINUTE = 60_000;
 const TONIGHT = `${TODAY}T20:00:00.000Z`;
@@ -29,6 +23,7 @@ beforeEach(() => {
   system.wipe();
   jest.setSystemTime(new Date(NOW));
   getTimeZone.mockReturnValue('UTC');
+  uses24HourClock.mockReturnValue(true);
   AppState.addEventListener.mockImplementation((_, listener) => {
     appListeners.add(listener);
     return { remove: () => appListeners.delete(listener) };
@@ -98,6 +93,15 @@ test('a new time replaces the old, waits for the account, and starts tomorrow if
   expect(next()).toBe('2027-03-11T07:30:00.000Z');
   expect(system.instants()).toHaveLength(59);
   expect(await query(reminderChoice.get)).toEqual({ time: '07:30', isUnsent: true });
+});
+
+onAndroid('the time and its dialog follow a 12-hour clock', async () => {
+  uses24HourClock.mockReturnValue(false);
+  await turnOn();
+  dialog.choose = ({ is24Hour }) => (is24Hour ? null : Date.parse('2000-01-01T00:05Z'));
+  await tap(/^Time, 8:00\sPM$/);
+  await see(/^12:05\sAM$/);
+  expect(next()).toBe('2027-03-11T00:05:00.000Z');
 });
 
 test('a save skips today, and deleting that notion brings today back', async () => {
