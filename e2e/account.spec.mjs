@@ -189,6 +189,30 @@ test('a sign-out while offline offers a backup, and ends the session at the next
   await expect.poll(() => context.cookies()).toEqual([]);
 });
 
+test('a sign-out that the server never answers ends the session at the next start', async ({
+  app,
+  page,
+  context,
+}) => {
+  await enter(app, newEmail(), { isNew: true });
+  await expectSynced(app);
+  const unanswered = new Promise(resolve => context.route('**/auth/logout', resolve, { times: 1 }));
+  await app.press('Sign out');
+  await unanswered;
+  await expect(app.text('You are signed out')).toBeVisible();
+  expect(await context.cookies()).toHaveLength(1);
+
+  await page.reload();
+  await expect.poll(() => context.cookies()).toEqual([]);
+});
+
+test('a bookmark of Sign-in leads on to the calendar while the session lasts', async ({ app }) => {
+  await enter(app, newEmail(), { isNew: true });
+  await app.goTo('/sign-in');
+  await expect(app.page).toHaveURL(`${app.origin}/`);
+  await expect(app.streak).toBeVisible();
+});
+
 test('a plain file server says that it has no accounts', async ({ app, context }) => {
   await context.route('**/health', route => route.fulfill({ status: 404, body: 'Not found' }));
   await app.goTo('/');

@@ -85,15 +85,21 @@ export function createAccount(journal: Journal, { onStatus, onErasure }: Listene
     });
   }
 
-  /** A browser cannot drop its cookie by itself, so it tells the server again at its next start. */
+  async function noteUntold(server: string | null): Promise<void> {
+    if (usesCookie) await journal.write(tx => untoldServer.set(tx, server)).catch(toFailure);
+  }
+
+  /**
+   * A browser cannot drop its cookie by itself, so it tells the server again at each start until
+   * that answers. The note comes first, as the tab may be closed while the request hangs.
+   */
   function endSession(server: string, held: Grant['tokens'] | null): void {
-    loggingOut = logOut(server, held)
+    loggingOut = noteUntold(server)
+      .then(() => logOut(server, held))
       .then(
-        () => null,
-        () => server,
-      )
-      .then(untold => (usesCookie ? journal.write(tx => untoldServer.set(tx, untold)) : undefined))
-      .catch(toFailure);
+        () => noteUntold(null),
+        () => undefined,
+      );
   }
 
   async function resume(): Promise<void> {

@@ -9,7 +9,7 @@ export const goesWithoutAccount = deviceValue<true>('withoutAccount', null);
 /** The learner has been taken to Sign-in since the session ended. */
 export const wasAskedToSignIn = deviceValue<true>('askedToSignIn', null);
 
-/** The server that could not be told of a sign-out. */
+/** The server that has not yet confirmed a sign-out. */
 export const untoldServer = deviceValue<string>('untoldServer', null);
 
 export const lastSync = deviceValue<string>('lastSync', null);

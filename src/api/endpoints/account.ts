@@ -6,7 +6,7 @@ import { owner, type Owner } from '../journal/device';
 import type * as Auth from '../server/auth';
 import { journalApi, reading, using, writing } from '../store';
 
-export type { Handover, HandoverChoice, Unsent };
+export type { Handover, Unsent };
 
 // Both load their code on demand, so that a learner without an account never pays for it.
 

@@ -1,11 +1,12 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Time } from '../../shared/times';
-import { reminderChoice } from '../journal/device';
+import { owner, reminderChoice } from '../journal/device';
+import type { Transaction } from '../journal/transaction';
 import { notifier } from '../reminder/notifier';
 import type { Permission } from '../reminder/types';
 import { journalApi, using, writing, type Services } from '../store';
 
-export interface ReminderSetting {
+interface ReminderSetting {
   time: Time | null;
   permission: Permission;
 }
@@ -14,6 +15,12 @@ const getSetting = async ({ journal }: Services): Promise<ReminderSetting> => ({
   time: (await journal.read(reminderChoice.get))?.time ?? null,
   permission: await notifier.permission(),
 });
+
+async function chooseReminder(tx: Transaction, time: Time | null): Promise<void> {
+  // Turned off before a first sign-in, it must not turn off the reminder that the account has.
+  const isUnsent = time !== null || (await owner.get(tx.sql)) !== null;
+  await reminderChoice.set(tx, { time, isUnsent });
+}
 
 /** The action that has the permission read again. */
 export const recheckPermission = (): UnknownAction => journalApi.util.invalidateTags(['reminder']);
@@ -24,8 +31,6 @@ export const { useReminderQuery, useChooseReminderMutation } = journalApi.inject
       queryFn: using(getSetting),
       providesTags: ['reminder'],
     }),
-    chooseReminder: build.mutation<void, Time | null>({
-      queryFn: writing((tx, time) => reminderChoice.set(tx, { time, isUnsent: true })),
-    }),
+    chooseReminder: build.mutation<void, Time | null>({ queryFn: writing(chooseReminder) }),
   }),
 });

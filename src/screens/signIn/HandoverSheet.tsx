@@ -37,6 +37,9 @@ export function HandoverSheet({ handover, onAdded, onCancel }: Props): ReactNode
       onClose={isBusy ? undefined : cancel}
     >
       {unsent !== '' && <Text>{words.handoverRisk(unsent)}</Text>}
+      {isRemoving && handover.unsent.drafts > 0 && (
+        <Text tone="pencil">{words.draftsNotBackedUp}</Text>
+      )}
       <Notice {...outcome} />
       <Notice message={error?.message} />
       {isRemoving ? (

@@ -13,7 +13,7 @@ import { PasswordField } from './PasswordField';
 
 const words = strings.account;
 
-export interface NewPasswordProps {
+interface Props {
   server: string;
   token: string;
   onSignIn(): void;
@@ -21,12 +21,7 @@ export interface NewPasswordProps {
 }
 
 /** Where a reset link leads. */
-export function NewPasswordScreen({
-  server,
-  token,
-  onSignIn,
-  onAskAgain,
-}: NewPasswordProps): ReactNode {
+export function NewPasswordScreen({ server, token, onSignIn, onAskAgain }: Props): ReactNode {
   const [confirm, { data, error }] = useConfirmResetMutation();
   const failure = error as Failure | undefined;
   const form = useFormik({

@@ -1,7 +1,7 @@
 import { appears, otherDevice, reachesTabs, signIn, statusIs, until } from '../../../test/signedIn';
 import { act, screen } from '@testing-library/react-native';
 import { change, save, titles } from '../../../test/journal';
-import { see, start, tap, type } from '../../../test/phone';
+import { launch, see, start, tap, type } from '../../../test/phone';
 import { DAY, newEmail, startServer } from '../../../test/server.mjs';
 import { keychain } from '../../../test/standIns/keychain';
 import { setConnected } from '../../../test/standIns/netinfo';
@@ -47,6 +47,9 @@ async function loseSession(onServer) {
   await appears(/is safe on this device/);
 }
 
+const keepHalfWritten = () =>
+  act(() => change(keepDraft, { base: null, content: { ...BLANK_CONTENT, title: 'Half' } }));
+
 const expire = () => server.advanceClock(91 * DAY);
 
 test('a new install signs in, gets the journal, and is still signed in after a restart', async () => {
@@ -84,6 +87,45 @@ test('no password goes to a plain http address, and without an account nothing i
   expect(network().requests).toEqual([]);
 });
 
+test('a server out of reach may be a mistyped one', async () => {
+  await start();
+  await act(async () => setConnected(false));
+  await signIn(server, email);
+  await appears('Connect to sign in');
+  await see('If you are online, check this address.');
+});
+
+test('word of a reset link goes when the e-mail is corrected', async () => {
+  await start();
+  await tap('Forgot password?');
+  await type('Server', server.origin);
+  await type('E-mail', 'ada@exmaple.com');
+  await tap('Send reset link');
+  await appears(/the link is printed/);
+  await type('E-mail', 'ada@example.com');
+  expect(screen.queryByText(/the link is printed/)).toBeNull();
+});
+
+test('a reminder tried before signing in leaves the account’s, which Settings then changes', async () => {
+  const { client } = await otherDevice(server, email, { isNew: true });
+  const accountsTime = async () => (await client.pull({})).reminderTime;
+  await client.saveReminder('07:30');
+  await launch();
+  await tap('Settings', 'tab');
+  await tap('Daily reminder', 'switch');
+  await tap('Daily reminder', 'switch');
+  await tap('Sign in');
+  await signIn(server, email);
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+  expect(await accountsTime()).toBe('07:30');
+
+  await until(() => expect(screen.getByRole('switch', { name: 'Daily reminder' })).toBeChecked());
+  await tap('Daily reminder', 'switch');
+  await until(async () => expect(await accountsTime()).toBeNull());
+});
+
 test('an expired session keeps the journal, asks once, and goes on after a sign-in', async () => {
   await loseSession(expire);
   await screen.unmount();
@@ -119,9 +161,11 @@ test('the session expires with unsent changes, and someone else signs in', async
 test('another account can take the device, after a backup is offered', async () => {
   const stranger = newEmail();
   await loseSession(expire);
+  await keepHalfWritten();
   await signIn(server, stranger, { isNew: true });
   await appears('Remove it from this device');
   await tap('Remove it from this device');
+  await see(/A backup holds no drafts/);
   await tap('Back up');
   await see('Backed up 2 notions');
   await tap('Remove and sign in');
@@ -158,7 +202,7 @@ test('Sign out ends the tokens and removes the journal, which the account keeps'
 
 test('Sign out asks first about a draft', async () => {
   await beginWithNotion();
-  await act(() => change(keepDraft, { base: null, content: { ...BLANK_CONTENT, title: 'Half' } }));
+  await keepHalfWritten();
   await tap('Sign out');
   await appears(/Only this device has 1 draft/);
   await tap('Stay signed in');

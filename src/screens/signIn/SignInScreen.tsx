@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../api/endpoints/account';
 import type { Failure } from '../../api/failure';
 import { ownServer } from '../../api/server/address';
+import { useSyncStatus } from '../../api/sync/useSyncStatus';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -63,7 +64,15 @@ export function SignInScreen({
   useEffect(() => void (ownServer && checkServer(ownServer)), [checkServer]);
   const hasNoAccounts = (check.error as Failure | undefined)?.kind === 'noAccounts';
 
-  const toCalendar = (): void => navigation.reset({ routes: [{ name: 'Tabs' }] });
+  const toCalendar = useCallback(
+    () => navigation.reset({ routes: [{ name: 'Tabs' }] }),
+    [navigation],
+  );
+  // A bookmark can lead here, as this is the first address that a learner sees.
+  const { phase } = useSyncStatus();
+  const isNeedless = route.name === 'SignIn' && Boolean(belonging?.owner) && phase === 'idle';
+  useEffect(() => void (isNeedless && toCalendar()), [isNeedless, toCalendar]);
+
   // A reload of the first screen puts the tabs beneath it, though the learner never saw them.
   const isLinked = route.path !== undefined;
   const isWelcome =

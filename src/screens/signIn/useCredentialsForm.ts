@@ -54,11 +54,13 @@ function problemsOf(values: Values, mode: Mode): Problems {
 
 /** Puts a failure beside the field that it is about. */
 function placed({ kind, message }: Failure, mode: Mode): Problems {
-  const { connectToReset, connectToSignIn } = strings.account;
+  const { connectToReset, connectToSignIn, serverUnreached } = strings.account;
   if (kind === 'emailTaken') return { email: message };
   if (kind === 'noAccounts' && !ownServer) return { server: message };
-  if (kind === 'offline') return { form: mode === 'reset' ? connectToReset : connectToSignIn };
-  return { form: message };
+  if (kind !== 'offline') return { form: message };
+  const form = mode === 'reset' ? connectToReset : connectToSignIn;
+  // A mistyped address fails in just the same way as a missing connection.
+  return ownServer ? { form } : { form, server: serverUnreached };
 }
 
 /** One form for all three modes, so that what was typed stays when the mode changes. */
@@ -96,7 +98,7 @@ export function useCredentialsForm({ mode, owner, onSignedIn }: Options): Creden
     isSubmitting: form.isSubmitting,
     change: field => text => {
       void form.setFieldValue(field, text);
-      if (tried?.failure) setLast({ mode });
+      if (tried?.failure ?? tried?.reply) setLast({ mode });
     },
     submit: () => void (form.isSubmitting || form.submitForm()),
   };

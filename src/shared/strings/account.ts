@@ -20,6 +20,7 @@ export const account = {
   serverRequired: 'Enter the address of your server.',
   serverInvalid: 'Enter an address like notes.example.com.',
   serverInsecure: 'The address must begin with https, so that your notes travel encrypted.',
+  serverUnreached: 'If you are online, check this address.',
   newHere: 'New here?',
   haveAccount: 'Have an account?',
   forgot: 'Forgot password?',
@@ -76,13 +77,14 @@ export const account = {
     'This browser may remove your journal if it runs short of space. An account or a backup keeps it safe.',
   signOut: 'Sign out',
   signingOut: 'Signing out…',
+  aboutSigningOut: 'Checking that your account has everything.',
   aboutLeaving: 'Signing out removes the journal from this device. Your account keeps it.',
   confirmSignOut: 'Sign out now?',
   signOutRisk: (unsent: string): string =>
     `Only this device has ${unsent}, which signing out would remove for good.`,
   signOutUnconfirmed:
     'The server has not confirmed that it still has your journal. Signing out removes it from this device.',
-  draftsNotBackedUp: 'A backup holds no drafts. Stay, and save the ones you want.',
+  draftsNotBackedUp: 'A backup holds no drafts. Go back, and save the ones you want.',
   stay: 'Stay signed in',
   discard: 'Discard and sign out',
   signedOut: 'You are signed out',

@@ -19,7 +19,7 @@ interface Props {
 export function SignOutSheet({ unsent, onClose }: Props): ReactNode {
   const [signOut, { error, isLoading }] = useSignOutMutation();
   const { backUp, isBackingUp, outcome } = useSafetyBackup();
-  if (!unsent) return <Sheet title={words.signingOut} />;
+  if (!unsent) return <Sheet title={words.signingOut} message={words.aboutSigningOut} />;
   const isBusy = isLoading || isBackingUp;
   const atRisk = words.unsent(unsent);
 
