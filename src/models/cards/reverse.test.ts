@@ -19,6 +19,17 @@ test.each([
   ['光合成', '<p>植物は光合成をする</p>', '<p>植物は[光合成]をする</p>'],
   ['p', `<p>${inlineMath('a > p')} gives p</p>`, `<p>${inlineMath('a > p')} gives [p]</p>`],
   ['table', '<p>Table</p>', '<p>Table</p>'],
+  ['Krebs cycle', '<p>A <b>Krebs</b> cycle</p>', '<p>A <b>[Krebs]</b>[ cycle]</p>'],
+  [
+    'ATP',
+    '<p>An <a href="a:>">A</a><em>TP</em></p>',
+    '<p>An <a href="a:>">[A]</a><em>[TP]</em></p>',
+  ],
+  ['CO₂', '<p>Dry CO<sub>2</sub></p>', '<p>Dry [CO]<sub>[2]</sub></p>'],
+  ['CO2', '<p>CO<sub>2</sub></p>', '<p>CO<sub>2</sub></p>'],
+  ['肩こり', '<ruby>肩<rt>かた</rt></ruby>こりだ', '<ruby>[肩]<rt>[かた]</rt></ruby>[こり]だ'],
+  ['ion', '<p>An ion<sup>1</sup></p>', '<p>An [ion]<sup>1</sup></p>'],
+  ['a b', '<p>So a</p><p> b</p>', '<p>So a</p><p> b</p>'],
 ])('the title %s is hidden where the body repeats it', (title, html, expected) => {
   expect(marked(html, title)).toBe(expected);
 });
