@@ -43,15 +43,20 @@ interface Props {
 
 export function Toolbar({ cursor, send }: Props): ReactNode {
   const [sizingTable, setSizingTable] = useState(false);
-  // The offer belongs to one cursor, and ends when the page reports another.
-  const [offeredAt, setOfferedAt] = useState<Cursor>();
-  const offering = offeredAt === cursor;
+  const [offering, setOffering] = useState(false);
   const [narrowest, ...wider] = cursor.hideChoices;
+  const isPlain = narrowest?.scope === 'here' && wider.length === 0;
+  // The offer outlasts other reports, as that of the tap before Hide can come after it.
+  if (offering && isPlain) setOffering(false);
+
+  function run(command: Command): void {
+    setOffering(false);
+    send(command);
+  }
 
   function hide(): void {
-    const isPlain = narrowest?.scope === 'here' && wider.length === 0;
-    if (isPlain) send({ type: 'hide', scope: 'here' });
-    else setOfferedAt(offering ? undefined : cursor);
+    if (isPlain) run({ type: 'hide', scope: 'here' });
+    else setOffering(!offering);
   }
 
   const formatButton = (format: Format): ReactNode => (
@@ -59,20 +64,14 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
       label={strings.editor.formats[format]}
       glyph={GLYPHS[format]}
       choice={{ role: 'toggle', chosen: cursor.formats.includes(format) }}
-      onPress={() => send({ type: 'format', format })}
+      onPress={() => run({ type: 'format', format })}
     />
   );
 
   return (
     <>
       {offering && (
-        <HideOffer
-          choices={cursor.hideChoices}
-          onChoose={scope => {
-            setOfferedAt(undefined);
-            send({ type: 'hide', scope });
-          }}
-        />
+        <HideOffer choices={cursor.hideChoices} onChoose={scope => run({ type: 'hide', scope })} />
       )}
       {cursor.inTable && !offering && (
         <Strip label={strings.editor.table}>
@@ -81,7 +80,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
               key={edit}
               kind="quiet"
               label={strings.editor.tableEdits[edit]}
-              onPress={() => send({ type: 'editTable', edit })}
+              onPress={() => run({ type: 'editTable', edit })}
             />
           ))}
         </Strip>
@@ -93,7 +92,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
             label={strings.editor.undo}
             glyph={Undo}
             disabled={!cursor.canUndo}
-            onPress={() => send({ type: 'undo' })}
+            onPress={() => run({ type: 'undo' })}
           />
         }
         end={
@@ -101,7 +100,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
             <IconButton
               label={strings.editor.math}
               glyph={Sigma}
-              onPress={() => send({ type: 'openFormula' })}
+              onPress={() => run({ type: 'openFormula' })}
             />
             <HideButton hidden={narrowest?.hidden ?? false} onPress={hide} />
           </>
@@ -111,7 +110,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
           <IconButton
             label={strings.editor.redo}
             glyph={Redo}
-            onPress={() => send({ type: 'redo' })}
+            onPress={() => run({ type: 'redo' })}
           />
         )}
         {formatButton('bold')}
@@ -132,7 +131,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
       {sizingTable && (
         <TableSizeSheet
           onClose={() => setSizingTable(false)}
-          onInsert={(rows, columns) => send({ type: 'insertTable', rows, columns })}
+          onInsert={(rows, columns) => run({ type: 'insertTable', rows, columns })}
         />
       )}
     </>
