@@ -4,7 +4,7 @@ import { commonest, filledCells, type Row } from './rows';
 const words = (list: string): Set<string> => new Set(fold(list).split(/\s+/));
 
 // A header pairs a name of the first kind with one of the second, or names two languages. So
-// "question, pregunta" is a row of a word list, and "question, answer" is not.
+// "question, pregunta" and "English, inglés" are rows of a word list, and "question, answer" is not.
 const ASKED = words(`front word term title question prompt name concept phrase expression vocabulary
   vocab kanji hanzi country topic notion q wort begriff frage vorderseite mot terme recto palabra
   término pregunta parola domanda palavra pergunta слово термин вопрос 単語 问题 单词 단어`);
@@ -12,26 +12,29 @@ const ANSWERED = words(`back meaning definition translation answer body descript
   example reading pinyin capital a bedeutung übersetzung antwort rückseite traduction réponse verso
   significado traducción definición respuesta traduzione risposta tradução resposta перевод значение
   ответ 意味 答案 释义 뜻`);
-const LANGUAGES = words(`english spanish french german italian portuguese dutch swedish polish
-  russian ukrainian greek latin turkish arabic hebrew hindi chinese mandarin japanese korean
-  vietnamese thai español inglés français anglais deutsch englisch italiano português русский
-  английский 日本語 英語 中文 한국어`);
+const LANGUAGES =
+  `english inglés anglais englisch английский 英語, spanish español, french français,
+  german deutsch, italian italiano, portuguese português, russian русский, japanese 日本語,
+  chinese mandarin 中文, korean 한국어, dutch, swedish, polish, ukrainian, greek, latin, turkish, arabic,
+  hebrew, hindi, vietnamese, thai`
+    .split(/,\s+/)
+    .map(words);
 
 /** How far down a table may begin. */
 const MAX_PREAMBLE = 10;
 
 export function isHeader({ cells }: Row): boolean {
   const names = cells.filter(Boolean).map(cell => fold(cell).replace(/:$/, ''));
-  const count = (kind: Set<string>): number =>
-    names.filter(name => kind.has(name) || kind.has(name.replace(/s$| (side|text)$/, ''))).length;
-  const [asked, answered, languages] = [count(ASKED), count(ANSWERED), count(LANGUAGES)];
-  return languages > 1 || [asked, answered, languages].filter(Boolean).length > 1;
+  const has = (kind: Set<string>): boolean =>
+    names.some(name => kind.has(name) || kind.has(name.replace(/s$| (side|text)$/, '')));
+  return [ASKED, ANSWERED, ...LANGUAGES].filter(has).length > 1;
 }
 
 /** How many rows stand above the table: a title, or the details of an export. */
 export function preambleLength(rows: Row[]): number {
   const top = rows.slice(0, MAX_PREAMBLE);
-  const isApart = (at: number): boolean => (rows[at]?.line ?? 0) > (rows[at - 1]?.line ?? 0) + 1;
+  const isApart = (at: number): boolean =>
+    (rows[at]?.line ?? 0) > (rows[at - 1]?.lastLine ?? 0) + 1;
   const isBelowTitles = (at: number): boolean =>
     top.slice(0, at).every(row => filledCells(row) < filledCells(rows[at] ?? row));
 

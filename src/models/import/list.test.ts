@@ -86,6 +86,14 @@ test('a word that could name a column is no header beside its translation', () =
   expect(pairs('question,pregunta\nanswer,respuesta')).toHaveLength(2);
 });
 
+test.each([
+  ['a language and its translation', 'English,inglés\ndog,perro'],
+  ['the same after a blank line', 'dog,perro\n\nEnglish,inglés\ncat,gato'],
+  ['two languages after a row of several lines', 'dog,"perro\n"\nFrench,Latin\ncat,gato'],
+])('%s is no header, and no row is left out', (_, text) => {
+  expect(pairs(text).map(([title]) => title)).toEqual(text.match(/^\w+(?=,)/gm));
+});
+
 test('a list without separators is titles alone, commas and all', () => {
   expect(pairs('Veni, vidi, vici\nCarpe diem\n"Festina, lente"').map(([title]) => title)).toEqual([
     'Veni, vidi, vici',

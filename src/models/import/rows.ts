@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 export interface Row {
   /** Where the row begins in the file, counted from 1. */
   line: number;
+  lastLine: number;
   cells: string[];
   hasOpenQuote: boolean;
 }
@@ -92,7 +93,9 @@ export function readRows(text: string, separator: string, { hasComments, limit }
       for (const last = line + lineBreaksIn(data.join('')); line <= last; line++) {
         hasOpenQuote ||= openQuotes?.has(line) ?? false;
       }
-      if (!cells.every(cell => RULE.test(cell))) rows.push({ line: first, cells, hasOpenQuote });
+      if (!cells.every(cell => RULE.test(cell))) {
+        rows.push({ line: first, lastLine: line - 1, cells, hasOpenQuote });
+      }
       if (rows.length >= limit) parser.abort();
     },
   });
