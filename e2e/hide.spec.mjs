@@ -175,6 +175,16 @@ test('words pasted over or into a part join it, and those after it do not', asyn
   expect(await idsIn(app)).toEqual(['aaaaaaaa']);
 });
 
+test('Markdown pasted over a part keeps its card, and so does its raw text', async ({ app }) => {
+  await edit(app, `<p>In ${hidden('aaaaaaaa', 'Lyon')} too</p>`);
+  await select(app, 'Lyon');
+  await app.paste({ plain: '**Le** Mans' });
+  await expect(partsIn(app)).toHaveText(['Le Mans']);
+  expect(await idsIn(app)).toEqual(['aaaaaaaa']);
+  await app.press('Undo');
+  await expect(partsIn(app)).toHaveText(['**Le** Mans']);
+});
+
 test('typing after a refused paste makes no new card', async ({ app, page }) => {
   await edit(app, `<p>In ${hidden('aaaaaaaa', 'Lyo')}</p>`);
   await select(app, 'Lyo', 3);

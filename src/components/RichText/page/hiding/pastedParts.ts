@@ -1,6 +1,6 @@
 import { combineTransactionSteps, getChangedRanges } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
-import { Plugin, type EditorState } from '@tiptap/pm/state';
+import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
 import { newPartId, partOf, runsIn, setPart, type Run, type Span } from './parts';
 
 /** The pasted runs of parts that are also somewhere else. A part that was cut is not. */
@@ -22,6 +22,17 @@ function partHolding({ doc, selection }: EditorState): string | null {
   return first && first === last && runsIn(doc, selection).length <= 1 ? first : null;
 }
 
+/** Makes words that were pasted over the selection of `before` join the part that held it. */
+export function joinPart(change: Transaction, before: EditorState): Transaction {
+  const host = partHolding(before);
+  const { from } = before.selection;
+  const { $to } = change.selection;
+  if (!host || from < $to.start()) return change;
+  const words = runsIn(change.doc, { from, to: $to.pos }).filter(run => !run.part);
+  for (const run of words) setPart(change, run, host);
+  return change;
+}
+
 /** The next change comes from the clipboard or a drag. Tables make theirs without saying so. */
 let arriving = false;
 
@@ -35,7 +46,7 @@ export const pastedParts: Plugin = new Plugin({
       return slice;
     },
   },
-  appendTransaction(changes, before, { doc, selection, tr: change }) {
+  appendTransaction(changes, before, { doc, tr: change }) {
     if (!arriving || !changes.some(({ docChanged }) => docChanged)) return;
     arriving = false;
     const pasted = getChangedRanges(combineTransactionSteps(before.doc, [...changes]));
@@ -49,12 +60,7 @@ export const pastedParts: Plugin = new Plugin({
       setPart(change, copy, part);
     }
 
-    const { from } = before.selection;
-    const host = changes[0]?.getMeta('uiEvent') === 'paste' && partHolding(before);
-    if (host && from >= selection.$to.start()) {
-      const words = runsIn(doc, { from, to: selection.to }).filter(run => !run.part);
-      for (const run of words) setPart(change, run, host);
-    }
+    if (changes[0]?.getMeta('uiEvent') === 'paste') joinPart(change, before);
     return change.docChanged ? change : null;
   },
 });

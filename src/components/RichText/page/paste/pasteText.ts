@@ -7,6 +7,7 @@ import { readMarkdown } from '../../../../models/markdown/readMarkdown';
 import { strings } from '../../../../shared/strings';
 import { serializeBody } from '../content';
 import { isHiddenMark } from '../hiding/parts';
+import { joinPart } from '../hiding/pastedParts';
 import type { Notices } from './notices';
 import { readHtml } from './readHtml';
 
@@ -39,11 +40,11 @@ export function markdownSlice(text: string, at: ResolvedPos, notices: Notices): 
 /** Pastes the raw text, then formats it as a step of its own, so that one Undo gives it back. */
 export function pasteInTwoSteps(view: EditorView, text: string, formatted: Slice): void {
   const { state } = view;
-  const final = state.tr.replaceSelection(formatted);
+  const final = joinPart(state.tr.replaceSelection(formatted), state);
   // The editor's limits refuse a change by filtering it out, and tell the learner why.
   if (state.applyTransaction(final).transactions.length === 0) return;
 
-  const raw = state.tr.replaceSelection(plainSlice(text, state.selection.$from));
+  const raw = joinPart(state.tr.replaceSelection(plainSlice(text, state.selection.$from)), state);
   if (!bodyProblem(serializeBody(raw.doc))) view.dispatch(closeHistory(raw));
 
   const change = view.state.tr.replaceWith(0, view.state.doc.content.size, final.doc.content);
