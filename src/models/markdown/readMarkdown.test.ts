@@ -9,6 +9,7 @@ test.each([
   'From $5-$10, that is 5$ or 6$',
   'Between $5 and US$ 6',
   'cd $HOME/$USER',
+  '=$A1*$B1-$C$1/SUM($D1,$E1) or $a+$b',
   '2*3*4 = 24, 2**3**2 = 512 and a * b * c',
   'Terms apply*, and so do fees*',
   'if a==b and c==d',
@@ -41,6 +42,10 @@ test.each([
   ['`a`<script>b</script>', '<p><code>a</code>&lt;script&gt;b&lt;/script&gt;</p>'],
   ['`a`[^1]\n\n[^1]: note', '<p><code>a</code>[^1]</p><p>[^1]: note</p>'],
   ['`a` [Ca](aq) π*r*h', '<p><code>a</code> [Ca](aq) π*r*h</p>'],
+  ['`a` __init__.py __FILE__', '<p><code>a</code> __init__.py __FILE__</p>'],
+  ['`a` __Note__ __so so__', '<p><code>a</code> <strong>Note</strong> <strong>so so</strong></p>'],
+  ['`a` \\\\nas\\c$\\b \\\\pi', '<p><code>a</code> \\\\nas\\c$\\b \\pi</p>'],
+  ['$k-$means $A1*$B1 $x=1,$ so', `<p>${math('k-')}means $A1*$B1 ${math('x=1,')} so</p>`],
   ['- >5 mg\n- > 10 mg', '<ul><li>&gt;5 mg</li><li>&gt; 10 mg</li></ul>'],
   ['`a`|b\n-|-\nP(A|B)|c', '<p><code>a</code>|b<br>-|-<br>P(A|B)|c</p>'],
   [

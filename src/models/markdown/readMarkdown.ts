@@ -1,5 +1,5 @@
 import { escapeUTF8 } from 'entities';
-import { Marked, Tokenizer, type Token, type Tokens } from 'marked';
+import { Marked, Tokenizer, type Token, type TokenizerExtension, type Tokens } from 'marked';
 import { emStrong, pairTokens } from './emphasisTokens';
 import { formulaTokens } from './formulaTokens';
 import { COMPARISON, NOTHING, PROPERTIES } from './syntax';
@@ -13,12 +13,24 @@ const OUR_PROPERTY = new RegExp(`^(${PROPERTIES.join('|')}):.*\n`, 'gm');
 /** marked calls itself for each level, and would run out of stack. */
 const ENDLESS_NESTING = /^([ \t]*(>|[-*+] |\d+[.)] )){50}/m;
 const LINE_OF_CODE = /[;{}]$|\):$|^#!/m;
+/** `__init__` and `\\server\share` are names. A Markdown writer would have escaped them. */
+const NAME =
+  /^(__([a-z\d]+(_[a-z\d]+)*|[A-Z\d]+(_[A-Z\d]+)*)__|\\\\[\w.-]+(\\[a-zA-Z\d][\w.$-]*)+)/;
+
+const nameToken: TokenizerExtension = {
+  name: 'name',
+  level: 'inline',
+  tokenizer(text) {
+    const raw = NAME.exec(text)?.[0];
+    return raw ? { type: 'text', raw, text: raw } : undefined;
+  },
+};
 
 const typedNumber = (item: Tokens.ListItem): number => parseInt(item.raw, 10);
 
 const marked: Marked = new Marked({
   breaks: true,
-  extensions: [...formulaTokens, ...pairTokens],
+  extensions: [...formulaTokens, ...pairTokens, nameToken],
   // A tokenizer that gives false leaves the work to marked's own, and undefined turns it off.
   tokenizer: {
     emStrong,

@@ -12,10 +12,14 @@ export const DOLLAR_FORMULA = /\$(?![\s$])((?:\\.|[^\\$\n`])+?)(?<!\s)\$(?!\d)/;
 const DOLLAR_FORMULA_AT_START = new RegExp(`^${DOLLAR_FORMULA.source}`);
 const PRICE_OR_VARIABLE = /^\d[^\\^_=]*\s[^\\^_=]*[a-z]{2}[^\\^_=]*$|^\w+[/:]$/i;
 
+/** In `$A1*$B1` or `$a+$b`, the second sign starts a name and ends no formula. */
+export const TWO_VARIABLES = /^\$\w[^$\\^]*(?:[+*/=<>,;&(:]\$[A-Za-z]|-\$[A-Z])/;
+
 /** The formula between dollar signs that `text` starts with. */
 export function dollarFormula(text: string): RegExpExecArray | undefined {
   const match = DOLLAR_FORMULA_AT_START.exec(text);
-  return match && !PRICE_OR_VARIABLE.test(match[1] ?? '') ? match : undefined;
+  if (!match || PRICE_OR_VARIABLE.test(match[1] ?? '') || TWO_VARIABLES.test(text)) return;
+  return match;
 }
 
 /** Signs right after one of these are arithmetic, as in `2*3*4` or `a==b`, and never emphasis. */

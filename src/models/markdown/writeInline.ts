@@ -1,6 +1,6 @@
 import { MATH_TYPES } from '../body/html';
 import { isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
-import { dollarFormula, MAX_EMPHASIS_LENGTH, NOTHING, OPERAND } from './syntax';
+import { dollarFormula, MAX_EMPHASIS_LENGTH, NOTHING, OPERAND, TWO_VARIABLES } from './syntax';
 import { entity, formulaAsHtml, inTags } from './writeHtml';
 
 /** A heading and a cell must stay on one line, and a cell also ends at any bar. */
@@ -44,21 +44,23 @@ function emphasis(node: BodyElement, content: string, before: string, after: str
   return fits ? signs + content + signs : inTags(node, content);
 }
 
-function formula(node: BodyElement, place: Place): string {
+function formula(node: BodyElement, place: Place, after: string): string {
   const latex = (node.attributes['data-latex'] ?? '').trim();
   // A line break ends a LaTeX comment, and a cell would take the backslash of \| for its own.
   if (/%.*\n/.test(latex) || (place === 'cell' && latex.includes('\\|'))) {
     return formulaAsHtml(node);
   }
   const source = `$${latex.replace(/\s*\n\s*/g, ' ')}$`;
-  if (dollarFormula(source)?.[0] !== source) return formulaAsHtml(node);
+  if (dollarFormula(source)?.[0] !== source || TWO_VARIABLES.test(source + after)) {
+    return formulaAsHtml(node);
+  }
   const written = node.tag === MATH_TYPES.block ? `$${source}$` : source;
   return place === 'cell' ? written.replaceAll('|', '\\|') : written;
 }
 
 function element(node: BodyElement, place: Place, before: string, after: string): string {
   if (node.tag === MATH_TYPES.inline || node.tag === MATH_TYPES.block) {
-    return (before === '$' ? NOTHING : '') + formula(node, place);
+    return (before === '$' ? NOTHING : '') + formula(node, place, after);
   }
   if (node.tag === 'br') return '<br>';
   if (node.tag === 'code' && !node.children.some(isElement) && before !== '`') {

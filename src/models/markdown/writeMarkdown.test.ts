@@ -12,6 +12,7 @@ test.each([
     '<p>In <span data-hidden="abcd1234">1066</span>, 10<sup>9</sup></p>',
     'In ==1066==, 10<sup>9</sup>',
   ],
+  [`<p>${inlineMath('a+')}b</p>`, '<span data-type="inline-math" data-latex="a+">a+</span>b'],
   ['<p>1. $5 *each* #1 snake_case</p>', '1\\. \\$5 \\*each\\* \\#1 snake_case'],
   ['<ul><li><p>a</p><ol><li><p>b</p></li></ol></li><li><p>c</p></li></ul>', '- a\n  1. b\n- c'],
   ['<p><a href="https://example.org">the manual</a></p>', '[the manual](https://example.org)'],
