@@ -35,6 +35,7 @@ a\mp b\lesssim c\mapsto\varepsilon    a ∓ b ≲ c \mapsto ε
 \begin{vmatrix}1&2\\3&4\end{vmatrix}    \left| \begin{matrix}1 & 2 \\ 3 & 4\end{matrix} \right|
 a\overset{?}{=}b    a \overset{?}{=} b
 x=1\quad2y    x = 1 \quad 2 y
+\sout{a}\xcancel{b}\boxed{c}\cancel{d}    \sout{a} \xcancel{b} \boxed{c} \cancel{d}
 |x|\not\equiv y    | x | \not \equiv y
 \text{5\% a\_b}\mathbb{R}    \text{5\% a\_b} \mathbb{R}
 `
@@ -89,6 +90,22 @@ const PAGES = {
     '<style>.up{vertical-align:super}</style><p>10<span class="up">9</span></p>',
     '<p>10<sup>9</sup></p>',
   ],
+  'text that is raised or lowered by a length': [
+    '<style>.up{vertical-align:4px}</style><p>10<span class="up">9</span> m<span style="position:relative;top:-3pt">2</span> CO<small style="position:relative;bottom:-.3em">2</small></p>',
+    '<p>10<sup>9</sup> m<sup>2</sup> CO<sub>2</sub></p>',
+  ],
+  'text that is only nudged, or raised twice over': [
+    '<style>sup{position:relative;top:-.5em;vertical-align:baseline}</style><p>A <span style="position:relative;top:1px">tag</span> 10<sup>9</sup></p>',
+    '<p>A tag 10<sup>9</sup></p>',
+  ],
+  'an overline': [
+    '<style>span{text-decoration:overline}</style><p>Not <span>A<sub>1</sub>+<span>B</span></span></p>',
+    `<p>Not ${inlineMath(String.raw`\overline{\text{A}{}_{\text{1}}\text{+}\overline{\text{B}}}`)}</p>`,
+  ],
+  icons: [
+    '<p>A<svg width="16" height="16"></svg> <svg aria-hidden="true"></svg>tip</p>',
+    '<p>A tip</p>',
+  ],
   readings: [
     '<p><ruby>肩<rp>(</rp><rt>かた</rt><rp>)</rp></ruby>の<ruby>漢<rt>かん</rt>字<rt>じ</rt></ruby></p>',
     '<p><ruby>肩<rt>かた</rt></ruby>の<ruby>漢<rt>かん</rt></ruby><ruby>字<rt>じ</rt></ruby></p>',
@@ -120,6 +137,16 @@ for (const [kind, [html, stored]] of Object.entries(PAGES)) {
     await pasteFromPage(app, html);
     await expect(app.alert).toBeHidden();
     expect(await savedBody(app)).toBe(stored);
+  });
+}
+
+for (const [kind, html] of Object.entries({
+  'a drawing': '<svg viewBox="0 0 9 9"><circle r="4"/></svg>',
+  audio: '<audio controls></audio>',
+})) {
+  test(`${kind} on a page is left out with a word`, async ({ app }) => {
+    await pasteFromPage(app, `<p>The cell</p>${html}<p>wall</p>`);
+    await expect(app.alert).toHaveText(/pictures or audio/);
   });
 }
 

@@ -1,7 +1,7 @@
 export const paste = {
   tooLarge: (kilobytes: number): string =>
     `That is too large: a body can hold at most ${kilobytes} KB. Nothing was pasted.`,
-  picturesLeftOut: 'A notion cannot hold pictures, so they were left out.',
+  mediaLeftOut: 'A notion cannot hold pictures or audio, so they were left out.',
   formulaGap: '[formula]',
   formulasLeftOut: 'The page did not hand over a formula’s source. Add it where [formula] stands.',
   tablesSplit: (limit: number): string =>

@@ -30,7 +30,7 @@ function refuse(event: Event, data: DataTransfer | null): boolean {
   plainText = data?.getData('text/plain') ?? '';
   if (!data || data.getData('text/html')) return false;
   const refused = telling(() => {
-    if (!plainText && data.files.length > 0) throw new Refusal(strings.paste.picturesLeftOut);
+    if (!plainText && data.files.length > 0) throw new Refusal(strings.paste.mediaLeftOut);
     checkText(plainText);
     return false;
   }, true);

@@ -1,4 +1,3 @@
-import { strings } from '../../../../shared/strings';
 import { checkMarkup, checkText } from './bounds';
 import { parseInert, tidy } from './cleanHtml';
 import { fitBlocks } from './fitBlocks';
@@ -8,6 +7,8 @@ import { readGoogleDocs } from './sources/googleDocs';
 import { readKatex } from './sources/katex';
 import { readMathJax } from './sources/mathJax';
 import { readMathMl } from './sources/mathMl';
+import { noteMedia } from './sources/media';
+import { readStyledText } from './sources/styledText';
 import { readSymbolFonts } from './sources/symbolFonts';
 import { readWebPage } from './sources/webPage';
 import { readWikipedia } from './sources/wikipedia';
@@ -27,7 +28,8 @@ export function readHtml(html: string, plainText: string, notices: Notices): HTM
   readGoogleDocs(body);
   readWordLists(body);
   readSymbolFonts(body);
-  if (body.querySelector('img, video, canvas')) notices.add(strings.paste.picturesLeftOut);
+  readStyledText(body);
+  noteMedia(body, notices);
   tidy(body);
   readCodeEditor(body);
   readWebPage(body, plainText);

@@ -26,6 +26,15 @@ const UNDER_ACCENTS = [
   ['⏟', 'underbrace', 'underbrace'],
 ] as const;
 
+/** For these the library writes commands that KaTeX lacks, or a long division. */
+const STRIKES = new Map([
+  ['horizontalstrike', 'sout'],
+  ['verticalstrike', 'cancel'],
+  ['updiagonalarrow', 'cancel'],
+  ['updiagonalstrike updiagonalarrow', 'cancel'],
+  ['updiagonalstrike downdiagonalstrike', 'xcancel'],
+]);
+
 const TOKENS = 'mi, mo, mn, mtext, ms';
 /** KaTeX puts these inside a token, as in `\overset{def}{=}`. */
 const STACKS = 'mover, munder, munderover, msub, msup, msubsup, mfrac, msqrt';
@@ -74,6 +83,7 @@ function convert(math: Element): string {
         ? UNDER_ACCENTS
         : [];
     const accent = accents.find(([marks]) => mark.length === 1 && marks.includes(mark));
+    const strike = STRIKES.get(element.getAttribute('notation') ?? '');
     const isWide = (element.firstElementChild?.textContent.trim().length ?? 0) > 1;
 
     [...element.children].forEach(visit);
@@ -88,6 +98,8 @@ function convert(math: Element): string {
         element,
         `\\left${delimiter(open)} ${inside} \\right${delimiter(closes ? close : '')}`,
       );
+    } else if (strike) {
+      settle(element, `\\${strike}{${written(base, ...others)}}`);
     } else if (accent) {
       settle(element, `\\${accent[isWide ? 2 : 1]}{${written(base)}}`);
     } else if (element.matches('msub, msup, msubsup, munderover')) {
