@@ -231,16 +231,17 @@ test.describe('as a card', () => {
 
   /** Shows a card in a notion's view, as the quiz would. */
   const ask = (page, asked) =>
-    page
-      .locator('iframe')
-      .evaluate((frame, message) => frame.contentWindow.postMessage(JSON.stringify(message), '*'), {
-        type: 'show',
-        html: bodyHtml,
-        editable: false,
-        asked,
-      });
+    page.evaluate(message => window.textPort.postMessage(JSON.stringify(message)), {
+      type: 'show',
+      html: bodyHtml,
+      editable: false,
+      asked,
+    });
 
-  test.beforeEach(async ({ app }) => {
+  test.beforeEach(async ({ app, page }) => {
+    await page.addInitScript(() =>
+      addEventListener('message', ({ ports }) => (window.textPort = ports[0])),
+    );
     await app.seed({ notions: [notion('Facts', { bodyHtml })] });
     await app.openNotion('Facts');
     await expect(app.article).toContainText('longer');

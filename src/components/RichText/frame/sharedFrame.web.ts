@@ -12,6 +12,8 @@ const MISSED_PINGS_LIMIT = 4;
 /** Null until the page has spoken. */
 let missedPings: number | null = null;
 let missedPingsLimit = MISSED_PINGS_LIMIT;
+/** The page hands it over as it starts. */
+let port: MessagePort | undefined;
 
 const parking = document.body.appendChild(document.createElement('div'));
 parking.inert = true;
@@ -40,7 +42,7 @@ let frame = startIn(parking);
 
 function post(message: ToPage): void {
   if (takesFocus(message)) frame.focus();
-  frame.contentWindow?.postMessage(JSON.stringify(message), '*');
+  port?.postMessage(JSON.stringify(message));
 }
 
 function startIn(parent: HTMLElement): HTMLIFrameElement {
@@ -57,18 +59,24 @@ function startIn(parent: HTMLElement): HTMLIFrameElement {
 }
 
 function restartIn(parent: HTMLElement): void {
+  port?.close();
   frame.remove();
   frame = startIn(parent);
 }
 
-addEventListener('message', ({ source, data }) => {
-  if (source !== frame.contentWindow) return;
+function receive({ data }: MessageEvent<string>): void {
   const message: FromPage = JSON.parse(data);
   missedPings = 0;
   if (message.type !== 'key') return sharedFrame.receive(message);
   // Keys stay inside a frame, where the app's shortcuts would not hear them.
   const key = { ...message.key, bubbles: true, cancelable: true };
   document.body.dispatchEvent(new KeyboardEvent('keydown', key));
+}
+
+addEventListener('message', ({ source, ports }) => {
+  if (source !== frame.contentWindow || !ports[0]) return;
+  port = ports[0];
+  port.onmessage = receive;
 });
 
 setInterval(() => {
