@@ -11,8 +11,15 @@ const controls = new Map<string, { element: HTMLElement; setWaiting(waiting: boo
 const firstScrolls = new Map<string, number>();
 let frame = 0;
 
-const scrollOf = (element: Element | null): number =>
-  element ? element.scrollLeft + element.scrollTop + scrollOf(element.parentElement) : 0;
+/** With all that it lies in. Controls share most of that, so `known` keeps what has been read. */
+function scrollOf(element: Element | null, known = new Map<Element, number>()): number {
+  if (!element) return 0;
+  const scroll =
+    known.get(element) ??
+    element.scrollLeft + element.scrollTop + scrollOf(element.parentElement, known);
+  known.set(element, scroll);
+  return scroll;
+}
 
 export const tapOf: typeof Twin.tapOf = event => {
   // A key makes a bare key event, or a click that counts no clicks.
@@ -32,9 +39,11 @@ export const announceWait: typeof Twin.announceWait = (tap, tappedId) => {
   function mark(): void {
     const guarding = performance.now() < end;
     const reach = DOUBLE_TAP_POINTS + ROUNDING;
+    const scrolls = new Map<Element, number>();
     flushSync(() =>
       controls.forEach(({ element, setWaiting }, id) => {
-        if (!firstScrolls.has(id) && element.offsetWidth) firstScrolls.set(id, scrollOf(element));
+        if (!firstScrolls.has(id) && element.offsetWidth)
+          firstScrolls.set(id, scrollOf(element, scrolls));
         setWaiting(guarding && id !== tappedId && distance(centreOf(element), tap) < reach);
       }),
     );
