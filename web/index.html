@@ -42,8 +42,7 @@
   </head>
   <body>
     <noscript>Notes Quiz Learning needs JavaScript.</noscript>
-    <!-- A browser's first date format and first use of each font are slow. These pay for them while
-         the app's code is still being compiled on other threads. -->
+    <!-- Text in each of the app's fonts, for main.ts to lay out. -->
     <div id="root">
       <p
         style="
@@ -56,10 +55,6 @@
         <b>2 <span style="font-family: 'Iowan Old Style', Georgia, 'Noto Serif', serif">3</span></b>
       </p>
     </div>
-    <script>
-      new Intl.DateTimeFormat(undefined, { dateStyle: 'full' }).format();
-      document.body.getBoundingClientRect();
-    </script>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

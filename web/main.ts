@@ -5,4 +5,7 @@ const journal = createJournal();
 
 // SQLite starts in its worker while the screens load. They report a failure to open.
 journal.open().then(keepStorage, () => undefined);
+// The first use of each font is slow. Paid for now, it gives the worker's script time to arrive,
+// which would otherwise wait behind the screens.
+document.body.getBoundingClientRect();
 import('./mount').then(({ mount }) => mount(journal));

@@ -7,7 +7,7 @@ import type { Execute } from './inOrder';
 export const connect: typeof Twin.connect = async file => {
   const worker = new Worker(
     new URL('./worker/sqliteWorker.web.ts', import.meta.url),
-    /* @vite-ignore */ { type: 'module', name: file },
+    /* @vite-ignore */ { name: file },
   );
   const call = callsTo<Parameters<Execute>, object[]>(worker);
   return { execute: (...request) => call(request), close: async () => worker.terminate() };

@@ -1,6 +1,7 @@
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
 import type { OnProgress } from '../progress';
+import { started } from '../started';
 import { connect } from './connection';
 import type { Execute } from './inOrder';
 import { inTransaction, sqlOver, type Sql } from './sql';
@@ -9,8 +10,7 @@ import { inTransaction, sqlOver, type Sql } from './sql';
 export const DATABASE_VERSION = 2;
 
 const SETTINGS = [
-  // With these two, deleted text stays neither in the file's free pages nor in a log beside it.
-  'PRAGMA journal_mode = TRUNCATE',
+  // Deleted text does not stay in the file's free pages.
   'PRAGMA secure_delete = ON',
   'PRAGMA synchronous = FULL',
   // Without it, iOS leaves a commit in the drive's cache.
@@ -36,8 +36,12 @@ async function knownVersion(sql: Sql): Promise<number> {
 export async function openDatabase(name: string, onUpgrade: OnProgress): Promise<Execute> {
   const { execute, close } = await connect(name);
   try {
-    const version = await knownVersion(sqlOver(execute));
-    await Promise.all(SETTINGS.map(setting => execute(setting)));
+    const [version] = await Promise.all([
+      knownVersion(sqlOver(execute)),
+      ...SETTINGS.map(setting => execute(setting)),
+    ]);
+    // Only this one can change a file. It saves time over the default, and keeps no log either.
+    void started(execute('PRAGMA journal_mode = TRUNCATE'));
     if (version < DATABASE_VERSION) {
       // With the rules that it needs, it would slow every start.
       const { migrate } = await import('./migrations');

@@ -5,7 +5,7 @@ let gzip: ((text: string) => Promise<ArrayBuffer>) | undefined;
 
 // In a worker, as a page of a first sync would hold up typing for a tenth of a second.
 export const gzipBody: typeof Twin.gzipBody = text => {
-  gzip ??= callsTo(new Worker(new URL('./gzipWorker.web.ts', import.meta.url), { type: 'module' }));
+  gzip ??= callsTo(new Worker(new URL('./gzipWorker.web.ts', import.meta.url)));
   return gzip(text).catch((error: unknown) => {
     // It may have failed to load for want of a connection.
     gzip = undefined;

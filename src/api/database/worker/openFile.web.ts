@@ -1,5 +1,5 @@
 import initSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { strings } from '../../../shared/strings';
+import { failure } from '../../../shared/strings/failure';
 import { POOL_NAME } from './pool';
 
 const LOCK_WAIT_MS = 1500;
@@ -17,9 +17,7 @@ const lockJournal = (): Promise<void> =>
         resolve();
         return new Promise(() => undefined);
       })
-      .catch(error =>
-        reject(error.name === 'TimeoutError' ? new Error(strings.failure.inUse) : error),
-      );
+      .catch(error => reject(error.name === 'TimeoutError' ? new Error(failure.inUse) : error));
   });
 
 async function openInPool(sqlite: Sqlite3Static, file: string): Promise<Database> {
