@@ -137,7 +137,7 @@ export function createAccount(journal: Journal, { onStatus, onErasure }: Listene
     await tokens.save(account, granted);
     await journal.write(async tx => {
       await adoptJournal(tx, account);
-      await wasAskedToSignIn.set(tx, null);
+      wasAskedToSignIn.set(tx, null);
     });
     await resume();
   }

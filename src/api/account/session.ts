@@ -71,7 +71,7 @@ export function createSession(journal: Journal): Session {
       journal
         .write(async tx => {
           if (await wasAskedToSignIn.get(tx.sql)) return false;
-          await wasAskedToSignIn.set(tx, true);
+          wasAskedToSignIn.set(tx, true);
           return true;
         })
         .catch(() => false),

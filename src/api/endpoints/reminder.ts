@@ -19,7 +19,7 @@ const getSetting = async ({ journal }: Services): Promise<ReminderSetting> => ({
 async function chooseReminder(tx: Transaction, time: Time | null): Promise<void> {
   // Turned off before a first sign-in, it must not turn off the reminder that the account has.
   const isUnsent = time !== null || (await owner.get(tx.sql)) !== null;
-  await reminderChoice.set(tx, { time, isUnsent });
+  reminderChoice.set(tx, { time, isUnsent });
 }
 
 /** The action that has the permission read again. */

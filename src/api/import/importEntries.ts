@@ -54,7 +54,7 @@ export async function importEntries(
   await applyOwn(tx, 'categories', categories);
   // Oldest first, so that the indexes grow at their ends.
   await inSteps([...notions].reverse(), onProgress, some => applyOwn(tx, 'notions', some));
-  await lastImport.set(tx, {
+  lastImport.set(tx, {
     day: tx.today,
     notionIds: notions.map(({ id }) => id),
     categoryIds: categories.map(({ id }) => id),

@@ -40,6 +40,6 @@ export async function undoImport(tx: Transaction, onProgress: OnProgress): Promi
     }),
   );
   await deleteIfEmpty(tx, categoryIds);
-  await lastImport.set(tx, null);
+  lastImport.set(tx, null);
   return undone;
 }

@@ -5,8 +5,8 @@ import { id, instant, text } from '../records/fields';
 // The requests and replies of docs/api.md.
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_PASSWORD_LENGTH = 256;
+const MAX_EMAIL_LENGTH = 254;
 export const RESET_LINK_MINUTES = 60;
 
 /** Every refusal of the server, with its HTTP status. */
@@ -31,7 +31,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** The form in which an address is stored and compared. */
-export const normalEmail = (email: string): string => email.trim().toLowerCase().normalize('NFC');
+const normalEmail = (email: string): string => email.trim().toLowerCase().normalize('NFC');
 
 // One plain address in any script: nothing that a mail header would read as a name or a list.
 const EMAIL =

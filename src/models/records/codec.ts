@@ -6,7 +6,7 @@ import { id } from './fields';
 export const KIND = /^[a-z][a-zA-Z]{0,39}$/;
 
 /** Far above any record that the app writes. It bounds the fields that it does not know. */
-export const MAX_RECORD_LENGTH = 1_000_000;
+const MAX_RECORD_LENGTH = 1_000_000;
 const MAX_DEPTH = 8;
 
 export type Decoded<T> =

@@ -8,7 +8,7 @@ import { day, id, ids, instant, integer, stamp, text } from './fields';
 export const QUIZ_MODES = ['due', 'random'] as const;
 /** From the weakest to the strongest. */
 export const QUIZ_STATUSES = ['active', 'abandoned', 'finished'] as const;
-export const ANSWER_RESULTS = ['knew', 'forgot'] as const;
+const ANSWER_RESULTS = ['knew', 'forgot'] as const;
 
 /** The body format that this version writes. A later one opens read-only. */
 export const BODY_FORMAT = 2;

@@ -3,7 +3,7 @@ import { notionCount } from './counting';
 export const exporting = {
   row: 'Export',
   format: 'Markdown',
-  exporting: 'Exporting',
+  exporting: 'Exporting…',
   exported: (notions: number): string => `Exported ${notionCount(notions)} as Markdown files.`,
   handedToBrowser: (notions: number): string =>
     `A zip of ${notionCount(notions)} as Markdown files is ready. Look for it in your downloads.`,

@@ -58,7 +58,7 @@ export const importing = {
   nothingNew: 'Nothing new to import.',
   nothingNewHint: 'Check the columns below, or choose another list.',
   start: (count: number): string => `Import ${notionCount(count)}`,
-  importing: 'Importing',
+  importing: 'Importing…',
   notImported: (cause = ''): string => `Nothing was imported. ${cause}`,
   imported: (count: number): string => `Imported ${notionCount(count)}.`,
   dueToday: (count: number): string => `${number(count)} ${count === 1 ? 'is' : 'are'} due today.`,
@@ -68,7 +68,7 @@ export const importing = {
   undoTitle: 'Undo this import?',
   aboutUndo: 'Its notions will be deleted, except any that you have edited or moved since.',
   undo: 'Undo',
-  undoing: 'Undoing the import',
+  undoing: 'Undoing the import…',
   undone: (removed: number, kept: number): string =>
     `Removed ${notionCount(removed)}${kept > 0 ? `, and kept ${number(kept)} that you had changed` : ''}.`,
   refused: {

@@ -14,7 +14,6 @@ import { paste } from './paste';
 import { quiz } from './quiz';
 import { reminder } from './reminder';
 import { settings } from './settings';
-import { startup } from './startup';
 import { statistics } from './statistics';
 import { sync } from './sync';
 
@@ -35,7 +34,6 @@ export const strings = {
   quiz,
   reminder,
   settings,
-  startup,
   statistics,
   sync,
 } as const;
