@@ -1,12 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../App';
-import { keepForOffline } from './offline';
 import type { Journal } from '../src/api/journal/journal';
 
 // Off by default in a browser, where the keyboard could then wander into the hidden tabs.
 enableScreens();
-keepForOffline();
 
 export const mount = (journal: Journal): void =>
   createRoot(document.getElementById('root') as HTMLElement).render(<App journal={journal} />);
