@@ -21,6 +21,15 @@ test('when SQLite fails to start once, Retry shows everything', async ({ app, co
   await expectRetryToWork(app);
 });
 
+test('a screen whose code did not arrive loads at Retry', async ({ app, context }) => {
+  await app.seed(journal);
+  await context.route('**/NotionsScreen-*', route => route.abort());
+  await app.open('/notions');
+  await expect(app.alert).toContainText('did not arrive');
+  await context.unroute('**/NotionsScreen-*');
+  await expectRetryToWork(app);
+});
+
 test('an open that fails inside the storage layer erases nothing', async ({ app, context }) => {
   await app.seed(journal);
   // The one failure for which sqlite-wasm would, by default, delete its folder.

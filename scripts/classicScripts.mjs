@@ -5,7 +5,9 @@ import { createRequire } from 'node:module';
 import { transformAsync } from '@babel/core';
 import { transformSync } from 'esbuild';
 
-const LOADER = createRequire(import.meta.url).resolve('systemjs/dist/s.min.js');
+const LOADER = createRequire(import.meta.url).resolve('systemjs/dist/system.min.js');
+/** A chunk that did not arrive is asked for again the next time. */
+const FORGET_FAILURES = 'System.onload = (error, id) => error && System.delete(id)';
 const MODULE_TAG = /<script type="module" crossorigin src="(.*?)"><\/script>/;
 
 const chunksOf = bundle => Object.values(bundle).filter(({ type }) => type === 'chunk');
@@ -33,7 +35,8 @@ export const classicScripts = starting => ({
     const loader = transformSync(readFileSync(LOADER, 'utf8'), { minify: true }).code;
     return html.replace(
       MODULE_TAG,
-      (_, entry) => `${preloads.join('')}<script>${loader};System.import('${entry}')</script>`,
+      (_, entry) =>
+        `${preloads.join('')}<script>${loader};${FORGET_FAILURES};System.import('${entry}')</script>`,
     );
   },
 });

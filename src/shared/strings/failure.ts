@@ -19,7 +19,7 @@ export const failure = {
   crash: 'Your journal and your drafts are safe.',
   startAgain: 'Back to the calendar',
   other: (detail: string): string => `Something went wrong, and nothing was changed. (${detail})`,
-  code: 'A part of the app did not arrive. Check that it is still being served, then reload.',
+  code: 'A part of the app did not arrive. Check that it is still being served, then retry or reload.',
   missingPage: 'This page does not exist.',
   missingHint: 'Go back to carry on with your journal.',
 } as const;
