@@ -58,7 +58,8 @@ export function TableSizeSheet({ onInsert, onClose }: Props): ReactNode {
         label={strings.editor.insertTable}
         onPress={() => {
           onClose();
-          onInsert(rows, columns);
+          // Once the sheet has handed the focus back, which would take it from the new table.
+          requestAnimationFrame(() => onInsert(rows, columns));
         }}
       />
     </Sheet>
