@@ -201,7 +201,9 @@ test('a card can be edited, stopped and taken back, also from the result', async
   await expect(app.text(/^0 of 1$/)).toBeVisible();
   await app.press('Undo');
   await expect(app.text('Card 2 of 2')).toBeVisible();
-  await app.press('Undo', 'Show answer', 'Knew it', 'Show answer', 'Knew it');
+  await app.press('Undo');
+  await expect(app.text('Card 1 of 2')).toBeVisible();
+  await app.press('Show answer', 'Knew it', 'Show answer', 'Knew it');
   await expect(app.text(/^2 of 2$/)).toBeVisible();
 });
 

@@ -97,9 +97,9 @@ export async function answerCard(
 export async function stopCardInQuiz(
   tx: Transaction,
   { sessionId, ...card }: CardId & { sessionId: string },
-): Promise<void> {
+): Promise<OpenQuiz | null> {
   await stopCard(tx, { ...card, isStopped: true });
-  await moveOn(tx, sessionId);
+  return moveOn(tx, sessionId);
 }
 
 /** The card's schedule is a replay, so without the answer it is exactly as before. */
@@ -110,8 +110,9 @@ export async function undoAnswer(tx: Transaction, id: string): Promise<void> {
 }
 
 /** Goes back one card, whether that was answered or stopped. */
-export async function undoLastCard(tx: Transaction, sessionId: string): Promise<void> {
+export async function undoLastCard(tx: Transaction, sessionId: string): Promise<OpenQuiz | null> {
   const quiz = await getQuiz(tx.sql, sessionId);
   if (quiz?.lastStopped) await stopCard(tx, { ...quiz.lastStopped, isStopped: false });
   else if (quiz?.lastAnswer) await undoAnswer(tx, quiz.lastAnswer.id);
+  return getOpenQuiz(tx.sql, sessionId);
 }

@@ -98,10 +98,14 @@ export const {
       queryFn: writing(answerCard),
       onQueryStarted: showAtOnce,
     }),
-    stopCardInQuiz: build.mutation<void, Parameters<typeof stopCardInQuiz>[1]>({
+    stopCardInQuiz: build.mutation<OpenQuiz | null, Parameters<typeof stopCardInQuiz>[1]>({
       queryFn: writing(stopCardInQuiz),
+      onQueryStarted: showAtOnce,
     }),
-    undoLastCard: build.mutation<void, string>({ queryFn: writing(undoLastCard) }),
+    undoLastCard: build.mutation<OpenQuiz | null, string>({
+      queryFn: writing(undoLastCard),
+      onQueryStarted: showAtOnce,
+    }),
     abandonQuiz: build.mutation<void, void>({ queryFn: writing(abandonQuiz) }),
   }),
 });

@@ -38,12 +38,14 @@ function followMove({ base, content }: NotionEdit, current: Notion, to: string):
 
 /** A draft keeps the base that it began from, even if its notion has changed or gone since. */
 export async function getEditorStart(sql: Sql, id: string | undefined): Promise<EditorStart> {
-  const { shownId } = await unitedCategories(sql);
-  const current = id === undefined ? undefined : await getRecord(sql, 'notions', id);
-  const kept = await sql.json<NotionEdit | null>(
-    `SELECT coalesce((SELECT json FROM drafts WHERE slot = ?), 'null')`,
-    [slotOf(id)],
-  );
+  const [{ shownId }, current, kept] = await Promise.all([
+    unitedCategories(sql),
+    id === undefined ? undefined : getRecord(sql, 'notions', id),
+    sql.json<NotionEdit | null>(
+      `SELECT coalesce((SELECT json FROM drafts WHERE slot = ?), 'null')`,
+      [slotOf(id)],
+    ),
+  ]);
   const draft = kept && current ? followMove(kept, current, shownId(current.categoryId)) : kept;
   const base = draft ? draft.base : isLive(current) ? current : null;
   return { base, saved: base && contentOf(base, shownId), draft: draft?.content ?? null };

@@ -49,8 +49,6 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
 
   async function undo(): Promise<void> {
     if (isBusy || !quiz || !canUndo(quiz) || (await undoLastCard(id)).error) return;
-    // From what is cached, the quiz would seem to be over and lead straight back here.
-    await query.refetch();
     ask(id);
   }
   useKeys(useIsFocused() ? { u: undo } : {});
