@@ -1,5 +1,4 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
@@ -30,7 +29,8 @@ export const isDay = (text: string): boolean =>
 export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
-export const shiftDay = (day: Day, days: number): Day => toDay(addDays(toDate(day), days));
+export const shiftDay = (day: Day, days: number): Day =>
+  toDay(new Date(Date.parse(day) + days * DAY_MS));
 
 export const shiftMonth = (day: Day, months: number): Day => toDay(addMonths(toDate(day), months));
 

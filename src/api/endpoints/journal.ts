@@ -7,7 +7,7 @@ import { listCategories } from '../queries/categories';
 import {
   FIRST_PAGE,
   listNotions,
-  PAGE_SIZE,
+  pageSize,
   type ListedNotion,
   type NotionFilter,
 } from '../queries/notionLists';
@@ -34,7 +34,7 @@ const sharedApi = journalApi.injectEndpoints({
     notions: build.infiniteQuery<ListedNotion[], NotionFilter, number>({
       infiniteQueryOptions: {
         initialPageParam: FIRST_PAGE,
-        getNextPageParam: page => page[PAGE_SIZE - 1]?.key,
+        getNextPageParam: (page, _, before) => page[pageSize(before) - 1]?.key,
       },
       queryFn: using(({ journal }, { queryArg, pageParam }) =>
         listNotions(journal, queryArg, pageParam),

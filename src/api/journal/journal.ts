@@ -14,6 +14,8 @@ export interface Journal {
   reset(): void;
   /** Reads run side by side, and never beside a write, so none sees what is not committed. */
   read<T>(job: (sql: Sql) => Promise<T>): Promise<T>;
+  /** A read that the jobs after it wait for, so that their replies do not hold it up. */
+  readAlone<T>(job: (sql: Sql) => Promise<T>): Promise<T>;
   /** Resolves only once the job's changes are committed, all or none. */
   write<T>(job: (tx: Transaction) => T | Promise<T>): Promise<T>;
   /**
@@ -42,7 +44,8 @@ export function createJournal({
   const connect = (): Promise<Execute> =>
     (opening ??= openDatabase(file, fraction => reportUpgrade?.(fraction)));
 
-  const read: Journal['read'] = job => turns.shared(async () => job(sqlOver(await connect())));
+  const reading = async <T>(job: (sql: Sql) => Promise<T>): Promise<T> =>
+    job(sqlOver(await connect()));
 
   const write: Journal['write'] = async job => {
     const changed = new Set<Topic>();
@@ -62,7 +65,8 @@ export function createJournal({
   };
 
   return {
-    read,
+    read: job => turns.shared(() => reading(job)),
+    readAlone: job => turns.alone(() => reading(job)),
     write,
     async open(onUpgrade) {
       reportUpgrade = onUpgrade;

@@ -6,13 +6,17 @@ import { type Param, type Sql } from '../database/sql';
 import type { Journal } from '../journal/journal';
 import { gramQuery } from '../search/grams';
 import { onceSearchable } from '../search/indexer';
-import { atStage, FOLDED, INDEXED } from '../search/searchIndex';
+import { anyTextAt, atStage, FOLDED, INDEXED, QUEUED } from '../search/searchIndex';
 import { NOTION_COLUMNS, storedNotion, type NotionColumns, type StoredNotion } from './notions';
 
-export const PAGE_SIZE = 20;
-/** Few enough that a keystroke hardly waits for a step of counting. */
+/** How many matches are counted before the count on screen moves. */
 const COUNT_STEP = 2000;
+/** Few enough that a keystroke hardly waits for the statement. */
+const COUNTED_AT_ONCE = 200;
 export const FIRST_PAGE = Number.MAX_SAFE_INTEGER;
+
+/** The first page is little more than a screen, as each keystroke of a search reads it. */
+export const pageSize = (before: number): number => (before === FIRST_PAGE ? 12 : 30);
 
 export interface NotionFilter {
   day?: Day;
@@ -78,10 +82,12 @@ function matchingKeys(
   if (categoryId) filters.push(['categoryId = ?', categoryId]);
   if (conflictsOnly) filters.push(['isCopy']);
 
+  // While texts wait to be folded a search will be run again, so it is spared the scan.
+  const most = search ? `iif(${anyTextAt(QUEUED)}, 0, ${limit})` : limit;
   const scans = sourcesFor(searchTerms(search)).map(([from, order, own]): Clause => {
     const below: Clause = [`${order} < CAST(? AS INTEGER)`, before];
     const [where, ...params] = joined([below, ...filters, ...own], ' AND ');
-    const scan = `SELECT notions.key FROM ${from} WHERE ${where} ORDER BY ${order} DESC LIMIT ${limit}`;
+    const scan = `SELECT notions.key FROM ${from} WHERE ${where} ORDER BY ${order} DESC LIMIT ${most}`;
     return [`SELECT key FROM (${scan})`, ...params];
   });
   const [all, ...params] = joined(scans, ' UNION ALL ');
@@ -120,7 +126,11 @@ export const listNotions = (
   before: number,
 ): Promise<ListedNotion[]> =>
   readFor(journal, filter, sql =>
-    notionSummaries(sql, matchingKeys(filter, before, PAGE_SIZE), searchTerms(filter.search ?? '')),
+    notionSummaries(
+      sql,
+      matchingKeys(filter, before, pageSize(before)),
+      searchTerms(filter.search ?? ''),
+    ),
   );
 
 /** Counts some of the matching notions, starting below the key `before`. */
@@ -129,9 +139,13 @@ export async function countNotions(
   filter: NotionFilter,
   before: number,
 ): Promise<CountStep> {
-  const [keys, ...params] = matchingKeys(filter, before, COUNT_STEP);
-  const [count, last] = await readFor(journal, filter, sql =>
-    sql.json<[number, number]>(`SELECT json_array(count(*), min(key)) FROM (${keys})`, params),
-  );
-  return { count, next: count === COUNT_STEP ? last : undefined };
+  for (let count = 0; count < COUNT_STEP; count += COUNTED_AT_ONCE) {
+    const [keys, ...params] = matchingKeys(filter, before, COUNTED_AT_ONCE);
+    const [found, last] = await readFor(journal, filter, sql =>
+      sql.json<[number, number]>(`SELECT json_array(count(*), min(key)) FROM (${keys})`, params),
+    );
+    if (found < COUNTED_AT_ONCE) return { count: count + found };
+    before = last;
+  }
+  return { count: COUNT_STEP, next: before };
 }

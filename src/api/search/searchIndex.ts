@@ -10,9 +10,10 @@ export const QUEUED = 0;
 export const FOLDED = 1;
 export const INDEXED = 2;
 
+type Waiting = typeof QUEUED | typeof FOLDED;
+
 /** Selects from `searchTexts` through its index of waiting texts. */
-export const atStage = (stage: typeof QUEUED | typeof FOLDED): string =>
-  `stage < ${INDEXED} AND stage = ${stage}`;
+export const atStage = (stage: Waiting): string => `stage < ${INDEXED} AND stage = ${stage}`;
 
 const FOLDING_STEP = { records: 1000, bytes: 600_000 };
 const INDEXING_STEP = { records: 200, bytes: 120_000 };
@@ -57,11 +58,12 @@ export async function eraseStaleTexts(sql: WritingSql): Promise<boolean> {
   return texts.length > 0;
 }
 
-export const hasTextsAt = async (
-  sql: Sql,
-  stage: typeof QUEUED | typeof FOLDED,
-): Promise<boolean> =>
-  (await sql.get(`SELECT 1 FROM searchTexts WHERE ${atStage(stage)} LIMIT 1`)) !== undefined;
+/** An SQL condition. */
+export const anyTextAt = (stage: Waiting): string =>
+  `EXISTS (SELECT 1 FROM searchTexts WHERE ${atStage(stage)})`;
+
+export const hasTextsAt = async (sql: Sql, stage: Waiting): Promise<boolean> =>
+  (await sql.json(`SELECT ${anyTextAt(stage)}`)) === 1;
 
 export async function foldSomeTexts(sql: WritingSql): Promise<void> {
   const records = 'notions CROSS JOIN records ON records.key = recordKey';

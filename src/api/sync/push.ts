@@ -106,7 +106,8 @@ export async function pushAll(
   remote: Remote,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const [total, choice, outset] = await journal.read(sql =>
+  // Ahead of the screens that the same commit refreshes.
+  const [total, choice, outset] = await journal.readAlone(sql =>
     Promise.all([countWaiting(sql), reminderChoice.get(sql), getOutset(sql, false)]),
   );
   let sent = 0;

@@ -42,7 +42,8 @@ export function NotionList({ query, subject, empty, ...row }: Props): ReactNode 
           keyExtractor={(_, place) => String(place)}
           ListEmptyComponent={empty}
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-          onEndReachedThreshold={1}
+          // A first page that has not been scrolled needs no second.
+          onEndReachedThreshold={pages.length > 1 ? 1 : 0.5}
           onLayout={() => recheckPlace(list.current)}
           initialNumToRender={ROWS_ON_A_SCREEN}
           windowSize={3}

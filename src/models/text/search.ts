@@ -50,12 +50,20 @@ export interface Range {
   end: number;
 }
 
+const knownLetters = new Map<string, string>();
+
+function foldLetter(letter: string): string {
+  const folded = knownLetters.get(letter) ?? foldLetters(letter);
+  knownLetters.set(letter, folded);
+  return folded;
+}
+
 /** The folded text, and for any of its units the part of `text` that it came from. */
 function foldWithSources(text: string): { folded: string; sourceOf(unit: number): Range } {
   let letters = '';
   const pieces = [...text.matchAll(PIECE)].map(({ 0: piece, 1: plain, index: start }) => {
     const foldedAt = letters.length;
-    letters += foldLetters(piece);
+    letters += piece.length === 1 ? foldLetter(piece) : foldLetters(piece);
     return { start, end: start + piece.length, foldedAt, isPlain: plain !== undefined };
   });
   const dropped = [...letters.matchAll(OPTIONAL)].map(({ index }) => index);
