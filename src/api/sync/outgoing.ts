@@ -5,6 +5,8 @@ import type { Transaction } from '../journal/transaction';
 
 /** Each is one commit on the server, and so one step for a device that pulls it. */
 const PAGE = { records: 8000, bytes: PAGE_BYTES * 0.9 };
+/** Nothing travels while this one is read and packed. */
+const FIRST_PAGE = { records: PAGE.records / 4, bytes: PAGE.bytes / 4 };
 
 /** A waiting record, and how many edits it had when it was read for sending. */
 type Sent = [key: number, edits: number, kind: string, id: string];
@@ -28,7 +30,7 @@ export async function nextPage(
      WHERE key > ? AND (kind, id) NOT IN (SELECT kind, id FROM setAside)
        ${onlyDeletes ? `AND json ->> 'deletedAt' IS NOT NULL` : ''} ORDER BY key`,
     [after],
-    PAGE,
+    after === 0 ? FIRST_PAGE : PAGE,
   );
   if (keys.length === 0) return null;
 
