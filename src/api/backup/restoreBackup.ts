@@ -9,6 +9,8 @@ import type { OnProgress } from '../progress';
 import { started } from '../started';
 
 const PIECE_BYTES = STEP.bytes / 8;
+/** Text that is held for longer outlives the quick collections, and piles up until a full one. */
+const NOTION_BYTES_PER_STEP = STEP.bytes / 4;
 
 /** What a restore added, brought back or updated. */
 export interface Restored {
@@ -30,21 +32,23 @@ export async function restoreBackup(
   const restored = { conflicts: 0, categories: 0, answers: 0 };
 
   /** One step's records by kind. Its small pieces leave SQLite's replies room in between. */
-  async function readFrom(start: number): Promise<Map<string, AnyRecord[]>> {
+  async function readFrom(start: number): Promise<[Map<string, AnyRecord[]>, end: number]> {
     const byKind = new Map<string, AnyRecord[]>();
-    for (let at = start; at < Math.min(start + STEP.bytes, file.size); at += PIECE_BYTES) {
+    const room = (): number => (byKind.has('notions') ? NOTION_BYTES_PER_STEP : STEP.bytes);
+    let at = start;
+    for (; at < Math.min(start + room(), file.size); at += PIECE_BYTES) {
       for (const { kind, records } of reader.push(await file.read(at, PIECE_BYTES))) {
         byKind.set(kind, (byKind.get(kind) ?? []).concat(records));
       }
     }
-    return byKind;
+    return [byKind, at];
   }
 
   let coming = readFrom(0);
-  for (let offset = 0; offset < file.size; offset += STEP.bytes) {
-    const batches = await coming;
+  for (let done = 0; done < file.size; onProgress(Math.min(1, done / file.size))) {
+    const [batches, end] = await coming;
     // The next step is checked while SQLite stores this one.
-    coming = started(readFrom(offset + STEP.bytes));
+    coming = started(readFrom((done = end)));
     for (const [kind, records] of batches) {
       const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
         record: asRestored(kind, record, stored?.record, tx),
@@ -56,7 +60,6 @@ export async function restoreBackup(
       if (kind === 'categories') restored.categories += changes.length;
       if (kind === 'quizAnswers') restored.answers += changes.length;
     }
-    onProgress(Math.min(1, (offset + STEP.bytes) / file.size));
   }
   reader.end();
   return { notions: notionIds.size, ...restored };
