@@ -92,7 +92,7 @@ test('a notion opens from its list while the journal is busy, and is then read a
   // No list is read again for a draft.
   await change(keepDraft, { base, content: { ...saved, title: 'Pie' } });
   let release;
-  theJournal().read(() => new Promise(resolve => (release = resolve)));
+  theJournal().write(() => new Promise(resolve => (release = resolve)));
   await tap(/^Pi/);
   await wait(100);
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
