@@ -18,7 +18,7 @@ import { eraseJournal } from '../journal/erase';
 import { listCategories } from '../queries/categories';
 import { getEditorStart } from '../queries/drafts';
 import { getQuiz } from '../queries/quizzes';
-import { forgetServer, getCursor, listSetAside, retrySetAside } from './state';
+import { cursor, forgetServer, getCursor, listSetAside, retrySetAside } from './state';
 
 let server, session, a, b, rome;
 
@@ -473,6 +473,14 @@ test('News that a push has overtaken undoes nothing', async () => {
   deliver();
   await hearing;
   expect(await textsOn(b)).toEqual(['Rome (conflict copy): earlier', 'Rome: later']);
+});
+
+test('Records that come again at a known revision change nothing', async () => {
+  await b.change(cursor.set, null);
+  const heard = jest.fn();
+  b.journal.onChange(heard);
+  await b.pull();
+  expect([heard.mock.calls, await b.query(getCursor)]).toEqual([[], await a.query(getCursor)]);
 });
 
 test('A full account says so, and deleting makes room', async () => {
