@@ -311,7 +311,7 @@ describe('Either side is killed in the middle of a first sync', () => {
   });
 });
 
-test('A pull makes way for the learner within a page, and the server then loses that page', async () => {
+test('A pull makes way for the learner within a page, which a kill repeats or the server loses', async () => {
   const count = async device => (await device.rows('SELECT count(*) AS n FROM notions'))[0].n;
   const snapshot = await server.snapshot();
   await a.seed({ notions: Array.from({ length: 2500 }, (_, at) => notion(`N${at}`)) });
@@ -324,6 +324,9 @@ test('A pull makes way for the learner within a page, and the server then loses 
   await b.pull();
   stop();
   expect([await count(killed), await count(b)]).toEqual([2001, 2501]);
+  const carriedOn = await signIn(copyOf(killed));
+  await carriedOn.pull();
+  expect(await count(carriedOn)).toBe(2501);
 
   await server.restore(snapshot);
   const [resumed, fresh] = [await signIn(killed), await signIn()];
