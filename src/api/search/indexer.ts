@@ -19,14 +19,14 @@ export async function onceSearchable<T>(
   journal: Journal,
   search: (sql: Sql) => Promise<T>,
 ): Promise<T> {
-  // Texts are seldom waiting, so the search does not wait to hear.
-  const [isBehind, found] = await journal.read(sql =>
-    Promise.all([hasTextsAt(sql, QUEUED), search(sql)]),
-  );
-  if (!isBehind) return found;
-  do await journal.write(({ sql }) => foldSomeTexts(sql));
-  while (await journal.read(sql => hasTextsAt(sql, QUEUED)));
-  return journal.read(search);
+  for (;;) {
+    // In one job, so that no change can queue a text between the two.
+    const [isBehind, found] = await journal.read(sql =>
+      Promise.all([hasTextsAt(sql, QUEUED), search(sql)]),
+    );
+    if (!isBehind) return found;
+    await journal.write(({ sql }) => foldSomeTexts(sql));
+  }
 }
 
 /** Does a little of the waiting work, and says whether there was any. */
