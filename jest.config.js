@@ -46,7 +46,7 @@ const project = (displayName, platform, testMatch) => ({
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    '^react-native-linear-gradient$': '<rootDir>/src/screens/statistics/noGradient.ts',
+    '^react-native-linear-gradient$': '<rootDir>/scripts/noGradient.js',
     ...standIns,
     '^(@react-native-documents/picker|react-native-file-access)$':
       '<rootDir>/test/standIns/files.js',

@@ -6,7 +6,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
       context.resolveRequest(
         context,
         name === 'react-native-linear-gradient'
-          ? `${__dirname}/src/screens/statistics/noGradient.ts`
+          ? `${__dirname}/scripts/noGradient.js`
           : name,
         platform,
       ),

@@ -73,7 +73,7 @@ export default defineConfig({
       { find: /^react-native$/, replacement: 'react-native-web' },
       {
         find: /^(react-native|expo)-linear-gradient$/,
-        replacement: fromRoot('src/screens/statistics/noGradient.ts'),
+        replacement: fromRoot('scripts/noGradient.js'),
       },
     ],
   },

@@ -1,7 +1,7 @@
 import './standIns/networking';
-import { logIn, register } from '../src/api/server/auth';
-import { createClient } from '../src/api/server/client';
-import { createTokenStore } from '../src/api/server/tokens';
+import { logIn, register } from '../src/api/remote/http/auth';
+import { createClient } from '../src/api/remote/http/client';
+import { createTokenStore } from '../src/api/remote/http/tokens';
 import { PASSWORD } from './server.mjs';
 
 let serial = 0;

@@ -2,8 +2,8 @@
 import { connect } from './account';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
-import { createExchange } from '../src/api/sync/exchange';
-import { adoptJournal } from '../src/api/sync/state';
+import { createExchange } from '../src/api/remote/sync/exchange';
+import { adoptJournal } from '../src/api/remote/sync/state';
 import { newDevice } from './journal';
 import { tap, type } from './phone';
 import { PASSWORD } from './server.mjs';

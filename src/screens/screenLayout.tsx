@@ -1,6 +1,6 @@
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenCache } from '../api/ScreenCache';
+import { ScreenCache } from '../api/hooks/ScreenCache';
 
 interface Props {
   navigation: Pick<NavigationProp<ParamListBase>, 'isFocused' | 'addListener'>;

@@ -1,4 +1,4 @@
-import { callsTo } from '../workerCalls.web';
+import { callsTo } from '../../shared/workerCalls.web';
 import type * as Twin from './connection';
 import type { Execute } from './inOrder';
 

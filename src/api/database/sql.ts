@@ -1,4 +1,4 @@
-import { started } from '../started';
+import { started } from '../../shared/awaitedLater';
 import type { Execute, Param } from './inOrder';
 
 export type { Param };

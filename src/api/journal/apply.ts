@@ -4,8 +4,8 @@ import { isKind, isTombstone, type Kind, type Notion, type RecordOf } from '../.
 import { decode } from '../../models/records/codec';
 import { UserError } from '../../shared/errors';
 import { insertAll, type Sql } from '../database/sql';
-import type { OnProgress } from '../progress';
-import { started } from '../started';
+import type { OnProgress } from '../../shared/progress';
+import { started } from '../../shared/awaitedLater';
 import { derive, type Change } from './derived';
 import { trackSync, type Incoming, type Outcome } from './outbox';
 import { storedRecords, type Stored } from './records';

@@ -9,7 +9,7 @@ import {
 } from '../../../test/journal';
 import { backupOf, category, notion, quizOn, TODAY } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
-import { keepDraft } from '../actions/drafts';
+import { keepDraft } from './actions/drafts';
 import { eraseJournal } from './erase';
 
 // Three letters, so that it is also a whole token of the search index.

@@ -1,5 +1,5 @@
-import { files } from '../files/files';
-import { clearSearchIndex } from '../search/searchIndex';
+import { files } from '../device/files/files';
+import { clearSearchIndex } from './search/searchIndex';
 import type { Journal } from './journal';
 import type { Transaction } from './transaction';
 

@@ -1,10 +1,10 @@
 import { v4 as uuid } from 'uuid';
 import { localDay } from '../../shared/localDay';
 import type { Execute } from '../database/inOrder';
-import { openDatabase } from '../database/open';
+import { openDatabase } from './open';
 import { inTransaction, sqlOver, type Sql } from '../database/sql';
 import { checkStorage, resetDriver } from '../database/storage';
-import type { OnProgress } from '../progress';
+import type { OnProgress } from '../../shared/progress';
 import type { Topic, Transaction } from './transaction';
 import { createTurns, type JobCount } from './turns';
 

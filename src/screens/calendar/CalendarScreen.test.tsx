@@ -6,7 +6,7 @@ import { change, seed, stored } from '../../../test/journal';
 import { launch, see, tap } from '../../../test/phone';
 import { notion } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
-import { keepDraft } from '../../api/actions/drafts';
+import { keepDraft } from '../../api/journal/actions/drafts';
 import { applyEdits } from '../../api/journal/apply';
 import { tombstoneOf } from '../../models/changes/deletion';
 import { BLANK_CONTENT } from '../../models/notion';

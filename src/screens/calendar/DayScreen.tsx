@@ -1,8 +1,8 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useCallback, type ReactNode } from 'react';
-import { useDayStudyQuery } from '../../api/endpoints/calendar';
-import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/endpoints/journal';
-import { useToday } from '../../api/useToday';
+import { useDayStudyQuery } from '../../api/hooks/calendar';
+import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/hooks/journal';
+import { useToday } from '../../api/hooks/useToday';
 import { AddButton } from '../../components/controls/AddButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NotionList } from '../../components/notion/NotionList';

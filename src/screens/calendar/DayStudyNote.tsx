@@ -2,7 +2,7 @@ import Brain from 'lucide-react-native/icons/brain';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DayStudy } from '../../api/endpoints/calendar';
+import type { DayStudy } from '../../api/hooks/calendar';
 import { Icon, type Glyph } from '../../components/Icon';
 import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Text } from '../../components/Text';

@@ -1,6 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useCategoriesQuery } from '../../api/hooks/journal';
 import { Button } from '../../components/controls/Button';
 import { Section } from '../../components/layout/Section';
 import { NotionRow } from '../../components/notion/NotionRow';

@@ -1,6 +1,6 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
-import type { Home } from '../../api/endpoints/calendar';
+import type { Home } from '../../api/hooks/calendar';
 import { Row } from '../../components/controls/Row';
 import { ResumeRow } from '../../components/quiz/ResumeRow';
 import { strings } from '../../shared/strings';

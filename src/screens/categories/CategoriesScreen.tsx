@@ -1,7 +1,7 @@
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
-import { useReorderCategoriesMutation } from '../../api/endpoints/categories';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useReorderCategoriesMutation } from '../../api/hooks/categories';
+import { useCategoriesQuery } from '../../api/hooks/journal';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';

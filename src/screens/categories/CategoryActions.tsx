@@ -4,7 +4,7 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDeleteCategoryMutation } from '../../api/endpoints/categories';
+import { useDeleteCategoryMutation } from '../../api/hooks/categories';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/controls/Row';

@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { useSaveCategoryMutation } from '../../api/endpoints/categories';
+import { useSaveCategoryMutation } from '../../api/hooks/categories';
 import { Button, IconButton } from '../../components/controls/Button';
 import { CATEGORY_ICONS } from '../../components/category/categoryIcons';
 import { Field } from '../../components/controls/Field';

@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from 'react';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
-import { useEditorStartQuery } from '../../api/endpoints/notions';
+import { useCategoriesQuery } from '../../api/hooks/journal';
+import { useEditorStartQuery } from '../../api/hooks/notions';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Screen } from '../../components/layout/Screen';

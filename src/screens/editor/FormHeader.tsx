@@ -1,8 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSaveCategoryMutation } from '../../api/endpoints/categories';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useSaveCategoryMutation } from '../../api/hooks/categories';
+import { useCategoriesQuery } from '../../api/hooks/journal';
 import { useAnnouncement } from '../../components/accessibility';
 import { CategoryPicker } from '../../components/category/CategoryPicker';
 import { Switch } from '../../components/controls/Switch';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { EditorStart } from '../../api/endpoints/notions';
-import { useToday } from '../../api/useToday';
+import type { EditorStart } from '../../api/hooks/notions';
+import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
 import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useDiscardDraftMutation, useKeepDraftMutation } from '../../api/endpoints/notions';
+import { useDiscardDraftMutation, useKeepDraftMutation } from '../../api/hooks/notions';
 import type { NotionContent, NotionEdit } from '../../models/notion';
 
 interface Options {

@@ -3,7 +3,7 @@ import {
   useDiscardDraftMutation,
   useSaveNotionMutation,
   type EditorStart,
-} from '../../api/endpoints/notions';
+} from '../../api/hooks/notions';
 import { bodyProblem, titleProblem } from '../../models/limits';
 import { BLANK_CONTENT, sameContent, type NotionContent } from '../../models/notion';
 import { strings } from '../../shared/strings';

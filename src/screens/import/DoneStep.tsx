@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import type { Imported } from '../../api/endpoints/import';
+import type { Imported } from '../../api/hooks/import';
 import { useAnnouncement } from '../../components/accessibility';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import type { Imported } from '../../api/endpoints/import';
+import type { Imported } from '../../api/hooks/import';
 import type { StackProps } from '../routes';
 import { DoneStep } from './DoneStep';
 import { ReviewStep } from './ReviewStep';

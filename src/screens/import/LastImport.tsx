@@ -1,6 +1,6 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { useLastImportQuery } from '../../api/endpoints/import';
+import { useLastImportQuery } from '../../api/hooks/import';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReadListMutation } from '../../api/endpoints/import';
+import { useReadListMutation } from '../../api/hooks/import';
 import { Switch } from '../../components/controls/Switch';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';

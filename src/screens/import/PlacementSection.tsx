@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSaveCategoryMutation } from '../../api/endpoints/categories';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
-import { useToday } from '../../api/useToday';
+import { useSaveCategoryMutation } from '../../api/hooks/categories';
+import { useCategoriesQuery } from '../../api/hooks/journal';
+import { useToday } from '../../api/hooks/useToday';
 import { CategoryPicker } from '../../components/category/CategoryPicker';
 import { Segmented } from '../../components/controls/Segmented';
 import { Switch } from '../../components/controls/Switch';

@@ -1,6 +1,6 @@
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
-import { useImportMutation, type Imported } from '../../api/endpoints/import';
+import { useImportMutation, type Imported } from '../../api/hooks/import';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';

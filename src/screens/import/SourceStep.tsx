@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReadListMutation, type Source } from '../../api/endpoints/import';
+import { useReadListMutation, type Source } from '../../api/hooks/import';
 import { Button } from '../../components/controls/Button';
 import { Input } from '../../components/controls/Field';
 import { Notice } from '../../components/feedback/Notice';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useNamesakesQuery, type Source } from '../../api/endpoints/import';
+import { useNamesakesQuery, type Source } from '../../api/hooks/import';
 import type { Query } from '../../components/feedback/Loaded';
 import { UNCATEGORIZED } from '../../models/category';
 import {

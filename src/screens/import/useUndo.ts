@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useUndoImportMutation } from '../../api/endpoints/import';
+import { useUndoImportMutation } from '../../api/hooks/import';
 import { useToast } from '../../components/feedback/Toast';
 import { strings } from '../../shared/strings';
 import { useProgress } from './useProgress';

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { change, query, save, seed, stored, theJournal } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
 import { inlineMath, notion, quizOn, TODAY } from '../../../test/records.mjs';
-import { keepDraft } from '../../api/actions/drafts';
-import { saveNotion, stopCard } from '../../api/actions/notions';
-import { getEditorStart } from '../../api/queries/drafts';
+import { keepDraft } from '../../api/journal/actions/drafts';
+import { saveNotion, stopCard } from '../../api/journal/actions/notions';
+import { getEditorStart } from '../../api/journal/queries/drafts';
 
 async function open(title) {
   await launch();

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useListedNotion, useNotionQuery } from '../../api/endpoints/journal';
-import { useDeleteNotionMutation } from '../../api/endpoints/notions';
-import { useToday } from '../../api/useToday';
+import { useListedNotion, useNotionQuery } from '../../api/hooks/journal';
+import { useDeleteNotionMutation } from '../../api/hooks/notions';
+import { useToday } from '../../api/hooks/useToday';
 import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Button, IconButton } from '../../components/controls/Button';
 import { Loaded } from '../../components/feedback/Loaded';

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/endpoints/journal';
+import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/hooks/journal';
 import { AddButton } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
 import { Switch } from '../../components/controls/Switch';

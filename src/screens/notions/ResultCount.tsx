@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { NotionFilter } from '../../api/endpoints/notionCount';
+import type { NotionFilter } from '../../api/hooks/notionCount';
 import { Text } from '../../components/Text';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';

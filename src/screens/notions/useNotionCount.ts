@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect } from 'react';
-import { useNotionCountInfiniteQuery, type NotionFilter } from '../../api/endpoints/notionCount';
+import { useNotionCountInfiniteQuery, type NotionFilter } from '../../api/hooks/notionCount';
 
 export interface Count {
   count: number;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useCategoriesQuery } from '../../api/hooks/journal';
 import {
   useContinueQuizMutation,
   useDueCountsQuery,
@@ -9,8 +9,8 @@ import {
   useQuizQuery,
   useRetryForgottenMutation,
   useUndoLastCardMutation,
-} from '../../api/endpoints/quiz';
-import { useToday } from '../../api/useToday';
+} from '../../api/hooks/quiz';
+import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';

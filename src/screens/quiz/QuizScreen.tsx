@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCategoriesQuery } from '../../api/endpoints/journal';
+import { useCategoriesQuery } from '../../api/hooks/journal';
 import {
   useAnswerCardMutation,
   useQuizQuery,
   useStopCardInQuizMutation,
   useUndoLastCardMutation,
-} from '../../api/endpoints/quiz';
+} from '../../api/hooks/quiz';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Notice } from '../../components/feedback/Notice';

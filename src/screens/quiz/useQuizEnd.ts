@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAbandonQuizMutation } from '../../api/endpoints/quiz';
+import { useAbandonQuizMutation } from '../../api/hooks/quiz';
 import { answeredIn, type Quiz } from '../../models/quiz';
 import type { StackProps } from '../routes';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { toFailure } from '../../api/failure';
-import { useServices } from '../../api/ServicesProvider';
+import { toFailure } from '../../shared/failure';
+import { useServices } from '../../api/hooks/ServicesProvider';
 import type { TabProps } from '../routes';
 
 /** Long enough for the first screen to be filled and painted. */
@@ -16,7 +16,7 @@ export function Reminders(): null {
     let stop: (() => void) | undefined;
     let isMounted = true;
     async function start(): Promise<void> {
-      const { keepReminders } = await import('../../api/reminder/keepReminders');
+      const { keepReminders } = await import('../../api/device/reminder/keepReminders');
       if (isMounted) stop = keepReminders(journal, () => navigate('NewNotion'));
     }
     const timer = setTimeout(() => start().catch(toFailure), START_MS);

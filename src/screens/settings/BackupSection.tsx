@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBackUpMutation, useRestoreMutation } from '../../api/endpoints/backup';
+import { useBackUpMutation, useRestoreMutation } from '../../api/hooks/backup';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressSheet } from '../../components/feedback/ProgressSheet';
 import { Row } from '../../components/controls/Row';

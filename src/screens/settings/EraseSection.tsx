@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useEraseMutation } from '../../api/endpoints/backup';
+import { useEraseMutation } from '../../api/hooks/backup';
 import { Row } from '../../components/controls/Row';
 import { useToast } from '../../components/feedback/Toast';
 import { Section } from '../../components/layout/Section';

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import FolderOutput from 'lucide-react-native/icons/folder-output';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useExportNotionsMutation } from '../../api/endpoints/export';
+import { useExportNotionsMutation } from '../../api/hooks/export';
 import { Row } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressSheet } from '../../components/feedback/ProgressSheet';

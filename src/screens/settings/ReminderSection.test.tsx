@@ -6,11 +6,11 @@ import { system } from 'react-native-notify-kit';
 import { change, query, save, seed, theJournal } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
 import { notion, NOW, TODAY } from '../../../test/records.mjs';
-import { deleteNotions } from '../../api/actions/notions';
+import { deleteNotions } from '../../api/journal/actions/notions';
 import { owner, reminderChoice } from '../../api/journal/device';
 import { eraseJournal } from '../../api/journal/erase';
-import { remindInBackground } from '../../api/reminder/background';
-import { createExchange } from '../../api/sync/exchange';
+import { remindInBackground } from '../../api/device/reminder/background';
+import { createExchange } from '../../api/remote/sync/exchange';
 
 const MINUTE = 60_000;
 const TONIGHT = `${TODAY}T20:00:00.000Z`;

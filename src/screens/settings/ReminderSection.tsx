@@ -4,11 +4,11 @@ import {
   recheckPermission,
   useChooseReminderMutation,
   useReminderQuery,
-} from '../../api/endpoints/reminder';
-import { toFailure } from '../../api/failure';
-import { notifier } from '../../api/reminder/notifier';
-import { allowReminders } from '../../api/reminder/refresh';
-import { useServices } from '../../api/ServicesProvider';
+} from '../../api/hooks/reminder';
+import { toFailure } from '../../shared/failure';
+import { notifier } from '../../api/device/reminder/notifier';
+import { allowReminders } from '../../api/device/reminder/refresh';
+import { useServices } from '../../api/hooks/ServicesProvider';
 import { Switch } from '../../components/controls/Switch';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';

@@ -2,7 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOwnerQuery } from '../../api/endpoints/account';
+import { useOwnerQuery } from '../../api/hooks/account';
 import { Row } from '../../components/controls/Row';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Screen } from '../../components/layout/Screen';

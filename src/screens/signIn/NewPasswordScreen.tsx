@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useConfirmResetMutation } from '../../api/endpoints/account';
-import type { Failure } from '../../api/failure';
+import { useConfirmResetMutation } from '../../api/hooks/account';
+import type { Failure } from '../../shared/failure';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';

@@ -7,7 +7,7 @@ import { keychain } from '../../../test/standIns/keychain';
 import { setConnected } from '../../../test/standIns/netinfo';
 import { network } from '../../../test/standIns/networking';
 import { disk } from '../../../test/standIns/opSqlite';
-import { keepDraft } from '../../api/actions/drafts';
+import { keepDraft } from '../../api/journal/actions/drafts';
 import { BLANK_CONTENT } from '../../models/notion';
 
 let server, email;

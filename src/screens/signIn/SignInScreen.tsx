@@ -7,10 +7,10 @@ import {
   useCheckServerMutation,
   useGoWithoutAccountMutation,
   type Handover,
-} from '../../api/endpoints/account';
-import type { Failure } from '../../api/failure';
-import { ownServer } from '../../api/server/address';
-import { useSyncStatus } from '../../api/sync/useSyncStatus';
+} from '../../api/hooks/account';
+import type { Failure } from '../../shared/failure';
+import { ownServer } from '../../api/remote/http/address';
+import { useSyncStatus } from '../../api/hooks/useSyncStatus';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';

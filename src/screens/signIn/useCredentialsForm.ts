@@ -4,10 +4,10 @@ import {
   useRequestResetMutation,
   useSignInMutation,
   type Handover,
-} from '../../api/endpoints/account';
-import type { Failure } from '../../api/failure';
+} from '../../api/hooks/account';
+import type { Failure } from '../../shared/failure';
 import type { Owner } from '../../api/journal/device';
-import { ownServer } from '../../api/server/address';
+import { ownServer } from '../../api/remote/http/address';
 import {
   emailProblem,
   newPasswordProblem,

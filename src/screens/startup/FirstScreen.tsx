@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Arrival } from '../../api/account/session';
-import { useServices } from '../../api/ServicesProvider';
+import type { Arrival } from '../../api/remote/account/session';
+import { useServices } from '../../api/hooks/ServicesProvider';
 import { useToast } from '../../components/feedback/Toast';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';

@@ -1,6 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJournalOpening } from '../../api/useJournalOpening';
+import { useJournalOpening } from '../../api/hooks/useJournalOpening';
 import { FailureState } from '../../components/feedback/Loaded';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/Text';

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../api/ServicesProvider';
-import { useSyncStatus } from '../../api/sync/useSyncStatus';
+import { useServices } from '../../api/hooks/ServicesProvider';
+import { useSyncStatus } from '../../api/hooks/useSyncStatus';
 import { Button } from '../../components/controls/Button';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/Text';

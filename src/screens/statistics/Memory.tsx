@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useRememberedQuery } from '../../api/endpoints/statistics';
+import { useRememberedQuery } from '../../api/hooks/statistics';
 import { Loaded } from '../../components/feedback/Loaded';
 import { useAfterPaint } from '../../components/useAfterPaint';
 import type { Day } from '../../shared/days';

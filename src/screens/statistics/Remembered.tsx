@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useQuizStart } from '../../api/useQuizStart';
+import { useQuizStart } from '../../api/hooks/useQuizStart';
 import { ColorDot } from '../../components/category/CategoryChip';
 import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { memo, useState, type ReactNode } from 'react';
-import { useStatisticsQuery } from '../../api/endpoints/statistics';
-import { useToday } from '../../api/useToday';
+import { useStatisticsQuery } from '../../api/hooks/statistics';
+import { useToday } from '../../api/hooks/useToday';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Screen } from '../../components/layout/Screen';

@@ -1,6 +1,6 @@
 import type { PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { started } from '../../started';
-import type { Reply } from '../../workerCalls.web';
+import { started } from '../../../shared/awaitedLater';
+import type { Reply } from '../../../shared/workerCalls.web';
 import { inOrder, type Execute } from '../inOrder';
 import { openFile } from './openFile.web';
 

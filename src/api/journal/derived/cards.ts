@@ -2,7 +2,7 @@ import { replay, type Card, type CardPlan, type Schedule } from '../../../models
 import type { QuizAnswer, Setting } from '../../../models/records';
 import { SCHEDULE_SETTING, scheduleOf } from '../../../models/settings';
 import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
-import type { OnProgress } from '../../progress';
+import type { OnProgress } from '../../../shared/progress';
 import { getRecord, STEP } from '../records';
 import type { Writer } from '../transaction';
 import type { Change } from './change';

@@ -5,7 +5,7 @@ import type { UnitedCategories } from '../../../models/merge/categories';
 import { sameText } from '../../../models/notion';
 import type { Notion, QuizAnswer } from '../../../models/records';
 import { IN_LIST, insertAll, runOver, type Sql, type WritingSql } from '../../database/sql';
-import { eraseStaleTexts, queueTexts, retireTexts } from '../../search/searchIndex';
+import { eraseStaleTexts, queueTexts, retireTexts } from '../search/searchIndex';
 import { answersWith } from '../records';
 import type { Writer } from '../transaction';
 import { byNotion, tallyAnswers } from './answers';

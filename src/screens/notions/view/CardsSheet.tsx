@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { StoredNotion } from '../../../api/endpoints/journal';
-import { useStopCardMutation } from '../../../api/endpoints/notions';
+import type { StoredNotion } from '../../../api/hooks/journal';
+import { useStopCardMutation } from '../../../api/hooks/notions';
 import { Switch } from '../../../components/controls/Switch';
 import { Notice } from '../../../components/feedback/Notice';
 import { Sheet } from '../../../components/layout/Sheet';

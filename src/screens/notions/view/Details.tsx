@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSaveCategoryMutation } from '../../../api/endpoints/categories';
-import { useCategoriesQuery, type StoredNotion } from '../../../api/endpoints/journal';
-import { useMoveNotionMutation } from '../../../api/endpoints/notions';
+import { useSaveCategoryMutation } from '../../../api/hooks/categories';
+import { useCategoriesQuery, type StoredNotion } from '../../../api/hooks/journal';
+import { useMoveNotionMutation } from '../../../api/hooks/notions';
 import { CategoryPicker } from '../../../components/category/CategoryPicker';
 import { Notice } from '../../../components/feedback/Notice';
 import { SyncMark } from '../../../components/notion/SyncMark';

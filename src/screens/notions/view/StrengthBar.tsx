@@ -1,9 +1,9 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { StoredNotion } from '../../../api/endpoints/journal';
-import { useNotionCardsQuery } from '../../../api/endpoints/memory';
-import { useStopCardMutation } from '../../../api/endpoints/notions';
+import type { StoredNotion } from '../../../api/hooks/journal';
+import { useNotionCardsQuery } from '../../../api/hooks/memory';
+import { useStopCardMutation } from '../../../api/hooks/notions';
 import { Button } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Notice } from '../../../components/feedback/Notice';

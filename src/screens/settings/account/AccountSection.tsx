@@ -1,10 +1,10 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactNode } from 'react';
-import { useSyncNowMutation } from '../../../api/endpoints/account';
-import { useKeepStorageMutation } from '../../../api/endpoints/backup';
+import { useSyncNowMutation } from '../../../api/hooks/account';
+import { useKeepStorageMutation } from '../../../api/hooks/backup';
 import type { Owner } from '../../../api/journal/device';
-import { useSyncStatus } from '../../../api/sync/useSyncStatus';
+import { useSyncStatus } from '../../../api/hooks/useSyncStatus';
 import { Row } from '../../../components/controls/Row';
 import { Notice } from '../../../components/feedback/Notice';
 import { Section } from '../../../components/layout/Section';

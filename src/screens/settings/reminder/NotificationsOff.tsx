@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toFailure } from '../../../api/failure';
-import { notifier } from '../../../api/reminder/notifier';
-import type { Permission } from '../../../api/reminder/types';
+import { toFailure } from '../../../shared/failure';
+import { notifier } from '../../../api/device/reminder/notifier';
+import type { Permission } from '../../../api/device/reminder/types';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/Text';

@@ -1,0 +1,81 @@
+import type { ResetReply } from '../../models/protocol/account';
+import type { Account, Handover, HandoverChoice } from '../remote/account/account';
+import { getBelonging, goesWithoutAccount, type Belonging } from '../remote/account/state';
+import type { Unsent } from '../remote/account/unsent';
+import { owner, type Owner } from '../journal/device';
+import type * as Auth from '../remote/http/auth';
+import { journalApi, reading, using, writing } from './store';
+
+export type { Handover, Unsent };
+
+// Both load their code on demand, so that a learner without an account never pays for it.
+
+const withAccount = <Arg, T>(
+  work: (account: Account, arg: Arg) => Promise<T>,
+): ReturnType<typeof using<Arg, T>> =>
+  using(async ({ session }, arg) => work(await session.account(), arg));
+
+const withAuth = <Arg, T>(
+  work: (auth: typeof Auth, arg: Arg) => Promise<T>,
+): ReturnType<typeof using<Arg, T>> =>
+  using(async (_services, arg) => work(await import('../remote/http/auth'), arg));
+
+export const {
+  useOwnerQuery,
+  useBelongingQuery,
+  useCheckServerMutation,
+  useGoWithoutAccountMutation,
+  useSignInMutation,
+  useSettleHandoverMutation,
+  useRequestResetMutation,
+  useConfirmResetMutation,
+  useSignOutIfSafeMutation,
+  useSignOutMutation,
+  useDeleteAccountMutation,
+  useSyncNowMutation,
+} = journalApi.injectEndpoints({
+  endpoints: build => ({
+    owner: build.query<Owner | null, void>({
+      queryFn: reading(owner.get),
+      providesTags: ['owner'],
+    }),
+    // As it is on arrival, so that Sign-in does not change in the moment of signing in.
+    belonging: build.query<Belonging, void>({
+      queryFn: reading(getBelonging),
+      keepUnusedDataFor: 0,
+    }),
+    checkServer: build.mutation<void, string>({
+      queryFn: withAuth((auth, server) => auth.checkServer(server)),
+    }),
+    goWithoutAccount: build.mutation<void, void>({
+      queryFn: writing(tx => goesWithoutAccount.set(tx, true)),
+    }),
+    signIn: build.mutation<Handover | null, Auth.Credentials & { isNew: boolean }>({
+      queryFn: withAccount((account, { isNew, ...credentials }) =>
+        account.signIn(credentials, isNew),
+      ),
+    }),
+    settleHandover: build.mutation<void, HandoverChoice>({
+      queryFn: withAccount((account, choice) => account.settle(choice)),
+    }),
+    requestReset: build.mutation<ResetReply, { server: string; email: string }>({
+      queryFn: withAuth((auth, { server, email }) => auth.requestReset(server, email)),
+    }),
+    confirmReset: build.mutation<
+      { email: string },
+      { server: string; token: string; password: string }
+    >({
+      queryFn: withAuth((auth, { server, token, password }) =>
+        auth.confirmReset(server, token, password),
+      ),
+    }),
+    signOutIfSafe: build.mutation<Unsent | null, void>({
+      queryFn: withAccount(account => account.signOutIfSafe()),
+    }),
+    signOut: build.mutation<void, void>({ queryFn: withAccount(account => account.signOut()) }),
+    deleteAccount: build.mutation<void, void>({
+      queryFn: withAccount(account => account.deleteAccount()),
+    }),
+    syncNow: build.mutation<void, void>({ queryFn: withAccount(account => account.syncNow()) }),
+  }),
+});

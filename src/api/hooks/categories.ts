@@ -1,0 +1,16 @@
+import type { CategoryLook } from '../../models/category';
+import { deleteCategory, reorderCategories, saveCategory } from '../journal/actions/categories';
+import { journalApi, writing } from './store';
+
+export const { useSaveCategoryMutation, useReorderCategoriesMutation, useDeleteCategoryMutation } =
+  journalApi.injectEndpoints({
+    endpoints: build => ({
+      saveCategory: build.mutation<string, { id?: string; look: CategoryLook }>({
+        queryFn: writing(saveCategory),
+      }),
+      reorderCategories: build.mutation<void, string[]>({ queryFn: writing(reorderCategories) }),
+      deleteCategory: build.mutation<void, { id: string; notions: 'move' | 'delete' }>({
+        queryFn: writing(deleteCategory),
+      }),
+    }),
+  });

@@ -1,0 +1,36 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Time } from '../../shared/times';
+import { owner, reminderChoice } from '../journal/device';
+import type { Transaction } from '../journal/transaction';
+import { notifier } from '../device/reminder/notifier';
+import type { Permission } from '../device/reminder/types';
+import { journalApi, using, writing, type Services } from './store';
+
+interface ReminderSetting {
+  time: Time | null;
+  permission: Permission;
+}
+
+const getSetting = async ({ journal }: Services): Promise<ReminderSetting> => ({
+  time: (await journal.read(reminderChoice.get))?.time ?? null,
+  permission: await notifier.permission(),
+});
+
+async function chooseReminder(tx: Transaction, time: Time | null): Promise<void> {
+  // Turned off before a first sign-in, it must not turn off the reminder that the account has.
+  const isUnsent = time !== null || (await owner.get(tx.sql)) !== null;
+  reminderChoice.set(tx, { time, isUnsent });
+}
+
+/** The action that has the permission read again. */
+export const recheckPermission = (): UnknownAction => journalApi.util.invalidateTags(['reminder']);
+
+export const { useReminderQuery, useChooseReminderMutation } = journalApi.injectEndpoints({
+  endpoints: build => ({
+    reminder: build.query<ReminderSetting, void>({
+      queryFn: using(getSetting),
+      providesTags: ['reminder'],
+    }),
+    chooseReminder: build.mutation<void, Time | null>({ queryFn: writing(chooseReminder) }),
+  }),
+});

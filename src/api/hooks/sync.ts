@@ -1,0 +1,18 @@
+import { countUnsentChanges } from '../remote/account/unsent';
+import { journalApi, reading } from './store';
+import { listSetAside, type SetAside } from '../remote/sync/state';
+
+export type { SetAside };
+
+export const { useWaitingQuery, useSetAsideQuery } = journalApi.injectEndpoints({
+  endpoints: build => ({
+    waiting: build.query<number, void>({
+      queryFn: reading(countUnsentChanges),
+      providesTags: ['outbox', 'synced', 'reminder'],
+    }),
+    setAside: build.query<SetAside[], void>({
+      queryFn: reading(listSetAside),
+      providesTags: ['outbox', 'synced'],
+    }),
+  }),
+});

@@ -1,0 +1,118 @@
+import { cardKey, type CardId } from '../../../models/cards/parts';
+import { logOf } from '../../../models/cards/replay';
+import { tombstoneOf } from '../../../models/changes/deletion';
+import { endedQuiz, newAnswer, newQuiz } from '../../../models/changes/quizzes';
+import { cardsIn, type AnswerResult, type QuizSetup } from '../../../models/quiz';
+import type { QuizSession } from '../../../models/records';
+import { UserError } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
+import { applyEdits, applyOwn } from '../apply';
+import { answersWith, getRecord } from '../records';
+import type { Transaction } from '../transaction';
+import { buildDeck, countDue } from '../queries/decks';
+import {
+  forgottenCards,
+  getOpenQuiz,
+  getQuiz,
+  lastQuizId,
+  type OpenQuiz,
+} from '../queries/quizzes';
+import { stopCard } from './notions';
+
+async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'): Promise<void> {
+  const yields = (quiz: QuizSession): boolean =>
+    quiz.status !== 'finished' && quiz.status !== status;
+  await applyEdits(tx, 'quizSessions', [id], quiz =>
+    quiz && yields(quiz) ? endedQuiz(quiz, status, tx) : undefined,
+  );
+}
+
+/** Gives the quiz as it now stands, and finishes it if no card is left. */
+async function moveOn(tx: Transaction, id: string): Promise<OpenQuiz | null> {
+  const quiz = await getOpenQuiz(tx.sql, id);
+  if (quiz?.notAsked !== 0) return quiz;
+  await end(tx, id, 'finished');
+  return { ...quiz, status: 'finished' };
+}
+
+async function sessionOf(tx: Transaction, id: string): Promise<QuizSession> {
+  const quiz = await getRecord(tx.sql, 'quizSessions', id);
+  if (!quiz) throw new UserError(strings.quiz.missing);
+  return quiz;
+}
+
+/** Ends this device's quiz. Its answers stay, and it can be resumed until another starts. */
+export async function abandonQuiz(tx: Transaction): Promise<void> {
+  const id = await lastQuizId.get(tx.sql);
+  if (id !== null) await end(tx, id, 'abandoned');
+}
+
+async function begin(
+  tx: Transaction,
+  origin: Pick<QuizSession, 'categoryIds' | 'mode' | 'retryOf'>,
+  deck: CardId[],
+): Promise<string> {
+  if (deck.length === 0) throw new UserError(strings.quiz.nothingToAsk);
+  await abandonQuiz(tx);
+  const quiz = newQuiz(origin, deck, tx);
+  await applyOwn(tx, 'quizSessions', [quiz]);
+  lastQuizId.set(tx, quiz.id);
+  return quiz.id;
+}
+
+export async function startQuiz(tx: Transaction, setup: QuizSetup): Promise<string> {
+  const mode = setup.source === 'random' && setup.size !== 'allDue' ? 'random' : 'due';
+  const deck = await buildDeck(tx.sql, setup, tx.today, Math.random);
+  return begin(tx, { categoryIds: setup.categoryIds, mode, retryOf: null }, deck);
+}
+
+export async function retryForgotten(tx: Transaction, id: string): Promise<string> {
+  const quiz = await sessionOf(tx, id);
+  const origin = { categoryIds: quiz.categoryIds, mode: quiz.mode, retryOf: id };
+  return begin(tx, origin, await forgottenCards(tx.sql, id));
+}
+
+/** Starts a quiz of what is still due, with the categories and size of the one that led here. */
+export async function continueQuiz(tx: Transaction, id: string): Promise<string> {
+  const { categoryIds, retryOf, size } = await sessionOf(tx, id);
+  if (retryOf !== null) return continueQuiz(tx, retryOf);
+  const due = cardsIn(await countDue(tx.sql, tx.today), categoryIds);
+  return startQuiz(tx, { categoryIds, source: 'due', size: Math.min(size, due) });
+}
+
+/** Logs an answer, unless the quiz has one for that card. The last card finishes the quiz. */
+export async function answerCard(
+  tx: Transaction,
+  answer: CardId & { sessionId: string; result: AnswerResult },
+): Promise<OpenQuiz | null> {
+  const { sessionId, notionId } = answer;
+  const log = logOf(await answersWith(tx.sql, 'notionId', [notionId]));
+  const isRepeat = log.some(
+    other => other.sessionId === sessionId && cardKey(other) === cardKey(answer),
+  );
+  if (!isRepeat) await applyOwn(tx, 'quizAnswers', [newAnswer(answer, log.at(-1), tx)]);
+  return moveOn(tx, sessionId);
+}
+
+export async function stopCardInQuiz(
+  tx: Transaction,
+  { sessionId, ...card }: CardId & { sessionId: string },
+): Promise<OpenQuiz | null> {
+  await stopCard(tx, { ...card, isStopped: true });
+  return moveOn(tx, sessionId);
+}
+
+/** The card's schedule is a replay, so without the answer it is exactly as before. */
+export async function undoAnswer(tx: Transaction, id: string): Promise<void> {
+  await applyEdits(tx, 'quizAnswers', [id], answer =>
+    answer?.deletedAt === null ? tombstoneOf('quizAnswers', answer, tx) : undefined,
+  );
+}
+
+/** Goes back one card, whether that was answered or stopped. */
+export async function undoLastCard(tx: Transaction, sessionId: string): Promise<OpenQuiz | null> {
+  const quiz = await getQuiz(tx.sql, sessionId);
+  if (quiz?.lastStopped) await stopCard(tx, { ...quiz.lastStopped, isStopped: false });
+  else if (quiz?.lastAnswer) await undoAnswer(tx, quiz.lastAnswer.id);
+  return getOpenQuiz(tx.sql, sessionId);
+}

@@ -1,0 +1,19 @@
+import type { Schedule } from '../../../models/cards/replay';
+import { stampAfter } from '../../../models/changes/moment';
+import { SCHEDULE_SETTING } from '../../../models/settings';
+import { applyEdits } from '../apply';
+import type { Transaction } from '../transaction';
+import type { OnProgress } from '../../../shared/progress';
+
+export async function chooseSchedule(
+  tx: Transaction,
+  { schedule, onProgress }: { schedule: Schedule; onProgress?: OnProgress },
+): Promise<void> {
+  await applyEdits(
+    tx,
+    'settings',
+    [SCHEDULE_SETTING],
+    (current, id) => ({ id, value: schedule, updatedAt: stampAfter(tx, current) }),
+    onProgress,
+  );
+}

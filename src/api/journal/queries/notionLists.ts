@@ -1,0 +1,151 @@
+import { previewOf } from '../../../models/body/preview';
+import type { NotionSummary } from '../../../models/notion';
+import { fold, searchTerms } from '../../../models/text/search';
+import type { Day } from '../../../shared/days';
+import { type Param, type Sql } from '../../database/sql';
+import type { Journal } from '../journal';
+import { gramQuery } from '../search/grams';
+import { onceSearchable } from '../search/indexer';
+import { anyTextAt, atStage, FOLDED, INDEXED, QUEUED } from '../search/searchIndex';
+import { NOTION_COLUMNS, storedNotion, type NotionColumns, type StoredNotion } from './notions';
+
+/** How many matches are counted before the count on screen moves. */
+const COUNT_STEP = 2000;
+/** Few enough that a keystroke hardly waits for the statement. */
+const COUNTED_AT_ONCE = 200;
+export const FIRST_PAGE = Number.MAX_SAFE_INTEGER;
+
+/** The first page is little more than a screen, as each keystroke of a search reads it. */
+export const pageSize = (before: number): number => (before === FIRST_PAGE ? 12 : 30);
+
+export interface NotionFilter {
+  day?: Day;
+  categoryId?: string;
+  conflictsOnly?: boolean;
+  search?: string;
+}
+
+/** The preview needs the whole notion read, so a row keeps it for the view to start from. */
+export interface ListedNotion extends NotionSummary, StoredNotion {
+  key: number;
+  /** The search terms that found it. */
+  terms: string[];
+}
+
+export interface CountStep {
+  count: number;
+  /** The key below which to go on, if there may be more. */
+  next?: number;
+}
+
+/** A piece of SQL. */
+type Clause = [text: string, ...params: Param[]];
+
+const joined = (clauses: Clause[], separator: string): Clause => [
+  clauses.map(([text]) => text).join(separator),
+  ...clauses.flatMap(([, ...params]) => params),
+];
+
+/** Where a scan takes its notions from, the column that orders them, and its own conditions. */
+type Source = [from: string, order: string, conditions: Clause[]];
+
+// CROSS JOIN keeps the index in the lead, so that a scan ends once it has enough.
+function sourcesFor(terms: string[]): Source[] {
+  if (terms.length === 0) return [['notions', 'notions.key', []]];
+  const holdsTerms: Clause = [
+    'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(folded, value) = 0)',
+    JSON.stringify(terms),
+  ];
+  return [
+    [
+      `searchIndex CROSS JOIN notions ON notions.key = searchIndex.rowid
+       CROSS JOIN searchTexts ON searchTexts.key = notions.key`,
+      'searchIndex.rowid',
+      [['searchIndex MATCH ?', gramQuery(terms)], [`stage = ${INDEXED}`], holdsTerms],
+    ],
+    [
+      'searchTexts INDEXED BY unindexedTexts CROSS JOIN notions ON notions.key = searchTexts.key',
+      'searchTexts.key',
+      [[atStage(FOLDED)], holdsTerms],
+    ],
+  ];
+}
+
+/** Selects the keys of up to `limit` matching notions, newest first, below the key `before`. */
+function matchingKeys(
+  { day, categoryId, conflictsOnly, search = '' }: NotionFilter,
+  before: number,
+  limit: number,
+): Clause {
+  const filters: Clause[] = [];
+  if (day) filters.push(['localDate = ?', day]);
+  if (categoryId) filters.push(['categoryId = ?', categoryId]);
+  if (conflictsOnly) filters.push(['isCopy']);
+
+  // While texts wait to be folded a search will be run again, so it is spared the scan.
+  const most = search ? `iif(${anyTextAt(QUEUED)}, 0, ${limit})` : limit;
+  const scans = sourcesFor(searchTerms(search)).map(([from, order, own]): Clause => {
+    const below: Clause = [`${order} < CAST(? AS INTEGER)`, before];
+    const [where, ...params] = joined([below, ...filters, ...own], ' AND ');
+    const scan = `SELECT notions.key FROM ${from} WHERE ${where} ORDER BY ${order} DESC LIMIT ${most}`;
+    return [`SELECT key FROM (${scan})`, ...params];
+  });
+  const [all, ...params] = joined(scans, ' UNION ALL ');
+  return [`SELECT key FROM (${all}) ORDER BY key DESC LIMIT ${limit}`, ...params];
+}
+
+/** The rows for the keys of `notions` that a query selects, newest first. */
+export async function notionSummaries(
+  sql: Sql,
+  [keys, ...params]: Clause,
+  terms: string[] = [],
+): Promise<ListedNotion[]> {
+  const rows = await sql.all<NotionColumns & { key: number }>(
+    `SELECT notions.key, ${NOTION_COLUMNS} FROM notions CROSS JOIN records ON records.key = recordKey
+     WHERE notions.key IN (${keys}) ORDER BY notions.key DESC`,
+    params,
+  );
+  return rows.map(({ key, ...row }) => {
+    const notion = storedNotion(row);
+    // The preview shows what the title does not, and so need not read a body to its end in vain.
+    const inBody = terms.filter(term => !fold(notion.title).includes(term));
+    return { ...notion, key, preview: previewOf(notion.bodyHtml, inBody), terms };
+  });
+}
+
+const readFor = <T>(
+  journal: Journal,
+  { search }: NotionFilter,
+  job: (sql: Sql) => Promise<T>,
+): Promise<T> => (search ? onceSearchable(journal, job) : journal.read(job));
+
+/** One page of notions, newest first, starting below the key `before`. */
+export const listNotions = (
+  journal: Journal,
+  filter: NotionFilter,
+  before: number,
+): Promise<ListedNotion[]> =>
+  readFor(journal, filter, sql =>
+    notionSummaries(
+      sql,
+      matchingKeys(filter, before, pageSize(before)),
+      searchTerms(filter.search ?? ''),
+    ),
+  );
+
+/** Counts some of the matching notions, starting below the key `before`. */
+export async function countNotions(
+  journal: Journal,
+  filter: NotionFilter,
+  before: number,
+): Promise<CountStep> {
+  for (let count = 0; count < COUNT_STEP; count += COUNTED_AT_ONCE) {
+    const [keys, ...params] = matchingKeys(filter, before, COUNTED_AT_ONCE);
+    const [found, last] = await readFor(journal, filter, sql =>
+      sql.json<[number, number]>(`SELECT json_array(count(*), min(key)) FROM (${keys})`, params),
+    );
+    if (found < COUNTED_AT_ONCE) return { count: count + found };
+    before = last;
+  }
+  return { count: COUNT_STEP, next: before };
+}

@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import { journal, trickyText } from '../../../../test/arbitraries';
+import { change, indexAll, listAll, reinstall, save, seed, titles } from '../../../../test/journal';
+import { inlineMath, notion, tableOf, TODAY } from '../../../../test/records.mjs';
+import { disk } from '../../../../test/standIns/opSqlite';
+import { bodyText } from '../../../models/body/bodyText';
+import { fold } from '../../../models/text/search';
+import { deleteNotions } from '../actions/notions';
+
+const NOTIONS = {
+  'Ménière disease': '',
+  'Me\u0301nie\u0300re again': '',
+  Heart: '<p>心脏把血液送到全身</p>',
+  'C++ templates': '',
+  'Vitamin C': '',
+  'f(x)': '',
+  'Crohn’s disease': '',
+  Platelets: '<p>150 × 10<sup>9</sup>/L, PaCO<sub>2</sub></p>',
+  Parts: tableOf([['left', 'right']]) + inlineMath('\\oint'),
+  'ΟΔΟΣΤΡΩΜΑ Straße İzmir Łódź': '',
+  كَتَبَ: '',
+  'काम かき': '',
+};
+
+test.each([
+  ['MENIERE', ['Me\u0301nie\u0300re again', 'Ménière disease']],
+  ['血液', ['Heart']],
+  ['全身 心脏', ['Heart']],
+  ['身', ['Heart']],
+  ['C++', ['C++ templates']],
+  ['f(', ['f(x)']],
+  ["crohn's", ['Crohn’s disease']],
+  ['disease crohn', ['Crohn’s disease']],
+  ['paco2 10^9', ['Platelets']],
+  ['109', []],
+  ['right \\oint', ['Parts']],
+  ['leftright', []],
+  ['οδός strasse izmir lodz', ['ΟΔΟΣΤΡΩΜΑ Straße İzmir Łódź']],
+  ['كتب', ['كَتَبَ']],
+  ['कम', []],
+  ['かぎ', []],
+  ['%', []],
+  ['"', []],
+  ['\0', []],
+  ['<p>', []],
+])('searching %j finds %j', async (search, found) => {
+  await seed({
+    notions: Object.entries(NOTIONS).map(([title, bodyHtml]) => notion(title, { bodyHtml })),
+  });
+  expect(await titles({ search })).toEqual(found);
+  await indexAll();
+  expect(await titles({ search })).toEqual(found);
+});
+
+test('search equals a plain scan of the folded text, also after edits and deletes', async () => {
+  const edits = fc.array(fc.tuple(fc.nat(), fc.option(trickyText(0, 12), { freq: 2 })), {
+    maxLength: 6,
+  });
+  const searches = fc.array(trickyText(0, 4), { minLength: 25, maxLength: 25 });
+  await fc.assert(
+    fc.asyncProperty(journal, edits, searches, async (records, changes, queries) => {
+      reinstall();
+      await seed(records);
+      // Edited notions then wait for the index, beside those that are in it.
+      await indexAll();
+      const texts = new Map(
+        records.notions.map(n => [n.id, `${n.title}\n${bodyText(n.bodyHtml)}`]),
+      );
+      for (const [at, text] of changes) {
+        const { id } = records.notions[at % records.notions.length];
+        if (!texts.has(id)) continue;
+        if (text === null) await change(deleteNotions, [id]).then(() => texts.delete(id));
+        else await save({ id, title: 'x', bodyHtml: text }).then(() => texts.set(id, `x\n${text}`));
+      }
+
+      for (const search of [...queries, ...[...texts.values()].slice(0, 5)]) {
+        const terms = fold(search).split(/\s/);
+        const scanned = [...texts].filter(([, text]) =>
+          terms.every(term => fold(text).includes(term)),
+        );
+        const found = await listAll({ search });
+        expect(found.map(({ id }) => id).sort()).toEqual(scanned.map(([id]) => id).sort());
+      }
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test('lists are newest first, also once older notions are restored', async () => {
+  await save({ title: 'Note 3' });
+  await save({ title: 'Note 4' });
+  await seed({
+    notions: [
+      notion('Note 2', { localDate: '2026-05-02' }),
+      notion('Note 1', { localDate: '2026-05-01' }),
+    ],
+  });
+  const newestFirst = ['Note 4', 'Note 3', 'Note 2', 'Note 1'];
+  expect(await titles()).toEqual(newestFirst);
+  expect(await titles({ search: 'note' })).toEqual(newestFirst);
+});
+
+test('a rewritten notion is found once, while the index still has its old text', async () => {
+  const id = await save({ title: 'Alpha beta' });
+  await indexAll();
+  await save({ id, title: 'Alpha gamma' });
+  expect([await titles({ search: 'alpha' }), await titles({ search: 'beta' })]).toEqual([
+    ['Alpha gamma'],
+    [],
+  ]);
+});
+
+test('200 notions stamped in one second list below one written a minute later', async () => {
+  await save({ title: 'Later' }, `${TODAY}T08:01:00.000Z`);
+  const notions = Array.from({ length: 200 }, (_, index) => notion(`N${index}`));
+  await seed({ notions });
+  expect(await titles()).toEqual(['Later', ...notions.map(({ title }) => title).reverse()]);
+});
+
+describe('no piece of a text stays in the file', () => {
+  const PIECES = ['r0u', '0ub', 'ub4', 'b4d', '4do'];
+  const inIndex = () =>
+    disk.rows('SELECT block FROM searchIndex_data').some(({ block }) => block.includes('ub4'));
+  const filler = count =>
+    Array.from({ length: count }, (_, at) =>
+      notion(`Filler ${at}`, { bodyHtml: 'x '.repeat(2000) }),
+    );
+
+  test.each([
+    ['deleted', id => change(deleteNotions, [id])],
+    ['rewritten', id => save({ id, bodyHtml: '<p>changed</p>' }).then(indexAll)],
+    [
+      'rewritten, then deleted',
+      id => save({ id, bodyHtml: '' }).then(() => change(deleteNotions, [id])),
+    ],
+    [
+      'deleted with many',
+      async () => change(deleteNotions, (await listAll()).map(({ id }) => id).slice(0, -1)),
+    ],
+  ])('once it is %s', async (_, remove) => {
+    await seed({ notions: filler(80) });
+    const id = await save({ title: 'Login', bodyHtml: '<p>my password is Tr0ub4dor</p>' });
+    await indexAll();
+    expect(inIndex()).toBe(true);
+
+    await remove(id);
+    expect(inIndex()).toBe(false);
+    expect(['r0u', 'ub4dor'].filter(disk.holds)).toEqual([]);
+    for (const search of PIECES) expect(await titles({ search })).toEqual([]);
+    expect(await titles({ search: 'filler 0' })).toContain('Filler 0');
+  });
+});

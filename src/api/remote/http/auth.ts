@@ -1,0 +1,89 @@
+import {
+  healthReply,
+  resetConfirmReply,
+  resetReply,
+  sessionReply,
+  type ResetReply,
+} from '../../../models/protocol/account';
+import { UserError } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
+import type { Owner } from '../../journal/device';
+import { ForeignReply, request } from './request';
+import { usesCookie, type Tokens } from './tokens';
+
+// The requests that need no access token.
+
+export interface Credentials {
+  /** The server's origin. */
+  server: string;
+  email: string;
+  password: string;
+}
+
+export interface Grant {
+  account: Owner;
+  tokens: Tokens;
+}
+
+/** Makes sure that this app's server is there, so that a mistyped address gets no password. */
+export async function checkServer(server: string): Promise<void> {
+  try {
+    await request(server, { method: 'GET', path: '/health', reply: healthReply });
+  } catch (error) {
+    if (!(error instanceof ForeignReply)) throw error;
+    throw new UserError(strings.account.noAccounts, { kind: 'noAccounts' });
+  }
+}
+
+async function openSession(path: string, { server, email, password }: Credentials): Promise<Grant> {
+  await checkServer(server);
+  const body = JSON.stringify({ email, password, cookie: usesCookie });
+  const { user, ...tokens } = await request(server, {
+    method: 'POST',
+    path,
+    body,
+    reply: sessionReply,
+  });
+  return { account: { id: user.id, email: user.email, server }, tokens };
+}
+
+export const register = (credentials: Credentials): Promise<Grant> =>
+  openSession('/auth/register', credentials);
+
+export const logIn = (credentials: Credentials): Promise<Grant> =>
+  openSession('/auth/login', credentials);
+
+/** Naming the account tells a device of its deletion even when no token is left. */
+export const refresh = ({ id, server }: Owner, old: Tokens | null): Promise<Tokens> =>
+  request(server, {
+    method: 'POST',
+    path: '/auth/refresh',
+    body: JSON.stringify({ refreshToken: old?.refreshToken, userId: id }),
+    reply: sessionReply,
+  });
+
+export const logOut = (server: string, tokens: Tokens | null): Promise<void> =>
+  request(server, {
+    method: 'POST',
+    path: '/auth/logout',
+    body: JSON.stringify({ refreshToken: tokens?.refreshToken }),
+    accessToken: tokens?.accessToken,
+  });
+
+export async function requestReset(server: string, email: string): Promise<ResetReply> {
+  await checkServer(server);
+  const body = JSON.stringify({ email });
+  return request(server, { method: 'POST', path: '/auth/password-reset', body, reply: resetReply });
+}
+
+export const confirmReset = (
+  server: string,
+  token: string,
+  password: string,
+): Promise<{ email: string }> =>
+  request(server, {
+    method: 'POST',
+    path: '/auth/password-reset/confirm',
+    body: JSON.stringify({ token, password }),
+    reply: resetConfirmReply,
+  });

@@ -1,0 +1,77 @@
+import { user, type ProfileRequest } from '../../../models/protocol/account';
+import { pullReply, pushReply } from '../../../models/protocol/sync';
+import { isFailure } from '../../../shared/errors';
+import type { Owner } from '../../journal/device';
+import type { Remote } from '../sync/remote';
+import { refresh } from './auth';
+import { request, type Call } from './request';
+import type { Tokens, TokenStore } from './tokens';
+
+/** One account on its server. It renews its tokens by itself. */
+export interface Client extends Remote {
+  saveTimeZone(timezone: string): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Gives up every request, now and later, and writes to the token store no more. */
+  close(): void;
+}
+
+export function createClient(owner: Owner, store: TokenStore): Client {
+  const life = new AbortController();
+  let waits = new AbortController();
+  let current = store.load(owner);
+  let renewal: Promise<Tokens> | undefined;
+
+  async function renew(): Promise<Tokens> {
+    const tokens = await refresh(owner, await current);
+    if (!life.signal.aborted) await store.save(owner, tokens);
+    current = Promise.resolve(tokens);
+    return tokens;
+  }
+
+  /** Requests that were refused together share one refresh. */
+  async function tokensAfter(refused: Tokens | null): Promise<Tokens> {
+    const tokens = await current;
+    if (tokens && tokens !== refused) return tokens;
+    return (renewal ??= renew().finally(() => (renewal = undefined)));
+  }
+
+  async function signedIn<T = void>(call: Call<T>): Promise<T> {
+    const sendWith = ({ accessToken }: Tokens): Promise<T> =>
+      request(owner.server, { signal: life.signal, ...call, accessToken });
+    const tokens = await tokensAfter(null);
+    try {
+      return await sendWith(tokens);
+    } catch (error) {
+      if (!isFailure(error, 'sessionExpired')) throw error;
+      return sendWith(await tokensAfter(tokens));
+    }
+  }
+
+  async function saveProfile(profile: ProfileRequest): Promise<void> {
+    await signedIn({ method: 'PATCH', path: '/me', body: JSON.stringify(profile), reply: user });
+  }
+
+  return {
+    push: (body, after) =>
+      signedIn({ method: 'POST', path: '/sync/push', body, after, reply: pushReply }),
+    pull: query =>
+      signedIn({
+        method: 'GET',
+        path: '/sync/pull',
+        query,
+        reply: pullReply,
+        signal: query.wait ? waits.signal : life.signal,
+      }),
+    saveReminder: reminderTime => saveProfile({ reminderTime }),
+    saveTimeZone: timezone => saveProfile({ timezone }),
+    deleteAccount: () => signedIn({ method: 'DELETE', path: '/me' }),
+    stopWaiting() {
+      waits.abort();
+      if (!life.signal.aborted) waits = new AbortController();
+    },
+    close() {
+      life.abort();
+      waits.abort();
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import * as v from 'valibot';
+import { errorReply, type ErrorCode } from '../../../models/protocol/account';
+import { UserError, type FailureKind } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
+import { gzipBody } from './gzip';
+
+/** How long no byte may move, either way. A large page on a slow line can take longer in all. */
+export const SILENCE_MS = 15_000;
+/** Below this length, compressing takes longer than sending. */
+const GZIP_FROM = 16_000;
+
+const words = strings.account;
+
+/** Any other refusal is shown in the server's own words. */
+const REFUSALS: Partial<Record<ErrorCode, [FailureKind, string?]>> = {
+  wrongCredentials: ['wrongCredentials', words.wrongCredentials],
+  emailTaken: ['emailTaken', words.emailTaken],
+  resetLinkInvalid: ['resetLinkInvalid', words.resetLinkInvalid],
+  unauthorized: ['sessionExpired', words.sessionExpired],
+  accountDeleted: ['accountDeleted', words.accountDeleted],
+  accountFull: ['accountFull'],
+  historyLost: ['historyLost', words.unavailable],
+};
+
+/** Something answered, but not in the protocol: a captive portal, or a server of plain files. */
+export class ForeignReply extends UserError {
+  constructor() {
+    super(words.foreignReply, { kind: 'unavailable' });
+  }
+}
+
+export interface Call<T> {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  query?: object;
+  /** JSON. */
+  body?: string;
+  /** The request is made ready meanwhile, and is not sent if this fails. */
+  after?: Promise<unknown>;
+  /** Without it, the reply must be a 204. */
+  reply?: v.GenericSchema<unknown, T>;
+  accessToken?: string;
+  signal?: AbortSignal;
+}
+
+async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<AxiosResponse> {
+  const connection = new AbortController();
+  const hangUp = (): void => connection.abort();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const heard = (): void => {
+    clearTimeout(timer);
+    if (!connection.signal.aborted) timer = setTimeout(hangUp, SILENCE_MS);
+  };
+  heard();
+  if (signal?.aborted) hangUp();
+  signal?.addEventListener('abort', hangUp);
+  try {
+    return await axios.request({
+      ...config,
+      signal: connection.signal,
+      onUploadProgress: heard,
+      onDownloadProgress: heard,
+      // The body is JSON already, and axios would parse it to make sure.
+      transformRequest: [],
+      validateStatus: null,
+      withXSRFToken: false,
+    });
+  } catch {
+    // The error holds the request, with its token or password, so it is kept from the log.
+    throw connection.signal.aborted && !signal?.aborted
+      ? new UserError(words.silent, { kind: 'unavailable' })
+      : new UserError(words.offline, { kind: 'offline' });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', hangUp);
+  }
+}
+
+function refusal({ status, data }: AxiosResponse): UserError {
+  if (status >= 500) return new UserError(words.unavailable, { kind: 'unavailable' });
+  if (!v.is(errorReply, data)) return new ForeignReply();
+  const [kind, message = data.message] = REFUSALS[data.code as ErrorCode] ?? ['refused'];
+  return new UserError(message, { kind });
+}
+
+/** One request to the server at this origin. Gives the checked reply, or throws a UserError. */
+export async function request<T = void>(server: string, call: Call<T>): Promise<T> {
+  const { method, path, query, body, after, reply, accessToken, signal } = call;
+  const isLarge = body !== undefined && body.length >= GZIP_FROM;
+  const data = isLarge ? await gzipBody(body) : body;
+  if (after) await after;
+  const response = await send(
+    {
+      method,
+      url: server + path,
+      params: query,
+      data,
+      headers: {
+        ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(isLarge && { 'Content-Encoding': 'gzip' }),
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      },
+    },
+    signal,
+  );
+  if (response.status >= 300) throw refusal(response);
+  if (!reply && response.status === 204) return undefined as T;
+  const checked = reply && v.safeParse(reply, response.data);
+  if (!checked?.success) throw new ForeignReply();
+  return checked.output;
+}

@@ -1,0 +1,131 @@
+import { latest } from '../../../models/merge/order';
+import type { PushReply } from '../../../models/protocol/sync';
+import { isFailure, UserError } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
+import type { Sql } from '../../database/sql';
+import { reminderChoice, type ReminderChoice } from '../../journal/device';
+import type { Transaction } from '../../journal/transaction';
+import type { OnProgress } from '../../../shared/progress';
+import { started } from '../../../shared/awaitedLater';
+import { setAside, stepsToTake } from './incoming';
+import { acknowledge, nextPage, type Page } from './outgoing';
+import type { OwnedJournal } from './owned';
+import type { Remote } from './remote';
+import { countWaiting, cursor, getCursor, type Cursor } from './state';
+
+/** A record that is stale this often in a row is left for the next push. */
+const MAX_ROUNDS = 50;
+/** Reading and packing a page takes up to twice as long as sending it. */
+const PAGES_AHEAD = 2;
+
+interface Sending {
+  page: Page;
+  replying: Promise<PushReply>;
+}
+
+/** What a pass over the outbox starts with. */
+type Outset = [from: Cursor, page: Page | null];
+
+const getOutset = (sql: Sql, onlyDeletes: boolean): Promise<Outset> =>
+  Promise.all([getCursor(sql), nextPage(sql, 0, onlyDeletes)]);
+
+async function takeReply(tx: Transaction, page: Page, reply: PushReply, to: Cursor): Promise<void> {
+  acknowledge(tx, page, reply);
+  for (const step of stepsToTake(reply.stale)) await step(tx);
+  setAside(
+    tx,
+    reply.refused.map(({ kind, id, reason }) => ({ kind, id: id ?? '', reason })),
+  );
+  cursor.set(tx, to);
+}
+
+/**
+ * One pass over the outbox, which says whether any record has to go again. While a page travels,
+ * the reply to the one before is stored and those after it are read and packed.
+ */
+async function pushRound(
+  journal: OwnedJournal,
+  remote: Remote,
+  [from, first]: Outset,
+  onSent: (count: number) => void,
+  onlyDeletes: boolean,
+): Promise<boolean> {
+  let isOver = false;
+  function send(page: Page | null, after?: Promise<unknown>): Sending | null {
+    if (!page || isOver) return null;
+    const body = `{"seen":${JSON.stringify(from.seen)},"changes":${page.changes}}`;
+    return { page, replying: started(remote.push(body, after)) };
+  }
+  async function sendAfter(previous: Sending | null): Promise<Sending | null> {
+    if (!previous) return null;
+    const { page, replying } = previous;
+    return send(await journal.read(sql => nextPage(sql, page.lastKey, onlyDeletes)), replying);
+  }
+
+  const queue = [Promise.resolve(send(first))];
+  let storing: Promise<void> | undefined;
+  let goesAgain = false;
+  try {
+    for (;;) {
+      while (queue.length <= PAGES_AHEAD) queue.push(started(queue.at(-1)!.then(sendAfter)));
+      const sending = await queue.shift();
+      if (!sending) return goesAgain;
+      const reply = await sending.replying;
+      // It may have been packed before the last replies, whose revisions it then could not name.
+      if (latest(from.seen, reply.previous) !== reply.previous) {
+        throw new UserError(strings.account.unavailable, { kind: 'historyLost' });
+      }
+      const since = reply.previous === from.since ? reply.revision : from.since;
+      const to = (from = { since, seen: latest(from.seen, reply.revision) });
+      await storing;
+      storing = started(journal.write(tx => takeReply(tx, sending.page, reply, to)));
+      goesAgain ||= reply.stale.length + reply.deferred.length > 0;
+      onSent(sending.page.sent.length);
+    }
+  } finally {
+    isOver = true;
+    await storing;
+  }
+}
+
+async function pushReminder(
+  journal: OwnedJournal,
+  remote: Remote,
+  choice: ReminderChoice,
+): Promise<void> {
+  await remote.saveReminder(choice.time);
+  await journal.write(async tx => {
+    const isSame = (await reminderChoice.get(tx.sql))?.time === choice.time;
+    if (isSame) reminderChoice.set(tx, { ...choice, isUnsent: false });
+  });
+}
+
+/** Sends all that waits. */
+export async function pushAll(
+  journal: OwnedJournal,
+  remote: Remote,
+  onProgress?: OnProgress,
+): Promise<void> {
+  // Ahead of the screens that the same commit refreshes.
+  const [total, choice, outset] = await journal.readAlone(sql =>
+    Promise.all([countWaiting(sql), reminderChoice.get(sql), getOutset(sql, false)]),
+  );
+  let sent = 0;
+  const onSent = (count: number): void => {
+    if ((sent += count) < total) onProgress?.(sent / total);
+  };
+  const send = async (onlyDeletes: boolean, first?: Outset): Promise<void> => {
+    for (let round = 0; round < MAX_ROUNDS; round++) {
+      const from =
+        (round === 0 && first) || (await journal.read(sql => getOutset(sql, onlyDeletes)));
+      if (!(await pushRound(journal, remote, from, onSent, onlyDeletes))) return;
+    }
+  };
+  if (choice?.isUnsent) await pushReminder(journal, remote, choice);
+  await send(false, outset).catch(async (error: unknown) => {
+    if (!isFailure(error, 'accountFull')) throw error;
+    // A full account still takes deletes by themselves, which may make room for the rest.
+    await send(true);
+    await send(false);
+  });
+}

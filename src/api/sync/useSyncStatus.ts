@@ -1,8 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import { useServices } from '../ServicesProvider';
-import type { SyncStatus } from './status';
-
-export function useSyncStatus(): SyncStatus {
-  const { session } = useServices();
-  return useSyncExternalStore(session.onStatus, session.status);
-}

@@ -1,0 +1,66 @@
+import { createBackupReader } from '../../../models/backup/reader';
+import { asRestored } from '../../../models/changes/restoring';
+import type { AnyRecord } from '../../../models/records';
+import type { PickedFile } from '../../device/files/types';
+import { apply } from '../../journal/apply';
+import { STEP } from '../../journal/records';
+import type { Transaction } from '../../journal/transaction';
+import type { OnProgress } from '../../../shared/progress';
+import { started } from '../../../shared/awaitedLater';
+
+const PIECE_BYTES = STEP.bytes / 8;
+/** Text that is held for longer outlives the quick collections, and piles up until a full one. */
+const NOTION_BYTES_PER_STEP = STEP.bytes / 4;
+
+/** What a restore added, brought back or updated. */
+export interface Restored {
+  /** With the conflict copies, and those that are back in a category. */
+  notions: number;
+  conflicts: number;
+  categories: number;
+  answers: number;
+}
+
+/** Adds what a backup holds to the journal. A fault anywhere in the file undoes the transaction. */
+export async function restoreBackup(
+  tx: Transaction,
+  file: Pick<PickedFile, 'size' | 'read'>,
+  onProgress: OnProgress,
+): Promise<Restored> {
+  const reader = createBackupReader();
+  const notionIds = new Set<string>();
+  const restored = { conflicts: 0, categories: 0, answers: 0 };
+
+  /** One step's records by kind. Its small pieces leave SQLite's replies room in between. */
+  async function readFrom(start: number): Promise<[Map<string, AnyRecord[]>, end: number]> {
+    const byKind = new Map<string, AnyRecord[]>();
+    const room = (): number => (byKind.has('notions') ? NOTION_BYTES_PER_STEP : STEP.bytes);
+    let at = start;
+    for (; at < Math.min(start + room(), file.size); at += PIECE_BYTES) {
+      for (const { kind, records } of reader.push(await file.read(at, PIECE_BYTES))) {
+        byKind.set(kind, (byKind.get(kind) ?? []).concat(records));
+      }
+    }
+    return [byKind, at];
+  }
+
+  let coming = readFrom(0);
+  for (let done = 0; done < file.size; onProgress(Math.min(1, done / file.size))) {
+    const [batches, end] = await coming;
+    // The next step is checked while SQLite stores this one.
+    coming = started(readFrom((done = end)));
+    for (const [kind, records] of batches) {
+      const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
+        record: asRestored(kind, record, stored?.record, tx),
+      }));
+      const notions = kind === 'notions' ? changes : [];
+      for (const { after } of [...notions, ...copies]) notionIds.add(after.id);
+      for (const id of refiled) notionIds.add(id);
+      restored.conflicts += copies.length;
+      if (kind === 'categories') restored.categories += changes.length;
+      if (kind === 'quizAnswers') restored.answers += changes.length;
+    }
+  }
+  reader.end();
+  return { notions: notionIds.size, ...restored };
+}
