@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
-import { createSession } from './src/api/remote/account/session';
-import type { Journal } from './src/api/journal/journal';
 import { ServicesProvider } from './src/api/hooks/ServicesProvider';
+import type { Journal } from './src/api/journal/journal';
+import { createSession } from './src/api/remote/account/session';
 import { AppFrame } from './src/components/layout/AppFrame';
 import { preloadScreens } from './src/navigation/lazyScreen';
 import { Navigator } from './src/navigation/Navigator';

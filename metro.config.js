@@ -5,9 +5,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
         context,
-        name === 'react-native-linear-gradient'
-          ? `${__dirname}/scripts/noGradient.js`
-          : name,
+        name === 'react-native-linear-gradient' ? `${__dirname}/scripts/noGradient.js` : name,
         platform,
       ),
   },

@@ -1,8 +1,8 @@
 // Real journals that sync with a real server, for tests of several devices.
 import './standIns/networking';
 import { createClient } from '../src/api/remote/http/client';
-import { adoptJournal, countWaiting } from '../src/api/remote/sync/state';
 import { createExchange } from '../src/api/remote/sync/exchange';
+import { adoptJournal, countWaiting } from '../src/api/remote/sync/state';
 import { UserError } from '../src/shared/errors';
 import { newDevice } from './journal';
 

@@ -1,11 +1,11 @@
 import { saveNotion } from '../src/api/journal/actions/notions';
-import { restoreBackup } from '../src/api/transfer/backup/restoreBackup';
-import { writeBackup } from '../src/api/transfer/backup/writeBackup';
 import { createJournal } from '../src/api/journal/journal';
 import { getCards } from '../src/api/journal/queries/cards';
 import { getEditorStart } from '../src/api/journal/queries/drafts';
 import { FIRST_PAGE, listNotions } from '../src/api/journal/queries/notionLists';
 import { indexOneStep } from '../src/api/journal/search/indexer';
+import { restoreBackup } from '../src/api/transfer/backup/restoreBackup';
+import { writeBackup } from '../src/api/transfer/backup/writeBackup';
 import { BLANK_CONTENT } from '../src/models/notion';
 import { backupOf, NOW } from './records.mjs';
 import { disk } from './standIns/opSqlite';

@@ -1,5 +1,5 @@
 /** Marks work that runs ahead and is awaited later, or never: its failure is not "unhandled". */
-export function started<T>(promise: Promise<T>): Promise<T> {
+export function awaitedLater<T>(promise: Promise<T>): Promise<T> {
   promise.catch(() => undefined);
   return promise;
 }

@@ -1,4 +1,4 @@
-import { started } from '../../shared/awaitedLater';
+import { awaitedLater } from '../../shared/awaitedLater';
 import type { Execute, Param } from './inOrder';
 
 export type { Param };
@@ -73,7 +73,7 @@ export async function inTransaction<T>(
       if (isOver) throw new Error('The transaction is over');
       return execute(statement, params, transaction);
     }),
-    run: (statement, params) => void started(sql.all(statement, params)),
+    run: (statement, params) => void awaitedLater(sql.all(statement, params)),
   };
   sql.run('BEGIN IMMEDIATE');
   try {

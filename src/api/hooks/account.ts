@@ -1,12 +1,14 @@
 import type { ResetReply } from '../../models/protocol/account';
+import { owner, type Owner } from '../journal/device';
 import type { Account, Handover, HandoverChoice } from '../remote/account/account';
 import { getBelonging, goesWithoutAccount, type Belonging } from '../remote/account/state';
 import type { Unsent } from '../remote/account/unsent';
-import { owner, type Owner } from '../journal/device';
 import type * as Auth from '../remote/http/auth';
 import { journalApi, reading, using, writing } from './store';
 
-export type { Handover, Unsent };
+export { ownServer } from '../remote/http/address';
+export type { Arrival } from '../remote/account/session';
+export type { Handover, Owner, Unsent };
 
 // Both load their code on demand, so that a learner without an account never pays for it.
 

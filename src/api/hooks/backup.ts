@@ -1,13 +1,13 @@
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '../../models/backup/format';
 import { UserError } from '../../shared/errors';
 import { localDay } from '../../shared/localDay';
+import type { OnProgress } from '../../shared/progress';
 import { strings } from '../../shared/strings';
-import { restoreBackup, type Restored } from '../transfer/backup/restoreBackup';
-import { writeBackup } from '../transfer/backup/writeBackup';
 import { keepStorage } from '../database/storage';
 import { files } from '../device/files/files';
 import { eraseJournal } from '../journal/erase';
-import type { OnProgress } from '../../shared/progress';
+import { restoreBackup, type Restored } from '../transfer/backup/restoreBackup';
+import { writeBackup } from '../transfer/backup/writeBackup';
 import { journalApi, using, type Services } from './store';
 
 interface BackedUp {

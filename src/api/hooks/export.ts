@@ -1,7 +1,7 @@
 import { localDay } from '../../shared/localDay';
-import { writeExport } from '../transfer/export/writeExport';
-import { files } from '../device/files/files';
 import type { OnProgress } from '../../shared/progress';
+import { files } from '../device/files/files';
+import { writeExport } from '../transfer/export/writeExport';
 import { journalApi, using, type Services } from './store';
 
 interface Exported {

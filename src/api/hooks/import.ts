@@ -1,5 +1,7 @@
 import type { Words } from '../../models/import/plan';
 import type { Day } from '../../shared/days';
+import type { OnProgress } from '../../shared/progress';
+import { files } from '../device/files/files';
 import {
   importEntries,
   lastImport,
@@ -7,12 +9,17 @@ import {
   type Imported,
   type ImportJob,
 } from '../transfer/import/importEntries';
-import { pickSource, sourceOf, type Source } from '../transfer/import/source';
+import { readSource, sourceOf, type Source } from '../transfer/import/source';
 import { undoImport, type Undone } from '../transfer/import/undoImport';
-import type { OnProgress } from '../../shared/progress';
 import { journalApi, reading, using, writing } from './store';
 
 export type { Imported, Source };
+
+/** Gives null if the learner cancels. */
+async function pickSource(): Promise<Source | null> {
+  const file = await files.pick();
+  return file && readSource(file).finally(file.release);
+}
 
 export const {
   useReadListMutation,

@@ -1,7 +1,7 @@
 import type { Card, Schedule } from '../../models/cards/replay';
 import { chooseSchedule } from '../journal/actions/schedule';
-import { getSchedule } from '../journal/derived/cards';
 import { getCards } from '../journal/queries/cards';
+import { getSchedule } from '../journal/queries/settings';
 import { journalApi, reading, writing } from './store';
 
 export const { useScheduleQuery, useChooseScheduleMutation, useNotionCardsQuery } =

@@ -1,10 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Time } from '../../shared/times';
-import { owner, reminderChoice } from '../journal/device';
-import type { Transaction } from '../journal/transaction';
 import { notifier } from '../device/reminder/notifier';
 import type { Permission } from '../device/reminder/types';
+import { owner, reminderChoice } from '../journal/device';
+import type { Transaction } from '../journal/transaction';
 import { journalApi, using, writing, type Services } from './store';
+
+export { allowReminders } from '../device/reminder/refresh';
+export { notifier, type Permission };
 
 interface ReminderSetting {
   time: Time | null;

@@ -5,12 +5,12 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
-import type { Session } from '../remote/account/session';
-import { createQuietApi } from './createQuietApi';
-import type { Sql } from '../database/sql';
 import { toFailure, type Failure } from '../../shared/failure';
+import type { Sql } from '../database/sql';
 import type { Journal } from '../journal/journal';
 import { TOPICS, type Topic, type Transaction } from '../journal/transaction';
+import type { Session } from '../remote/account/session';
+import { createQuietApi } from './createQuietApi';
 
 /** What the app is given at its start, and every endpoint can use. */
 export interface Services {

@@ -1,6 +1,6 @@
 import { countUnsentChanges } from '../remote/account/unsent';
-import { journalApi, reading } from './store';
 import { listSetAside, type SetAside } from '../remote/sync/state';
+import { journalApi, reading } from './store';
 
 export type { SetAside };
 

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { toFailure, type Failure } from '../../shared/failure';
+import { files } from '../device/files/files';
 import { startIndexer } from '../journal/search/indexer';
 import { useServices } from './ServicesProvider';
 import { journalApi } from './store';
@@ -29,6 +30,9 @@ export function useJournalOpening(): Opening & { retry(): void } {
   }, [journal, pending]);
 
   useEffect(() => (opening.isOpen ? startIndexer(journal) : undefined), [journal, opening.isOpen]);
+
+  // A kill can leave the copy of a backup behind, which would outlive an erased journal.
+  useEffect(() => void files.discardCopies().catch(toFailure), []);
 
   return {
     ...opening,

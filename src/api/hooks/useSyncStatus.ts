@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
-import { useServices } from './ServicesProvider';
 import type { SyncStatus } from '../remote/sync/status';
+import { useServices } from './ServicesProvider';
+
+export type { SyncStatus };
 
 export function useSyncStatus(): SyncStatus {
   const { session } = useServices();

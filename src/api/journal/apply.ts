@@ -2,10 +2,10 @@ import { dequal } from 'dequal/lite';
 import { merge } from '../../models/merge/merge';
 import { isKind, isTombstone, type Kind, type Notion, type RecordOf } from '../../models/records';
 import { decode } from '../../models/records/codec';
+import { awaitedLater } from '../../shared/awaitedLater';
 import { UserError } from '../../shared/errors';
-import { insertAll, type Sql } from '../database/sql';
 import type { OnProgress } from '../../shared/progress';
-import { started } from '../../shared/awaitedLater';
+import { insertAll, type Sql } from '../database/sql';
 import { derive, type Change } from './derived';
 import { trackSync, type Incoming, type Outcome } from './outbox';
 import { storedRecords, type Stored } from './records';
@@ -68,7 +68,7 @@ export async function apply<Item extends { id: string }>(
     .map(({ key, stored, record }) => ({ key, before: stored?.record, after: record }));
   const isDerived = changes.length > 0 && isKind(kind);
   // Begun first, so that it has what it reads and can compute while SQLite stores the records.
-  const deriving = isDerived ? started(derive(writer, kind, changes, onProgress)) : [];
+  const deriving = isDerived ? awaitedLater(derive(writer, kind, changes, onProgress)) : [];
   insertAll(
     sql,
     'records',

@@ -1,6 +1,5 @@
-import { files } from '../device/files/files';
-import { clearSearchIndex } from './search/searchIndex';
 import type { Journal } from './journal';
+import { clearSearchIndex } from './search/searchIndex';
 import type { Transaction } from './transaction';
 
 // prettier-ignore
@@ -17,8 +16,7 @@ function emptyJournal({ sql, changed }: Transaction): void {
 }
 
 export async function eraseJournal(journal: Journal): Promise<void> {
-  await files.discardCopies();
   await journal.write(emptyJournal);
   // This only gives the space back, so the deletion stands whether or not it succeeds.
-  await journal.read(sql => sql.all('VACUUM')).catch(() => undefined);
+  await journal.compact().catch(() => undefined);
 }

@@ -5,9 +5,9 @@ import { exportFile, query, restoreFile, rows, titles } from '../../../test/jour
 import { PASSWORD, startServer } from '../../../test/server.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { KINDS } from '../../models/records';
+import { countWaiting } from '../remote/sync/state';
 import { owner } from './device';
 import { listDrafts } from './queries/drafts';
-import { countWaiting } from '../remote/sync/state';
 
 // What 0.2.0 wrote. open.test.ts has the files of 0.1.0.
 const FIXTURES = 'test/fixtures/0.2.0';

@@ -1,10 +1,10 @@
 import { v4 as uuid } from 'uuid';
 import { localDay } from '../../shared/localDay';
+import type { OnProgress } from '../../shared/progress';
 import type { Execute } from '../database/inOrder';
-import { openDatabase } from './open';
 import { inTransaction, sqlOver, type Sql } from '../database/sql';
 import { checkStorage, resetDriver } from '../database/storage';
-import type { OnProgress } from '../../shared/progress';
+import { openDatabase } from './open';
 import type { Topic, Transaction } from './transaction';
 import { createTurns, type JobCount } from './turns';
 
@@ -18,6 +18,8 @@ export interface Journal {
   readAlone<T>(job: (sql: Sql) => Promise<T>): Promise<T>;
   /** Resolves only once the job's changes are committed, all or none. */
   write<T>(job: (tx: Transaction) => T | Promise<T>): Promise<T>;
+  /** Gives the file's free space back to the system. */
+  compact(): Promise<void>;
   /**
    * Hears what each commit changed. Gives the function that stops that. If no other job waits, a
    * read that a listener starts at once ends before the write resolves, and so before any drawing.
@@ -68,6 +70,7 @@ export function createJournal({
     read: job => turns.shared(() => reading(job)),
     readAlone: job => turns.alone(() => reading(job)),
     write,
+    compact: () => turns.alone(async () => void (await (await connect())('VACUUM'))),
     async open(onUpgrade) {
       reportUpgrade = onUpgrade;
       await connect();

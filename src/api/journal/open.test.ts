@@ -16,10 +16,10 @@ import {
 import { disk } from '../../../test/standIns/opSqlite';
 import { KINDS } from '../../models/records';
 import { decode } from '../../models/records/codec';
-import { saveNotion } from './actions/notions';
 import { toFailure } from '../../shared/failure';
-import { getEditorStart } from './queries/drafts';
+import { saveNotion } from './actions/notions';
 import { DATABASE_VERSION } from './open';
+import { getEditorStart } from './queries/drafts';
 
 const FIXTURES = 'test/fixtures/0.1.0';
 const fixture = name => JSON.parse(readFileSync(`${FIXTURES}/${name}`, 'utf8'));

@@ -1,7 +1,7 @@
+import { awaitedLater } from '../../shared/awaitedLater';
 import { UserError } from '../../shared/errors';
-import { strings } from '../../shared/strings';
 import type { OnProgress } from '../../shared/progress';
-import { started } from '../../shared/awaitedLater';
+import { strings } from '../../shared/strings';
 import { connect } from '../database/connection';
 import type { Execute } from '../database/inOrder';
 import { inTransaction, sqlOver, type Sql } from '../database/sql';
@@ -41,7 +41,7 @@ export async function openDatabase(name: string, onUpgrade: OnProgress): Promise
       ...SETTINGS.map(setting => execute(setting)),
     ]);
     // Only this one can change a file. It saves time over the default, and keeps no log either.
-    void started(execute('PRAGMA journal_mode = TRUNCATE'));
+    void awaitedLater(execute('PRAGMA journal_mode = TRUNCATE'));
     if (version < DATABASE_VERSION) {
       // With the rules that it needs, it would slow every start.
       const { migrate } = await import('./migrations');

@@ -130,3 +130,6 @@ export interface AnyRecord {
 export const isKind = (kind: string): kind is Kind => Object.hasOwn(FIELDS, kind);
 
 export const isTombstone = ({ deletedAt }: AnyRecord): boolean => typeof deletedAt === 'string';
+
+export const isLive = <T extends AnyRecord>(record: T | undefined): record is T =>
+  record !== undefined && !isTombstone(record);

@@ -5,8 +5,8 @@ import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/hooks/jou
 import { useToday } from '../../api/hooks/useToday';
 import { AddButton } from '../../components/controls/AddButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { NotionList } from '../../components/notion/NotionList';
 import { Screen } from '../../components/layout/Screen';
+import { NotionList } from '../../components/notion/NotionList';
 import { dayLabels } from '../../shared/dayLabels';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';

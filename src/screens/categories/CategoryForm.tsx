@@ -9,14 +9,14 @@ import {
 } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSaveCategoryMutation } from '../../api/hooks/categories';
-import { Button, IconButton } from '../../components/controls/Button';
 import { CATEGORY_ICONS } from '../../components/category/categoryIcons';
+import { Button, IconButton } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
-import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
+import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/controls/Touchable';
 import {
   CATEGORY_COLORS,
   categoryNameProblem,

@@ -4,9 +4,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackUpMutation, useRestoreMutation } from '../../api/hooks/backup';
+import { Row } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressSheet } from '../../components/feedback/ProgressSheet';
-import { Row } from '../../components/controls/Row';
 import { Section } from '../../components/layout/Section';
 import { strings } from '../../shared/strings';
 

@@ -6,10 +6,10 @@ import { system } from 'react-native-notify-kit';
 import { change, query, save, seed, theJournal } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
 import { notion, NOW, TODAY } from '../../../test/records.mjs';
+import { remindInBackground } from '../../api/device/reminder/background';
 import { deleteNotions } from '../../api/journal/actions/notions';
 import { owner, reminderChoice } from '../../api/journal/device';
 import { eraseJournal } from '../../api/journal/erase';
-import { remindInBackground } from '../../api/device/reminder/background';
 import { createExchange } from '../../api/remote/sync/exchange';
 
 const MINUTE = 60_000;

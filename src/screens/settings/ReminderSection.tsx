@@ -1,18 +1,18 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 import {
+  allowReminders,
+  notifier,
   recheckPermission,
   useChooseReminderMutation,
   useReminderQuery,
 } from '../../api/hooks/reminder';
-import { toFailure } from '../../shared/failure';
-import { notifier } from '../../api/device/reminder/notifier';
-import { allowReminders } from '../../api/device/reminder/refresh';
 import { useServices } from '../../api/hooks/ServicesProvider';
 import { Switch } from '../../components/controls/Switch';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';
 import { DEFAULT_REMINDER_TIME } from '../../models/reminder';
+import { toFailure } from '../../shared/failure';
 import { strings } from '../../shared/strings';
 import { NotificationsOff } from './reminder/NotificationsOff';
 import { TimePicker } from './reminder/TimePicker';

@@ -1,6 +1,6 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { ownServer } from '../../api/remote/http/address';
+import { ownServer } from '../../api/hooks/account';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
 import { Notice } from '../../components/feedback/Notice';

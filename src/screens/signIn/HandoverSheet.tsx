@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useSafetyBackup } from '../../api/hooks/useSafetyBackup';
 import { useSettleHandoverMutation, type Handover } from '../../api/hooks/account';
+import { useSafetyBackup } from '../../api/hooks/useSafetyBackup';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Sheet } from '../../components/layout/Sheet';

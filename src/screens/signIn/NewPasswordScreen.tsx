@@ -2,12 +2,12 @@ import { useFormik } from 'formik';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useConfirmResetMutation } from '../../api/hooks/account';
-import type { Failure } from '../../shared/failure';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { newPasswordProblem } from '../../models/protocol/account';
+import type { Failure } from '../../shared/failure';
 import { strings } from '../../shared/strings';
 import { PasswordField } from './PasswordField';
 

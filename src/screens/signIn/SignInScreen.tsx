@@ -3,13 +3,12 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  ownServer,
   useBelongingQuery,
   useCheckServerMutation,
   useGoWithoutAccountMutation,
   type Handover,
 } from '../../api/hooks/account';
-import type { Failure } from '../../shared/failure';
-import { ownServer } from '../../api/remote/http/address';
 import { useSyncStatus } from '../../api/hooks/useSyncStatus';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -17,6 +16,7 @@ import { Loaded } from '../../components/feedback/Loaded';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
+import type { Failure } from '../../shared/failure';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';

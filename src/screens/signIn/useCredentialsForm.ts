@@ -1,13 +1,12 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import {
+  ownServer,
   useRequestResetMutation,
   useSignInMutation,
   type Handover,
+  type Owner,
 } from '../../api/hooks/account';
-import type { Failure } from '../../shared/failure';
-import type { Owner } from '../../api/journal/device';
-import { ownServer } from '../../api/remote/http/address';
 import {
   emailProblem,
   newPasswordProblem,
@@ -15,6 +14,7 @@ import {
   type ResetReply,
 } from '../../models/protocol/account';
 import { readServerAddress } from '../../models/protocol/serverAddress';
+import type { Failure } from '../../shared/failure';
 import { strings } from '../../shared/strings';
 
 export type Mode = 'signIn' | 'create' | 'reset';

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Arrival } from '../../api/remote/account/session';
+import type { Arrival } from '../../api/hooks/account';
 import { useServices } from '../../api/hooks/ServicesProvider';
 import { useToast } from '../../components/feedback/Toast';
 import { strings } from '../../shared/strings';

@@ -1,11 +1,11 @@
 import type { PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { started } from '../../../shared/awaitedLater';
+import { awaitedLater } from '../../../shared/awaitedLater';
 import type { Reply } from '../../../shared/workerCalls.web';
 import { inOrder, type Execute } from '../inOrder';
 import { openFile } from './openFile.web';
 
 // The worker's name is the file's, as a first message would wait for a page that is busy starting.
-const opening = started(openFile(self.name));
+const opening = awaitedLater(openFile(self.name));
 
 /** Preparing takes longer than most statements run. Values are parameters, so the texts are few. */
 const prepared = new Map<string, PreparedStatement>();

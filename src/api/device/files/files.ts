@@ -9,8 +9,9 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { UserError } from '../../../shared/errors';
+import type { Append } from '../../../shared/fileContents';
 import { strings } from '../../../shared/strings';
-import type { Append, Files } from './types';
+import type { Files } from './types';
 
 const WORK_FOLDER = `${Dirs.CacheDir}/files`;
 let foldersMade = 0;

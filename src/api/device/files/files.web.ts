@@ -1,4 +1,5 @@
-import type { Files, PickedFile } from './types';
+import type { PickedFile } from '../../../shared/fileContents';
+import type { Files } from './types';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 

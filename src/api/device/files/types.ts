@@ -1,12 +1,4 @@
-export interface PickedFile {
-  name: string;
-  /** In bytes. */
-  size: number;
-  /** Gives fewer bytes than `length` only at the end of the file. */
-  read(offset: number, length: number): Promise<Uint8Array>;
-  /** Removes the app's working copy. Call it when done, also after a failure. */
-  release(): Promise<void>;
-}
+import type { Append, PickedFile } from '../../../shared/fileContents';
 
 export interface SavedFile {
   /** In bytes. */
@@ -14,9 +6,6 @@ export interface SavedFile {
   /** False in a browser, which cannot know that a download arrived. */
   confirmed: boolean;
 }
-
-/** Adds to the file, text as UTF-8. Await each call before the next. */
-export type Append = (data: string | Uint8Array) => Promise<void>;
 
 export interface Files {
   /** Asks for a file of any type. Gives null if the learner cancels. */

@@ -1,6 +1,6 @@
+import { toFailure } from '../../../shared/failure';
 import { localDay } from '../../../shared/localDay';
 import { deviceTimeZone } from '../../../shared/timeZone';
-import { toFailure } from '../../../shared/failure';
 import type { Journal } from '../../journal/journal';
 import type { Topic } from '../../journal/transaction';
 import { notifier } from './notifier';

@@ -8,8 +8,8 @@ import notifee, {
   type Event,
 } from 'react-native-notify-kit';
 import type { Reminder } from '../../../models/reminder';
-import { strings } from '../../../shared/strings';
 import { toFailure } from '../../../shared/failure';
+import { strings } from '../../../shared/strings';
 import type { Notifier } from './types';
 
 const CHANNEL = {

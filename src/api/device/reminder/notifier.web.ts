@@ -1,7 +1,7 @@
 import type { Reminder } from '../../../models/reminder';
+import { toFailure } from '../../../shared/failure';
 import { localDay } from '../../../shared/localDay';
 import { strings } from '../../../shared/strings';
-import { toFailure } from '../../../shared/failure';
 import type * as Twin from './notifier';
 
 /** Phones' browsers show notifications only through a service worker, which also hears the tap. */

@@ -3,7 +3,7 @@ import { newCategory, withLook, withPosition } from '../../../models/changes/cat
 import { tombstoneOf } from '../../../models/changes/deletion';
 import { UserError } from '../../../shared/errors';
 import { applyOwn } from '../apply';
-import { unitedCategories } from '../derived/categories';
+import { unitedCategories } from '../queries/categories';
 import type { Transaction } from '../transaction';
 import { deleteNotions } from './notions';
 

@@ -1,7 +1,7 @@
 import type { NotionEdit } from '../../../models/notion';
 import { IN_LIST, runOver } from '../../database/sql';
-import type { Writer } from '../transaction';
 import { slotOf } from '../queries/drafts';
+import type { Writer } from '../transaction';
 
 export function keepDraft({ sql, changed }: Writer, draft: NotionEdit): void {
   sql.run('REPLACE INTO drafts VALUES (?, ?)', [slotOf(draft.base?.id), JSON.stringify(draft)]);

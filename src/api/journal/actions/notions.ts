@@ -2,12 +2,11 @@ import type { CardId } from '../../../models/cards/parts';
 import { tombstoneOf } from '../../../models/changes/deletion';
 import { editedNotion, newNotion, withCardStopped } from '../../../models/changes/notions';
 import { changesFrom, contentOf, type NotionEdit } from '../../../models/notion';
-import { BODY_FORMAT, type Notion } from '../../../models/records';
+import { BODY_FORMAT, isLive, type Notion } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import { apply, applyEdits, applyOwn, checked } from '../apply';
-import { unitedCategories } from '../derived/categories';
-import { isLive } from '../derived/change';
+import { unitedCategories } from '../queries/categories';
 import type { Transaction } from '../transaction';
 import { discardDrafts } from './drafts';
 

@@ -7,8 +7,6 @@ import type { QuizSession } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import { applyEdits, applyOwn } from '../apply';
-import { answersWith, getRecord } from '../records';
-import type { Transaction } from '../transaction';
 import { buildDeck, countDue } from '../queries/decks';
 import {
   forgottenCards,
@@ -17,6 +15,8 @@ import {
   lastQuizId,
   type OpenQuiz,
 } from '../queries/quizzes';
+import { answersWith, getRecord } from '../records';
+import type { Transaction } from '../transaction';
 import { stopCard } from './notions';
 
 async function end(tx: Transaction, id: string, status: 'abandoned' | 'finished'): Promise<void> {

@@ -1,9 +1,9 @@
 import type { Schedule } from '../../../models/cards/replay';
 import { stampAfter } from '../../../models/changes/moment';
 import { SCHEDULE_SETTING } from '../../../models/settings';
+import type { OnProgress } from '../../../shared/progress';
 import { applyEdits } from '../apply';
 import type { Transaction } from '../transaction';
-import type { OnProgress } from '../../../shared/progress';
 
 export async function chooseSchedule(
   tx: Transaction,

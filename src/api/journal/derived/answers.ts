@@ -1,4 +1,4 @@
-import type { QuizAnswer } from '../../../models/records';
+import { isLive, type QuizAnswer } from '../../../models/records';
 import type { Day } from '../../../shared/days';
 import {
   arrayOf,
@@ -8,16 +8,11 @@ import {
   type Sql,
   type WritingSql,
 } from '../../database/sql';
+import { getSchedule } from '../queries/settings';
 import { answersWith } from '../records';
 import type { Writer } from '../transaction';
-import {
-  getSchedule,
-  replaceCards,
-  reviewCounts,
-  type AnswersOf,
-  type ScheduledNotion,
-} from './cards';
-import { isLive, type Change } from './change';
+import { replaceCards, reviewCounts, type AnswersOf, type ScheduledNotion } from './cards';
+import { type Change } from './change';
 
 export function byNotion(answers: QuizAnswer[]): AnswersOf {
   const groups = new Map<string, QuizAnswer[]>();

@@ -1,9 +1,9 @@
 import { replay, type Card, type CardPlan, type Schedule } from '../../../models/cards/replay';
 import type { QuizAnswer, Setting } from '../../../models/records';
 import { SCHEDULE_SETTING, scheduleOf } from '../../../models/settings';
-import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
 import type { OnProgress } from '../../../shared/progress';
-import { getRecord, STEP } from '../records';
+import { IN_LIST, insertAll, runOver } from '../../database/sql';
+import { STEP } from '../records';
 import type { Writer } from '../transaction';
 import type { Change } from './change';
 
@@ -19,9 +19,6 @@ export type AnswersOf = (notionId: string) => QuizAnswer[];
 
 /** `fadesOn` for a card that has had no answer. */
 export const NEVER_ANSWERED = '';
-
-export const getSchedule = async (sql: Sql): Promise<Schedule> =>
-  scheduleOf(await getRecord(sql, 'settings', SCHEDULE_SETTING));
 
 export const reviewCounts = (
   answers: QuizAnswer[],

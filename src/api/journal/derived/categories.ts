@@ -1,12 +1,9 @@
-import { uniteCategories, type UnitedCategories } from '../../../models/merge/categories';
+import { uniteCategories } from '../../../models/merge/categories';
 import type { Category } from '../../../models/records';
-import { IN_LIST, runOver, type Sql } from '../../database/sql';
+import { IN_LIST, runOver } from '../../database/sql';
 import { allRecords } from '../records';
 import type { Writer } from '../transaction';
 import type { Change } from './change';
-
-export const unitedCategories = async (sql: Sql): Promise<UnitedCategories> =>
-  uniteCategories(await allRecords(sql, 'categories'));
 
 /** Shows each notion where the category that it names now is. Gives those that changed place. */
 export async function refileNotions(

@@ -1,4 +1,4 @@
-import { isTombstone, type AnyRecord } from '../../../models/records';
+import type { AnyRecord } from '../../../models/records';
 
 /** A record's row, and what a write made of it. */
 export interface Change<T = AnyRecord> {
@@ -6,6 +6,3 @@ export interface Change<T = AnyRecord> {
   before: T | undefined;
   after: T;
 }
-
-export const isLive = <T extends AnyRecord>(record: T | undefined): record is T =>
-  record !== undefined && !isTombstone(record);

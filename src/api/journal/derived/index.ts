@@ -1,6 +1,6 @@
 import type { Kind, Notion, RecordOf } from '../../../models/records';
-import { arrayOf, IN_LIST, type WritingSql } from '../../database/sql';
 import type { OnProgress } from '../../../shared/progress';
+import { arrayOf, IN_LIST, type WritingSql } from '../../database/sql';
 import { stepOfKind } from '../records';
 import type { Writer } from '../transaction';
 import { deriveFromAnswers } from './answers';

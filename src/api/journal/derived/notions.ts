@@ -3,15 +3,16 @@ import { planOf, type CardPlan, type Schedule } from '../../../models/cards/repl
 import { COPY_SUFFIX } from '../../../models/limits';
 import type { UnitedCategories } from '../../../models/merge/categories';
 import { sameText } from '../../../models/notion';
-import type { Notion, QuizAnswer } from '../../../models/records';
+import { isLive, type Notion, type QuizAnswer } from '../../../models/records';
 import { IN_LIST, insertAll, runOver, type Sql, type WritingSql } from '../../database/sql';
-import { eraseStaleTexts, queueTexts, retireTexts } from '../search/searchIndex';
+import { unitedCategories } from '../queries/categories';
+import { getSchedule } from '../queries/settings';
 import { answersWith } from '../records';
+import { eraseStaleTexts, queueTexts, retireTexts } from '../search/searchIndex';
 import type { Writer } from '../transaction';
 import { byNotion, tallyAnswers } from './answers';
-import { getSchedule, replaceCards, reviewCounts, type AnswersOf } from './cards';
-import { unitedCategories } from './categories';
-import { isLive, type Change } from './change';
+import { replaceCards, reviewCounts, type AnswersOf } from './cards';
+import { type Change } from './change';
 import { newNotionKeys } from './notionKeys';
 
 type Keyed = Change<Notion> & { notionKey: number };

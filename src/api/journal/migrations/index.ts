@@ -1,6 +1,6 @@
-import { deriveAll } from '../derived';
 import type { OnProgress } from '../../../shared/progress';
 import type { WritingSql } from '../../database/sql';
+import { deriveAll } from '../derived';
 import { version1 } from './version1';
 import { version2 } from './version2';
 

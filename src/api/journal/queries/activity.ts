@@ -1,4 +1,9 @@
-import { retentionOf, type Activity, type CardGroup, type Retention } from '../../../models/activity';
+import {
+  retentionOf,
+  type Activity,
+  type CardGroup,
+  type Retention,
+} from '../../../models/activity';
 import type { Day } from '../../../shared/days';
 import type { Sql } from '../../database/sql';
 

@@ -1,6 +1,6 @@
 import { planOf, replay, type Card } from '../../../models/cards/replay';
+import { isLive } from '../../../models/records';
 import type { Sql } from '../../database/sql';
-import { isLive } from '../derived/change';
 import { answersWith, getRecord } from '../records';
 
 /** A notion's cards, stopped ones included. */

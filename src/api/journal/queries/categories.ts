@@ -1,6 +1,10 @@
 import type { CountedCategory } from '../../../models/category';
+import { uniteCategories, type UnitedCategories } from '../../../models/merge/categories';
 import type { Sql } from '../../database/sql';
-import { unitedCategories } from '../derived/categories';
+import { allRecords } from '../records';
+
+export const unitedCategories = async (sql: Sql): Promise<UnitedCategories> =>
+  uniteCategories(await allRecords(sql, 'categories'));
 
 /** Live categories in the learner's order, with Uncategorized last. */
 export async function listCategories(sql: Sql): Promise<CountedCategory[]> {

@@ -1,9 +1,8 @@
 import { contentOf, type NotionContent, type NotionEdit } from '../../../models/notion';
-import type { Notion } from '../../../models/records';
+import { isLive, type Notion } from '../../../models/records';
 import type { Sql } from '../../database/sql';
-import { unitedCategories } from '../derived/categories';
-import { isLive } from '../derived/change';
 import { getRecord } from '../records';
+import { unitedCategories } from './categories';
 
 /** Each notion has a slot for one draft, and so has the notion that is not yet saved. */
 export const slotOf = (notionId: string | undefined): string => notionId ?? '';

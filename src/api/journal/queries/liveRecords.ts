@@ -1,7 +1,7 @@
 import { UNCATEGORIZED } from '../../../models/category';
 import { IN_LIST, type Sql } from '../../database/sql';
-import { unitedCategories } from '../derived/categories';
 import { stepOfKind } from '../records';
+import { unitedCategories } from './categories';
 
 export interface RecordPage {
   /** The records as JSON, with a comma and a line break between them. */

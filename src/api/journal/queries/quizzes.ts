@@ -1,8 +1,8 @@
 import { cardKey, type CardId } from '../../../models/cards/parts';
 import { logOf } from '../../../models/cards/replay';
 import { answeredIn, deckOf, FIRST_SETUP, type ChosenSetup, type Quiz } from '../../../models/quiz';
+import { isLive } from '../../../models/records';
 import type { Sql } from '../../database/sql';
-import { isLive } from '../derived/change';
 import { deviceValue } from '../device';
 import { answersWith, getRecord } from '../records';
 import { notionSummaries, type ListedNotion } from './notionLists';

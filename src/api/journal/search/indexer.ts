@@ -1,5 +1,5 @@
-import type { Sql } from '../../database/sql';
 import { toFailure } from '../../../shared/failure';
+import type { Sql } from '../../database/sql';
 import type { Journal } from '../journal';
 import type { Transaction } from '../transaction';
 import {

@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { MAX_WAIT_SECONDS } from '../../../models/protocol/sync';
+import { awaitedLater } from '../../../shared/awaitedLater';
 import { isFailure } from '../../../shared/errors';
-import type { Journal } from '../../journal/journal';
 import type { OnProgress } from '../../../shared/progress';
-import { started } from '../../../shared/awaitedLater';
+import type { Journal } from '../../journal/journal';
 import { ownedBy } from './owned';
 import { fetchPage, pullFrom } from './pull';
 import { pushAll } from './push';
@@ -48,7 +48,7 @@ export function createExchange(anyJournal: Journal, server: Remote, ownerId: str
   /** A waiting pull's cursor is nearly always the stored one, so the request need not wait for that. */
   async function pullNow(onProgress?: OnProgress): Promise<void> {
     const likely = waitingAt;
-    const early = likely && started(fetchPage(remote, likely));
+    const early = likely && awaitedLater(fetchPage(remote, likely));
     const from = await journal.read(getCursor);
     const first = await (early && dequal(from, likely) ? early : fetchPage(remote, from));
     await pullFrom(journal, remote, first, onProgress);

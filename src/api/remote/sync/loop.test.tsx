@@ -1,4 +1,11 @@
-import { appears, otherDevice, reachesTabs, signIn, statusIs, until } from '../../../../test/signedIn';
+import {
+  appears,
+  otherDevice,
+  reachesTabs,
+  signIn,
+  statusIs,
+  until,
+} from '../../../../test/signedIn';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { save, stored, titles } from '../../../../test/journal';

@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 import { isFailure } from '../../../shared/errors';
-import { deviceTimeZone } from '../../../shared/timeZone';
 import { toFailure, type Failure } from '../../../shared/failure';
-import type { Journal } from '../../journal/journal';
 import type { OnProgress } from '../../../shared/progress';
+import { deviceTimeZone } from '../../../shared/timeZone';
+import type { Journal } from '../../journal/journal';
 import type { Client } from '../http/client';
 import { watchConnection } from './connectivity';
 import { createExchange } from './exchange';

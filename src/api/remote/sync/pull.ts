@@ -1,10 +1,10 @@
 import { latest } from '../../../models/merge/order';
 import type { PullReply } from '../../../models/protocol/sync';
+import { awaitedLater } from '../../../shared/awaitedLater';
+import type { OnProgress } from '../../../shared/progress';
 import type { Sql } from '../../database/sql';
 import { reminderChoice } from '../../journal/device';
 import type { Transaction } from '../../journal/transaction';
-import type { OnProgress } from '../../../shared/progress';
-import { started } from '../../../shared/awaitedLater';
 import { stepsToTake, type Step } from './incoming';
 import type { OwnedJournal } from './owned';
 import type { Remote } from './remote';
@@ -91,7 +91,7 @@ export async function pullFrom(
   function fetchAhead(): void {
     const after = (page: PulledPage | null): Promise<PulledPage> | null =>
       page?.remaining ? fetchPage(remote, endOf(page)).then(queue) : null;
-    while (pages.length <= PAGES_AHEAD) pages.push(started(pages.at(-1)!.then(after)));
+    while (pages.length <= PAGES_AHEAD) pages.push(awaitedLater(pages.at(-1)!.then(after)));
   }
 
   pages.push(Promise.resolve(queue(first)));

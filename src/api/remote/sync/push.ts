@@ -1,12 +1,12 @@
 import { latest } from '../../../models/merge/order';
 import type { PushReply } from '../../../models/protocol/sync';
+import { awaitedLater } from '../../../shared/awaitedLater';
 import { isFailure, UserError } from '../../../shared/errors';
+import type { OnProgress } from '../../../shared/progress';
 import { strings } from '../../../shared/strings';
 import type { Sql } from '../../database/sql';
 import { reminderChoice, type ReminderChoice } from '../../journal/device';
 import type { Transaction } from '../../journal/transaction';
-import type { OnProgress } from '../../../shared/progress';
-import { started } from '../../../shared/awaitedLater';
 import { setAside, stepsToTake } from './incoming';
 import { acknowledge, nextPage, type Page } from './outgoing';
 import type { OwnedJournal } from './owned';
@@ -54,7 +54,7 @@ async function pushRound(
   function send(page: Page | null, after?: Promise<unknown>): Sending | null {
     if (!page || isOver) return null;
     const body = `{"seen":${JSON.stringify(from.seen)},"changes":${page.changes}}`;
-    return { page, replying: started(remote.push(body, after)) };
+    return { page, replying: awaitedLater(remote.push(body, after)) };
   }
   async function sendAfter(previous: Sending | null): Promise<Sending | null> {
     if (!previous) return null;
@@ -67,7 +67,7 @@ async function pushRound(
   let goesAgain = false;
   try {
     for (;;) {
-      while (queue.length <= PAGES_AHEAD) queue.push(started(queue.at(-1)!.then(sendAfter)));
+      while (queue.length <= PAGES_AHEAD) queue.push(awaitedLater(queue.at(-1)!.then(sendAfter)));
       const sending = await queue.shift();
       if (!sending) return goesAgain;
       const reply = await sending.replying;
@@ -78,7 +78,7 @@ async function pushRound(
       const since = reply.previous === from.since ? reply.revision : from.since;
       const to = (from = { since, seen: latest(from.seen, reply.revision) });
       await storing;
-      storing = started(journal.write(tx => takeReply(tx, sending.page, reply, to)));
+      storing = awaitedLater(journal.write(tx => takeReply(tx, sending.page, reply, to)));
       goesAgain ||= reply.stale.length + reply.deferred.length > 0;
       onSent(sending.page.sent.length);
     }

@@ -1,12 +1,12 @@
 import { createBackupReader } from '../../../models/backup/reader';
 import { asRestored } from '../../../models/changes/restoring';
 import type { AnyRecord } from '../../../models/records';
-import type { PickedFile } from '../../device/files/types';
+import { awaitedLater } from '../../../shared/awaitedLater';
+import type { PickedFile } from '../../../shared/fileContents';
+import type { OnProgress } from '../../../shared/progress';
 import { apply } from '../../journal/apply';
 import { STEP } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
-import type { OnProgress } from '../../../shared/progress';
-import { started } from '../../../shared/awaitedLater';
 
 const PIECE_BYTES = STEP.bytes / 8;
 /** Text that is held for longer outlives the quick collections, and piles up until a full one. */
@@ -48,7 +48,7 @@ export async function restoreBackup(
   for (let done = 0; done < file.size; onProgress(Math.min(1, done / file.size))) {
     const [batches, end] = await coming;
     // The next step is checked while SQLite stores this one.
-    coming = started(readFrom((done = end)));
+    coming = awaitedLater(readFrom((done = end)));
     for (const [kind, records] of batches) {
       const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
         record: asRestored(kind, record, stored?.record, tx),

@@ -1,8 +1,8 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../../../models/backup/format';
 import { KINDS } from '../../../models/records';
-import type { Sql } from '../../database/sql';
-import type { Append } from '../../device/files/types';
+import type { Append } from '../../../shared/fileContents';
 import type { OnProgress } from '../../../shared/progress';
+import type { Sql } from '../../database/sql';
 import { forLiveRecords } from '../../journal/queries/liveRecords';
 
 /** Writes the backup in pages, so that a large journal is never in memory. Gives its notions. */

@@ -1,6 +1,15 @@
 import { plusDays } from '../../../../test/arbitraries';
 import { signedIn, stateOf, syncAll } from '../../../../test/devices';
-import { cardsOf, change, listAll, query, save, seed, stored, titles } from '../../../../test/journal';
+import {
+  cardsOf,
+  change,
+  listAll,
+  query,
+  save,
+  seed,
+  stored,
+  titles,
+} from '../../../../test/journal';
 import { category, notion, TODAY } from '../../../../test/records.mjs';
 import { startServer } from '../../../../test/server.mjs';
 import { disk } from '../../../../test/standIns/opSqlite';

@@ -1,12 +1,12 @@
 import type { Entry, Words } from '../../../models/import/plan';
 import { importedRecords, type Placement } from '../../../models/import/records';
 import type { Day } from '../../../shared/days';
+import type { OnProgress } from '../../../shared/progress';
 import { IN_LIST, type Sql } from '../../database/sql';
 import { applyOwn } from '../../journal/apply';
-import { unitedCategories } from '../../journal/derived/categories';
 import { deviceValue } from '../../journal/device';
+import { unitedCategories } from '../../journal/queries/categories';
 import type { Transaction } from '../../journal/transaction';
-import type { OnProgress } from '../../../shared/progress';
 
 const NOTIONS_PER_STEP = 1000;
 

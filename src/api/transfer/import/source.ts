@@ -1,5 +1,5 @@
 import { checkListSize, decodeList, readList, type List } from '../../../models/import/list';
-import { files } from '../../device/files/files';
+import type { PickedFile } from '../../../shared/fileContents';
 
 export interface Source {
   /** The file's name, if it came from one. */
@@ -14,14 +14,7 @@ export const sourceOf = (text: string, name?: string, separator?: string): Sourc
   list: readList(text, separator),
 });
 
-/** Gives null if the learner cancels. */
-export async function pickSource(): Promise<Source | null> {
-  const file = await files.pick();
-  if (!file) return null;
-  try {
-    checkListSize(file.size);
-    return sourceOf(decodeList(await file.read(0, file.size)), file.name);
-  } finally {
-    await file.release();
-  }
+export async function readSource(file: PickedFile): Promise<Source> {
+  checkListSize(file.size);
+  return sourceOf(decodeList(await file.read(0, file.size)), file.name);
 }

@@ -1,12 +1,11 @@
 import { tombstoneOf } from '../../../models/changes/deletion';
 import { isUntouched } from '../../../models/import/records';
-import { applyEdits } from '../../journal/apply';
-import { unitedCategories } from '../../journal/derived/categories';
-import { isLive } from '../../journal/derived/change';
-import type { Transaction } from '../../journal/transaction';
+import { isLive } from '../../../models/records';
 import type { OnProgress } from '../../../shared/progress';
-import { listCategories } from '../../journal/queries/categories';
+import { applyEdits } from '../../journal/apply';
+import { listCategories, unitedCategories } from '../../journal/queries/categories';
 import { listDrafts } from '../../journal/queries/drafts';
+import type { Transaction } from '../../journal/transaction';
 import { inSteps, lastImport } from './importEntries';
 
 export interface Undone {

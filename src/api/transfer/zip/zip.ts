@@ -1,7 +1,7 @@
 import { gzipSync, strToU8 } from 'fflate';
 import { UserError } from '../../../shared/errors';
+import type { Append } from '../../../shared/fileContents';
 import { strings } from '../../../shared/strings';
-import type { Append } from '../../device/files/types';
 
 // fflate compresses, but its own zip writer stops at 65,535 files and keeps an object for each.
 // The records are those of PKWARE's APPNOTE, with ZIP64's end record when there are more.

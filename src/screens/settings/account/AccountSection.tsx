@@ -1,9 +1,8 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactNode } from 'react';
-import { useSyncNowMutation } from '../../../api/hooks/account';
+import { useSyncNowMutation, type Owner } from '../../../api/hooks/account';
 import { useKeepStorageMutation } from '../../../api/hooks/backup';
-import type { Owner } from '../../../api/journal/device';
 import { useSyncStatus } from '../../../api/hooks/useSyncStatus';
 import { Row } from '../../../components/controls/Row';
 import { Notice } from '../../../components/feedback/Notice';

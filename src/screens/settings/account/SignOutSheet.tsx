@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useSafetyBackup } from '../../../api/hooks/useSafetyBackup';
 import { useSignOutMutation, type Unsent } from '../../../api/hooks/account';
+import { useSafetyBackup } from '../../../api/hooks/useSafetyBackup';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Sheet } from '../../../components/layout/Sheet';

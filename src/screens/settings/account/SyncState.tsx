@@ -5,7 +5,7 @@ import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSetAsideQuery, useWaitingQuery, type SetAside } from '../../../api/hooks/sync';
-import type { SyncStatus } from '../../../api/remote/sync/status';
+import type { SyncStatus } from '../../../api/hooks/useSyncStatus';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { Text, type Tone } from '../../../components/Text';

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toFailure } from '../../../shared/failure';
-import { notifier } from '../../../api/device/reminder/notifier';
-import type { Permission } from '../../../api/device/reminder/types';
+import { notifier, type Permission } from '../../../api/hooks/reminder';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/Text';
+import { toFailure } from '../../../shared/failure';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
 
