@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './scripts/chromium.mjs';
+import { hasWebKit } from './scripts/webkit.mjs';
+
+const engines = hasWebKit() ? ['chromium', 'webkit'] : ['chromium'];
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -16,4 +19,9 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },
+  // The long tests start first, so that the short ones fill the cores at the end.
+  projects: [
+    { name: 'app', testIgnore: 'e2e/page/**' },
+    ...engines.map(engine => ({ name: engine, testDir: 'e2e/page', use: { engine } })),
+  ],
 });
