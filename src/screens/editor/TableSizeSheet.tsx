@@ -58,8 +58,8 @@ export function TableSizeSheet({ onInsert, onClose }: Props): ReactNode {
         label={strings.editor.insertTable}
         onPress={() => {
           onClose();
-          // Once the sheet has handed the focus back, which would take it from the new table.
-          requestAnimationFrame(() => onInsert(rows, columns));
+          // Once React has taken the sheet away, as it holds the focus, and before any key.
+          queueMicrotask(() => onInsert(rows, columns));
         }}
       />
     </Sheet>

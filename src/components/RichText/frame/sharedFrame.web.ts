@@ -41,7 +41,8 @@ export const sharedFrame: Lending<HTMLElement> = createLending(
 let frame = startIn(parking);
 
 function post(message: ToPage): void {
-  if (takesFocus(message)) frame.focus();
+  // Chromium blurs a frame that is focused again, and the keys typed meanwhile are lost.
+  if (takesFocus(message) && document.activeElement !== frame) frame.focus();
   port?.postMessage(JSON.stringify(message));
 }
 

@@ -4,6 +4,7 @@ import { listen, send } from './bridge';
 import { runCommand } from './commands';
 import { parseBody } from './content';
 import { createEditor, showDocument } from './createEditor';
+import { catchUpWithCursor, keepFocusInText } from './focus';
 import { covered } from './hiding/covers';
 import { forgetFormula } from './math/formulaEditing';
 import { layOut, relayInput, scrollToAsked } from './reading';
@@ -39,6 +40,7 @@ function show(next: PageDocument): void {
 }
 
 relayInput(() => !editor.isEditable);
+keepFocusInText(editor.view);
 editor.on('transaction', () => reporter?.report());
 
 addEventListener('resize', () => {
@@ -58,6 +60,7 @@ listen(message => {
     case 'ping':
       return send({ type: 'pong' });
     default:
+      catchUpWithCursor();
       runCommand(editor, message);
       reporter?.report();
   }
