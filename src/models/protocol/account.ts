@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   accountDeleted: 401,
   foreignOrigin: 403,
+  signUpClosed: 403,
   notFound: 404,
   emailTaken: 409,
   historyLost: 409,
@@ -26,6 +27,7 @@ export const ERROR_STATUS = {
   rateLimited: 429,
   serverError: 500,
   unavailable: 503,
+  diskFull: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
@@ -56,7 +58,8 @@ export function newPasswordProblem(password: string): string | undefined {
   if (length > MAX_PASSWORD_LENGTH) return strings.credentials.passwordTooLong(MAX_PASSWORD_LENGTH);
 }
 
-const email = v.pipe(text(emailProblem), v.transform(normalEmail));
+export const email = v.pipe(text(emailProblem), v.transform(normalEmail));
+const password = text(passwordProblem);
 const newPassword = text(newPasswordProblem);
 const token = v.string();
 const reminderTime = v.nullable(v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/)));
@@ -66,14 +69,22 @@ const timezone = v.pipe(v.string(), v.regex(/^[A-Za-z][\w+/-]{0,63}$/));
 /** A browser sets it, to get the refresh token as a cookie and not in the reply. */
 const cookie = v.optional(v.boolean(), false);
 
-export const registerRequest = v.object({ email, password: newPassword, cookie });
-export const loginRequest = v.object({ email, password: text(passwordProblem), cookie });
+/** A kind that a later version added counts as unknown. */
+const deviceKind = v.fallback(v.picklist(['ios', 'android', 'browser', 'unknown']), 'unknown');
+/** What the list of devices calls this session. */
+const device = v.optional(deviceKind);
+
+export const registerRequest = v.object({ email, password: newPassword, cookie, device });
+export const loginRequest = v.object({ email, password, cookie, device });
 
 export const refreshRequest = v.object({
   /** Without it, the cookie is used. */
   refreshToken: v.optional(token),
   /** The journal's owner. The reply is then about that account, whatever the token. */
   userId: v.optional(id),
+  /** The latest that a browser got. It makes up for a cookie that a kill has set back. */
+  receipt: v.optional(token),
+  device,
 });
 
 export const logoutRequest = v.object({ refreshToken: v.optional(token) });
@@ -84,6 +95,10 @@ export const profileRequest = v.object({
   reminderTime: v.optional(reminderTime),
   timezone: v.optional(timezone),
 });
+
+/** `password` is the present one. */
+export const changePasswordRequest = v.object({ password, newPassword });
+export const changeEmailRequest = v.object({ password, email });
 
 export const user = v.object({
   id,
@@ -99,6 +114,13 @@ export const sessionReply = v.object({
   accessToken: token,
   /** Absent when it went into the cookie. */
   refreshToken: v.optional(token),
+  /** Comes with a cookie, and is of no use without one. */
+  receipt: v.optional(token),
+});
+
+/** The account's sessions: the one that asks, then the others by their last use. */
+export const devicesReply = v.object({
+  devices: v.array(v.object({ id, kind: deviceKind, lastUsedAt: instant, isCurrent: v.boolean() })),
 });
 
 /** Where reset links go on this server. It is the same for known and unknown addresses. */
@@ -107,12 +129,18 @@ export const resetConfirmReply = v.object({ email: v.string() });
 export const healthReply = v.object({
   name: v.literal('notes-quiz-learning'),
   version: v.string(),
+  signUp: v.optional(v.picklist(['open', 'closed']), 'open'),
+  /** While it is full, pushes that add anything get `diskFull`. */
+  disk: v.optional(v.picklist(['ok', 'full']), 'ok'),
 });
 
 /** `code` is an ErrorCode, or one that a later server added. */
 export const errorReply = v.object({ code: v.string(), message: v.string() });
 
 export type ProfileRequest = v.InferInput<typeof profileRequest>;
+export type DeviceKind = v.InferOutput<typeof deviceKind>;
+export type Device = v.InferOutput<typeof devicesReply>['devices'][number];
+export type HealthReply = v.InferOutput<typeof healthReply>;
 export type User = v.InferOutput<typeof user>;
 export type SessionReply = v.InferOutput<typeof sessionReply>;
 export type ResetReply = v.InferOutput<typeof resetReply>;

@@ -14,7 +14,7 @@ export const MAX_WAIT_SECONDS = 10;
 
 const kind = v.pipe(v.string(), v.regex(KIND));
 
-/** An instant that the server issued for one commit of one account. */
+/** Names one commit of one account. It has the form and the order of an instant, but tells no time. */
 const revision = instant;
 
 export const pushRequest = v.object({
@@ -36,6 +36,8 @@ const batch = v.object({
   revision,
   records: v.array(v.unknown()),
   purged: v.optional(v.array(id), () => []),
+  /** Notions that came back after a purge took their answers. Devices send those that they hold. */
+  revived: v.optional(v.array(id)),
 });
 
 export const pushReply = v.object({
@@ -57,6 +59,7 @@ export const pullReply = v.object({
   /** How many records lie after this page. */
   remaining: v.number(),
   reminderTime: v.nullable(v.string()),
+  email: v.optional(v.string()),
 });
 
 export type Batch = v.InferOutput<typeof batch>;
