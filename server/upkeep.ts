@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Database } from './database/types';
 import { DAY } from './limits';
 
@@ -31,10 +30,8 @@ export async function upkeep(database: Database, now: number): Promise<void> {
   await db.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
   await db
     .updateTable('records')
-    .set({ json: null })
-    .where('deleted', '=', sql.lit(1))
-    .where('json', 'is not', null)
-    .where('revision', '<=', now - TOMBSTONE_DAYS * DAY)
+    .set({ json: null, deletedAt: null })
+    .where('deletedAt', '<=', now - TOMBSTONE_DAYS * DAY)
     .execute();
   await purgeDeletedAccounts(database, now);
 }

@@ -29,7 +29,7 @@ class TestServer {
   /** All that it has printed, over all its runs. */
   output = '';
   port = 0;
-  clockOffset = 0;
+  clock = { offset: 0 };
   printed = new EventEmitter();
   linksRead = new Set();
 
@@ -40,7 +40,7 @@ class TestServer {
   /** After `stop` or `kill`, it starts again on the same port, with the same data and clock. */
   async start() {
     const { env, limits = ROOMY_LIMITS, webFolder, nodeOptions = [] } = this.options;
-    const options = JSON.stringify({ limits, webFolder, clockOffset: this.clockOffset });
+    const options = JSON.stringify({ limits, webFolder, clock: this.clock });
     // None of the caller's own settings get through, so no real data can be touched.
     this.process = fork(BUNDLE, [options], {
       env: { PORT: this.port, DATA_DIR: this.dataDir, DATABASE_URL: this.database?.url, ...env },
@@ -86,15 +86,32 @@ class TestServer {
     await rm(this.folder, { recursive: true, force: true });
   }
 
-  /** Moves the clock, which keeps running, and waits for the purges that are then due. */
-  async advanceClock(milliseconds) {
-    this.clockOffset += milliseconds;
-    this.process.send({ clockOffset: this.clockOffset });
-    await this.nextMessage();
+  /** Has test/serverProcess.ts do one of its actions. */
+  ask(action, argument) {
+    this.process.send({ action, argument });
+    return this.nextMessage().then(({ result }) => result);
   }
 
-  setClock(instant) {
-    return this.advanceClock(new Date(instant) - Date.now() - this.clockOffset);
+  /** Sets the clock, forwards or back, and waits for the purges that are then due. */
+  setClock(instant, { isFrozen = false } = {}) {
+    const time = new Date(instant).getTime();
+    this.clock = isFrozen ? { frozenAt: time } : { offset: time - Date.now() };
+    return this.ask('setClock', this.clock);
+  }
+
+  advanceClock(milliseconds) {
+    const { frozenAt, offset } = this.clock;
+    const isFrozen = frozenAt !== undefined;
+    return this.setClock((frozenAt ?? Date.now() + offset) + milliseconds, { isFrozen });
+  }
+
+  /** All that is stored of one account, for `restoreAccount`. Neither restarts the server. */
+  snapshotAccount(accountId) {
+    return this.ask('snapshotAccount', accountId);
+  }
+
+  restoreAccount(snapshot) {
+    return this.ask('restoreAccount', snapshot);
   }
 
   /** Copies the data, for `restore`. Like that and `wipe`, it restarts the server. */
@@ -163,11 +180,20 @@ class TestServer {
     };
   }
 
-  /** Creates an account, and resolves to its session. */
-  async register(email = newEmail(), password = PASSWORD) {
-    const { body } = await this.request('POST', '/auth/register', { body: { email, password } });
+  async openSession(path, email, password) {
+    const { body } = await this.request('POST', path, { body: { email, password } });
     if (!body.user) throw new Error(body.message);
     return body;
+  }
+
+  /** Creates an account, and resolves to its session. */
+  register(email = newEmail(), password = PASSWORD) {
+    return this.openSession('/auth/register', email, password);
+  }
+
+  /** Another session. Devices that share one end it when they refresh. */
+  signIn(email, password = PASSWORD) {
+    return this.openSession('/auth/login', email, password);
   }
 }
 

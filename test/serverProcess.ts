@@ -1,20 +1,61 @@
-// The server as test/server.mjs runs it: the real one, with a clock that the test can move.
+// The server as test/server.mjs runs it: the real one, with a clock and data that a test can put back.
+import { chunks } from '../server/database/bulk';
+import { openDatabase } from '../server/database/open';
+import type { Database } from '../server/database/types';
 import { readSettings } from '../server/settings';
 import { startServer } from '../server/start';
 
 const options = JSON.parse(process.argv[2]!);
-let { clockOffset } = options;
+const settings = readSettings(process.env);
+let clock: { offset: number; frozenAt?: number } = options.clock;
 
-const server = await startServer(readSettings(process.env), {
+const server = await startServer(settings, {
   ...options,
-  now: () => Date.now() + clockOffset,
+  now: () => clock.frozenAt ?? Date.now() + clock.offset,
 });
 
-process.on('message', async (message: { clockOffset: number }) => {
-  clockOffset = message.clockOffset;
-  await server.upkeep();
-  process.send!({});
+const TABLES = ['accounts', 'tokens', 'commits', 'records'] as const;
+const ownerIn = (table: string): 'id' | 'accountId' => (table === 'accounts' ? 'id' : 'accountId');
+
+/** A connection beside the server's, as whoever restores a database has. */
+let beside: Promise<Database> | undefined;
+const transact: Database['transact'] = async work =>
+  (await (beside ??= openDatabase(settings))).transact(work);
+
+const actions = {
+  setClock(next: typeof clock) {
+    clock = next;
+    return server.upkeep();
+  },
+  snapshotAccount: (id: string) =>
+    transact(async db => {
+      const rows: Record<string, object[]> = {};
+      for (const table of TABLES) {
+        rows[table] = await db
+          .selectFrom(table)
+          .selectAll()
+          .where(ownerIn(table), '=', id)
+          .execute();
+      }
+      return { id, rows };
+    }),
+  restoreAccount: ({ id, rows }: { id: string; rows: Record<string, never[]> }) =>
+    transact(async db => {
+      for (const table of TABLES) {
+        await db.deleteFrom(table).where(ownerIn(table), '=', id).execute();
+        for (const chunk of chunks(rows[table]!))
+          await db.insertInto(table).values(chunk).execute();
+      }
+    }),
+};
+
+process.on('message', async (message: { action: keyof typeof actions; argument: never }) => {
+  process.send!({ result: await actions[message.action](message.argument) });
 });
 process.on('disconnect', () => process.exit());
-process.on('SIGTERM', () => server.stop().then(() => process.channel?.unref()));
+process.on('SIGTERM', async () => {
+  await (await beside)?.close();
+  await server.stop();
+  process.channel?.unref();
+});
 process.send!({ origin: server.origin, port: server.port });

@@ -6,7 +6,7 @@ import { asUser, createAccount, findByEmail, randomId, withAccountLocked } from 
 import { hashPassword, isPassword } from './passwords';
 import { claimedAccount, findToken, issueToken, tokenRefusal } from './tokens';
 
-export type Session = Required<SessionReply>;
+export type Session = SessionReply & { refreshToken: string };
 
 const wrongCredentials = (): Refusal =>
   new Refusal('wrongCredentials', 'The e-mail or the password is wrong.');

@@ -53,6 +53,12 @@ const MIGRATIONS: ((key: RawBuilder<unknown>) => RawBuilder<unknown>[])[] = [
     sql`create index records_by_revision on records ("accountId", revision, kind)`,
     sql`create index records_to_purge on records (revision) where deleted = 1 and json is not null`,
   ],
+  () => [
+    sql`alter table records add column "deletedAt" bigint`,
+    sql`update records set "deletedAt" = revision where deleted = 1`,
+    sql`drop index records_to_purge`,
+    sql`create index records_to_purge on records ("deletedAt") where "deletedAt" is not null`,
+  ],
 ];
 
 /** One transaction on both databases. Kysely's own migrator uses none on SQLite. */

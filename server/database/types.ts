@@ -49,6 +49,8 @@ export interface StoredRecord {
   bytes: number;
   /** 1 for a tombstone. The embedded database cannot bind a boolean. */
   deleted: number;
+  /** When the server got the tombstone, until it is purged. */
+  deletedAt: number | null;
   /** Null once the tombstone is purged. */
   json: string | null;
 }

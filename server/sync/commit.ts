@@ -6,6 +6,7 @@ import type { Account, Commit, StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
 import type { Limits } from '../limits';
 import type { Incoming } from './incoming';
+import { nextRevision } from './revisions';
 
 /** What the server has under a pushed record's id. */
 export type Held = Pick<StoredRecord, 'key' | 'revision' | 'bytes' | 'deleted'>;
@@ -55,7 +56,7 @@ function sizeChanges(revision: number, writes: Write[]): SizeChange[] {
 }
 
 const storeRecords = compiledOnce(
-  (db, accountId: string, revision: number, records: Incoming[]) => {
+  (db, accountId: string, revision: number, now: number, records: Incoming[]) => {
     const rows = records.map(({ key, kind, bytes, deleted, json }) => [
       key,
       kind,
@@ -65,12 +66,14 @@ const storeRecords = compiledOnce(
     ]);
     // `where true` tells SQLite that `on conflict` is no part of a join.
     const query = sql`
-    insert into records ("accountId", revision, key, kind, bytes, deleted, json)
+    insert into records ("accountId", revision, key, kind, bytes, deleted, json, "deletedAt")
     select ${accountId}, ${revision}, column1, column2,
-      cast(column3 as integer), cast(column4 as integer), column5
+      cast(column3 as integer), cast(column4 as integer), column5,
+      case when cast(column4 as integer) = 1 then cast(${now} as bigint) end
     from (${values(rows)}) as pushed where true
     on conflict (key) do update set revision = excluded.revision,
-      bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json`;
+      bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json,
+      "deletedAt" = excluded."deletedAt"`;
     return { compile: () => query.compile(db) };
   },
 );
@@ -100,11 +103,11 @@ export async function commit(
   const usage = usageAfter(account, writes);
   checkRoom(limits, account, usage, writes);
   const accountId = account.id;
-  const revision = Math.max(now(), account.revision + 1);
+  const revision = nextRevision(account, now());
   const writeCount = account.writes + writes.length;
 
   for (const chunk of chunks(writes.map(({ record }) => record))) {
-    await storeRecords(db, accountId, revision, chunk);
+    await storeRecords(db, accountId, revision, now(), chunk);
   }
   for (const chunk of chunks(sizeChanges(revision, writes))) {
     await resizeCommits(db, accountId, writeCount, chunk);

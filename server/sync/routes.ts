@@ -77,6 +77,8 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
         if (reply.raw.destroyed) return reply.hijack();
         // The news may be that this session has ended, or may not concern this device.
         account = await authenticate(context, request);
+        // PostgreSQL can be restored under a running server.
+        await checkSeen(context.reader, account, seen);
         isWaiting =
           hasTimeLeft && account.revision === revision && account.reminderTime === reminderTime;
       }
