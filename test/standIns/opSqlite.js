@@ -4,6 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
+// better-sqlite3 and sqlite-wasm have optional functions that op-sqlite's build leaves out, as it
+// sets none of SQLITE_ENABLE_MATH_FUNCTIONS, SQLITE_ENABLE_PERCENTILE and SQLITE_SOUNDEX.
+const MISSING_FUNCTION =
+  /\b(a?(?:cos|sin|tan)h?|atan2|ceil(?:ing)?|degrees|exp|floor|ln|log(?:2|10)?|mod|pi|pow(?:er)?|radians|sqrt|trunc|median|percentile(?:_cont|_disc)?|soundex)\s*\(/i;
+
 let folder;
 let connections = [];
 
@@ -49,6 +54,8 @@ export async function openAsync({ name }) {
   return {
     async execute(query, params = []) {
       if (disk.failing?.test(query)) throw new Error('database or disk is full');
+      const [, missing] = MISSING_FUNCTION.exec(query) ?? [];
+      if (missing) throw new Error(`no such function: ${missing}`);
       const statement = db.prepare(query);
       // The library binds only what fits 32 bits as an integer.
       const bound = params.map(value => (value === (value | 0) ? BigInt(value) : value));
