@@ -13,6 +13,26 @@ export const ZONES = [
 export const dayIn = (timeZone, instant) =>
   new Date(instant).toLocaleDateString('en-CA', { timeZone });
 
+/** Hermes takes only the zones in the system's list of names. Gives the function that undoes this. */
+export function knowOnlyZones(...names) {
+  const { DateTimeFormat } = Intl;
+  const { toLocaleTimeString } = Date.prototype;
+  function checked(options) {
+    if (options?.timeZone && !names.includes(options.timeZone))
+      throw new RangeError('Invalid timezone name!');
+    return options;
+  }
+  const spies = [
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) => new DateTimeFormat(locale, checked(options))),
+    jest.spyOn(Date.prototype, 'toLocaleTimeString').mockImplementation(function (locale, options) {
+      return toLocaleTimeString.call(this, locale, checked(options));
+    }),
+  ];
+  return () => spies.forEach(spy => spy.mockRestore());
+}
+
 /**
  * Maps inputs through `expression` in a process that really is in the zone, since a Jest test
  * cannot change its own. The expression is a function, and can use the exports of `modules`.

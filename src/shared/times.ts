@@ -3,26 +3,69 @@ import { DAY_MS, type Day } from './days';
 /** A time of day as ASCII `HH:mm`. */
 export type Time = string;
 
-/** Writes instants as a zone's clock shows them. Each zone's format is built once, which is slow. */
-function zoneFormatter(
-  options: Intl.DateTimeFormatOptions,
-): (instant: Date, timeZone: string) => string {
-  const formats = new Map<string, Intl.DateTimeFormat>();
-  return (instant, timeZone) => {
-    const format =
-      formats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
-    formats.set(timeZone, format);
-    return format.format(instant);
+/** What a zone's clock shows at an instant. */
+interface Clock {
+  day(instant: Date): Day;
+  time(instant: Date): Time;
+}
+
+const MINUTE_MS = 60_000;
+const OFFSET_NAME = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
+
+function namedClock(timeZone: string): Clock {
+  const format = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
+  const dates = format({ year: 'numeric', month: '2-digit', day: '2-digit' });
+  let times: Intl.DateTimeFormat | undefined;
+  return {
+    day(instant) {
+      const [day, month, year = ''] = dates.format(instant).split('/');
+      return `${year.padStart(4, '0')}-${month}-${day}`;
+    },
+    time(instant) {
+      times ??= format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+      return times.format(instant);
+    },
   };
 }
 
-const dateInZone = zoneFormatter({ year: 'numeric', month: '2-digit', day: '2-digit' });
-const timeInZone = zoneFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
-
-export function dayInZone(instant: Date, timeZone: string): Day {
-  const [day, month, year = ''] = dateInZone(instant, timeZone).split('/');
-  return `${year.padStart(4, '0')}-${month}-${day}`;
+/** Goes by the offset in a name such as `GMT+05:30` or, without one, by the engine's own dates. */
+function offsetClock(timeZone: string): Clock {
+  const [, sign, hours, minutes = 0] = OFFSET_NAME.exec(timeZone) ?? [];
+  const minutesAhead = (instant: Date): number =>
+    sign
+      ? (sign === '-' ? -1 : 1) * (60 * Number(hours) + Number(minutes))
+      : -instant.getTimezoneOffset();
+  const shown = (instant: Date): string =>
+    new Date(instant.getTime() + minutesAhead(instant) * MINUTE_MS).toISOString();
+  return {
+    day: instant => shown(instant).slice(0, 10),
+    time: instant => shown(instant).slice(11, 16),
+  };
 }
+
+function newClock(timeZone: string): Clock {
+  try {
+    return namedClock(timeZone);
+  } catch {
+    // A phone can be in a zone that Hermes refuses: an offset, or a name that its list lacks.
+    return offsetClock(timeZone);
+  }
+}
+
+/** Each zone's clock is built once, which is slow. */
+const clocks = new Map<string, Clock>();
+
+function clockOf(timeZone: string): Clock {
+  const clock = clocks.get(timeZone) ?? newClock(timeZone);
+  clocks.set(timeZone, clock);
+  return clock;
+}
+
+export const dayInZone = (instant: Date, timeZone: string): Day => clockOf(timeZone).day(instant);
+
+export const timeInZone = (instant: Date, timeZone: string): Time =>
+  clockOf(timeZone).time(instant);
 
 const asUtc = (day: Day, time: Time): number => Date.parse(`${day}T${time}:00Z`);
 

@@ -36,4 +36,19 @@ export interface ReminderChoice {
   isUnsent: boolean;
 }
 
-export const reminderChoice = deviceValue<ReminderChoice>('reminder', 'reminder');
+const choice = deviceValue<ReminderChoice>('reminder', 'reminder');
+
+/** The time to go back to when the reminder is turned on again. */
+export const earlierReminderTime = deviceValue<string>('earlierReminderTime');
+
+/** A choice made here or on another device keeps the time that it replaces. */
+export const reminderChoice: DeviceValue<ReminderChoice> = {
+  get: choice.get,
+  set(writer, value) {
+    writer.sql.run(
+      `REPLACE INTO device SELECT 'earlierReminderTime', json -> 'time' FROM device
+       WHERE name = 'reminder' AND json ->> 'time' IS NOT NULL`,
+    );
+    choice.set(writer, value);
+  },
+};

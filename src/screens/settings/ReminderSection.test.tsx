@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import { system } from 'react-native-notify-kit';
-import { change, query, save, seed, theJournal } from '../../../test/journal';
-import { launch, see, tap, wait } from '../../../test/phone';
+import { change, query, save, seed, stored, theJournal } from '../../../test/journal';
+import { launch, see, tap, type, wait } from '../../../test/phone';
 import { notion, NOW, TODAY } from '../../../test/records.mjs';
+import { knowOnlyZones } from '../../../test/zones';
 import { remindInBackground } from '../../api/device/reminder/background';
 import { deleteNotions } from '../../api/journal/actions/notions';
 import { owner, reminderChoice } from '../../api/journal/device';
@@ -93,6 +94,31 @@ test('a new time replaces the old, waits for the account, and starts tomorrow if
   expect(next()).toBe('2027-03-11T07:30:00.000Z');
   expect(system.instants()).toHaveLength(59);
   expect(await query(reminderChoice.get)).toEqual({ time: '07:30', isUnsent: true });
+});
+
+test('the time stays while the reminder is off, also after a restart', async () => {
+  await turnOn();
+  await pickTime('07:30');
+  await tap('Daily reminder', 'switch');
+  await tap('Daily reminder', 'switch');
+  expect(next()).toBe('2027-03-11T07:30:00.000Z');
+
+  await tap('Daily reminder', 'switch');
+  await screen.unmount();
+  await turnOn();
+  expect(next()).toBe('2027-03-11T07:30:00.000Z');
+});
+
+test.each([
+  ['here', () => tap('Daily reminder', 'switch')],
+  ['on another device', () => settled(() => pull({ reminderTime: null }))],
+])('a time from the account stays when the reminder is turned off %s', async (_, turnOff) => {
+  await start();
+  await settled(() => pull({ reminderTime: '18:15' }));
+  await tap('Settings', 'tab');
+  await turnOff();
+  await tap('Daily reminder', 'switch');
+  expect(next()).toBe(`${TODAY}T18:15:00.000Z`);
 });
 
 onAndroid('the time and its dialog follow a 12-hour clock', async () => {
@@ -184,6 +210,30 @@ test('it follows a new time zone, and that zone’s change to summer time', asyn
     '2027-03-15T00:00:00.000Z',
   ]);
   expect(system.instants()).toHaveLength(60);
+});
+
+describe('in a zone that Hermes does not know', () => {
+  let undo;
+  beforeEach(() => (undo = knowOnlyZones('UTC')));
+  afterEach(() => undo());
+
+  test.each([
+    ['GMT+05:30', '2027-03-11', '2027-03-12T14:30:00.000Z'],
+    ['GMT-0330', '2027-03-10', '2027-03-11T23:30:00.000Z'],
+  ])('%s has its day, takes a notion and reminds at its time', async (zone, today, reminder) => {
+    getTimeZone.mockReturnValue(zone);
+    jest.setSystemTime(new Date(`${TODAY}T19:00Z`));
+    await start();
+    await tap('Add notion');
+    await type('Title', 'Pi');
+    await tap('Save');
+    await see('1 notion added today');
+    expect(stored('notions')).toMatchObject([{ localDate: today }]);
+
+    await tap('Settings', 'tab');
+    await tap('Daily reminder', 'switch');
+    expect(next()).toBe(reminder);
+  });
 });
 
 test('a reminder that the system delivers late is not withdrawn', async () => {

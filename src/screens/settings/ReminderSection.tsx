@@ -11,7 +11,6 @@ import { useServices } from '../../api/hooks/ServicesProvider';
 import { Switch } from '../../components/controls/Switch';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';
-import { DEFAULT_REMINDER_TIME } from '../../models/reminder';
 import { toFailure } from '../../shared/failure';
 import { strings } from '../../shared/strings';
 import { NotificationsOff } from './reminder/NotificationsOff';
@@ -30,15 +29,15 @@ export function ReminderSection(): ReactNode {
 
   const allow = (): void => void allowReminders(journal).catch(toFailure).then(recheck);
 
-  function turn(on: boolean): void {
-    choose(on ? DEFAULT_REMINDER_TIME : null);
-    if (on && permission === 'notAsked') allow();
+  function turn(isOn: boolean): void {
+    choose({ isOn });
+    if (isOn && permission === 'notAsked') allow();
   }
 
   return (
     <Section title={words.title} about={notifier.outlivesApp ? undefined : words.onlyWhileOpen}>
       <Switch label={words.daily} hint={words.hint} value={Boolean(time)} onChange={turn} />
-      {time && <TimePicker value={time} onChange={choose} />}
+      {time && <TimePicker value={time} onChange={at => choose({ isOn: true, at })} />}
       {time && permission && permission !== 'granted' && (
         <NotificationsOff permission={permission} onAllow={allow} />
       )}

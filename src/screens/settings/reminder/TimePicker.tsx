@@ -5,6 +5,7 @@ import { uses24HourClock } from 'react-native-localize';
 import { Button } from '../../../components/controls/Button';
 import { useColors, useScheme } from '../../../components/theme';
 import { strings } from '../../../shared/strings';
+import { timeLabel } from '../../../shared/timeLabel';
 import type { Time } from '../../../shared/times';
 import { TimeRow } from './TimeRow';
 
@@ -42,12 +43,7 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactNode {
   }
 
   const is24Hour = uses24HourClock();
-  const shown = picker.value.toLocaleTimeString(undefined, {
-    timeZone: 'UTC',
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: is24Hour ? 'h23' : 'h12',
-  });
+  const shown = timeLabel(value);
   return (
     <TimeRow>
       <Button
