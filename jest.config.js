@@ -34,8 +34,8 @@ const standIns = Object.fromEntries(
   ),
 );
 
-const project = (displayName, platform, testMatch) => ({
-  displayName,
+const project = (platform, testMatch) => ({
+  displayName: platform,
   testMatch,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
@@ -58,8 +58,8 @@ const project = (displayName, platform, testMatch) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    project('logic', 'ios', ['**/*.test.ts']),
-    project('ios', 'ios', ['**/*.test.tsx']),
-    project('android', 'android', ['**/*.test.tsx']),
+    project('ios', ['**/*.test.{ts,tsx}']),
+    // Only where the platforms differ, as each project has to compile React Native for itself.
+    project('android', ['**/*.platforms.test.tsx']),
   ],
 };
