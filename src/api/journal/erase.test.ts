@@ -38,3 +38,17 @@ test('nothing stays in any table or file, even if the app ends before the file i
   await save({ title: 'A new start' });
   expect(await titles({ search: 'start' })).toEqual(['A new start']);
 });
+
+test('what was opened before an erasure writes nothing after it, even if it was already waiting', async () => {
+  const opened = theJournal().untilErased();
+  const draft = tx => keepDraft(tx, { base: null, content: { title: SECRET } });
+  await opened.write(draft);
+
+  const [, waiting] = await Promise.allSettled([eraseJournal(opened), opened.write(draft)]);
+  expect(waiting.status).toBe('rejected');
+  await expect(opened.write(draft)).rejects.toThrow('no longer');
+  expect(disk.holds(SECRET)).toBe(false);
+
+  await theJournal().untilErased().write(draft);
+  expect(disk.holds(SECRET)).toBe(true);
+});

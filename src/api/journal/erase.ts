@@ -15,8 +15,15 @@ function emptyJournal({ sql, changed }: Transaction): void {
   changed.add('erased');
 }
 
-export async function eraseJournal(journal: Journal): Promise<void> {
-  await journal.write(emptyJournal);
+/** `leave` writes what the empty journal is to start with, in the same commit. */
+export async function eraseJournal(
+  journal: Journal,
+  leave?: (tx: Transaction) => void,
+): Promise<void> {
+  await journal.write(tx => {
+    emptyJournal(tx);
+    leave?.(tx);
+  });
   // This only gives the space back, so the deletion stands whether or not it succeeds.
   await journal.compact().catch(() => undefined);
 }

@@ -1,6 +1,8 @@
 import { v4 as uuid } from 'uuid';
+import { UserError } from '../../shared/errors';
 import { localDay } from '../../shared/localDay';
 import type { OnProgress } from '../../shared/progress';
+import { strings } from '../../shared/strings';
 import type { Execute } from '../database/inOrder';
 import { inTransaction, sqlOver, type Sql } from '../database/sql';
 import { checkStorage, resetDriver } from '../database/storage';
@@ -27,6 +29,8 @@ export interface Journal {
   onChange(listener: (changed: ReadonlySet<Topic>) => void): () => void;
   /** By this, work in the background can tell that the journal is wanted. */
   jobs(): JobCount;
+  /** The same journal, which refuses every write that has its turn after the next erasure. */
+  untilErased(): Journal;
 }
 
 export interface JournalOptions {
@@ -42,6 +46,7 @@ export function createJournal({
   let reportUpgrade: OnProgress | undefined;
   let opening: Promise<Execute> | undefined;
   const turns = createTurns();
+  let erasures = 0;
 
   const connect = (): Promise<Execute> =>
     (opening ??= openDatabase(file, fraction => reportUpgrade?.(fraction)));
@@ -51,22 +56,24 @@ export function createJournal({
 
   const write: Journal['write'] = async job => {
     const changed = new Set<Topic>();
-    const result = await turns.alone(async () =>
-      inTransaction(await connect(), async sql => {
+    const result = await turns.alone(async () => {
+      const committed = await inTransaction(await connect(), async sql => {
         const now = clock();
         const moment = { now: now.toISOString(), today: localDay(now), newId: () => uuid() };
         const outcome = await job({ sql, changed, ...moment });
         await checkStorage();
         return outcome;
-      }),
-    );
+      });
+      if (changed.has('erased')) erasures++;
+      return committed;
+    });
     const isIdle = turns.count().open === 0;
     if (changed.size > 0) for (const listener of [...listeners]) listener(changed);
     if (isIdle) await turns.allOver();
     return result;
   };
 
-  return {
+  const journal: Journal = {
     read: job => turns.shared(() => reading(job)),
     readAlone: job => turns.alone(() => reading(job)),
     write,
@@ -84,5 +91,17 @@ export function createJournal({
       return () => listeners.delete(listener);
     },
     jobs: turns.count,
+    untilErased() {
+      const life = erasures;
+      return {
+        ...journal,
+        write: job =>
+          journal.write(tx => {
+            if (life !== erasures) throw new UserError(strings.failure.otherOwner);
+            return job(tx);
+          }),
+      };
+    },
   };
+  return journal;
 }
