@@ -46,9 +46,3 @@ export const contentOf = (
   { title, bodyHtml, categoryId, bothWays }: Notion,
   shownId: (categoryId: string | null) => string,
 ): NotionContent => ({ title, bodyHtml, categoryId: shownId(categoryId), bothWays });
-
-/** The fields that the learner changed. */
-export const changesFrom = (before: NotionContent, after: NotionContent): Partial<NotionContent> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => before[name as keyof NotionContent] !== value),
-  );

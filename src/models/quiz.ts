@@ -1,14 +1,26 @@
 import type { CardId } from './cards/parts';
 import { chosenCategories } from './category';
-import { WHOLE, type QuizAnswer, type QuizSession } from './records';
+import { isLive, WHOLE, type QuizAnswer, type QuizSession } from './records';
 
 export const QUIZ_SIZES = [5, 10, 20, 'allDue'] as const;
 
 /** The most cards in one quiz. What else is due follows with Continue. */
 export const MAX_DECK = 1000;
 
-export type QuizMode = QuizSession['mode'];
-export type AnswerResult = QuizAnswer['result'];
+export const QUIZ_MODES = ['due', 'random'] as const;
+export type QuizMode = (typeof QUIZ_MODES)[number];
+export type AnswerResult = 'knew' | 'forgot';
+
+/** An answer that schedules and statistics go by. */
+export type CountedAnswer = QuizAnswer & { result: AnswerResult };
+
+/** One that was undone counts for nothing, and so does a later version's result. */
+export const isCounted = (answer: QuizAnswer | undefined): answer is CountedAnswer =>
+  isLive(answer) && (answer.result === 'knew' || answer.result === 'forgot');
+
+/** Every quiz begins as active, so a later version's status comes after that one. */
+export const statusRank = (status: string): number =>
+  status === 'active' ? -2 : ['abandoned', 'finished'].indexOf(status);
 
 export interface QuizSetup {
   /** Empty means every category. */

@@ -33,6 +33,22 @@ export function sqlOver(execute: Execute): Sql {
 /** Matches a column against a list of any length, which is bound as one JSON parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** A condition that columns lie within bounds, and its parameters. */
+export function within(
+  range: Partial<Record<string, { after?: Param; upTo?: Param }>>,
+): [condition: string, ...params: Param[]] {
+  const bounds = Object.entries(range)
+    .flatMap(([column, { after, upTo } = {}]) => [
+      { condition: `${column} > ?`, value: after },
+      { condition: `${column} <= ?`, value: upTo },
+    ])
+    .filter(({ value }) => value !== undefined);
+  return [
+    bounds.map(({ condition }) => condition).join(' AND '),
+    ...bounds.map(({ value }) => value!),
+  ];
+}
+
 /** Inserts many rows with one statement. `onConflict` is SQLite's upsert clause. */
 export function insertAll<Row extends object>(
   sql: WritingSql,

@@ -1,11 +1,15 @@
-import type { CategoryLook } from '../../models/category';
-import { deleteCategory, reorderCategories, saveCategory } from '../journal/actions/categories';
+import {
+  deleteCategory,
+  reorderCategories,
+  saveCategory,
+  type CategoryEdit,
+} from '../journal/actions/categories';
 import { journalApi, writing } from './store';
 
 export const { useSaveCategoryMutation, useReorderCategoriesMutation, useDeleteCategoryMutation } =
   journalApi.injectEndpoints({
     endpoints: build => ({
-      saveCategory: build.mutation<string, { id?: string; look: CategoryLook }>({
+      saveCategory: build.mutation<string, CategoryEdit>({
         queryFn: writing(saveCategory),
       }),
       reorderCategories: build.mutation<void, string[]>({ queryFn: writing(reorderCategories) }),

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { merge } from '../../models/merge/merge';
+import { hasDeletedText } from '../../models/merge/notions';
 import { isKind, isTombstone, type Kind, type Notion, type RecordOf } from '../../models/records';
 import { decode } from '../../models/records/codec';
 import { awaitedLater } from '../../shared/awaitedLater';
@@ -26,12 +27,13 @@ export interface Applied {
 const lastKey = (sql: Sql): Promise<number> =>
   sql.json('SELECT coalesce(max(key), 0) FROM records');
 
-/** A copy that is here already may have been edited since, and is left alone. */
+/** A copy that is here already may have been edited or deleted since, and is left alone. */
 async function keepCopies(writer: Writer, copies: Notion[]): Promise<Change[]> {
   if (copies.length === 0) return [];
-  const { changes } = await apply(writer, 'notions', copies, (record, stored) =>
-    stored && !isTombstone(stored.record) ? undefined : { record },
-  );
+  const { changes } = await apply(writer, 'notions', copies, (record, stored) => {
+    const here = stored?.record as Notion | undefined;
+    return here && (!isTombstone(here) || hasDeletedText(here, record)) ? undefined : { record };
+  });
   return changes;
 }
 

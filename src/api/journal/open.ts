@@ -7,7 +7,7 @@ import type { Execute } from '../database/inOrder';
 import { inTransaction, sqlOver, type Sql } from '../database/sql';
 
 /** The number of steps in `migrations`. */
-export const DATABASE_VERSION = 2;
+export const DATABASE_VERSION = 3;
 
 const SETTINGS = [
   // Deleted text does not stay in the file's free pages.

@@ -63,7 +63,7 @@ export function trackSync({ sql, changed }: Writer, kind: string, all: Outcome[]
   runOver(
     sql,
     `DELETE FROM setAside WHERE kind || ' ' || id ${IN_LIST}`,
-    [...own, ...pulled].filter(({ stored }) => stored).map(({ record }) => `${kind} ${record.id}`),
+    own.filter(({ stored }) => stored).map(({ record }) => `${kind} ${record.id}`),
   );
   if (own.length + outgrown.length > 0) changed.add('outbox');
   if (pulled.length > 0) changed.add('synced');

@@ -1,21 +1,22 @@
 import type { Day } from '../../shared/days';
 import { compare } from '../text/characters';
 import { cardKey, isDirection, type CardId } from './parts';
-import { lastPlausibleDay } from './replay';
+import type { Card } from './replay';
 
-export interface Candidate extends CardId {
-  box: number;
+export interface Candidate extends CardId, Pick<Card, 'box' | 'datedOn' | 'lastAskedPart'> {
   dueDate: Day;
-  timesReviewed: number;
-  /** When it or its other direction was last answered, and which of them. */
-  lastAskedOn: Day | null;
-  lastAskedPart: string | null;
+  isNew: 0 | 1;
 }
 
-type Random = () => number;
+/** The fields that cards are sorted by, each from its lowest value up. */
+export type Order = readonly ('box' | 'dueDate' | 'isNew')[];
 
-export const isDue = ({ dueDate, lastAskedOn }: Candidate, today: Day): boolean =>
-  dueDate <= today || (lastAskedOn !== null && lastAskedOn > lastPlausibleDay(today));
+/** For due cards. Within a day, those seen before lead. */
+export const OLDEST_FIRST: Order = ['dueDate', 'isNew'];
+/** For those that fill a quiz up. */
+export const WEAKEST_FIRST: Order = ['box', ...OLDEST_FIRST];
+
+type Random = () => number;
 
 export const shuffled = <T>(items: T[], random: Random): T[] =>
   items
@@ -23,20 +24,11 @@ export const shuffled = <T>(items: T[], random: Random): T[] =>
     .sort((a, b) => a.lot - b.lot)
     .map(({ item }) => item);
 
-const oldestFirst = (a: Candidate, b: Candidate): number =>
-  compare(a.dueDate, b.dueDate) || Number(a.timesReviewed === 0) - Number(b.timesReviewed === 0);
-
-/**
- * Due cards, oldest first, then the others from the lowest box up. Within a day those seen before
- * lead, and the order is shuffled, so that one card does not become the cue for the next.
- */
-export function dueFirst(candidates: Candidate[], today: Day, random: Random): Candidate[] {
-  const all = shuffled(candidates, random);
-  return [
-    ...all.filter(card => isDue(card, today)).sort(oldestFirst),
-    ...all.filter(card => !isDue(card, today)).sort((a, b) => a.box - b.box || oldestFirst(a, b)),
-  ];
-}
+/** Ties are shuffled, so that one card does not become the cue for the next. */
+export const sorted = (cards: Candidate[], order: Order, random: Random): Candidate[] =>
+  shuffled(cards, random).sort((a, b) =>
+    order.reduce((result, field) => result || compare(`${a[field]}`, `${b[field]}`), 0),
+  );
 
 /**
  * The cards to ask, each once. Where one direction of a notion was answered today, it stands in for
@@ -44,8 +36,8 @@ export function dueFirst(candidates: Candidate[], today: Day, random: Random): C
  */
 export function deckFrom(candidates: Candidate[], size: number, today: Day): CardId[] {
   const deck = new Map<string, CardId>();
-  for (const { notionId, part, lastAskedOn, lastAskedPart } of candidates) {
-    const asked = { notionId, part: (lastAskedOn === today && lastAskedPart) || part };
+  for (const { notionId, part, datedOn, lastAskedPart } of candidates) {
+    const asked = { notionId, part: (datedOn === today && lastAskedPart) || part };
     const key = isDirection(part) ? notionId : cardKey(asked);
     if (deck.size < size && !deck.has(key)) deck.set(key, asked);
   }

@@ -3,11 +3,12 @@ import { createEmptyCard, fsrs, Rating } from 'ts-fsrs';
 import { plusDays, result } from '../../../test/arbitraries';
 import { TODAY } from '../../../test/records.mjs';
 import { dayIn, mapInZone, ZONES } from '../../../test/zones';
+import { dueDateOf } from './due';
 import { partsOf } from './parts';
-import { dueDateOf, recallOn, replay } from './replay';
+import { recallOn, replay } from './replay';
 
 const INTERVALS = [1, 2, 4, 8, 16];
-const plan = (parts, stopped = []) => ({ parts, stopped, firstDue: TODAY });
+const plan = (parts, stopped = []) => ({ parts, stopped, writtenOn: TODAY, firstDue: TODAY });
 const PLAIN = plan(['whole']);
 
 /** From [result, days after today, part]. */
@@ -151,4 +152,20 @@ describe('two directions', () => {
 test('a card last answered later than tomorrow is due', () => {
   const dueAfter = days => dueDateOf(replay(PLAIN, logOf([['knew', days]]))[0], 'leitner', TODAY);
   expect([dueAfter(1), dueAfter(2)]).toEqual([plusDays(TODAY, 3), TODAY]);
+});
+
+describe('a notion written under a clock that was ahead', () => {
+  const ahead = parts => ({ ...plan(parts), writtenOn: '2031-01-01', firstDue: '2031-01-01' });
+
+  test('is due', () => {
+    expect(dueDateOf(replay(ahead(['whole']), [])[0], 'leitner', TODAY)).toBe(TODAY);
+  });
+
+  test('has its other direction asked the day after the first', () => {
+    const [, reverse] = replay(ahead(['whole', 'reverse']), logOf([['knew', 0]]));
+    expect([reverse.isQueued.leitner, dueDateOf(reverse, 'leitner', TODAY)]).toEqual([
+      true,
+      plusDays(TODAY, 1),
+    ]);
+  });
 });

@@ -1,6 +1,8 @@
 import { daysBetween, shiftDay, type Day } from '../../shared/days';
-import { isTombstone, type Notion, type QuizAnswer } from '../records';
+import { isCounted, type CountedAnswer } from '../quiz';
+import { BODY_FORMAT, type Notion, type QuizAnswer } from '../records';
 import { compare } from '../text/characters';
+import { dueDateOf } from './due';
 import { FIRST_BOX, leitnerInterval, nextBox } from './leitner';
 import { daysUntilFading, nextMemory, recall, type Memory } from './memory';
 import { isDirection, partsOf } from './parts';
@@ -12,6 +14,7 @@ export type Schedule = (typeof SCHEDULES)[number];
 export interface CardPlan {
   parts: string[];
   stopped: string[];
+  writtenOn: Day;
   firstDue: Day;
 }
 
@@ -28,23 +31,27 @@ export interface Card {
   due: Record<Schedule, Day>;
   /** Whether quizzes draw it. Of two directions they draw only the one that is due sooner. */
   isQueued: Record<Schedule, boolean>;
-  /** The last answer to it or to its other direction. */
-  lastAsked: Pick<QuizAnswer, 'part' | 'localDate'> | null;
+  /** Which was answered last, of it and its other direction. */
+  lastAskedPart: string | null;
+  /** The day of that answer or, before it, of the notion. */
+  datedOn: Day;
 }
 
 export const planOf = (notion: Notion): CardPlan => ({
-  parts: partsOf(notion),
+  // A body of a later format might be asked with its answer showing.
+  parts: notion.bodyFormat > BODY_FORMAT ? [] : partsOf(notion),
   stopped: notion.stopped,
+  writtenOn: notion.localDate,
   firstDue: notion.firstDue ?? notion.localDate,
 });
 
 /** The answers that count, oldest first. */
-export const logOf = (answers: QuizAnswer[]): QuizAnswer[] =>
+export const logOf = (answers: QuizAnswer[]): CountedAnswer[] =>
   answers
-    .filter(answer => !isTombstone(answer))
+    .filter(isCounted)
     .sort((a, b) => compare(a.answeredAt, b.answeredAt) || compare(a.id, b.id));
 
-function replayPart(part: string, plan: CardPlan, log: QuizAnswer[]): Card {
+function replayPart(part: string, plan: CardPlan, log: CountedAnswer[]): Card {
   let box = FIRST_BOX;
   let memory: Memory | null = null;
   let last: QuizAnswer | null = null;
@@ -70,21 +77,23 @@ function replayPart(part: string, plan: CardPlan, log: QuizAnswer[]): Card {
     fadesOn: last && after(solidDays),
     due: { leitner: after(leitnerInterval(box)), adaptive: after(Math.max(1, solidDays)) },
     isQueued: { leitner: !isStopped, adaptive: !isStopped },
-    lastAsked: last,
+    lastAskedPart: last && part,
+    datedOn: last?.localDate ?? plan.writtenOn,
   };
 }
 
 /** Makes two directions take turns, as seeing one gives the other away. */
 function takeTurns(forward: Card, reverse: Card, last: QuizAnswer | undefined): void {
+  const other = last?.part === forward.part ? reverse : forward;
   for (const schedule of SCHEDULES) {
+    // As it stood at that answer, whose clock may have been the first right one.
+    if (last) other.due[schedule] = dueDateOf(other, schedule, last.localDate);
     const waiting = forward.due[schedule] <= reverse.due[schedule] ? reverse : forward;
     waiting.isQueued[schedule] = false;
-    if (!last) continue;
-    const other = last.part === forward.part ? reverse : forward;
-    const tomorrow = shiftDay(last.localDate, 1);
-    if (other.due[schedule] < tomorrow) other.due[schedule] = tomorrow;
+    const tomorrow = last && shiftDay(last.localDate, 1);
+    if (tomorrow && other.due[schedule] < tomorrow) other.due[schedule] = tomorrow;
   }
-  forward.lastAsked = reverse.lastAsked = last ?? null;
+  if (last) Object.assign(other, { lastAskedPart: last.part, datedOn: last.localDate });
 }
 
 /** A notion's cards under both schedules, from nothing but its answers. */
@@ -103,12 +112,6 @@ export function replay(plan: CardPlan, answers: QuizAnswer[]): Card[] {
   }
   return cards;
 }
-
-/** An answer dated after this day came from a wrong clock, and its card is due. */
-export const lastPlausibleDay = (today: Day): Day => shiftDay(today, 1);
-
-export const dueDateOf = (card: Card, schedule: Schedule, today: Day): Day =>
-  (card.lastAsked?.localDate ?? today) > lastPlausibleDay(today) ? today : card.due[schedule];
 
 /** The estimated chance of recalling a card today, or null before its first answer. */
 export const recallOn = (

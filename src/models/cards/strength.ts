@@ -1,6 +1,8 @@
 import { daysBetween, type Day } from '../../shared/days';
 import type { Category } from '../category';
-import { dueDateOf, recallOn, type Card, type Schedule } from './replay';
+import { dueDateOf } from './due';
+import { isIn, type Range } from './ranges';
+import { recallOn, type Card, type Schedule } from './replay';
 
 export const STANDINGS = ['solid', 'fading', 'new'] as const;
 export type Standing = (typeof STANDINGS)[number];
@@ -32,8 +34,19 @@ export interface Strength {
   daysToReview: number;
 }
 
-const standingOn = ({ fadesOn }: Card, today: Day): Standing =>
-  fadesOn === null ? 'new' : fadesOn <= today ? 'fading' : 'solid';
+/** Stands for the `fadesOn` of a card that has had no answer. */
+export const NEVER_ANSWERED = '';
+
+export const standingRanges = (today: Day): Record<Standing, Range<'fadesOn'>> => ({
+  new: { fadesOn: { upTo: NEVER_ANSWERED } },
+  fading: { fadesOn: { after: NEVER_ANSWERED, upTo: today } },
+  solid: { fadesOn: { after: today } },
+});
+
+function standingOn(card: Card, today: Day): Standing {
+  const fadesOn = card.fadesOn ?? NEVER_ANSWERED;
+  return STANDINGS.find(standing => isIn(standingRanges(today)[standing], { fadesOn }))!;
+}
 
 export function strengthOf(card: Card, schedule: Schedule, today: Day): Strength {
   const wasForgotten = card.fadesOn === card.answeredOn;

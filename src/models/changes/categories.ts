@@ -1,12 +1,11 @@
 import type { CategoryLook } from '../category';
+import { lookStampsOf } from '../merge/categories';
+import { restamped } from '../merge/pieces';
 import type { Category } from '../records';
 import { stampAfter, type Moment } from './moment';
 
-const tidy = ({ name, color, icon }: CategoryLook): CategoryLook => ({
-  name: name.trim(),
-  color,
-  icon,
-});
+const tidy = <Look extends Partial<CategoryLook>>(look: Look): Look =>
+  look.name === undefined ? look : { ...look, name: look.name.trim() };
 
 export const newCategory = (look: CategoryLook, position: number, moment: Moment): Category => ({
   id: moment.newId(),
@@ -21,9 +20,19 @@ export const newCategory = (look: CategoryLook, position: number, moment: Moment
 
 // The records behind one shown category share a stamp, so that they win or lose together.
 
-export function withLook(members: Category[], look: CategoryLook, moment: Moment): Category[] {
+/** What is not among the changes keeps its stamp, and so gives way to a change made elsewhere. */
+export function withLook(
+  members: Category[],
+  changes: Partial<CategoryLook>,
+  moment: Moment,
+): Category[] {
   const updatedAt = stampAfter(moment, ...members);
-  return members.map(member => ({ ...member, ...tidy(look), updatedAt }));
+  return members.map(member => ({
+    ...member,
+    ...tidy(changes),
+    updatedAt,
+    lookStamps: restamped(lookStampsOf(member), Object.keys(changes), updatedAt),
+  }));
 }
 
 export function withPosition(members: Category[], position: number, moment: Moment): Category[] {

@@ -1,12 +1,13 @@
 import { UNCATEGORIZED } from '../category';
-import { lineage, versionOf } from '../merge/notions';
+import { lineage, stopStampsOf, versionOf } from '../merge/notions';
+import { restamped } from '../merge/pieces';
 import { sameText, type NotionContent } from '../notion';
 import { BODY_FORMAT, isTombstone, type Notion } from '../records';
-import { stampAfter, type Moment } from './moment';
+import { stampAfter, withStamps, type Moment } from './moment';
 
 // What each of the learner's actions makes of a notion. `merge` relies on their stamps.
 
-export const newEditId = ({ newId }: Moment): string => newId().slice(-8);
+const newEditId = ({ newId }: Moment): string => newId().slice(-8);
 
 const storedCategoryId = (id: string): string | null => (id === UNCATEGORIZED ? null : id);
 
@@ -43,7 +44,7 @@ export function editedNotion(
   moment: Moment,
 ): Notion {
   const stamp = stampAfter(moment, base, current);
-  const { title = base.title, bodyHtml = base.bodyHtml, categoryId, bothWays } = changes;
+  const { title = base.title, bodyHtml = base.bodyHtml, categoryId, ...others } = changes;
   const text = { title: title === base.title ? title : title.trim(), bodyHtml };
   // Saving a notion that was deleted meanwhile brings it back.
   const isWritten = !sameText(text, base) || (isTombstone(current) && !isTombstone(base));
@@ -58,17 +59,22 @@ export function editedNotion(
       replaced: lineage([...base.replaced, versionOf(base)]),
     }),
     ...(categoryId !== undefined && { categoryId: storedCategoryId(categoryId), movedAt: stamp }),
-    ...(bothWays !== undefined && { bothWays, bothWaysAt: stamp }),
+    ...withStamps(others, stamp),
   };
 }
 
-export const withCardStopped = (
+export function withCardStopped(
   notion: Notion,
   part: string,
   isStopped: boolean,
   moment: Moment,
-): Notion => ({
-  ...notion,
-  stopped: [...notion.stopped.filter(other => other !== part), ...(isStopped ? [part] : [])],
-  stoppedAt: stampAfter(moment, notion),
-});
+): Notion {
+  const stoppedAt = stampAfter(moment, notion);
+  const others = notion.stopped.filter(other => other !== part);
+  return {
+    ...notion,
+    stopped: (isStopped ? [...others, part] : others).sort(),
+    stoppedAt,
+    stopStamps: restamped(stopStampsOf(notion), [part], stoppedAt),
+  };
+}

@@ -1,15 +1,24 @@
+import { fieldsOfText, haveSameTextVersion } from '../merge/fields';
 import { latest } from '../merge/order';
 import { sameText } from '../notion';
-import { isTombstone, type AnyRecord, type Category, type Notion } from '../records';
+import { isLive, type AnyRecord, type Category, type Notion } from '../records';
 import { stampAfter, type Moment } from './moment';
-import { newEditId } from './notions';
 
-const isGone = (local: AnyRecord | undefined): boolean => !local || isTombstone(local);
+/** As an edit that nobody has replaced, an older text is kept as a copy: the same one each time. */
+function restoredEditId(notion: Notion, local: Notion): string | null {
+  if (sameText(notion, local)) return local.editId;
+  return notion.updatedAt > local.updatedAt ? notion.editId : `r${notion.editId ?? ''}`.slice(0, 8);
+}
 
 function restoredNotion(notion: Notion, local: Notion | undefined, moment: Moment): Notion {
-  if (!local || isGone(local)) return { ...notion, restoredAt: stampAfter(moment, local) };
-  // As an edit that nobody has replaced, an older text is kept as a copy.
-  return { ...notion, editId: sameText(notion, local) ? local.editId : newEditId(moment) };
+  if (!isLive(local)) return { ...notion, restoredAt: stampAfter(moment, local) };
+  // A backup names the category that a notion was shown in, which is no move.
+  const isUnmoved = notion.movedAt === local.movedAt && notion.updatedAt === local.updatedAt;
+  return {
+    ...notion,
+    categoryId: (isUnmoved && local.categoryId) || notion.categoryId,
+    editId: restoredEditId(notion, local),
+  };
 }
 
 const restoredCategory = (
@@ -17,7 +26,7 @@ const restoredCategory = (
   local: Category | undefined,
   moment: Moment,
 ): Category =>
-  isGone(local)
+  !local || local.deletedAt
     ? {
         ...category,
         updatedAt: latest(category.updatedAt, local?.updatedAt ?? null) ?? category.updatedAt,
@@ -28,10 +37,13 @@ const restoredCategory = (
 /** A backup's record as a new change, which no earlier delete on any device can take away. */
 export function asRestored(
   kind: string,
-  record: AnyRecord,
+  saved: AnyRecord,
   local: AnyRecord | undefined,
   moment: Moment,
 ): AnyRecord {
+  // Where nothing tells which value of an unknown field is the later, the one that is here stays.
+  const isUndated = isLive(local) && haveSameTextVersion(local, saved);
+  const record = isUndated ? { ...saved, ...fieldsOfText(kind, local) } : saved;
   if (kind === 'notions') return restoredNotion(record as Notion, local as Notion, moment);
   if (kind === 'categories') return restoredCategory(record as Category, local as Category, moment);
   return record;

@@ -1,21 +1,29 @@
 import { BUILT_IN_CATEGORY, nameKey, UNCATEGORIZED } from '../category';
-import { isTombstone, type Category } from '../records';
+import { isTombstone, WORDS, type Category } from '../records';
 import { compare } from '../text/characters';
+import { defined, mergeFields } from './fields';
 import { later, moveRanks } from './order';
+import { mergePieces, stampsUnder, type PieceStamps } from './pieces';
+
+export const lookStampsOf = ({ updatedAt, lookStamps }: Category): PieceStamps =>
+  stampsUnder(updatedAt, lookStamps);
+
+function mergeLooks(a: Category, b: Category): Partial<Category> {
+  const { sourceOf, stamps } = mergePieces(a, b, lookStampsOf);
+  const look = WORDS.categories.map(name => [name, sourceOf(name, side => side[name])[name]]);
+  return { ...Object.fromEntries(look), lookStamps: stamps };
+}
 
 /** A tombstone keeps the stamps of the look that it deleted, so only a later look survives it. */
-export function mergeCategories(a: Category, b: Category): Category {
-  const look = later(a, b, side => [
-    side.updatedAt,
-    side.restoredAt,
-    side.deletedAt,
-    side.name,
-    side.color,
-    side.icon,
-  ]);
+export function mergeCategories(a: Category, b: Category, base?: Category): Category {
+  const winner = later(a, b, side => [side.updatedAt, side.restoredAt, side.deletedAt]);
   const { position, movedAt } = later(a, b, side => [...moveRanks(side), side.position]);
   const { createdAt } = later(a, b, side => [-Date.parse(side.createdAt)]);
-  return { ...look, position, movedAt, createdAt };
+  return defined({
+    ...mergeFields('categories', winner, winner === a ? b : a, base),
+    ...(isTombstone(a) === isTombstone(b) && mergeLooks(a, b)),
+    ...{ position, movedAt, createdAt },
+  });
 }
 
 const oldestFirst = (a: Category, b: Category): number =>

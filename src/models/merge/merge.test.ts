@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { category, notion, quizOn, TODAY } from '../../../test/records.mjs';
 import { withLook, withPosition } from '../changes/categories';
-import { tombstoneOf } from '../changes/deletion';
+import { deletedWithCategory, tombstoneOf } from '../changes/deletion';
 import { editedNotion, withCardStopped } from '../changes/notions';
 import { endedQuiz } from '../changes/quizzes';
 import { asRestored } from '../changes/restoring';
@@ -46,11 +46,15 @@ const STEPS = {
     editing(fc.record({ title: word })),
     editing(fc.record({ categoryId: word })),
     editing(fc.record({ bothWays: fc.boolean() })),
-    word.map(part => ifLive((record, moment) => withCardStopped(record, part, true, moment))),
+    fc
+      .tuple(word, fc.boolean())
+      .map(stop => ifLive((record, moment) => withCardStopped(record, ...stop, moment))),
     remove('notions'),
+    fc.constant(ifLive(deletedWithCategory)),
   ),
   categories: fc.oneof(
-    word.map(name => ifLive((c, moment) => withLook([c], { ...c, name }, moment)[0])),
+    word.map(name => ifLive((c, moment) => withLook([c], { name }, moment)[0])),
+    word.map(icon => ifLive((c, moment) => withLook([c], { icon }, moment)[0])),
     fc.nat(3).map(place => ifLive((c, moment) => withPosition([c], place, moment)[0])),
     remove('categories'),
     restore('categories'),
@@ -109,8 +113,14 @@ describe.each(Object.keys(BASES))('%s', kind => {
       .chain(sides =>
         fc.tuple(fc.constant(sides), fc.shuffledSubarray(sides, { minLength: sides.length })),
       );
-    const shown = ({ record, copies }) => ({
-      record: { ...record, replaced: undefined },
+    // What a delete took before a later change brought the record back depends on what it met.
+    const deletable = {
+      notions: ({ deletedAt }) =>
+        deletedAt && { deletedAt: true, updatedAt: '', editId: '', bodyFormat: 0 },
+      categories: () => ({ name: '', icon: '', lookStamps: undefined }),
+    };
+    const shown = ({ record, copies }, hasDelete) => ({
+      record: { ...record, replaced: undefined, ...(hasDelete && deletable[kind]?.(record)) },
       // A copy of the very text that stays is harmless, and depends on what it met first.
       copies: [...copies]
         .filter(copy => !copy.replace(' (conflict copy)', '').endsWith(`,${textOf(record)}`))
@@ -118,7 +128,10 @@ describe.each(Object.keys(BASES))('%s', kind => {
     });
     fc.assert(
       fc.property(orders, ([sides, shuffled]) => {
-        expect(shown(mergeAll(kind, shuffled))).toEqual(shown(mergeAll(kind, sides)));
+        const hasDelete = sides.some(({ deletedAt }) => deletedAt);
+        expect(shown(mergeAll(kind, shuffled), hasDelete)).toEqual(
+          shown(mergeAll(kind, sides), hasDelete),
+        );
       }),
       runs,
     );
@@ -211,7 +224,7 @@ test('a category’s look and order each go to the later change', () => {
   const history = BASES.categories;
   const change = (name, position, lookTime, orderTime) =>
     withPosition([history], position, at(orderTime)).map(placed => ({
-      ...withLook([history], { ...history, name }, at(lookTime))[0],
+      ...withLook([history], { name }, at(lookTime))[0],
       position: placed.position,
       movedAt: placed.movedAt,
     }))[0];
@@ -251,6 +264,61 @@ test('what a later version changed survives an edit made here', () => {
 
   const deleted = tombstoneOf('notions', base, at(0));
   expect(merge('notions', deleted, theirs, base).record).not.toHaveProperty('tags');
+});
+
+test('a later version’s field goes to its own stamp, also when that removed it', () => {
+  const rated = (stars, time) => ({ ...(stars && { stars }), starsAt: at(time).now });
+  const edited = { ...edit(rome, { bodyHtml: 'new' }), ...rated(5, 1) };
+  expect(merge('notions', edited, { ...rome, ...rated(2, 2) }).record).toEqual({
+    ...edited,
+    ...rated(2, 2),
+  });
+  const { record } = merge('notions', edited, { ...rome, ...rated(null, 2) });
+  expect(record).not.toHaveProperty('stars');
+});
+
+test('a tombstone takes no field away from the edit that survives it', () => {
+  const base = { ...rome, tags: ['a'], stars: 3, starsAt: rome.updatedAt };
+  const edited = edit(base, { bodyHtml: 'new' });
+  expect(merge('notions', tombstoneOf('notions', base, at(9000)), edited, base)).toEqual({
+    record: edited,
+  });
+});
+
+test('a later version’s date to come does not stamp an edit', () => {
+  const withExam = { ...rome, examAt: at(YEAR_MS).now };
+  expect(edit(withExam, { bodyHtml: 'new' }, 1000).updatedAt).toBe(at(1000).now);
+});
+
+test('a kind of a later version merges field by field, whichever side is local', () => {
+  const base = { id: 'finals', on: 'May', room: 'B' };
+  const [moved, rebooked] = [
+    { ...base, on: 'June' },
+    { ...base, room: 'A' },
+  ];
+  for (const sides of [
+    [moved, rebooked],
+    [rebooked, moved],
+  ]) {
+    expect(merge('exams', ...sides, base).record).toEqual({ ...base, on: 'June', room: 'A' });
+  }
+  const saved = (on, time) => ({ id: 'finals', on, updatedAt: at(time).now });
+  expect(merge('exams', saved('May', 1), saved('June', 2)).record.on).toBe('June');
+});
+
+test('what 0.2.0 changes under a shared stamp wins over the pieces before it', () => {
+  const [renamed] = withLook([BASES.categories], { name: 'Past' }, at(1000));
+  const [recoloured] = withLook([BASES.categories], { color: '#456' }, at(2000));
+  const byOldApp = { ...renamed, color: '#789', updatedAt: at(3000).now };
+  expect(merge('categories', recoloured, byOldApp).record).toMatchObject({
+    name: 'Past',
+    color: '#789',
+  });
+
+  const stopped = withCardStopped(rome, 'whole', true, at(1000));
+  const resumedByOldApp = { ...stopped, stopped: [], stoppedAt: at(2000).now };
+  const next = withCardStopped(resumedByOldApp, 'reverse', true, at(3000));
+  expect(merge('notions', stopped, next).record.stopped).toEqual(['reverse']);
 });
 
 test('categories of one name are one, in any order, and a dead one is Uncategorized', () => {

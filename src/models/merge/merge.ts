@@ -1,17 +1,10 @@
 import { dequal } from 'dequal/lite';
-import {
-  FIELDS,
-  isKind,
-  isTombstone,
-  QUIZ_STATUSES,
-  type AnyRecord,
-  type Kind,
-  type Notion,
-  type RecordOf,
-} from '../records';
+import { statusRank } from '../quiz';
+import { FIELDS, isKind, type AnyRecord, type Kind, type Notion, type RecordOf } from '../records';
 import { mergeCategories } from './categories';
+import { mergeFields } from './fields';
 import { mergeNotions } from './notions';
-import { later } from './order';
+import { later, type Rank } from './order';
 
 export interface Merged<T = AnyRecord> {
   record: T;
@@ -20,50 +13,29 @@ export interface Merged<T = AnyRecord> {
 }
 
 type Rule<T> = (a: T, b: T, base: T | undefined) => Merged<T>;
-type Fields = Record<string, unknown>;
 
-const contentOf = (record: object, names: string[]): string =>
-  JSON.stringify(names.map(name => (record as Fields)[name]));
-
-/** For records that change as a whole: the higher rank wins, and content breaks a tie. */
+/** For records that change as a whole: the higher ranks win, and content breaks a tie. */
 const byRank =
-  <K extends Kind>(kind: K, rankOf: (side: RecordOf<K>) => string | number | null) =>
-  (a: RecordOf<K>, b: RecordOf<K>): Merged<RecordOf<K>> => ({
-    record: later(a, b, side => [rankOf(side), contentOf(side, Object.keys(FIELDS[kind]))]),
-  });
+  <T extends AnyRecord>(kind: string, ranksOf: (side: T) => Rank[]): Rule<T> =>
+  (a, b, base) => {
+    const known = (isKind(kind) ? Object.keys(FIELDS[kind]) : []) as (keyof T)[];
+    const contentOf = (side: T): string => JSON.stringify(known.map(name => side[name]));
+    const winner = later(a, b, side => [...ranksOf(side), contentOf(side)]);
+    return { record: mergeFields(kind, winner, winner === a ? b : a, base) };
+  };
 
 const RULES: { [K in Kind]: Rule<RecordOf<K>> } = {
-  settings: byRank('settings', ({ updatedAt }) => updatedAt),
-  categories: (a, b) => ({ record: mergeCategories(a, b) }),
+  settings: byRank('settings', ({ updatedAt }) => [updatedAt]),
+  categories: (a, b, base) => ({ record: mergeCategories(a, b, base) }),
   notions: mergeNotions,
-  quizSessions: byRank('quizSessions', ({ status }) => QUIZ_STATUSES.indexOf(status)),
-  quizAnswers: byRank('quizAnswers', ({ deletedAt }) => deletedAt),
+  quizSessions: byRank('quizSessions', ({ status }) => [statusRank(status)]),
+  quizAnswers: byRank('quizAnswers', ({ deletedAt }) => [deletedAt]),
 };
 
-/** What a later version added, field by field: the side that changed it wins. */
-function withUnknownFields(
-  merged: AnyRecord,
-  known: object,
-  sides: AnyRecord[],
-  base: AnyRecord | undefined,
-): AnyRecord {
-  // A live side's fields may hold words, which a tombstone must not keep.
-  const sources = sides.filter(side => !isTombstone(merged) || isTombstone(side));
-  const isKnown = (name: string): boolean => Object.hasOwn(known, name);
-  const names = new Set(sources.flatMap(Object.keys).filter(name => !isKnown(name)));
-
-  const unknown = [...names].flatMap(name => {
-    const valueIn = (side: object): string => contentOf(side, [name]);
-    const source = sources.reduce((a, b) =>
-      later(a, b, side => [base && valueIn(side) !== valueIn(base), name in side, valueIn(side)]),
-    );
-    return Object.entries(source).filter(([field]) => field === name);
-  });
-  return Object.fromEntries([
-    ...Object.entries(merged).filter(([name]) => isKnown(name)),
-    ...unknown,
-  ]) as AnyRecord;
-}
+const ruleOf = (kind: string): Rule<AnyRecord> =>
+  isKind(kind)
+    ? (RULES[kind] as unknown as Rule<AnyRecord>)
+    : byRank(kind, ({ updatedAt, deletedAt }) => [updatedAt, deletedAt]);
 
 /**
  * The one result of two versions of a record, whichever is local. `base` is the version that both
@@ -77,11 +49,7 @@ export function merge(
 ): Merged {
   if (local === undefined || dequal(local, base)) return { record: incoming };
   if (dequal(incoming, base) || dequal(incoming, local)) return { record: local };
-
-  const sides = [local, incoming];
-  if (!isKind(kind)) return { record: withUnknownFields({ id: local.id }, { id: 0 }, sides, base) };
-  const { record, copy } = (RULES[kind] as unknown as Rule<AnyRecord>)(local, incoming, base);
-  return { record: withUnknownFields(record, FIELDS[kind], sides, base), copy };
+  return ruleOf(kind)(local, incoming, base);
 }
 
 /** All that `merge` needs of a base. It holds no text, which would outlive an edit or a delete. */

@@ -3,7 +3,9 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { COPY_SUFFIX, withoutCopySuffix } from '../limits';
 import { sameText } from '../notion';
 import { isTombstone, MAX_REPLACED, type Notion } from '../records';
-import { later, latest, moveRanks } from './order';
+import { defined, fieldsOfText, mergeFields } from './fields';
+import { later, latest, moveRanks, type Rank } from './order';
+import { mergePieces, stampsUnder, type PieceStamps } from './pieces';
 
 /** Names one edit of a notion's text, and sorts by its time. A tombstone keeps the one it deleted. */
 export const versionOf = ({ updatedAt, editId }: Notion): string =>
@@ -24,14 +26,19 @@ function successor(a: Notion, b: Notion, base: Notion | undefined): Notion | und
   if (textIsFrom(a, base) !== textIsFrom(b, base)) return textIsFrom(b, base) ? a : b;
 }
 
-/** A delete removes only what its device had seen: a later edit or restore survives it. */
+/** Whether the tombstone's device had this text, or one that replaced it. */
+export const hasDeletedText = (tombstone: Notion, live: Notion): boolean =>
+  textIsFrom(live, tombstone) || replaces(tombstone, live);
+
+/** A delete removes only what its device had seen, and a category's only what was still in it. */
 function survives(live: Notion, tombstone: Notion, base: Notion | undefined): boolean {
-  const wasSeen =
-    textIsFrom(live, tombstone) || replaces(tombstone, live) || textIsFrom(live, base);
-  return !wasSeen || (live.restoredAt ?? '') > (tombstone.restoredAt ?? '');
+  const isLater = (stamp: 'restoredAt' | 'movedAt'): boolean =>
+    (live[stamp] ?? '') > (tombstone[stamp] ?? '');
+  const wasSeen = hasDeletedText(tombstone, live) || textIsFrom(live, base);
+  return !wasSeen || isLater('restoredAt') || (isLater('movedAt') && !!tombstone.withCategory);
 }
 
-const textRanks = (side: Notion): (string | number | null)[] => [
+const textRanks = (side: Notion): Rank[] => [
   side.updatedAt,
   side.title,
   side.bodyHtml,
@@ -53,8 +60,11 @@ function mergeText(a: Notion, b: Notion, base: Notion | undefined): [Notion, set
 /** Its id follows from the original and the text, so that every device makes the same copy. */
 function conflictCopy(original: Notion, loser: Notion): Notion {
   const identity = JSON.stringify([original.id, loser.title, loser.bodyHtml]);
+  const ofWinner = fieldsOfText('notions', original);
+  const shared = Object.entries(original).filter(([name]) => !Object.hasOwn(ofWinner, name));
   return {
-    ...original,
+    ...(Object.fromEntries(shared) as Notion),
+    ...fieldsOfText('notions', loser),
     id: bytesToHex(sha256(utf8ToBytes(identity))).slice(0, 32),
     title: withoutCopySuffix(loser.title) + COPY_SUFFIX,
     bodyHtml: loser.bodyHtml,
@@ -67,6 +77,17 @@ function conflictCopy(original: Notion, loser: Notion): Notion {
   };
 }
 
+export const stopStampsOf = ({ stoppedAt, stopStamps }: Notion): PieceStamps =>
+  stampsUnder(stoppedAt, stopStamps);
+
+function mergeStops(a: Notion, b: Notion): Pick<Notion, 'stopped' | 'stopStamps'> {
+  const { sourceOf, stamps } = mergePieces(a, b, stopStampsOf);
+  const isStopped = (part: string): boolean =>
+    sourceOf(part, ({ stopped }) => stopped.includes(part)).stopped.includes(part);
+  const parts = new Set([...a.stopped, ...b.stopped]);
+  return { stopped: [...parts].filter(isStopped).sort(), stopStamps: stamps };
+}
+
 export function mergeNotions(
   a: Notion,
   b: Notion,
@@ -77,21 +98,21 @@ export function mergeNotions(
   const replaced = [...a.replaced, ...b.replaced, ...(settled ? [versionOf(loser)] : [])];
 
   const { categoryId, movedAt } = later(a, b, side => [...moveRanks(side), side.categoryId]);
-  const { bothWays, bothWaysAt } = later(a, b, side => [side.bothWaysAt, side.bothWays]);
-  const { stopped, stoppedAt } = later(a, b, side => [side.stoppedAt, side.stopped.join()]);
   const { createdAt, localDate, firstDue, copyOf } = later(a, b, side => [
     -Date.parse(side.createdAt),
     side.localDate,
     side.firstDue,
     side.copyOf,
   ]);
+  const isOutright = [a, b].some(side => isTombstone(side) && !side.withCategory);
 
-  const record: Notion = {
-    ...winner,
-    ...{ createdAt, localDate, firstDue, copyOf },
-    ...{ categoryId, movedAt, bothWays, bothWaysAt, stopped, stoppedAt },
+  const record: Notion = defined({
+    ...mergeFields('notions', winner, loser, base),
+    ...{ createdAt, localDate, firstDue, copyOf, categoryId, movedAt },
+    ...mergeStops(a, b),
+    withCategory: (isTombstone(winner) && !isOutright) || undefined,
     replaced: lineage(replaced.filter(version => version !== versionOf(winner))),
     restoredAt: latest(a.restoredAt, b.restoredAt),
-  };
+  });
   return settled || sameText(a, b) ? { record } : { record, copy: conflictCopy(record, loser) };
 }

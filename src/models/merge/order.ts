@@ -1,6 +1,6 @@
 import { compare } from '../text/characters';
 
-type Rank = string | number | boolean | null | undefined;
+export type Rank = string | number | boolean | null | undefined;
 
 const compareRanks = (a: Rank, b: Rank): number =>
   typeof a === 'number' && typeof b === 'number' ? a - b : compare(`${a ?? ''}`, `${b ?? ''}`);

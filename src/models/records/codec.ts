@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FIELDS, isKind, TOMBSTONE_FIELDS, type AnyRecord, type Kind, type RecordOf } from '.';
+import { FIELDS, isKind, WORDS, type AnyRecord, type Kind, type RecordOf } from '.';
 import { id } from './fields';
 
 /** What may name a kind, in this version or a later one. */
@@ -17,12 +17,16 @@ export type Decoded<T> =
 type Schema = v.GenericSchema<unknown, AnyRecord>;
 
 // Loose, so that what a later version added passes through this one unharmed.
-const schemasOf = (kinds: Record<string, v.ObjectEntries>): Map<string, Schema> =>
-  new Map(Object.entries(kinds).map(([kind, fields]) => [kind, v.looseObject({ ...fields, id })]));
+const schemaOf = (fields: v.ObjectEntries): Schema => v.looseObject({ ...fields, id });
 
-const LIVE = schemasOf(FIELDS);
-const TOMBSTONES = schemasOf(TOMBSTONE_FIELDS);
-const UNKNOWN_KIND: Schema = v.looseObject({ id });
+const LIVE = new Map(Object.entries(FIELDS).map(([kind, fields]) => [kind, schemaOf(fields)]));
+const TOMBSTONES = new Map(
+  Object.entries(WORDS).map(([kind, words]) => [
+    kind,
+    schemaOf({ ...FIELDS[kind as Kind], ...v.entriesFromList(words, v.literal('')) }),
+  ]),
+);
+const UNKNOWN_KIND = schemaOf({});
 
 const isDeeperThan = (value: unknown, depth: number): boolean =>
   typeof value === 'object' &&

@@ -36,6 +36,26 @@ export const instant = v.pipe(
 /** When something happened, or null if it never has. */
 export const stamp = v.optional(v.nullable(instant), null);
 
+type OwnStamp = v.NullishSchema<typeof instant, undefined>;
+
+/**
+ * A field that merges apart from the others, by the stamp `<name>At` beside it. Give a new one no
+ * default, and the records that are already stored need no migration.
+ */
+export const stamped = <Name extends string, Schema>(
+  name: Name,
+  schema: Schema,
+): Record<Name, Schema> & Record<`${Name}At`, OwnStamp> =>
+  ({ [name]: schema, [`${name}At`]: v.nullish(instant) }) as ReturnType<
+    typeof stamped<Name, Schema>
+  >;
+
+/** When each piece under one shared stamp last changed. `merge/pieces` reads it. */
+export const pieceStamps = v.optional(v.record(v.string(), instant));
+
+/** One of some words, or a later version's. */
+export const choice = id;
+
 /** Text within the limits that `problemWith` sets. */
 export const text = (problemWith: (value: string) => string | undefined): Field<string> =>
   v.pipe(

@@ -1,14 +1,20 @@
 import * as v from 'valibot';
 import { bodyProblem, nameProblem, titleProblem } from '../limits';
-import { day, id, ids, instant, integer, stamp, text } from './fields';
+import {
+  choice,
+  day,
+  id,
+  ids,
+  instant,
+  integer,
+  pieceStamps,
+  stamp,
+  stamped,
+  text,
+} from './fields';
 
 // Each record, described once. A field with a default may be absent, as in a version 1 backup.
-// docs/data.md explains the fields, and `merge` says which of them change together.
-
-export const QUIZ_MODES = ['due', 'random'] as const;
-/** From the weakest to the strongest. */
-export const QUIZ_STATUSES = ['active', 'abandoned', 'finished'] as const;
-const ANSWER_RESULTS = ['knew', 'forgot'] as const;
+// docs/data.md explains the fields. One that is `stamped` needs no more than its line here.
 
 /** The body format that this version writes. A later one opens read-only. */
 export const BODY_FORMAT = 2;
@@ -17,9 +23,6 @@ export const BODY_FORMAT = 2;
 export const MAX_REPLACED = 20;
 
 const HEX_COLOR = /^#([\da-fA-F]{3,4}|[\da-fA-F]{6}|[\da-fA-F]{8})$/;
-
-/** A tombstone's words are blank. */
-const blank = v.literal('');
 
 const category = {
   id,
@@ -32,6 +35,7 @@ const category = {
   position: integer,
   createdAt: instant,
   updatedAt: instant,
+  lookStamps: pieceStamps,
   movedAt: stamp,
   restoredAt: stamp,
   deletedAt: stamp,
@@ -49,14 +53,15 @@ const notion = {
   editId: v.optional(v.nullable(id), null),
   replaced: v.optional(v.pipe(v.array(id), v.maxLength(MAX_REPLACED)), () => []),
   movedAt: stamp,
-  bothWays: v.optional(v.boolean(), false),
-  bothWaysAt: stamp,
+  ...stamped('bothWays', v.optional(v.boolean(), false)),
   stopped: v.optional(ids, () => []),
   stoppedAt: stamp,
+  stopStamps: pieceStamps,
   firstDue: v.optional(v.nullable(day), null),
   copyOf: v.optional(v.nullable(id), null),
   restoredAt: stamp,
   deletedAt: stamp,
+  withCategory: v.optional(v.boolean()),
 };
 
 const quizSession = {
@@ -65,11 +70,11 @@ const quizSession = {
   notionIds: v.array(id),
   parts: v.optional(v.array(id), () => []),
   retryOf: v.nullable(id),
-  mode: v.picklist(QUIZ_MODES),
+  mode: choice,
   size: integer,
   startedAt: instant,
   finishedAt: v.nullable(instant),
-  status: v.picklist(QUIZ_STATUSES),
+  status: choice,
 };
 
 /** The card that asks a notion's body from its title. */
@@ -80,13 +85,13 @@ const quizAnswer = {
   sessionId: id,
   notionId: id,
   part: v.optional(id, WHOLE),
-  result: v.picklist(ANSWER_RESULTS),
+  result: choice,
   answeredAt: instant,
   localDate: day,
   deletedAt: stamp,
 };
 
-const setting = { id, value: id, updatedAt: instant };
+const setting = { id, value: v.unknown(), updatedAt: instant };
 
 /** The fields of each kind, in the order in which kinds refer to one another. */
 export const FIELDS = {
@@ -97,10 +102,11 @@ export const FIELDS = {
   quizAnswers: quizAnswer,
 };
 
-export const TOMBSTONE_FIELDS = {
-  categories: { ...category, name: blank, color: blank, icon: blank },
-  notions: { ...notion, title: blank, bodyHtml: blank },
-};
+/** The fields that are blank in a tombstone. */
+export const WORDS = {
+  categories: ['name', 'color', 'icon'],
+  notions: ['title', 'bodyHtml'],
+} as const;
 
 export type Kind = keyof typeof FIELDS;
 export const KINDS = Object.keys(FIELDS) as Kind[];
@@ -124,10 +130,17 @@ export type RecordOf<K extends Kind> = {
 /** A record of any kind, perhaps one that only a later version knows. */
 export interface AnyRecord {
   id: string;
+  updatedAt?: string;
   deletedAt?: string | null;
 }
 
 export const isKind = (kind: string): kind is Kind => Object.hasOwn(FIELDS, kind);
+
+/** What this version knows of a kind that it does not know. */
+const ANY_FIELDS = { id, updatedAt: stamp, deletedAt: stamp };
+
+export const isField = (kind: string, name: string): boolean =>
+  Object.hasOwn(isKind(kind) ? FIELDS[kind] : ANY_FIELDS, name);
 
 export const isTombstone = ({ deletedAt }: AnyRecord): boolean => typeof deletedAt === 'string';
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { save, seed, stored } from '../../../test/journal';
+import { change, save, seed, stored } from '../../../test/journal';
 import { launch, see, tap, type } from '../../../test/phone';
 import { category, notion } from '../../../test/records.mjs';
+import { deleteCategory, saveCategory } from '../../api/journal/actions/categories';
 
 test('a category is created, moved and deleted', async () => {
   const history = category('History');
@@ -43,4 +44,29 @@ test('the question before a delete counts a notion that arrives while it is open
   await see('It holds 1 notion.');
   await act(() => save({ title: 'Carthage', categoryId: history.id }));
   await see('It holds 2 notions.');
+});
+
+describe('while a category’s sheet is open', () => {
+  const history = category('History');
+  beforeEach(async () => {
+    await seed({ categories: [history] });
+    await launch();
+    await tap('Settings', 'tab');
+    await tap('Categories');
+    await tap(/^History/);
+    await tap('Teal', 'radio');
+  });
+
+  test('a new name arrives, which Save leaves alone', async () => {
+    await act(() => change(saveCategory, { id: history.id, look: { name: 'Past' } }));
+    await tap('Save');
+    expect(stored('categories')).toMatchObject([{ name: 'Past', color: '#23918C' }]);
+  });
+
+  test('its delete arrives, and Save says so', async () => {
+    await act(() => change(deleteCategory, { id: history.id, notions: 'move' }));
+    await tap('Save');
+    await see('This category has been deleted on another device.');
+    expect(stored('categories')).toMatchObject([{ name: '' }]);
+  });
 });

@@ -24,6 +24,7 @@ import {
   type Category,
   type CategoryLook,
 } from '../../models/category';
+import { changesFrom } from '../../models/changes/changesFrom';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 
@@ -55,7 +56,8 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
       return problem ? { name: problem } : {};
     },
     async onSubmit(look) {
-      if (!(await save({ id: category?.id, look })).error) onClose();
+      const changes = changesFrom({ name, color, icon }, look);
+      if (!(await save(category ? { id: category.id, look: changes } : { look })).error) onClose();
     },
   });
 

@@ -12,6 +12,7 @@ export const categories = {
   nameRequired: 'Name required',
   nameTooLong: (limit: number): string => `A name can have at most ${limit} characters.`,
   nameTaken: (name: string): string => `There is already a category named “${name}”.`,
+  gone: 'This category has been deleted on another device.',
   empty: 'No categories yet.',
   emptyHint: 'Group notions by subject, then filter or be quizzed by it.',
   more: 'Find…',

@@ -76,7 +76,7 @@ test('a reorder is stamped, so that it wins over the order in an older backup', 
 test('two categories that became one are renamed and deleted as one', async () => {
   const twin = category('history');
   await seed({ categories: [twin], notions: [notion('Carthage', { categoryId: twin.id })] });
-  await change(saveCategory, { id: history.id, look: { ...history, name: 'Past' } });
+  await change(saveCategory, { id: history.id, look: { name: 'Past' } });
   expect(await counts()).toEqual([
     ['Past', 3],
     ['Uncategorized', 1],

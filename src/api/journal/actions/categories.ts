@@ -1,30 +1,53 @@
-import { categoryNameProblem, nextPosition, type CategoryLook } from '../../../models/category';
+import {
+  categoryNameProblem,
+  nextPosition,
+  type Category,
+  type CategoryLook,
+} from '../../../models/category';
 import { newCategory, withLook, withPosition } from '../../../models/changes/categories';
-import { tombstoneOf } from '../../../models/changes/deletion';
+import { deletedWithCategory, tombstoneOf } from '../../../models/changes/deletion';
 import { UserError } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
 import { applyOwn } from '../apply';
 import { unitedCategories } from '../queries/categories';
 import type { Transaction } from '../transaction';
 import { deleteNotions } from './notions';
 
-/** Creates a category or, with an id, changes its look. Gives the id. */
-export async function saveCategory(
-  tx: Transaction,
-  { id, look }: { id?: string; look: CategoryLook },
-): Promise<string> {
-  const { shown, membersOf } = await unitedCategories(tx.sql);
-  const problem = categoryNameProblem(look.name, shown, id);
+function checkName(name: string, live: Category[], id?: string): void {
+  const problem = categoryNameProblem(name, live, id);
   if (problem) throw new UserError(problem);
+}
 
-  const members = membersOf(id ?? '');
-  if (id !== undefined && members.length > 0) {
-    await applyOwn(tx, 'categories', withLook(members, look, tx));
-    return id;
-  }
+async function createCategory(tx: Transaction, look: CategoryLook): Promise<string> {
+  const { shown } = await unitedCategories(tx.sql);
+  checkName(look.name, shown);
   const category = newCategory(look, nextPosition(shown), tx);
   await applyOwn(tx, 'categories', [category]);
   return category.id;
 }
+
+async function editCategory(
+  tx: Transaction,
+  id: string,
+  changes: Partial<CategoryLook>,
+): Promise<string> {
+  const { shown, shownId, membersOf } = await unitedCategories(tx.sql);
+  const members = membersOf(id);
+  if (members.length === 0) throw new UserError(strings.categories.gone);
+  if (changes.name !== undefined) checkName(changes.name, shown, shownId(id));
+  if (Object.keys(changes).length > 0) {
+    await applyOwn(tx, 'categories', withLook(members, changes, tx));
+  }
+  return id;
+}
+
+/** A new category's look or, with an id, what the learner changed of one. */
+export type CategoryEdit =
+  { id?: undefined; look: CategoryLook } | { id: string; look: Partial<CategoryLook> };
+
+/** Gives the id. */
+export const saveCategory = (tx: Transaction, { id, look }: CategoryEdit): Promise<string> =>
+  id === undefined ? createCategory(tx, look) : editCategory(tx, id, look);
 
 /** Every category is stamped, so that of two orders one wins whole. */
 export async function reorderCategories(tx: Transaction, ids: string[]): Promise<void> {
@@ -44,7 +67,7 @@ export async function deleteCategory(
       'SELECT json_group_array(id) FROM notions WHERE categoryId = ?',
       [id],
     );
-    await deleteNotions(tx, ids);
+    await deleteNotions(tx, ids, deletedWithCategory);
   }
   const tombstones = members.map(member => tombstoneOf('categories', member, tx));
   await applyOwn(tx, 'categories', tombstones);

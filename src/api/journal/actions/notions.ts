@@ -1,7 +1,8 @@
 import type { CardId } from '../../../models/cards/parts';
-import { tombstoneOf } from '../../../models/changes/deletion';
+import { changesFrom } from '../../../models/changes/changesFrom';
+import { tombstoneOf, type deletedWithCategory } from '../../../models/changes/deletion';
 import { editedNotion, newNotion, withCardStopped } from '../../../models/changes/notions';
-import { changesFrom, contentOf, type NotionEdit } from '../../../models/notion';
+import { contentOf, type NotionEdit } from '../../../models/notion';
 import { BODY_FORMAT, isLive, type Notion } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
@@ -55,11 +56,15 @@ export const stopCard = (
 ): Promise<void> =>
   editLiveNotions(tx, [notionId], notion => withCardStopped(notion, part, isStopped, tx));
 
-export async function deleteNotions(tx: Transaction, ids: string[]): Promise<void> {
+export async function deleteNotions(
+  tx: Transaction,
+  ids: string[],
+  tombstone: typeof deletedWithCategory = notion => tombstoneOf('notions', notion, tx),
+): Promise<void> {
   discardDrafts(tx, ids);
   for (let done = 0; done < ids.length; done += DELETED_PER_STEP) {
     await editLiveNotions(tx, ids.slice(done, done + DELETED_PER_STEP), notion =>
-      tombstoneOf('notions', notion, tx),
+      tombstone(notion, tx),
     );
   }
 }

@@ -13,7 +13,7 @@ export async function chooseSchedule(
     tx,
     'settings',
     [SCHEDULE_SETTING],
-    (current, id) => ({ id, value: schedule, updatedAt: stampAfter(tx, current) }),
+    (current, id) => ({ ...current, id, value: schedule, updatedAt: stampAfter(tx, current) }),
     onProgress,
   );
 }

@@ -1,4 +1,5 @@
-import { isLive, type QuizAnswer } from '../../../models/records';
+import { isCounted } from '../../../models/quiz';
+import type { QuizAnswer } from '../../../models/records';
 import type { Day } from '../../../shared/days';
 import {
   arrayOf,
@@ -16,7 +17,7 @@ import { type Change } from './change';
 
 export function byNotion(answers: QuizAnswer[]): AnswersOf {
   const groups = new Map<string, QuizAnswer[]>();
-  for (const answer of answers.filter(isLive)) {
+  for (const answer of answers.filter(isCounted)) {
     const group = groups.get(answer.notionId);
     if (group) group.push(answer);
     else groups.set(answer.notionId, [answer]);
@@ -58,8 +59,8 @@ export async function deriveFromAnswers(
   changes: Change<QuizAnswer>[],
 ): Promise<void> {
   const { sql } = writer;
-  const removed = changes.map(({ before }) => before).filter(isLive);
-  const added = changes.map(({ after }) => after).filter(isLive);
+  const removed = changes.map(({ before }) => before).filter(isCounted);
+  const added = changes.map(({ after }) => after).filter(isCounted);
   const notionIds = [...new Set([...removed, ...added].map(({ notionId }) => notionId))];
   const changedKeys = changes.map(({ key }) => key);
   const [notions, others, schedule] = await Promise.all([

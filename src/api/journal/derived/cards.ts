@@ -1,4 +1,5 @@
 import { replay, type Card, type CardPlan, type Schedule } from '../../../models/cards/replay';
+import { NEVER_ANSWERED } from '../../../models/cards/strength';
 import type { QuizAnswer, Setting } from '../../../models/records';
 import { SCHEDULE_SETTING, scheduleOf } from '../../../models/settings';
 import type { OnProgress } from '../../../shared/progress';
@@ -14,11 +15,8 @@ export interface ScheduledNotion {
   plan: CardPlan;
 }
 
-/** Gives a notion's live answers. */
+/** Gives the answers to a notion that count. */
 export type AnswersOf = (notionId: string) => QuizAnswer[];
-
-/** `fadesOn` for a card that has had no answer. */
-export const NEVER_ANSWERED = '';
 
 export const reviewCounts = (
   answers: QuizAnswer[],
@@ -38,11 +36,12 @@ function cardRow({ key, categoryId }: ScheduledNotion, card: Card, schedule: Sch
     adaptiveDue: dueUnder('adaptive'),
     box: card.box,
     timesReviewed: card.timesReviewed,
+    isNew: card.timesReviewed === 0,
     stability: card.stability,
     answeredOn: card.answeredOn,
     fadesOn: card.fadesOn ?? NEVER_ANSWERED,
-    lastAskedOn: card.lastAsked?.localDate ?? null,
-    lastAskedPart: card.lastAsked?.part ?? null,
+    datedOn: card.datedOn,
+    lastAskedPart: card.lastAskedPart,
   };
 }
 

@@ -4,7 +4,8 @@ import { change, query, reinstall, save, seed, stored } from '../../../../test/j
 import { seededRandom } from '../../../../test/random.mjs';
 import { TODAY } from '../../../../test/records.mjs';
 import { disk } from '../../../../test/standIns/opSqlite';
-import { dueDateOf, planOf, replay } from '../../../models/cards/replay';
+import { dueDateOf } from '../../../models/cards/due';
+import { planOf, replay } from '../../../models/cards/replay';
 import { uniteCategories } from '../../../models/merge/categories';
 import { deleteCategory } from '../actions/categories';
 import { deleteNotions, moveNotion, stopCard } from '../actions/notions';

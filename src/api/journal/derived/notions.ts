@@ -46,6 +46,7 @@ const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown 
   namedCategoryId: notion.categoryId,
   localDate: notion.localDate,
   isCopy: notion.title.endsWith(COPY_SUFFIX),
+  copyOf: notion.copyOf,
   plan: planOf(notion),
 });
 

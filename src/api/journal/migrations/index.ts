@@ -3,6 +3,7 @@ import type { WritingSql } from '../../database/sql';
 import { deriveAll } from '../derived';
 import { version1 } from './version1';
 import { version2 } from './version2';
+import { version3 } from './version3';
 
 type Migration = string[] | ((sql: WritingSql, onProgress: OnProgress) => Promise<void>);
 
@@ -10,7 +11,7 @@ type Migration = string[] | ((sql: WritingSql, onProgress: OnProgress) => Promis
  * Step N takes the schema from version N to N + 1, and leaves the derived tables empty: they are
  * filled after the last step. A released step never changes, and calls none of the app's rules.
  */
-const MIGRATIONS: Migration[] = [version1, version2];
+const MIGRATIONS: Migration[] = [version1, version2, version3];
 
 export async function migrate(
   sql: WritingSql,

@@ -1,38 +1,37 @@
 import {
   deckFrom,
   drawAtRandom,
-  dueFirst,
-  isDue,
+  OLDEST_FIRST,
   shuffled,
+  sorted,
+  WEAKEST_FIRST,
   type Candidate,
 } from '../../../models/cards/choice';
+import { dueRanges } from '../../../models/cards/due';
 import type { CardId } from '../../../models/cards/parts';
-import { lastPlausibleDay } from '../../../models/cards/replay';
+import type { Range } from '../../../models/cards/ranges';
+import { standingRanges } from '../../../models/cards/strength';
+import { chosenCategories } from '../../../models/category';
 import { MAX_DECK, type CardCounts, type QuizSetup } from '../../../models/quiz';
 import type { Day } from '../../../shared/days';
-import { type Param, type Sql } from '../../database/sql';
-
-/** Cards that are due only because a wrong clock answered them. They are few. */
-const MISDATED = 'cards INDEXED BY cardsByLastAsked WHERE lastAskedOn > ? AND dueDate > ?';
-
-/** Matches the categories in a list, or all if it is empty. */
-const CHOSEN = `IN (SELECT categoryId FROM categoryCounts LEFT JOIN json_each(?) WHERE value IS NULL OR value = categoryId)`;
+import { IN_LIST, within, type Param, type Sql } from '../../database/sql';
 
 /** Read beyond a quiz's size, so that the shuffle also varies which cards of a day it takes. */
 const SPARE_CARDS = 100;
 
-/** How many cards are due in each category that has any. */
-export async function countDue(sql: Sql, today: Day): Promise<CardCounts> {
-  const counts = await sql.json<[categoryId: string, count: number][]>(
-    `SELECT json_group_array(json_array(categoryId, due)) FROM (
-       SELECT categoryId, sum(count) AS due FROM dueCounts WHERE dueDate <= ? GROUP BY categoryId
-       UNION ALL
-       SELECT categoryId, count(*) FROM ${MISDATED} GROUP BY categoryId)`,
-    [today, lastPlausibleDay(today), today],
+/** How many cards are due in each category that has any. Misdated ones are few. */
+export function countDue(sql: Sql, today: Day): Promise<CardCounts> {
+  const [isReached, ...reached] = within(dueRanges(today).reached);
+  const [isMisdated, ...misdated] = within(dueRanges(today).misdated);
+  return sql.json(
+    `SELECT json_group_object(categoryId, due) FROM (
+       SELECT categoryId, sum(count) AS due FROM (
+         SELECT categoryId, sum(count) AS count FROM dueCounts WHERE ${isReached} GROUP BY categoryId
+         UNION ALL
+         SELECT categoryId, 1 FROM cards INDEXED BY cardsByDatedOn WHERE ${isMisdated})
+       GROUP BY categoryId)`,
+    [...reached, ...misdated],
   );
-  const totals = new Map<string, number>();
-  for (const [id, count] of counts) totals.set(id, (totals.get(id) ?? 0) + count);
-  return Object.fromEntries(totals);
 }
 
 /** How many cards a quiz can draw from each category, due or not. */
@@ -47,7 +46,7 @@ const candidates = (sql: Sql, cards: string, params: Param[]): Promise<Candidate
   sql.json(
     `SELECT json_group_array(json_object(
        'notionId', id, 'part', part, 'box', box, 'dueDate', dueDate,
-       'timesReviewed', card.timesReviewed, 'lastAskedOn', lastAskedOn, 'lastAskedPart', lastAskedPart))
+       'isNew', isNew, 'datedOn', datedOn, 'lastAskedPart', lastAskedPart))
      FROM (SELECT * FROM ${cards}) AS card CROSS JOIN notions ON key = notionKey`,
     params,
   );
@@ -60,35 +59,48 @@ interface Choice {
   random(): number;
 }
 
-async function dueCards(sql: Sql, { categories, size, today }: Choice): Promise<Candidate[]> {
-  const [due, misdated] = await Promise.all([
-    candidates(
-      sql,
-      `cards INDEXED BY cardsByDueDate WHERE dueDate <= ? AND +categoryId ${CHOSEN}
-       ORDER BY dueDate, timesReviewed = 0 LIMIT ?`,
-      [today, categories, size + SPARE_CARDS],
-    ),
-    candidates(sql, `${MISDATED} AND categoryId ${CHOSEN} LIMIT ?`, [
-      lastPlausibleDay(today),
-      today,
-      categories,
-      size,
-    ]),
+interface Reading {
+  index: string;
+  /** A condition that the range implies, and that SQLite needs to use the index. */
+  hint?: string;
+  range: Range<string>;
+  order: readonly string[];
+  limit: number;
+}
+
+function firstCards(sql: Sql, { categories }: Choice, reading: Reading): Promise<Candidate[]> {
+  const { index, hint = 'true', range, order, limit } = reading;
+  const [isInRange, ...bounds] = within(range);
+  return candidates(
+    sql,
+    `cards INDEXED BY ${index} WHERE ${hint} AND ${isInRange} AND categoryId ${IN_LIST}
+     ORDER BY ${order} LIMIT ?`,
+    [...bounds, categories, limit],
+  );
+}
+
+async function dueCards(sql: Sql, choice: Choice): Promise<Candidate[]> {
+  const { reached, misdated } = dueRanges(choice.today);
+  const due = { order: OLDEST_FIRST, limit: choice.size + SPARE_CARDS };
+  const cards = await Promise.all([
+    firstCards(sql, choice, { ...due, index: 'cardsByDueDate', range: reached }),
+    firstCards(sql, choice, { ...due, index: 'cardsByDatedOn', range: misdated }),
   ]);
-  return [...due, ...misdated];
+  return sorted(cards.flat(), OLDEST_FIRST, choice.random);
 }
 
 async function dueThenWeakest(sql: Sql, choice: Choice): Promise<Candidate[]> {
-  const { categories, size, today, random } = choice;
+  const { size, today, random } = choice;
   const due = await dueCards(sql, choice);
-  if (due.length >= size) return dueFirst(due, today, random);
-  const others = await candidates(
-    sql,
-    `cards INDEXED BY cardsByBox WHERE box IN (1, 2, 3, 4, 5) AND dueDate > ? AND +categoryId ${CHOSEN}
-     ORDER BY box, dueDate, timesReviewed = 0 LIMIT ?`,
-    [today, categories, size],
-  );
-  return dueFirst([...due, ...others.filter(card => !isDue(card, today))], today, random);
+  if (due.length >= size) return due;
+  const others = await firstCards(sql, choice, {
+    index: 'cardsByBox',
+    hint: 'box IN (1, 2, 3, 4, 5)',
+    range: dueRanges(today).ahead,
+    order: WEAKEST_FIRST,
+    limit: size,
+  });
+  return [...due, ...sorted(others, WEAKEST_FIRST, random)];
 }
 
 /** Draws from the counts by category and day, and then steps through one day's cards only. */
@@ -97,7 +109,7 @@ async function randomCards(sql: Sql, { categories, size, random }: Choice): Prom
     `SELECT json_group_array(json_array(categoryId, json((
        SELECT json_group_array(count) FROM (
          SELECT count FROM dueCounts WHERE categoryId = chosen.categoryId ORDER BY dueDate)))))
-     FROM categoryCounts AS chosen WHERE categoryId ${CHOSEN}`,
+     FROM categoryCounts AS chosen WHERE categoryId ${IN_LIST}`,
     [categories],
   );
   const cards = drawAtRandom(
@@ -118,14 +130,14 @@ async function randomCards(sql: Sql, { categories, size, random }: Choice): Prom
 
 /** Twice as many as asked for, since the two directions of a notion make one. */
 async function fadingCards(sql: Sql, choice: Choice): Promise<Candidate[]> {
-  const { categories, size, today, random } = choice;
-  const longestFading = await candidates(
-    sql,
-    `cards INDEXED BY cardsByFading WHERE categoryId ${CHOSEN} AND fadesOn <> '' AND fadesOn <= ?
-     ORDER BY fadesOn LIMIT ?`,
-    [categories, today, 2 * size],
-  );
-  return shuffled(longestFading, random);
+  const longestFading = await firstCards(sql, choice, {
+    index: 'cardsByFading',
+    hint: 'NOT isNew',
+    range: standingRanges(choice.today).fading,
+    order: ['fadesOn'],
+    limit: 2 * choice.size,
+  });
+  return shuffled(longestFading, choice.random);
 }
 
 const SOURCES = { due: dueThenWeakest, random: randomCards, fading: fadingCards };
@@ -136,11 +148,9 @@ export async function buildDeck(
   today: Day,
   random: () => number,
 ): Promise<CardId[]> {
+  const all = await sql.all<{ id: string }>('SELECT categoryId AS id FROM categoryCounts');
+  const categories = JSON.stringify(chosenCategories(all, setup.categoryIds).map(({ id }) => id));
   const size = setup.size === 'allDue' ? MAX_DECK : Math.min(setup.size, MAX_DECK);
-  const choice = { categories: JSON.stringify(setup.categoryIds), size, today, random };
-  const cards =
-    setup.size === 'allDue'
-      ? dueFirst(await dueCards(sql, choice), today, random)
-      : await SOURCES[setup.source](sql, choice);
-  return deckFrom(cards, size, today);
+  const source = setup.size === 'allDue' ? dueCards : SOURCES[setup.source];
+  return deckFrom(await source(sql, { categories, size, today, random }), size, today);
 }

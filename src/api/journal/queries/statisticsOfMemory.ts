@@ -1,24 +1,27 @@
-import type { CategoryMemory, ForgottenNotion, Remembered } from '../../../models/cards/strength';
+import {
+  standingRanges,
+  type CategoryMemory,
+  type ForgottenNotion,
+  type Remembered,
+} from '../../../models/cards/strength';
 import type { Day } from '../../../shared/days';
-import type { Sql } from '../../database/sql';
-import { NEVER_ANSWERED } from '../derived/cards';
+import { within, type Sql } from '../../database/sql';
 import { listCategories } from './categories';
 
 const MOST_FORGOTTEN = 5;
 
-/** Each sum is one stretch of the count table's key, so no row is compared or sorted. */
-const cardsThatFade = (when: string): string =>
-  `(SELECT total(count) FROM fadingCounts WHERE categoryId = value AND fadesOn ${when})`;
-
 async function memoryByCategory(sql: Sql, today: Day): Promise<CategoryMemory[]> {
   const categories = (await listCategories(sql)).filter(({ notionCount }) => notionCount > 0);
+  const standings = Object.entries(standingRanges(today)).map(([name, range]) => {
+    const [isInRange, ...params] = within(range);
+    // Each sum is one stretch of the count table's key, so no row is compared or sorted.
+    const sum = `SELECT total(count) FROM fadingCounts WHERE categoryId = value AND ${isInRange}`;
+    return { pair: `'${name}', (${sum})`, params };
+  });
   const counts = await sql.json<Record<string, CategoryMemory['cards']>>(
-    `SELECT json_group_object(value, json_object(
-       'new', ${cardsThatFade('= ?')},
-       'fading', ${cardsThatFade('> ? AND fadesOn <= ?')},
-       'solid', ${cardsThatFade('> ?')}))
+    `SELECT json_group_object(value, json_object(${standings.map(({ pair }) => pair)}))
      FROM json_each(?)`,
-    [NEVER_ANSWERED, NEVER_ANSWERED, today, today, JSON.stringify(categories.map(({ id }) => id))],
+    [...standings.flatMap(({ params }) => params), JSON.stringify(categories.map(({ id }) => id))],
   );
   return categories
     .map(({ id, name, color }) => ({ id, name, color, cards: counts[id]! }))

@@ -8,7 +8,7 @@ import { ownedBy } from './owned';
 import { fetchPage, pullFrom } from './pull';
 import { pushAll } from './push';
 import type { Remote } from './remote';
-import { forgetServer, getCursor, type Cursor } from './state';
+import { forgetServer, getCursor, retrySetAside, type Cursor } from './state';
 
 /** The steps of sync. They take turns, so any may be called at any time. */
 export interface Exchange {
@@ -16,6 +16,8 @@ export interface Exchange {
   pull(onProgress?: OnProgress): Promise<void>;
   /** Sends all that waits. */
   push(onProgress?: OnProgress): Promise<void>;
+  /** Gives the records that were set aside another chance, at the next pull and push. */
+  retrySetAside(): Promise<void>;
   /** Waits some seconds for news and takes it in. False if another step cut in, as a push does. */
   listen(onProgress?: OnProgress): Promise<boolean>;
 }
@@ -72,6 +74,8 @@ export function createExchange(anyJournal: Journal, server: Remote, ownerId: str
   return {
     pull: onProgress => inTurn(() => pullNow(onProgress), onProgress),
     push: onProgress => inTurn(() => pushAll(journal, remote, onProgress), onProgress),
+    // In its turn, or a reply on its way would move the cursor back past them.
+    retrySetAside: () => inTurn(() => journal.write(retrySetAside)),
 
     async listen(onProgress) {
       await lastTurn;

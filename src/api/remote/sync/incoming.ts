@@ -1,11 +1,11 @@
-import { tombstoneOf } from '../../../models/changes/deletion';
+import { deletedWithCategory, tombstoneOf } from '../../../models/changes/deletion';
 import type { Batch } from '../../../models/protocol/sync';
-import { isTombstone, KINDS, type AnyRecord } from '../../../models/records';
+import { isTombstone, KINDS, type AnyRecord, type Notion } from '../../../models/records';
 import { decode } from '../../../models/records/codec';
 import { strings } from '../../../shared/strings';
-import { insertAll } from '../../database/sql';
+import { IN_LIST, insertAll } from '../../database/sql';
 import { apply, type Incoming } from '../../journal/apply';
-import type { Stored } from '../../journal/records';
+import { allRecords, type Stored } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
 
 /** The server's word on one record. Without `record`, it was deleted and has been purged. */
@@ -23,11 +23,23 @@ export type Step = (tx: Transaction) => Promise<void> | void;
 /** Few enough that an answer or a save hardly waits for a step. */
 const RECORDS_PER_STEP = 2000;
 
+type Tombstone = (record: AnyRecord) => AnyRecord;
+
+/** Makes again what the server has purged. A notion whose category is gone too went with it. */
+async function tombstonesFor(tx: Transaction, kind: string, news: News[]): Promise<Tombstone> {
+  const hasPurgedNotions = kind === 'notions' && news.some(({ record }) => !record);
+  const categories = hasPurgedNotions ? await allRecords(tx.sql, 'categories') : [];
+  const gone = new Set<string | null>(categories.filter(isTombstone).map(({ id }) => id));
+  return record =>
+    gone.has((record as Notion).categoryId)
+      ? deletedWithCategory(record as Notion, tx)
+      : tombstoneOf(kind, record, tx);
+}
+
 function incomingOf(
-  tx: Transaction,
-  kind: string,
   { record, revision }: News,
   stored: Stored | undefined,
+  tombstone: Tombstone,
 ): Incoming | undefined {
   if (!stored) return record && { record, revision };
   // An echo of this device's own push, or a reply that a later one overtook.
@@ -38,7 +50,7 @@ function incomingOf(
   if (isTombstone(stored.record)) return { record: stored.record, revision };
   // With no base, nothing says that the delete had seen this record, so it stays and is sent.
   return base
-    ? { record: tombstoneOf(kind, base, tx), base, revision }
+    ? { record: tombstone(base), base, revision }
     : { record: stored.record, revision, isOnServer: false };
 }
 
@@ -65,7 +77,12 @@ async function takeNews(tx: Transaction, kind: string, all: Unchecked[]): Promis
       unreadable.push({ kind, id, reason: strings.failure.unreadableRecord(problem.field) });
     }
   }
-  await apply(tx, kind, news, (item, stored) => incomingOf(tx, kind, item, stored));
+  const tombstone = await tombstonesFor(tx, kind, news);
+  await apply(tx, kind, news, (item, stored) => incomingOf(item, stored, tombstone));
+  tx.sql.run(`DELETE FROM setAside WHERE kind = ? AND +id ${IN_LIST}`, [
+    kind,
+    JSON.stringify(news.map(({ id }) => id)),
+  ]);
   setAside(tx, unreadable);
 }
 

@@ -8,17 +8,21 @@ import { category, NOW, notion, quizOn, TODAY } from '../../../../test/records.m
 import { DAY, PASSWORD, startServer } from '../../../../test/server.mjs';
 import { network } from '../../../../test/standIns/networking';
 import { disk } from '../../../../test/standIns/opSqlite';
+import { editedNotion } from '../../../models/changes/notions';
+import { BODY_FORMAT } from '../../../models/records';
 import { deleteCategory, saveCategory } from '../../journal/actions/categories';
 import { keepDraft } from '../../journal/actions/drafts';
-import { deleteNotions, moveNotion, saveNotion } from '../../journal/actions/notions';
+import { deleteNotions, moveNotion, saveNotion, stopCard } from '../../journal/actions/notions';
 import { answerCard, startQuiz, undoAnswer } from '../../journal/actions/quizzes';
 import { chooseSchedule } from '../../journal/actions/schedule';
+import { applyEdits } from '../../journal/apply';
 import { reminderChoice } from '../../journal/device';
 import { eraseJournal } from '../../journal/erase';
 import { listCategories } from '../../journal/queries/categories';
+import { countDue } from '../../journal/queries/decks';
 import { getEditorStart } from '../../journal/queries/drafts';
 import { getQuiz } from '../../journal/queries/quizzes';
-import { cursor, forgetServer, getCursor, listSetAside, retrySetAside } from './state';
+import { cursor, forgetServer, getCursor, listSetAside } from './state';
 
 let server, session, a, b, rome;
 
@@ -197,6 +201,59 @@ test('A deletes a category with its notions, while B adds one to it', async () =
   expect(await b.query(listCategories)).toMatchObject([{ name: 'Uncategorized', notionCount: 1 }]);
   expect((await stateOf(a)).cards).toMatchObject([{ categoryId: 'uncategorized' }]);
 });
+
+test('A renames a category, and B recolours it', async () => {
+  const id = await createCategory(a, 'History');
+  await syncAll(a, b);
+  await a.change(saveCategory, { id, look: { name: 'Past' } }, on(1));
+  await b.change(saveCategory, { id, look: { color: '#456' } }, on(2));
+  await expectEverywhere(['Rome: first']);
+  expect((await a.query(listCategories))[0]).toMatchObject({ name: 'Past', color: '#456' });
+});
+
+test('A deletes a category whose sheet is open on B', async () => {
+  const id = await createCategory(a, 'History');
+  await a.change(deleteCategory, { id, notions: 'move' });
+  await syncAll(a, b);
+  await expect(b.change(saveCategory, { id, look: { name: 'Past' } })).rejects.toThrow('deleted');
+  expect(await b.query(listCategories)).toHaveLength(1);
+});
+
+test('A and B stop different cards of one notion, and then A resumes its own', async () => {
+  const stop = (device, part, isStopped, at) =>
+    device.change(stopCard, { notionId: rome, part, isStopped }, at);
+  const stopped = async () => (await a.cardsOf(rome)).map(({ isStopped }) => isStopped);
+  await a.save({ id: rome, bothWays: true });
+  await syncAll(a, b);
+  await stop(a, 'whole', true, on(1));
+  await stop(b, 'reverse', true, on(2));
+  await expectEverywhere(['Rome: first']);
+  expect(await stopped()).toEqual([true, true]);
+
+  await stop(a, 'whole', false, on(3));
+  await stop(b, 'reverse', true, on(4));
+  await expectEverywhere(['Rome: first']);
+  expect(await stopped()).toEqual([false, true]);
+});
+
+test.each([0, 40])(
+  'A deletes a category with its notions, and B, who moved one out, connects %i days later',
+  async days => {
+    const [history, art] = [await createCategory(a, 'History'), await createCategory(a, 'Art')];
+    await a.change(moveNotion, { id: rome, to: history });
+    await a.save({ title: 'Troy', categoryId: history });
+    await review(a, 'knew');
+    await syncAll(a, b);
+    await b.change(moveNotion, { id: rome, to: art }, on(1));
+    await a.change(deleteCategory, { id: history, notions: 'delete' }, on(2));
+    await a.sync();
+    await server.advanceClock(days * DAY);
+
+    await expectEverywhere(['Rome: first']);
+    expect(await a.titles({ categoryId: art })).toEqual(['Rome']);
+    expect(await a.cardsOf(rome)).toMatchObject([{ box: 2 }]);
+  },
+);
 
 test('A is away for 60 days, and B deleted a notion 40 days ago', async () => {
   const [edited, moved] = [await a.save({ title: 'Edited' }), await a.save({ title: 'Moved' })];
@@ -382,9 +439,40 @@ test('One bad record is set aside with its reason, and blocks no other', async (
   const setAside = [{ id: bad, name: 'Damaged', reason: expect.stringContaining('localDate') }];
   expect(await a.query(listSetAside)).toMatchObject(setAside);
 
-  await a.change(retrySetAside);
+  await a.retrySetAside();
   await a.sync();
   expect(await a.query(listSetAside)).toMatchObject(setAside);
+});
+
+describe('B cannot read a record that A sent', () => {
+  let troy;
+  beforeEach(async () => {
+    troy = await a.save({ title: 'Troy' });
+    await a.sync();
+    b.line.afterReply = ({ batches }) => void (batches[0].records[0].localDate = 'soon');
+    await b.pull();
+    b.line.afterReply = undefined;
+    expect(await b.query(listSetAside)).toMatchObject([{ id: troy }]);
+  });
+
+  test('"Sync now" during a push fetches it again', async () => {
+    await write(b, 'second');
+    let retrying;
+    b.line.afterReply = () => void (retrying ??= b.retrySetAside());
+    await b.push();
+    await retrying;
+    await b.pull();
+    expect([await b.titles(), await b.query(listSetAside)]).toEqual([
+      expect.arrayContaining(['Troy']),
+      [],
+    ]);
+  });
+
+  test('a readable version ends the warning', async () => {
+    await a.save({ id: troy, bodyHtml: 'mended' });
+    await syncAll(a, b);
+    expect(await b.query(listSetAside)).toEqual([]);
+  });
 });
 
 test('Fields and kinds of a later version pass through a device that edits', async () => {
@@ -398,6 +486,50 @@ test('Fields and kinds of a later version pass through a device that edits', asy
     exams: [{ id: 'finals' }],
     notions: [{}, { bodyHtml: 'edited', tags: ['x'] }],
   });
+});
+
+test('A later version’s result, mode and setting are kept, and count for nothing', async () => {
+  const { session: quiz, answers } = quizOn(TODAY, [{ id: rome }, 'hard']);
+  const setting = { id: 'schedule', value: { name: 'sm18' }, updatedAt: NOW, since: TODAY };
+  await pushRaw('quizSessions', [{ ...quiz, mode: 'exam' }]);
+  await pushRaw('quizAnswers', answers);
+  await pushRaw('settings', [setting]);
+  await a.sync();
+  const file = await a.exportFile();
+  expect(file).toMatchObject({
+    settings: [setting],
+    quizSessions: [{ mode: 'exam' }],
+    quizAnswers: [{ result: 'hard' }],
+  });
+  const restored = newDevice();
+  await restored.restoreFile(file);
+  for (const device of [a, restored]) {
+    expect(await stateOf(device)).toMatchObject({ cards: [{ timesReviewed: 0 }], days: [] });
+    expect(await device.query(getQuiz, quiz.id)).toMatchObject({ knew: 0, forgot: 0 });
+  }
+
+  await a.change(chooseSchedule, { schedule: 'adaptive' });
+  expect((await a.exportFile()).settings).toMatchObject([{ value: 'adaptive', since: TODAY }]);
+});
+
+test('An old draft is saved over a later version’s body', async () => {
+  const { base, saved } = await b.query(getEditorStart, rome);
+  const later = { bodyFormat: 99, layout: 'wide', stars: 3, starsAt: on(1), examAt: on(900) };
+  await a.change(tx =>
+    applyEdits(tx, 'notions', [rome], old => ({
+      ...editedNotion(old, { bodyHtml: 'later' }, old, tx),
+      ...later,
+    })),
+  );
+  await syncAll(a, b);
+  expect([await b.cardsOf(rome), await b.query(countDue, TODAY)]).toEqual([[], {}]);
+
+  await b.change(saveNotion, { base, content: { ...saved, bodyHtml: 'draft' } }, on(2));
+  await expectEverywhere(['Rome: draft', 'Rome (conflict copy): later']);
+  const [original, copy] = (await a.exportFile()).notions;
+  expect(original).toMatchObject({ bodyFormat: BODY_FORMAT, stars: 3, updatedAt: on(2) });
+  expect(original).not.toHaveProperty('layout');
+  expect(copy).toMatchObject(later);
 });
 
 test('A waiting device hears of an edit, and a pull brings the reminder’s time', async () => {

@@ -24,7 +24,7 @@ import { getActivity } from '../../journal/queries/activity';
 import { listCategories } from '../../journal/queries/categories';
 import { restoreBackup } from './restoreBackup';
 
-const NOTHING = { notions: 0, conflicts: 0, categories: 0, answers: 0 };
+const NOTHING = { notions: 0, conflicts: 0, categories: 0, united: [], answers: 0 };
 const LISTS = ['categories', 'notions', 'quizSessions', 'quizAnswers'];
 
 const unstamped = records =>
@@ -182,7 +182,7 @@ describe('into a journal in use', () => {
     const art = category('Art');
     for (const device of [a, b]) await device.seed({ ...records, categories: [law, art] });
     await a.save({ id: tort.id, bodyHtml: '<p>corrected</p>' });
-    await a.change(saveCategory, { id: art.id, look: { ...art, name: 'Aesthetics' } });
+    await a.change(saveCategory, { id: art.id, look: { name: 'Aesthetics' } });
     await b.change(moveNotion, { id: tort.id, to: art.id }, '2027-03-11T00:00:00.000Z');
 
     await b.restoreFile(await a.exportFile());
@@ -190,10 +190,47 @@ describe('into a journal in use', () => {
     expect((await b.query(listCategories))[1].name).toBe('Aesthetics');
   });
 
-  test('a category of the same name becomes one with it', async () => {
+  test('a conflict copy that was deleted does not come back from the same file', async () => {
+    const id = await save({ title: 'Old' });
+    const file = await exportFile();
+    await save({ id, title: 'New' });
+    await restoreFile(file);
+    await change(deleteNotions, [(await listAll({ conflictsOnly: true }))[0].id]);
+    const before = stored('notions');
+
+    expect(await restoreFile(file)).toEqual(NOTHING);
+    expect(stored('notions')).toEqual(before);
+  });
+
+  test('a category of the same name becomes one with it, and is named', async () => {
     await seed({ categories: [category('LAW')], notions: [] });
-    await seed(records);
+    expect((await seed(records)).united).toEqual(['Law']);
     expect(await query(listCategories)).toMatchObject([{ notionCount: 1 }, { notionCount: 0 }]);
+  });
+
+  test.each([
+    ['a', 'b'],
+    ['b', 'a'],
+  ])('a backup just made of the united categories %s and %s restores nothing', async (...ids) => {
+    const categories = ids.map((id, at) =>
+      category('Law', { id, createdAt: `2027-01-0${at + 1}T00:00:00.000Z`, icon: `icon${at}` }),
+    );
+    await seed({ categories, notions: ids.map(id => notion('Tort', { categoryId: id })) });
+    expect(await restoreFile(await exportFile())).toEqual(NOTHING);
+  });
+
+  test('an old backup reverts no field of a later version', async () => {
+    const withFields = (stars, day) => ({
+      ...backupOf({ notions: [{ ...tort, categoryId: null, tags: [day], stars, starsAt: day }] }),
+      exams: [{ id: 'finals', on: day }],
+    });
+    await restoreFile(withFields(1, '2027-02-01'));
+    const before = await exportFile();
+    const old = withFields(5, '2027-01-01');
+    old.notions[0].tags = old.exams[0].on = 'z';
+
+    expect(await restoreFile(old)).toEqual(NOTHING);
+    expect(await exportFile()).toEqual(before);
   });
 
   test('a failure or a bad record at the end changes nothing', async () => {

@@ -1,10 +1,13 @@
+import { dequal } from 'dequal/lite';
 import { createBackupReader } from '../../../models/backup/reader';
 import { asRestored } from '../../../models/changes/restoring';
-import type { AnyRecord } from '../../../models/records';
+import type { UnitedCategories } from '../../../models/merge/categories';
+import type { AnyRecord, Category } from '../../../models/records';
 import { awaitedLater } from '../../../shared/awaitedLater';
 import type { PickedFile } from '../../../shared/fileContents';
 import type { OnProgress } from '../../../shared/progress';
 import { apply } from '../../journal/apply';
+import { unitedCategories } from '../../journal/queries/categories';
 import { STEP } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
 
@@ -18,7 +21,22 @@ export interface Restored {
   notions: number;
   conflicts: number;
   categories: number;
+  /** The names of the categories that it made one with another. */
+  united: string[];
   answers: number;
+}
+
+/** Counts what the learner sees, as several records may stand behind one category. */
+function categoriesRestored(
+  before: UnitedCategories,
+  after: UnitedCategories,
+): Pick<Restored, 'categories' | 'united'> {
+  const changed = after.shown.filter(each => !before.shown.some(old => dequal(old, each)));
+  const shownBefore = ({ id }: Category): string => before.membersOf(id)[0]?.id ?? id;
+  const united = after.shown.filter(
+    ({ id }) => new Set(after.membersOf(id).map(shownBefore)).size > 1,
+  );
+  return { categories: changed.length, united: united.map(({ name }) => name) };
 }
 
 /** Adds what a backup holds to the journal. A fault anywhere in the file undoes the transaction. */
@@ -29,7 +47,8 @@ export async function restoreBackup(
 ): Promise<Restored> {
   const reader = createBackupReader();
   const notionIds = new Set<string>();
-  const restored = { conflicts: 0, categories: 0, answers: 0 };
+  const restored = { conflicts: 0, answers: 0 };
+  const before = await unitedCategories(tx.sql);
 
   /** One step's records by kind. Its small pieces leave SQLite's replies room in between. */
   async function readFrom(start: number): Promise<[Map<string, AnyRecord[]>, end: number]> {
@@ -57,10 +76,10 @@ export async function restoreBackup(
       for (const { after } of [...notions, ...copies]) notionIds.add(after.id);
       for (const id of refiled) notionIds.add(id);
       restored.conflicts += copies.length;
-      if (kind === 'categories') restored.categories += changes.length;
       if (kind === 'quizAnswers') restored.answers += changes.length;
     }
   }
   reader.end();
-  return { notions: notionIds.size, ...restored };
+  const categories = categoriesRestored(before, await unitedCategories(tx.sql));
+  return { notions: notionIds.size, ...restored, ...categories };
 }

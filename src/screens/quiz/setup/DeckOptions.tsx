@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { Segmented } from '../../../components/controls/Segmented';
 import { Section } from '../../../components/layout/Section';
 import { Text } from '../../../components/Text';
-import { MAX_DECK, QUIZ_SIZES, type ChosenSetup } from '../../../models/quiz';
-import { QUIZ_MODES } from '../../../models/records';
+import { MAX_DECK, QUIZ_MODES, QUIZ_SIZES, type ChosenSetup } from '../../../models/quiz';
 import { strings } from '../../../shared/strings';
 
 interface Props {
