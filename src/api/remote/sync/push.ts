@@ -15,8 +15,6 @@ import { countWaiting, cursor, getCursor, type Cursor } from './state';
 
 /** A record that is stale this often in a row is left for the next push. */
 const MAX_ROUNDS = 50;
-/** Reading and packing a page takes up to twice as long as sending it. */
-const PAGES_AHEAD = 2;
 
 interface Sending {
   page: Page;
@@ -41,7 +39,7 @@ async function takeReply(tx: Transaction, page: Page, reply: PushReply, to: Curs
 
 /**
  * One pass over the outbox, which says whether any record has to go again. While a page travels,
- * the reply to the one before is stored and those after it are read and packed.
+ * the reply to the one before is stored and the next is read and packed.
  */
 async function pushRound(
   journal: OwnedJournal,
@@ -56,21 +54,16 @@ async function pushRound(
     const body = `{"seen":${JSON.stringify(from.seen)},"changes":${page.changes}}`;
     return { page, replying: awaitedLater(remote.push(body, after)) };
   }
-  async function sendAfter(previous: Sending | null): Promise<Sending | null> {
-    if (!previous) return null;
-    const { page, replying } = previous;
-    return send(await journal.read(sql => nextPage(sql, page.lastKey, onlyDeletes)), replying);
-  }
+  const sendAfter = async ({ page, replying }: Sending): Promise<Sending | null> =>
+    send(await journal.read(sql => nextPage(sql, page.lastKey, onlyDeletes)), replying);
 
-  const queue = [Promise.resolve(send(first))];
   let storing: Promise<void> | undefined;
   let goesAgain = false;
   try {
-    for (;;) {
-      while (queue.length <= PAGES_AHEAD) queue.push(awaitedLater(queue.at(-1)!.then(sendAfter)));
-      const sending = await queue.shift();
-      if (!sending) return goesAgain;
-      const reply = await sending.replying;
+    for (let sending = send(first); sending;) {
+      const { page, replying } = sending;
+      const next = awaitedLater(sendAfter(sending));
+      const reply = await replying;
       // It may have been packed before the last replies, whose revisions it then could not name.
       if (latest(from.seen, reply.previous) !== reply.previous) {
         throw new UserError(strings.account.unavailable, { kind: 'historyLost' });
@@ -78,10 +71,12 @@ async function pushRound(
       const since = reply.previous === from.since ? reply.revision : from.since;
       const to = (from = { since, seen: latest(from.seen, reply.revision) });
       await storing;
-      storing = awaitedLater(journal.write(tx => takeReply(tx, sending.page, reply, to)));
+      storing = awaitedLater(journal.write(tx => takeReply(tx, page, reply, to)));
       goesAgain ||= reply.stale.length + reply.deferred.length > 0;
-      onSent(sending.page.sent.length);
+      onSent(page.sent.length);
+      sending = await next;
     }
+    return goesAgain;
   } finally {
     isOver = true;
     await storing;
