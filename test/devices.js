@@ -24,11 +24,13 @@ export async function signedIn(server, session, device = newDevice()) {
   const account = { id: session.user.id, email: session.user.email, server: server.origin };
   await device.change(adoptJournal, account);
   const line = {};
-  const exchange = createExchange(device.journal, remoteFor(account, session, line), account.id);
+  const remote = remoteFor(account, session, line);
+  const exchange = createExchange(device.journal, remote, account.id);
   return {
     ...device,
     ...exchange,
     line,
+    deleteAccount: remote.deleteAccount,
     sync: () => exchange.pull().then(() => exchange.push()),
     waiting: () => device.query(countWaiting),
 
@@ -60,8 +62,11 @@ export async function stateOf({ rows }) {
   const records = await rows(
     `SELECT kind, json FROM records WHERE json ->> 'deletedAt' IS NULL ORDER BY kind, id`,
   );
+  const all = records.map(({ kind, json }) => [kind, JSON.parse(json)]);
+  const isLive = id => all.some(([, record]) => record.id === id);
   return {
-    records: records.map(({ kind, json }) => [kind, JSON.parse(json)]),
+    // The server purges the answers of a deleted notion, which count for nothing.
+    records: all.filter(([kind, { notionId }]) => kind !== 'quizAnswers' || isLive(notionId)),
     cards: await rows(
       `SELECT id, part, cards.categoryId, box, dueDate, cards.timesReviewed
        FROM notions LEFT JOIN cards ON notionKey = key ORDER BY id, part`,

@@ -3,7 +3,7 @@ import type { Batch } from '../../../models/protocol/sync';
 import { isTombstone, KINDS, type AnyRecord, type Notion } from '../../../models/records';
 import { decode } from '../../../models/records/codec';
 import { strings } from '../../../shared/strings';
-import { IN_LIST, insertAll } from '../../database/sql';
+import { IN_LIST, insertAll, runOver } from '../../database/sql';
 import { apply, type Incoming } from '../../journal/apply';
 import { allRecords, type Stored } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
@@ -86,6 +86,17 @@ async function takeNews(tx: Transaction, kind: string, all: Unchecked[]): Promis
   setAside(tx, unreadable);
 }
 
+/** The server purged their answers with them, and only devices still have those. */
+function sendAnswersAgain({ sql, changed }: Transaction, notionIds: string[]): void {
+  runOver(
+    sql,
+    `INSERT OR IGNORE INTO outbox (key) SELECT key FROM records INDEXED BY answersByNotion
+     WHERE kind = 'quizAnswers' AND json ->> 'notionId' ${IN_LIST}`,
+    notionIds,
+  );
+  changed.add('outbox');
+}
+
 /** A kind comes before those that refer to it. */
 export function stepsToTake(batches: Batch[]): Step[] {
   const byKind = new Map<string, Unchecked[]>(KINDS.map(kind => [kind, []]));
@@ -95,10 +106,12 @@ export function stepsToTake(batches: Batch[]): Step[] {
     for (const id of purged) news.push({ id, revision });
     for (const value of records) news.push({ value, revision });
   }
-  return [...byKind].flatMap(([kind, news]) =>
+  const revived = batches.flatMap(batch => batch.revived ?? []);
+  const steps = [...byKind].flatMap(([kind, news]) =>
     Array.from({ length: Math.ceil(news.length / RECORDS_PER_STEP) }, (_, at): Step => {
       const some = news.slice(at * RECORDS_PER_STEP, (at + 1) * RECORDS_PER_STEP);
       return tx => takeNews(tx, kind, some);
     }),
   );
+  return revived.length > 0 ? [...steps, tx => sendAnswersAgain(tx, revived)] : steps;
 }

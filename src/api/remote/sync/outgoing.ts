@@ -1,3 +1,4 @@
+import { asBase } from '../../../models/merge/merge';
 import { PAGE_BYTES, type PushReply } from '../../../models/protocol/sync';
 import { IN_LIST, runOver, type Sql } from '../../database/sql';
 import { oneStepOf } from '../../journal/records';
@@ -9,7 +10,8 @@ const PAGE = { records: 8000, bytes: PAGE_BYTES * 0.9 };
 const FIRST_PAGE = { records: PAGE.records / 4, bytes: PAGE.bytes / 4 };
 
 /** A waiting record, and how many edits it had when it was read for sending. */
-type Sent = [key: number, edits: number, kind: string, id: string];
+type Head = [key: number, edits: number, kind: string, id: string];
+type Sent = [...Head, json: string];
 
 export interface Page {
   /** The request's `changes`, as JSON. */
@@ -42,7 +44,7 @@ export async function nextPage(
        FROM outbox CROSS JOIN records USING (key) LEFT JOIN revisions USING (key) WHERE key ${IN_LIST}`,
       [JSON.stringify(keys)],
     )) ?? {};
-  const rows: [...Sent, base: string | null][] = JSON.parse(heads);
+  const rows: [...Head, base: string | null][] = JSON.parse(heads);
   const records = lines.split('\n');
 
   const groups = new Map<string, string[]>();
@@ -54,17 +56,17 @@ export async function nextPage(
   });
   return {
     changes: `[${[...groups].map(([head, group]) => `{${head},"records":[${group}]}`)}]`,
-    sent: rows.map(([key, edits, kind, id]) => [key, edits, kind, id]),
+    sent: rows.map(([key, edits, kind, id], at) => [key, edits, kind, id, records[at]!]),
     lastKey: Math.max(...keys),
   };
 }
 
 /** Marks what the server stored. A record that was edited again meanwhile goes on waiting. */
-export function acknowledge(
+export async function acknowledge(
   { sql, changed }: Transaction,
   { sent }: Page,
   { revision, stale, deferred, refused }: PushReply,
-): void {
+): Promise<void> {
   const notStored = new Set([
     ...[...deferred, ...refused].map(({ kind, id }) => `${kind} ${id}`),
     ...stale.flatMap(({ kind, records, purged }) =>
@@ -76,21 +78,29 @@ export function acknowledge(
   const stored = sent.filter(([, , kind, id]) => !notStored.has(`${kind} ${id}`));
   if (stored.length === 0) return;
 
+  const keys = JSON.stringify(stored.map(([key]) => key));
   sql.run(
     `INSERT INTO revisions SELECT value, ? FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET revision = excluded.revision`,
-    [revision, JSON.stringify(stored.map(([key]) => key))],
+    [revision, keys],
   );
   runOver(
     sql,
     `DELETE FROM outbox WHERE (key, edits) IN (SELECT value ->> 0, value ->> 1 FROM jsonb_each(?))`,
     stored.map(([key, edits]) => [key, edits]),
   );
-  // The server's record has moved past their base, which must not pass for it any longer.
+  const edited = new Set(
+    await sql.json<number[]>(`SELECT json_group_array(key) FROM outbox WHERE key ${IN_LIST}`, [
+      keys,
+    ]),
+  );
+  // What was sent is now the server's record, and so their base.
   runOver(
     sql,
-    `UPDATE outbox SET base = NULL WHERE key ${IN_LIST}`,
-    stored.map(([key]) => key),
+    'UPDATE outbox SET base = value ->> 1 FROM jsonb_each(?) WHERE outbox.key = value ->> 0',
+    stored
+      .filter(([key]) => edited.has(key))
+      .map(([key, , kind, , json]) => [key, asBase(kind, JSON.parse(json))]),
   );
   changed.add('synced');
 }

@@ -1,9 +1,8 @@
 import { latest } from '../../../models/merge/order';
 import type { PushReply } from '../../../models/protocol/sync';
 import { awaitedLater } from '../../../shared/awaitedLater';
-import { isFailure, UserError } from '../../../shared/errors';
+import { isFailure } from '../../../shared/errors';
 import type { OnProgress } from '../../../shared/progress';
-import { strings } from '../../../shared/strings';
 import type { Sql } from '../../database/sql';
 import { reminderChoice, type ReminderChoice } from '../../journal/device';
 import type { Transaction } from '../../journal/transaction';
@@ -28,7 +27,7 @@ const getOutset = (sql: Sql, onlyDeletes: boolean): Promise<Outset> =>
   Promise.all([getCursor(sql), nextPage(sql, 0, onlyDeletes)]);
 
 async function takeReply(tx: Transaction, page: Page, reply: PushReply, to: Cursor): Promise<void> {
-  acknowledge(tx, page, reply);
+  await acknowledge(tx, page, reply);
   for (const step of stepsToTake(reply.stale)) await step(tx);
   setAside(
     tx,
@@ -64,9 +63,9 @@ async function pushRound(
       const { page, replying } = sending;
       const next = awaitedLater(sendAfter(sending));
       const reply = await replying;
-      // It may have been packed before the last replies, whose revisions it then could not name.
-      if (latest(from.seen, reply.previous) !== reply.previous) {
-        throw new UserError(strings.account.unavailable, { kind: 'historyLost' });
+      // It was packed before the last reply, whose revision it could not name. A pull can.
+      if (page !== first && reply.previous !== from.seen) {
+        await remote.pull({ since: reply.revision ?? undefined, seen: from.seen ?? undefined });
       }
       const since = reply.previous === from.since ? reply.revision : from.since;
       const to = (from = { since, seen: latest(from.seen, reply.revision) });

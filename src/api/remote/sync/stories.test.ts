@@ -488,6 +488,37 @@ test('Fields and kinds of a later version pass through a device that edits', asy
   });
 });
 
+describe('A record of a later version’s kind', () => {
+  const change = (device, fields) =>
+    device.change(tx => applyEdits(tx, 'exams', ['finals'], old => ({ ...old, ...fields })));
+  async function expectExam(fields) {
+    await expectEverywhere(['Rome: first']);
+    expect((await b.exportFile()).exams).toEqual([{ id: 'finals', ...fields }]);
+  }
+  beforeEach(async () => {
+    await change(a, { id: 'finals', on: 'June', room: 1 });
+    await syncAll(a, b);
+  });
+
+  test('keeps the changes of two devices', async () => {
+    await change(a, { on: 'May' });
+    await change(b, { room: 0 });
+    await expectExam({ on: 'May', room: 0 });
+  });
+
+  test('is changed back while its change is on its way', async () => {
+    await change(a, { on: 'May' });
+    a.line.afterReply = async () => {
+      a.line.afterReply = undefined;
+      await change(a, { on: 'June' });
+    };
+    await a.push();
+    await change(b, { room: 2 });
+    await b.sync();
+    await expectExam({ on: 'June', room: 2 });
+  });
+});
+
 test('A later version’s result, mode and setting are kept, and count for nothing', async () => {
   const { session: quiz, answers } = quizOn(TODAY, [{ id: rome }, 'hard']);
   const setting = { id: 'schedule', value: { name: 'sm18' }, updatedAt: NOW, since: TODAY };
@@ -656,18 +687,23 @@ test('Two devices sync over TLS, once they can verify the certificate', async ()
   }
 });
 
-test('The server loses a page of a long push, unseen by the page that follows it', async () => {
-  await a.seed({
-    notions: Array.from({ length: 25 }, (_, at) =>
-      notion(`N${at}`, { bodyHtml: 'x'.repeat(100_000) }),
-    ),
-  });
-  const snapshot = await server.snapshot();
-  a.line.afterReply = async () => {
-    a.line.afterReply = undefined;
-    await server.restore(snapshot);
-  };
-  await a.push();
-  await b.pull();
-  expect(await b.titles()).toHaveLength(26);
-});
+test.each([0, 30])(
+  'The server loses a page of a long push, and B pushes %i times before the page that follows it',
+  async pushes => {
+    await a.seed({
+      notions: Array.from({ length: 25 }, (_, at) =>
+        notion(`N${at}`, { bodyHtml: 'x'.repeat(100_000) }),
+      ),
+    });
+    const snapshot = await server.snapshotAccount(session.user.id);
+    a.line.afterReply = async () => {
+      a.line.afterReply = undefined;
+      await server.restoreAccount(snapshot);
+      for (let turn = 0; turn < pushes; turn++)
+        await createCategory(b, `${turn}`).then(() => b.push());
+    };
+    await a.push();
+    await b.pull();
+    expect(await b.titles()).toHaveLength(26);
+  },
+);
