@@ -12,6 +12,13 @@ async function expectRetryToWork(app) {
   await expect(app.rows).toHaveText([/Kept/]);
 }
 
+/** Runs `fault` in SQLite's worker, before the worker's own code. */
+const breakWorker = (context, fault) =>
+  context.route('**/sqliteWorker*', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: `(${fault})();${await response.text()}` });
+  });
+
 test('when SQLite fails to start once, Retry shows everything', async ({ app, context }) => {
   await app.seed(journal);
   await context.route('**/*.wasm', route => route.abort());
@@ -33,15 +40,44 @@ test('a screen whose code did not arrive loads at Retry', async ({ app, context 
 test('an open that fails inside the storage layer erases nothing', async ({ app, context }) => {
   await app.seed(journal);
   // The one failure for which sqlite-wasm would, by default, delete its folder.
-  await context.route('**/sqliteWorker*', async route => {
-    const breakReads = `FileSystemSyncAccessHandle.prototype.read = () => { throw new Error('Bad sector') };`;
-    const response = await route.fetch();
-    await route.fulfill({ response, body: breakReads + (await response.text()) });
+  await breakWorker(context, () => {
+    self.FileSystemSyncAccessHandle.prototype.read = () => {
+      throw new Error('Bad sector');
+    };
   });
   await app.open('/notions');
   await expect(app.alert).toContainText('Bad sector');
   await context.unroute('**/sqliteWorker*');
   await expectRetryToWork(app);
+});
+
+test('Safari’s private tab, which has no file system, gets the advice for one', async ({
+  app,
+  context,
+}) => {
+  await breakWorker(context, () => {
+    const message = 'The operation failed for an unknown transient reason (e.g. out of memory).';
+    navigator.storage.getDirectory = () =>
+      Promise.reject(new DOMException(message, 'UnknownError'));
+  });
+  await app.open('/notions');
+  await expect(app.alert).toContainText('as in a private window');
+});
+
+test('a reload waits for files that Safari has not yet let go of', async ({ app, context }) => {
+  await app.seed(journal);
+  await breakWorker(context, () => {
+    const { createSyncAccessHandle } = FileSystemFileHandle.prototype;
+    let refusals = 8;
+    FileSystemFileHandle.prototype.createSyncAccessHandle = async function () {
+      // The file that sqlite-wasm makes to check the API is new, and so never held.
+      if (this.name.includes('sync-check') || refusals-- <= 0)
+        return createSyncAccessHandle.call(this);
+      throw new DOMException('The object is in an invalid state.', 'InvalidStateError');
+    };
+  });
+  await app.open('/notions');
+  await expect(app.rows).toHaveText([/Kept/]);
 });
 
 test('a second tab says so, and works once the first is closed', async ({

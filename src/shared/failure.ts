@@ -12,6 +12,7 @@ const KNOWN_CAUSES: [RegExp, FailureKind, string][] = [
   [/disk is full|disk I\/O error|quota|no space left/i, 'storageFull', strings.failure.storage],
   [/not a database|malformed/i, 'unreadable', strings.failure.unreadable],
   [/security ?error|missing required OPFS/i, 'storageBlocked', strings.failure.blocked],
+  [new RegExp(strings.failure.blocked), 'storageBlocked', strings.failure.blocked],
   [new RegExp(strings.failure.inUse), 'inUse', strings.failure.inUse],
 ];
 

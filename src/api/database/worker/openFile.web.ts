@@ -6,8 +6,17 @@ const LOCK_WAIT_MS = 1500;
 const RETRY_PAUSE_MS = 50;
 const ATTEMPTS = 20;
 
+/** What a file that another worker holds is refused with: by the standard, and by Safari. */
+const BUSY_ERRORS = ['NoModificationAllowedError', 'InvalidStateError'];
+
 // Without preserveOnInitFailure, a failed start deletes the folder that holds the journal.
 const POOL = { name: POOL_NAME, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+
+/** A private window may have no file system. Safari then says that it may be "out of memory". */
+const reachFiles = (): Promise<unknown> =>
+  navigator.storage.getDirectory().catch(error => {
+    throw /^(Unknown|Security)Error$/.test(error.name) ? new Error(failure.blocked) : error;
+  });
 
 /** Holds the lock while this worker lives. The wait lets the worker of a reloaded page end. */
 const lockJournal = (): Promise<void> =>
@@ -28,8 +37,8 @@ async function openInPool(sqlite: Sqlite3Static, file: string): Promise<Database
       return new OpfsSAHPoolDb(file).exec('PRAGMA locking_mode = EXCLUSIVE');
     } catch (error) {
       // An ending worker can give up its lock a moment before its files.
-      const filesBusy = (error as Error).name === 'NoModificationAllowedError';
-      if (!filesBusy || attempt === ATTEMPTS) throw error;
+      if (!BUSY_ERRORS.includes((error as Error).name)) throw error;
+      if (attempt === ATTEMPTS) throw new Error(failure.inUse, { cause: error });
       await new Promise(resolve => setTimeout(resolve, RETRY_PAUSE_MS));
     }
   }
@@ -37,6 +46,6 @@ async function openInPool(sqlite: Sqlite3Static, file: string): Promise<Database
 
 /** Opens a database in the origin's private file system, unless another tab has the journal. */
 export async function openFile(file: string): Promise<[Sqlite3Static, Database]> {
-  const [sqlite] = await Promise.all([initSqlite(), lockJournal()]);
+  const [sqlite] = await Promise.all([initSqlite(), reachFiles().then(lockJournal)]);
   return [sqlite, await openInPool(sqlite, file)];
 }
