@@ -47,6 +47,13 @@ test('a bad file is refused with its cause, and nothing changes', async ({ app }
   expect((await app.downloadBackup()).notions).toEqual([]);
 });
 
+test('the message about a file comes into view from below the screen’s foot', async ({ app }) => {
+  await app.open('/settings');
+  await app.button('Restore').evaluate(row => row.scrollIntoView({ block: 'end' }));
+  await app.pickFile(Buffer.from('Not a backup'));
+  await expect(app.alert).toBeInViewport({ ratio: 1 });
+});
+
 async function storageHolds(page, text) {
   return page.evaluate(async wanted => {
     async function holds(entry) {

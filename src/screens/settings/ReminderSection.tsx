@@ -38,8 +38,8 @@ export function ReminderSection(): ReactNode {
     <Section title={words.title} about={notifier.outlivesApp ? undefined : words.onlyWhileOpen}>
       <Switch label={words.daily} hint={words.hint} value={Boolean(time)} onChange={turn} />
       {time && <TimePicker value={time} onChange={at => choose({ isOn: true, at })} />}
-      {time && permission && permission !== 'granted' && (
-        <NotificationsOff permission={permission} onAllow={allow} />
+      {permission && (
+        <NotificationsOff isWanted={Boolean(time)} permission={permission} onAllow={allow} />
       )}
       <Notice message={(choosing.error ?? error)?.message} />
     </Section>

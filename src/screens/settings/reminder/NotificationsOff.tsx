@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { notifier, type Permission } from '../../../api/hooks/reminder';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/Text';
 import { toFailure } from '../../../shared/failure';
 import { strings } from '../../../shared/strings';
-import { space } from '../../../shared/theme';
 
 const words = strings.reminder;
 
 interface Props {
-  permission: Exclude<Permission, 'granted'>;
+  permission: Permission;
   onAllow(): void;
 }
 
@@ -31,11 +29,12 @@ function Remedy({ permission, onAllow }: Props): ReactNode {
   );
 }
 
-export const NotificationsOff = (props: Props): ReactNode => (
-  <View style={styles.box}>
-    <Notice message={words.off} />
-    <Remedy {...props} />
-  </View>
-);
-
-const styles = StyleSheet.create({ box: { gap: space.xs } });
+export function NotificationsOff({ isWanted, ...props }: Props & { isWanted: boolean }): ReactNode {
+  const isOff = isWanted && props.permission !== 'granted';
+  return (
+    <>
+      <Notice message={isOff ? words.off : undefined} />
+      {isOff && <Remedy {...props} />}
+    </>
+  );
+}
