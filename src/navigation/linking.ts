@@ -1,6 +1,8 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { StackParams } from '../screens/routes';
 import { isDay } from '../shared/days';
+
+const withoutTerms = (path: string): string => path.replace(/[?&]terms=[^&]*/g, '');
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [],
@@ -29,8 +31,9 @@ export const linking: LinkingOptions<StackParams> = {
       NotFound: '*',
     },
   },
+  getPathFromState: (state, options) => withoutTerms(getPathFromState(state, options)),
   getStateFromPath(path, options) {
-    const state = getStateFromPath(path, options);
+    const state = getStateFromPath(withoutTerms(path), options);
     const { name, params } = state?.routes.at(-1) ?? {};
     const isNoDay = name === 'Day' && !isDay((params as StackParams['Day']).day);
     return isNoDay ? getStateFromPath('/not-found', options) : state;

@@ -21,7 +21,8 @@ export type StackParams = {
   /** `from` is the day that was being viewed, and `categoryId` the category to start in. */
   NewNotion: { from?: Day; categoryId?: string } | undefined;
   EditNotion: { id: string };
-  Notion: { id: string };
+  /** `terms` are what found it. They are the learner's own words, and so stay out of the URL. */
+  Notion: { id: string; terms?: string[] };
   Categories: undefined;
   Import: undefined;
   Quiz: { id: string };

@@ -14,6 +14,8 @@ export interface RichTextViewProps {
   asked?: Asked;
   /** Sets a short body large and in the middle, as on a flashcard. */
   centered?: boolean;
+  /** Search terms to mark. The body starts at their best match. */
+  terms?: string[];
   /** A tap that is no scroll, selection or link. */
   onTap?(): void;
 }
@@ -24,14 +26,21 @@ export function RichTextView({
   ground,
   asked,
   centered,
+  terms,
   onTap,
 }: RichTextViewProps): ReactNode {
   const { frame, post, load } = usePage(ground);
   const toast = useToast();
   const { part, revealed = false } = asked ?? {};
   const document = useMemo<PageDocument>(
-    () => ({ html, editable: false, centered, asked: part ? { part, revealed } : undefined }),
-    [html, centered, part, revealed],
+    () => ({
+      html,
+      editable: false,
+      centered,
+      terms,
+      asked: part ? { part, revealed } : undefined,
+    }),
+    [html, centered, terms, part, revealed],
   );
 
   useLayoutEffect(() => post({ type: 'show', ...document }), [post, document]);

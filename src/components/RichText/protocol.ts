@@ -87,6 +87,8 @@ export interface PageDocument {
   editable: boolean;
   asked?: Asked;
   centered?: boolean;
+  /** Search terms to mark and to start at, in a page that is not editable. */
+  terms?: string[];
 }
 
 export type ToPage =

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Category } from '../../models/category';
-import { fold, searchTerms } from '../../models/text/search';
+import { searchable, searchTerms } from '../../models/text/search';
 import { strings } from '../../shared/strings';
 import { Input } from '../controls/Field';
 import { Row } from '../controls/Row';
@@ -23,7 +23,7 @@ interface Props {
 /** Categories as rows to choose from in a sheet, with a search once they are many. */
 export function CategoryChoices({ categories, chosenIds, multiple, onChoose }: Props): ReactNode {
   const [search, setSearch] = useState('');
-  const names = useMemo(() => categories.map(({ name }) => fold(name)), [categories]);
+  const names = useMemo(() => categories.map(({ name }) => searchable(name)), [categories]);
   const terms = searchTerms(search);
   const matches = categories.filter((_, at) => terms.every(term => names[at]?.includes(term)));
   const hidden = matches.length - CHOICES_SHOWN;

@@ -25,13 +25,15 @@ export const CategoryFilter = memo(function CategoryFilter({
 }: Props): ReactNode {
   const styles = useStyles();
   const [finding, setFinding] = useState(false);
+  const [foundId, setFoundId] = useState<string>();
 
-  const first = categories.slice(0, CHOICES_SHOWN);
-  const rest = categories.slice(CHOICES_SHOWN);
-  // One that was found by name leads, where it is in view.
-  const found = rest.filter(({ id }) => chosenIds.includes(id));
+  // One that was found by name leads, where it is in view. So does a chosen one that has no pill.
+  const leading = categories.filter(
+    ({ id }, at) => id === foundId || (at >= CHOICES_SHOWN && chosenIds.includes(id)),
+  );
+  const shown = new Set([...leading, ...categories.slice(0, CHOICES_SHOWN)]);
 
-  const pills = [undefined, ...found, ...first].map(category => {
+  const pills = [undefined, ...shown].map(category => {
     const chosen = category ? chosenIds.includes(category.id) : chosenIds.length === 0;
     const name = category?.name ?? strings.all;
     return (
@@ -52,7 +54,7 @@ export const CategoryFilter = memo(function CategoryFilter({
 
   return (
     <>
-      {rest.length > 0 && (
+      {categories.length > CHOICES_SHOWN && (
         <Button kind="quiet" label={strings.categories.more} onPress={() => setFinding(true)} />
       )}
       {pills}
@@ -63,6 +65,7 @@ export const CategoryFilter = memo(function CategoryFilter({
             chosenIds={chosenIds}
             onChoose={id => {
               setFinding(false);
+              setFoundId(id);
               onChange([id]);
             }}
           />

@@ -21,7 +21,7 @@ interface Props {
   categories: Category[] | undefined;
   dated?: boolean;
   empty: ReactElement;
-  onOpen(id: string): void;
+  onOpen(id: string, terms?: string[]): void;
 }
 
 /** A virtualised list that asks for more pages as it is scrolled. */

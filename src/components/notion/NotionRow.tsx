@@ -15,7 +15,7 @@ interface Props {
   notion: NotionSummary & { terms?: string[] };
   categories: Category[] | undefined;
   dated?: boolean;
-  onOpen(id: string): void;
+  onOpen(id: string, terms?: string[]): void;
 }
 
 export const NotionRow = memo(function NotionRow({
@@ -30,7 +30,7 @@ export const NotionRow = memo(function NotionRow({
     <Touchable
       testID="notion-row"
       label={null}
-      onPress={() => onOpen(notion.id)}
+      onPress={() => onOpen(notion.id, notion.terms)}
       style={styles.row}
     >
       <Text variant="heading" numberOfLines={2}>

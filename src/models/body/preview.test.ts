@@ -11,6 +11,8 @@ test.each([
   ['\\frac{a}{b}', 'a/b'],
   ['h\\nu', 'hν'],
   ['E = mc^2', 'E = mc²'],
+  ['\\frac{1}{2} m v^{2} + 2 a', '(1/2) mv² + 2a'],
+  ['1 \\text{ if 1 a day}', '1 if 1 a day'],
   ['\\frac12', '1/2'],
   ['x = \\frac{-b \\pm \\sqrt{b^2-4ac}}{2a}', 'x = (-b ± √(b²-4ac))/(2a)'],
   ['\\frac{a}{b}c', '(a/b)c'],
@@ -39,6 +41,12 @@ test.each([1, 100, 3000])('a match after %i paragraphs is shown among its words'
   const body = `${filler.repeat(count)}<p>It follows the well known Michaelis–Menten law.</p>`;
   expect(previewOf(body, searchTerms('michaelis-menten'))).toBe(
     '…follows the well known Michaelis–Menten law.',
+  );
+});
+
+test('the words before a match never begin with a divider', () => {
+  expect(previewOf('<p>Some words go before</p><p>and then there is a match</p>', ['match'])).toBe(
+    '…and then there is a match',
   );
 });
 

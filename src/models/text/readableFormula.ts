@@ -50,6 +50,9 @@ const STYLE =
   /^(text[a-z]*|math[a-z]+|operatorname|boldsymbol|bm|boxed|underline|rm|bf|it|pu|[a-z]+style|(no)?limits|[bB]igg?[lrm]?|hline|!)$/;
 
 const TOKEN = /\\[a-zA-Z]+|\\?[^]/gu;
+// A space between two factors, as in "m c^2" or "H_{2} O", is not drawn. The first branch keeps text.
+const TEXT_OR_GAP =
+  /(\\(?:text[a-z]*|pu|ce)\s*\{[^{}]*\})|(?<=(?<![\w\\^])[a-z]|\d|[_^]\{\d+\}) (?=[a-z](?![a-z]))/gi;
 const ONE_TERM = /^([\d.]*|[\p{L}∂∞√][\p{L}\p{N}\p{M}′]*|\([^()]*\))$/u;
 const MAX_DEPTH = 40;
 
@@ -77,7 +80,7 @@ function signFor(name: string): string {
 
 /** A formula as one line of plain text, for where it cannot be typeset: a/b, hν, √(x + 1). */
 export function readableFormula(latex: string): string {
-  const tokens: string[] = latex.match(TOKEN) ?? [];
+  const tokens: string[] = latex.replace(TEXT_OR_GAP, '$1').match(TOKEN) ?? [];
   let at = 0;
   let depth = 0;
 

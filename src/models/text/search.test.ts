@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { fold, matchRanges, searchTerms } from './search';
+import { fold, matchRanges, searchable, searchTerms } from './search';
 
-const finds = (query, text) => searchTerms(query).every(term => fold(text).includes(term));
+const finds = (query, text) => searchTerms(query).every(term => searchable(text).includes(term));
 const marked = (text, query) =>
   matchRanges(text, searchTerms(query)).map(({ start, end }) => text.slice(start, end));
 
 test.each([
   ['michaelis-menten', 'Michaelis–Menten'],
   ['wait--no', 'wait—no'],
-  ['"quoted"', '“quoted”'],
-  ['"é"', '«é»'],
+  ['a"b"', 'a“b”'],
+  ['l"é"', 'l«é»'],
   ["f''", 'f″'],
   ['かたかな', 'カタカナ'],
   ['がっこう', 'ｶﾞｯｺｳ'],
@@ -43,11 +43,28 @@ test.each([
   ['a=b', 'a\t=b'],
   ['かぎ', 'カキ'],
   ['109', '10⁹'],
+  ['109', '3 × 10⁹'],
+  ['x^2', 'x₂'],
+  ['__init__', 'initial'],
+  ["f''", "f'"],
+  ['"', 'plain'],
 ])('%s does not find %j', (query, text) => {
   expect(finds(query, text)).toBe(false);
 });
 
-const characters = fc.array(fc.constantFrom(...'aÉß  -–=<>→+×"`’カｶか血한😀²۴ی'), {
+test.each([
+  '"Krebs cycle"',
+  '“Krebs cycle”',
+  '„Krebs cycle“',
+  '« Krebs cycle »',
+  "'Krebs cycle'",
+  '"Krebs" "cycle"',
+  '"Krebs cycle',
+])('the quotes of %s are not looked for', query => {
+  expect(searchTerms(query)).toEqual(['krebs', 'cycle']);
+});
+
+const characters = fc.array(fc.constantFrom(...'aÉß  -–=<>→+×^_1"`’カｶか血한😀²۴ی'), {
   maxLength: 14,
 });
 

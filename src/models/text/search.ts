@@ -5,18 +5,26 @@ import { withoutVariants } from './variants';
 // Decomposing would turn some of these into a space and an accent.
 const APOSTROPHES = /[‘’‚‛ʼʻ′´`＇]/g;
 
-// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the nukta, and invisible
-// joiners. Marks that spell another syllable, as in Hindi, Thai or Japanese, are not accents and stay.
+// Latin, Greek and Cyrillic accents, a vector's arrow, Hebrew and Arabic vowel points, the nukta, and
+// invisible joiners. Marks that spell another syllable, as in Hindi, Thai or Japanese, stay.
 const IGNORED =
   // eslint-disable-next-line no-misleading-character-class -- each mark is meant by itself
-  /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\ufe20-\ufe2f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u093c]|\u0640|\p{Default_Ignorable_Code_Point}/gu;
+  /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe20-\ufe2f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u093c]|\u0640|\p{Default_Ignorable_Code_Point}/gu;
 
 // What one writer types and another leaves out: a space beside a relation, the spaces on both sides
 // of an operator, and the second hyphen of a dash.
 const OPTIONAL =
   / (?:(?=[=<>]|->)|(?<=[=<>] |<- )|(?<=\S )(?=[-+*/×] \S)|(?<=\S [-+*/×] )(?=\S))|-(?<=--)/g;
 
-const ASCII = /^[ -~\t\n]*$/;
+// The sign before raised or lowered text, which a reader does not type: mc2, Vmax. A number's
+// exponent keeps it, as 10⁹ is not 109.
+const SHIFT_SIGN = /_|\^(?!(?<=\b\d+\^)\d)/g;
+
+/** Words in quotes. The closing quote may not have been typed yet. */
+const QUOTED = /(?<!\S)'+ *([^'\s].*?)(?:'+(?!\S)|$)/g;
+
+/** With the dot that a row puts between blocks. */
+const ASCII = /^[ -~·\t\n]*$/;
 
 /**
  * Pieces that fold by themselves as they do within a text: a run of ASCII in which each character
@@ -34,20 +42,53 @@ function foldLetters(text: string): string {
   return withoutVariants(foldCase(decomposed.replace(IGNORED, ''))).normalize('NFC');
 }
 
-// × becomes x last, since the spaces around a letter are not optional.
-const closeUp = (letters: string): string => letters.replace(OPTIONAL, '').replace(/×/g, 'x');
+// It comes last, since the spaces around a letter are not optional.
+const timesAsX = (letters: string): string => letters.replace(/×/g, 'x');
 
-/** Text as search compares it. The index stores this, so a change here needs a migration. */
+const closeUp = (letters: string): string => timesAsX(letters.replace(OPTIONAL, ''));
+
+/** Text with one form for all that is typed alike. */
 export const fold = (text: string): string => closeUp(foldLetters(text));
 
-/** A notion matches when its folded text holds every one of these. */
+const hasShift = (text: string): boolean => /[_^]/.test(text);
+
+/**
+ * What a term must be part of: the folded text, and once more each word that has raised or lowered
+ * parts, as if on one line. The index stores this, so a change here needs a migration.
+ */
+export function searchable(text: string): string {
+  const closed = foldLetters(text).replace(OPTIONAL, '');
+  const shifted = hasShift(closed) ? closed.split(/\s/).filter(hasShift) : [];
+  return timesAsX([closed, ...shifted.map(word => word.replace(SHIFT_SIGN, ''))].join('\n'));
+}
+
+/** A notion matches when its searchable text holds every one of these. */
 export const searchTerms = (query: string): string[] => [
-  ...new Set(foldLetters(query).match(/\S+/g)?.map(closeUp)),
+  ...new Set(foldLetters(query).replace(QUOTED, '$1').match(/\S+/g)?.map(closeUp)),
 ];
+
+/** The terms that a text holds, with the longest first, as it says most. */
+export function termsIn(text: string, terms: string[]): string[] {
+  if (terms.length === 0) return [];
+  const held = searchable(text);
+  return terms.filter(term => held.includes(term)).sort((a, b) => b.length - a.length);
+}
+
+/** The terms that are left for a body to show, as its title lacks them. */
+export function termsBeyond(title: string, terms: string[]): string[] {
+  const held = termsIn(title, terms);
+  return terms.filter(term => !held.includes(term));
+}
 
 export interface Range {
   start: number;
   end: number;
+}
+
+/** Folded text, and for each of its units the part of the text that it came from. */
+interface Traced {
+  letters: string;
+  sources: Range[];
 }
 
 const knownLetters = new Map<string, string>();
@@ -58,35 +99,47 @@ function foldLetter(letter: string): string {
   return folded;
 }
 
-/** The folded text, and for any of its units the part of `text` that it came from. */
-function foldWithSources(text: string): { folded: string; sourceOf(unit: number): Range } {
+function traceLetters(text: string): Traced {
   let letters = '';
-  const pieces = [...text.matchAll(PIECE)].map(({ 0: piece, 1: plain, index: start }) => {
-    const foldedAt = letters.length;
+  const sources: Range[] = [];
+  for (const { 0: piece, 1: plain, index } of text.matchAll(PIECE)) {
     letters += piece.length === 1 ? foldLetter(piece) : foldLetters(piece);
-    return { start, end: start + piece.length, foldedAt, isPlain: plain !== undefined };
-  });
-  const dropped = [...letters.matchAll(OPTIONAL)].map(({ index }) => index);
-
-  function sourceOf(unit: number): Range {
-    const letter = dropped.reduce((at, gap) => (gap <= at ? at + 1 : at), unit);
-    const { start, end, foldedAt, isPlain } = pieces.findLast(each => each.foldedAt <= letter)!;
-    const own = start + letter - foldedAt;
-    return isPlain ? { start: own, end: own + 1 } : { start, end };
-  }
-  return { folded: closeUp(letters), sourceOf };
-}
-
-/** The parts of a short text that match any of the terms: in order, apart, and of whole letters. */
-export function matchRanges(text: string, terms: string[]): Range[] {
-  if (!holdsAny(text, terms)) return [];
-  const { folded, sourceOf } = foldWithSources(text);
-  const matches: Range[] = [];
-  for (const term of terms) {
-    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
-      matches.push({ start: sourceOf(at).start, end: sourceOf(at + term.length - 1).end });
+    for (let at = index; sources.length < letters.length; at++) {
+      sources.push(
+        plain ? { start: at, end: at + 1 } : { start: index, end: index + piece.length },
+      );
     }
   }
+  return { letters, sources };
+}
+
+/** `unit` matches one unit at a time. */
+function without({ letters, sources }: Traced, unit: RegExp): Traced {
+  const dropped = new Set(Array.from(letters.matchAll(unit), ({ index }) => index));
+  return {
+    letters: letters.replace(unit, ''),
+    sources: sources.filter((_, at) => !dropped.has(at)),
+  };
+}
+
+function occurrences({ letters, sources }: Traced, terms: string[]): Range[] {
+  const folded = timesAsX(letters);
+  const found: Range[] = [];
+  for (const term of terms) {
+    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
+      found.push({ start: sources[at]!.start, end: sources[at + term.length - 1]!.end });
+    }
+  }
+  return found;
+}
+
+/** The parts of a text that match any of the terms: in order, apart, and of whole letters. */
+export function matchRanges(text: string, terms: string[]): Range[] {
+  const held = termsIn(text, terms);
+  if (held.length === 0) return [];
+  const closed = without(traceLetters(text), OPTIONAL);
+  const readings = hasShift(closed.letters) ? [closed, without(closed, SHIFT_SIGN)] : [closed];
+  const matches = readings.flatMap(reading => occurrences(reading, held));
 
   const ranges: Range[] = [];
   for (const match of matches.sort((a, b) => a.start - b.start)) {
@@ -95,10 +148,4 @@ export function matchRanges(text: string, terms: string[]): Range[] {
     else ranges.push(match);
   }
   return ranges;
-}
-
-function holdsAny(text: string, terms: string[]): boolean {
-  if (terms.length === 0) return false;
-  const folded = fold(text);
-  return terms.some(term => folded.includes(term));
 }

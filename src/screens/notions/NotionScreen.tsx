@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useListedNotion, useNotionQuery } from '../../api/hooks/journal';
 import { useDeleteNotionMutation } from '../../api/hooks/notions';
 import { useToday } from '../../api/hooks/useToday';
@@ -12,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
 import { NotionBody } from '../../components/notion/NotionBody';
 import { useAfterPaint } from '../../components/useAfterPaint';
+import { termsBeyond } from '../../models/text/search';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 import { Details } from './view/Details';
@@ -21,7 +22,7 @@ import { StrengthBar } from './view/StrengthBar';
 const words = strings.memory;
 
 export function NotionScreen({ navigation, route }: StackProps<'Notion'>): ReactNode {
-  const { id } = route.params;
+  const { id, terms } = route.params;
   // From a list, the first frame is drawn with no read at all.
   const listed = useListedNotion(id);
   const isPainted = useAfterPaint(true);
@@ -29,6 +30,9 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
   const today = useToday();
   const [remove, removal] = useDeleteNotionMutation();
   const [confirming, setConfirming] = useState(false);
+
+  const title = data?.title ?? '';
+  const bodyTerms = useMemo(() => terms && termsBeyond(title, terms), [title, terms]);
 
   const edit = (): void => navigation.navigate('EditNotion', { id });
   const toOriginal = (original: string): RemarkAction => ({
@@ -75,7 +79,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
                   />
                 )}
               </BodyHeader>
-              <NotionBody bodyHtml={notion.bodyHtml} />
+              <NotionBody bodyHtml={notion.bodyHtml} terms={bodyTerms} />
               <StrengthBar notion={notion} today={today} />
             </>
           ) : (

@@ -39,7 +39,10 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   const filter = { search, categoryId, conflictsOnly };
   const subject = JSON.stringify(filter);
   const notions = useNotionsInfiniteQuery(filter);
-  const open = useCallback((id: string) => navigation.navigate('Notion', { id }), [navigation]);
+  const open = useCallback(
+    (id: string, terms?: string[]) => navigation.navigate('Notion', { id, terms }),
+    [navigation],
+  );
 
   const noNotions = (
     <EmptyState glyph={NotebookPen} title={strings.notions.empty} hint={strings.notions.emptyHint}>

@@ -1,6 +1,6 @@
 import { previewOf } from '../../../models/body/preview';
 import type { NotionSummary } from '../../../models/notion';
-import { fold, searchTerms } from '../../../models/text/search';
+import { searchTerms, termsBeyond } from '../../../models/text/search';
 import type { Day } from '../../../shared/days';
 import { type Param, type Sql } from '../../database/sql';
 import type { Journal } from '../journal';
@@ -108,8 +108,8 @@ export async function notionSummaries(
   return rows.map(({ key, ...row }) => {
     const notion = storedNotion(row);
     // The preview shows what the title does not, and so need not read a body to its end in vain.
-    const inBody = terms.filter(term => !fold(notion.title).includes(term));
-    return { ...notion, key, preview: previewOf(notion.bodyHtml, inBody), terms };
+    const preview = previewOf(notion.bodyHtml, termsBeyond(notion.title, terms));
+    return { ...notion, key, preview, terms };
   });
 }
 

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { journal, trickyText } from '../../../../test/arbitraries';
+import { bodies } from '../../../../test/bodies.mjs';
 import { change, indexAll, listAll, reinstall, save, seed, titles } from '../../../../test/journal';
 import { inlineMath, notion, tableOf, TODAY } from '../../../../test/records.mjs';
 import { disk } from '../../../../test/standIns/opSqlite';
-import { bodyText } from '../../../models/body/bodyText';
-import { fold } from '../../../models/text/search';
+import { searchTextOf } from '../../../models/body/rowText';
+import { matchRanges, searchTerms } from '../../../models/text/search';
 import { deleteNotions } from '../actions/notions';
 
 const NOTIONS = {
@@ -40,6 +41,8 @@ test.each([
   ['कम', []],
   ['かぎ', []],
   ['%', []],
+  ['_', []],
+  ['c_n', []],
   ['"', []],
   ['\0', []],
   ['<p>', []],
@@ -50,6 +53,71 @@ test.each([
   expect(await titles({ search })).toEqual(found);
   await indexAll();
   expect(await titles({ search })).toEqual(found);
+});
+
+test.each([
+  [inlineMath('E=mc^2'), 'mc2', 'mc²'],
+  [inlineMath('E = m c^{2}'), 'mc^2', 'mc²'],
+  [inlineMath('E=mc^{2}'), 'e=mc²', 'E=mc²'],
+  [inlineMath('\\mathrm{H_2O}'), 'H2O', 'H₂O'],
+  [inlineMath('H_{2} O'), 'H2O', 'H₂O'],
+  [inlineMath('\\ce{SO4^{2-}}'), 'SO42-', 'SO₄²⁻'],
+  [inlineMath('h\\nu'), 'hν', 'hν'],
+  [inlineMath('\\vec F = m\\vec a'), 'F=ma', 'F⃗ = ma⃗'],
+  [inlineMath('\\frac{dy}{dx}'), 'dy/dx', 'dy/dx'],
+  ['19<sup>th</sup>', '19th', '19^th'],
+  ['Na<sup>+</sup>', 'Na+', 'Na⁺'],
+  ['V<sub>max</sub>', 'Vmax', 'V_max'],
+  ['V<sub>max</sub>', 'V_max', 'V_max'],
+  ['the Krebs cycle', '"Krebs cycle"', 'Krebs,cycle'],
+])('%s is found by %s, which marks %s', async (html, search, marked) => {
+  await save({ title: 'x', bodyHtml: `${'<p>Nothing here.</p>'.repeat(50)}<p>${html}</p>` });
+  const marks = async () =>
+    (await listAll({ search })).map(({ preview, terms }) =>
+      matchRanges(preview, terms)
+        .map(({ start, end }) => preview.slice(start, end))
+        .join(),
+    );
+  expect(await marks()).toEqual([marked]);
+  await indexAll();
+  expect(await marks()).toEqual([marked]);
+});
+
+test('any run of whole words that a row shows finds that notion, and is marked', async () => {
+  const notions = fc.array(fc.record({ title: trickyText(1, 8), bodyHtml: bodies }), {
+    minLength: 6,
+    maxLength: 6,
+  });
+  const runs = fc.array(fc.tuple(fc.nat(), fc.integer({ min: 1, max: 5 })), { minLength: 4 });
+
+  async function expectFound(runsOfWords) {
+    for (const { id, title, preview } of await listAll()) {
+      for (const [from, length] of runsOfWords) {
+        const words = `${title} ${preview}`.trim().split(/\s+/);
+        const search = words
+          .slice(from % words.length)
+          .slice(0, length)
+          .join(' ');
+        const row = (await listAll({ search })).find(found => found.id === id);
+        expect([search, row?.id]).toEqual([search, id]);
+        const marks = [row.title, row.preview].flatMap(text => matchRanges(text, row.terms));
+        expect([search, marks.length > 0]).toEqual([search, true]);
+      }
+    }
+  }
+
+  await fc.assert(
+    fc.asyncProperty(notions, runs, async (contents, runsOfWords) => {
+      reinstall();
+      await seed({
+        notions: contents.map(({ title, bodyHtml }) => notion(`${title}x`, { bodyHtml })),
+      });
+      await expectFound(runsOfWords);
+      await indexAll();
+      await expectFound(runsOfWords);
+    }),
+    { numRuns: Number(process.env.SEARCHES ?? 20) },
+  );
 });
 
 test('search equals a plain scan of the folded text, also after edits and deletes', async () => {
@@ -63,21 +131,20 @@ test('search equals a plain scan of the folded text, also after edits and delete
       await seed(records);
       // Edited notions then wait for the index, beside those that are in it.
       await indexAll();
-      const texts = new Map(
-        records.notions.map(n => [n.id, `${n.title}\n${bodyText(n.bodyHtml)}`]),
-      );
+      const texts = new Map(records.notions.map(n => [n.id, searchTextOf(n.title, n.bodyHtml)]));
       for (const [at, text] of changes) {
         const { id } = records.notions[at % records.notions.length];
         if (!texts.has(id)) continue;
         if (text === null) await change(deleteNotions, [id]).then(() => texts.delete(id));
-        else await save({ id, title: 'x', bodyHtml: text }).then(() => texts.set(id, `x\n${text}`));
+        else
+          await save({ id, title: 'x', bodyHtml: text }).then(() =>
+            texts.set(id, searchTextOf('x', text)),
+          );
       }
 
       for (const search of [...queries, ...[...texts.values()].slice(0, 5)]) {
-        const terms = fold(search).split(/\s/);
-        const scanned = [...texts].filter(([, text]) =>
-          terms.every(term => fold(text).includes(term)),
-        );
+        const terms = searchTerms(search);
+        const scanned = [...texts].filter(([, text]) => terms.every(term => text.includes(term)));
         const found = await listAll({ search });
         expect(found.map(({ id }) => id).sort()).toEqual(scanned.map(([id]) => id).sort());
       }

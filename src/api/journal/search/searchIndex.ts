@@ -1,5 +1,4 @@
-import { bodyText } from '../../../models/body/bodyText';
-import { fold } from '../../../models/text/search';
+import { searchTextOf } from '../../../models/body/rowText';
 import { IN_LIST, insertAll, runOver, type Sql, type WritingSql } from '../../database/sql';
 import { oneStepOf } from '../records';
 import { indexedGrams } from './grams';
@@ -83,7 +82,7 @@ export async function foldSomeTexts(sql: WritingSql): Promise<void> {
     sql,
     `UPDATE searchTexts SET stage = ${FOLDED}, folded = value ->> 1
      FROM jsonb_each(?) WHERE searchTexts.key = value ->> 0`,
-    notions.map(([key, title, bodyHtml]) => [key, fold(`${title}\n${bodyText(bodyHtml)}`)]),
+    notions.map(([key, title, bodyHtml]) => [key, searchTextOf(title, bodyHtml)]),
   );
 }
 

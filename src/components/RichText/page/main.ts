@@ -6,11 +6,13 @@ import { parseBody } from './content';
 import { createEditor, showDocument } from './createEditor';
 import { catchUpWithCursor, keepFocusInText } from './focus';
 import { covered } from './hiding/covers';
+import { createMatchMarker } from './matches';
 import { forgetFormula } from './math/formulaEditing';
 import { layOut, relayInput, scrollToAsked } from './reading';
 import { createReporter, type Reporter } from './reporter';
 
 const editor = createEditor(document.body);
+const showMatches = createMatchMarker(editor);
 let reporter: Reporter | undefined;
 let shown: PageDocument | undefined;
 
@@ -35,6 +37,7 @@ function show(next: PageDocument): void {
   showDocument(editor, asked ? covered(doc, asked) : doc, editable);
   if (!isSameCard) scrollTo(0, 0);
   scrollToAsked();
+  showMatches(next.terms);
   if (editable) reporter = createReporter(editor, html);
   reporter?.report();
 }

@@ -1,5 +1,6 @@
 @import 'katex/dist/katex.css';
 @import './hiding/hiding.css';
+@import './matches.css';
 @import './paste/paste.css';
 
 html {

@@ -24,11 +24,10 @@ export function layOut(doc: Node, { asked, centered = false }: PageDocument): vo
 }
 
 /** Not `scrollIntoView`, which would also scroll the app around a browser's frame. */
-export function scrollToAsked(): void {
-  const asked = document.querySelector(`.asked, .card [${HIDDEN_ATTRIBUTE}]`);
-  if (!asked) return;
-  const box = asked.parentElement?.closest('.scrolls');
-  const { top, bottom, left, right } = asked.getBoundingClientRect();
+export function scrollToElement(element: Element | null): void {
+  if (!element) return;
+  const box = element.parentElement?.closest('.scrolls');
+  const { top, bottom, left, right } = element.getBoundingClientRect();
   if (box) {
     const view = box.getBoundingClientRect();
     const margin = Math.max(0, view.width - (right - left)) / 2;
@@ -37,6 +36,9 @@ export function scrollToAsked(): void {
   const margin = Math.max(0, innerHeight - (bottom - top)) / 2;
   if (top < 0 || bottom > innerHeight) scrollBy(0, top - margin);
 }
+
+export const scrollToAsked = (): void =>
+  scrollToElement(document.querySelector(`.asked, .card [${HIDDEN_ATTRIBUTE}]`));
 
 const linkAt = ({ target }: Event): HTMLAnchorElement | null =>
   target instanceof Element ? target.closest('a[href]') : null;
