@@ -1,48 +1,105 @@
-import { Tokenizer, type TokenizerAndRendererExtension, type TokenizerObject } from 'marked';
-import { DOLLAR_FORMULA, MAX_EMPHASIS_LENGTH, OPERAND } from './syntax';
+import { escapeUTF8 } from 'entities';
+import type { Token, TokenizerAndRendererExtension } from 'marked';
+import { canClose, canOpen, isPartOfWord, type Signs } from './emphasisRules';
 
-/** Escapes, code, formulas, tags and addresses: their signs end no emphasis. */
-export const OPAQUE = new RegExp(
-  [
-    /\\\(.*?\\\)|\\[^\w\s]|\\_/,
-    /`[^`]+`/,
-    /\$\$[^$]+\$\$/,
-    DOLLAR_FORMULA,
-    /<\w+ \w[^<>]*">/,
-    /\]\(\S*?\)/,
-  ]
-    .map(pattern => pattern.source)
-    .join('|'),
-  'g',
-);
+// marked's own emphasis pairs single signs, and so would take one `*` out of the `**` in `2**3`.
 
-const masked = (text: string): string => text.replace(OPAQUE, part => '+'.repeat(part.length));
+const RUN = /^([*_=~])\1*/;
+const CONTEXT = 4;
 
-/** marked's own emphasis, but blind to formulas, and leaving `2*3*4` alone. */
-export const emStrong: TokenizerObject['emStrong'] = function (text, _, before = '') {
-  if (!/^[*_]/.test(text) || OPERAND.test(before)) return;
-  const ahead = text.slice(0, MAX_EMPHASIS_LENGTH);
-  return Tokenizer.prototype.emStrong.call(this, ahead, masked(ahead), before);
+/** The tag for so many signs. A body has no highlight, so `<mark>` becomes plain text. */
+const TAGS: Record<string, string | undefined> = {
+  '*': 'em',
+  _: 'em',
+  '**': 'strong',
+  __: 'strong',
+  '==': 'mark',
+  '~~': 's',
 };
 
-function pair(name: string, signs: string, tag: string): TokenizerAndRendererExtension {
-  const pattern = new RegExp(`^${signs}(?![\\s${signs}])(.+?)(?<!\\s)${signs}(?![a-z\\d])`, 'is');
-  return {
-    name,
-    level: 'inline',
-    start: text => text.indexOf(signs),
-    tokenizer(text, earlier) {
-      if (!text.startsWith(signs) || OPERAND.test(earlier.at(-1)?.raw.slice(-1) ?? '')) return;
-      const length = pattern.exec(masked(text.slice(0, MAX_EMPHASIS_LENGTH)))?.[0].length;
-      if (!length) return;
-      const raw = text.slice(0, length);
-      return { type: name, raw, tokens: this.lexer.inlineTokens(raw.slice(2, -2)) };
-    },
-    renderer({ tokens = [] }) {
-      return `<${tag}>${this.parser.parseInline(tokens)}</${tag}>`;
-    },
-  };
+/** A whole run of one sign. It is markup if it is in a pair, and text if it is not. */
+export interface Run extends Signs {
+  type: 'signs';
+  /** Innermost first. Only `***` can be in two. */
+  pairs: Pair[];
 }
 
-/** A body has no highlight, so `<mark>` becomes plain text. One tilde means "about". */
-export const pairTokens = [pair('highlight', '==', 'mark'), pair('struck', '~~', 's')];
+interface Pair {
+  signs: string;
+  opener: Run;
+  closer: Run;
+}
+
+export const isRun = (token: Token | undefined): token is Run => token?.type === 'signs';
+
+const unpaired = ({ raw, pairs }: Run): number =>
+  pairs.reduce((left, { signs }) => left - signs.length, raw.length);
+
+function join(opener: Run, closer: Run): void {
+  while (unpaired(opener) > 0 && unpaired(closer) > 0) {
+    const signs = opener.raw.slice(0, Math.min(unpaired(opener), unpaired(closer), 2));
+    const pair = { signs, opener, closer };
+    opener.pairs.push(pair);
+    closer.pairs.push(pair);
+  }
+}
+
+/** Makes text of each run that has signs left over, and so of the runs that it is paired with. */
+function dropPartial(runs: Run[]): void {
+  const partial = runs.filter(run => unpaired(run) > 0);
+  for (const run of partial) {
+    for (const { opener, closer } of run.pairs.splice(0)) partial.push(opener, closer);
+  }
+}
+
+/** Pairs the runs among the tokens of one line, cell or link, in one pass. */
+export function pairRuns(tokens: Token[]): void {
+  const open: Run[] = [];
+  /** For each sign, where its open runs stand in `open`. */
+  const places: Record<string, number[]> = { '*': [], _: [], '=': [], '~': [] };
+  const placesOf = (run: Run): number[] => places[run.raw.charAt(0)] ?? [];
+
+  function close(closer: Run): void {
+    while (unpaired(closer) > 0) {
+      const place = placesOf(closer).at(-1) ?? open.length;
+      const opener = open[place];
+      // `*` and `**` do not answer each other. `***` is both.
+      const lengths = opener ? opener.raw.length + closer.raw.length : 0;
+      if (!opener || lengths === 3) return;
+      join(opener, closer);
+      // What was opened in between cannot reach out of this pair.
+      for (const run of open.splice(unpaired(opener) > 0 ? place + 1 : place)) placesOf(run).pop();
+    }
+  }
+
+  tokens.forEach((run, at) => {
+    if (!isRun(run) || run.pairs.length > 0) return;
+    if (!TAGS[run.raw] && run.raw !== '***') return;
+    if (canClose(run)) close(run);
+    if (run.pairs.length > 0) return;
+    const [part, end] = [tokens[at + 1], tokens[at + 2]];
+    if (part && isRun(end) && isPartOfWord(run, part.raw, end)) join(run, end);
+    else if (canOpen(run)) placesOf(run).push(open.push(run) - 1);
+  });
+  dropPartial(tokens.filter(isRun));
+}
+
+function asHtml(run: Run): string {
+  const tags = run.pairs.map(({ signs }) => TAGS[signs]);
+  if (tags.length === 0) return escapeUTF8(run.raw);
+  return run.pairs[0]?.opener === run ? `<${tags.reverse().join('><')}>` : `</${tags.join('></')}>`;
+}
+
+/** `*`, `_`, `==` and `~~`, for marked. They stay text until `pairRuns` has seen them. */
+export const runToken: TokenizerAndRendererExtension = {
+  name: 'signs',
+  level: 'inline',
+  tokenizer(text, earlier): Run | undefined {
+    const raw = RUN.exec(text)?.[0];
+    if (!raw) return;
+    const before = earlier.at(-1)?.raw.slice(-CONTEXT) ?? '';
+    const after = text.slice(raw.length, raw.length + CONTEXT);
+    return { type: 'signs', raw, before, after, pairs: [] };
+  },
+  renderer: run => asHtml(run as Run),
+};

@@ -1,9 +1,11 @@
 import { escapeUTF8 } from 'entities';
-import { Marked, Tokenizer, type Token, type TokenizerExtension, type Tokens } from 'marked';
-import { emStrong, pairTokens } from './emphasisTokens';
+import { Marked, Tokenizer, type Token, type Tokens } from 'marked';
+import { isRun, pairRuns, runToken } from './emphasisTokens';
 import { formulaTokens } from './formulaTokens';
+import { linesThatAreNoList, list, nestLists } from './listTokens';
 import { COMPARISON, NOTHING, PROPERTIES } from './syntax';
 import { table } from './tableTokens';
+import { escape, inlineText, keepBackslashes, nameToken } from './textTokens';
 
 /** Other tags are text, as in `List<String>`. */
 const KNOWN_TAG =
@@ -13,27 +15,15 @@ const OUR_PROPERTY = new RegExp(`^(${PROPERTIES.join('|')}):.*\n`, 'gm');
 /** marked calls itself for each level, and would run out of stack. */
 const ENDLESS_NESTING = /^([ \t]*(>|[-*+] |\d+[.)] )){50}/m;
 const LINE_OF_CODE = /[;{}]$|\):$|^#!/m;
-/** `__init__` and `\\server\share` are names. A Markdown writer would have escaped them. */
-const NAME =
-  /^(__([a-z\d]+(_[a-z\d]+)*|[A-Z\d]+(_[A-Z\d]+)*)__|\\\\[\w.-]+(\\[a-zA-Z\d][\w.$-]*)+)/;
-
-const nameToken: TokenizerExtension = {
-  name: 'name',
-  level: 'inline',
-  tokenizer(text) {
-    const raw = NAME.exec(text)?.[0];
-    return raw ? { type: 'text', raw, text: raw } : undefined;
-  },
-};
-
-const typedNumber = (item: Tokens.ListItem): number => parseInt(item.raw, 10);
 
 const marked: Marked = new Marked({
   breaks: true,
-  extensions: [...formulaTokens, ...pairTokens, nameToken],
+  // The last is tried first.
+  extensions: [...formulaTokens, linesThatAreNoList, runToken, nameToken],
   // A tokenizer that gives false leaves the work to marked's own, and undefined turns it off.
   tokenizer: {
-    emStrong,
+    escape,
+    inlineText,
     table,
     blockquote: text => (COMPARISON.test(text) ? undefined : false),
     // A body keeps only whole addresses, and `[Ca](aq)` or `f[i](x)` would lose its brackets.
@@ -41,7 +31,6 @@ const marked: Marked = new Marked({
       const link = Tokenizer.prototype.link.call(this, text);
       return link?.type === 'image' || link?.href.includes(':') ? link : undefined;
     },
-    del: () => undefined,
     url: () => undefined,
     // A definition that nothing refers to, such as a footnote, would vanish.
     def: () => undefined,
@@ -55,19 +44,7 @@ const marked: Marked = new Marked({
   renderer: {
     code: ({ text, lang = '' }) =>
       `<pre><code class="language-${escapeUTF8(lang.replace(/\s.*/, ''))}">${escapeUTF8(text.replace(/\n$/, ''))}</code></pre>`,
-    // Markdown would count 3, 7, 12 as 3, 4, 5.
-    list({ ordered, items }) {
-      if (!ordered || new Set(items.map(typedNumber)).size === 1) return false;
-      let next: number | undefined;
-      const html = items.map(item => {
-        const number = typedNumber(item);
-        const restart = `${next === undefined ? '' : '</ol>'}<ol start="${number}">`;
-        const opening = number === next ? '' : restart;
-        next = number + 1;
-        return opening + this.listitem(item);
-      });
-      return `${html.join('')}</ol>`;
-    },
+    list,
     // Markdown has no table without a header row, so an empty one stands for none.
     table({ header, rows }) {
       if (header.some(cell => cell.text !== '') || rows.length === 0) return false;
@@ -78,30 +55,46 @@ const marked: Marked = new Marked({
 });
 
 /** Whether a token is something that prose and program code do not hold by chance. */
-function isDeliberate(token: Token, text: string): boolean {
+function isDeliberate(token: Token, mayBeProgram: boolean): boolean {
+  if (isRun(token)) return token.pairs.some(({ signs }) => /^(\*\*|==|~~)$/.test(signs));
   switch (token.type) {
     case 'heading':
       return (
         token.raw.startsWith('#') &&
-        (token.depth > 1 || (/^\P{Ll}/u.test(token.text) && !LINE_OF_CODE.test(text)))
+        (token.depth > 1 || (/^\P{Ll}/u.test(token.text) && !mayBeProgram))
       );
     case 'list':
       return token.items.length > 1 && !token.raw.startsWith('+');
     case 'code':
       return token.codeBlockStyle !== 'indented';
-    case 'strong':
-      return token.raw.startsWith('*');
     case 'link':
       return token.raw.startsWith('[');
     case 'formula':
     case 'table':
     case 'codespan':
-    case 'highlight':
-    case 'struck':
       return true;
     default:
       return false;
   }
+}
+
+function childrenOf(token: Token): { tokens?: Token[] }[] {
+  if (token.type === 'list') return (token as Tokens.List).items;
+  if (token.type !== 'table') return [token as Tokens.Generic];
+  const { header, rows } = token as Tokens.Table;
+  return [...header, ...rows.flat()];
+}
+
+/** Decides what depends on a token's neighbours, at every depth, and shows each token to `visit`. */
+function settle(unsettled: Token[], visit: (token: Token) => void): Token[] {
+  const tokens = nestLists(unsettled);
+  pairRuns(tokens);
+  keepBackslashes(tokens);
+  for (const token of tokens) {
+    visit(token);
+    for (const child of childrenOf(token)) child.tokens &&= settle(child.tokens, visit);
+  }
+  return tokens;
 }
 
 export interface Markdown {
@@ -117,10 +110,12 @@ export function readMarkdown(pasted: string): Markdown | undefined {
   if (ENDLESS_NESTING.test(text)) return;
   const [frontMatter = '', properties = ''] = FRONT_MATTER.exec(text) ?? [];
   const hadProperties = properties !== '' && properties.replace(OUR_PROPERTY, '') === '';
-  const tokens = marked.lexer(text.slice(frontMatter.length));
+  const mayBeProgram = LINE_OF_CODE.test(text);
 
   let deliberate = frontMatter !== '';
-  void marked.walkTokens(tokens, token => void (deliberate ||= isDeliberate(token, text)));
+  const tokens = settle(marked.lexer(text.slice(frontMatter.length)), token => {
+    deliberate ||= isDeliberate(token, mayBeProgram);
+  });
   if (!deliberate) return;
 
   const kept = properties && !hadProperties ? `<pre>${escapeUTF8(properties.trimEnd())}</pre>` : '';

@@ -1,5 +1,8 @@
 import { Tokenizer, type TokenizerObject } from 'marked';
-import { OPAQUE } from './emphasisTokens';
+
+/** Formulas, escapes, code, tags and addresses. */
+const OPAQUE =
+  /\\\((?:\\[^()]|[^\\])*\\\)|\\[^\w\s]|`[^`]+`|\$\$[^$]+\$\$|\$(?![\s$])(?:\\.|[^\\$`])+?(?<!\s)\$(?!\d)|<\w+ \w[^<>]*">|\]\([^\s()]*\)/g;
 
 function cellsIn(line: string): number {
   const cells = line.trim().replace(/\\./g, '_').split('|');

@@ -1,6 +1,7 @@
 import { MATH_TYPES } from '../body/html';
 import { isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
-import { dollarFormula, MAX_EMPHASIS_LENGTH, NOTHING, OPERAND, TWO_VARIABLES } from './syntax';
+import { dollarFormula } from './dollarFormula';
+import { NOTHING, OPERAND } from './syntax';
 import { entity, formulaAsHtml, inTags } from './writeHtml';
 
 /** A heading and a cell must stay on one line, and a cell also ends at any bar. */
@@ -34,7 +35,6 @@ function emphasis(node: BodyElement, content: string, before: string, after: str
   const signs = SIGNS[node.tag];
   const fits =
     signs &&
-    content.length < MAX_EMPHASIS_LENGTH - 2 * signs.length &&
     !content.includes(signs) &&
     !content.startsWith(signs.charAt(0)) &&
     !content.endsWith(signs.charAt(0)) &&
@@ -44,23 +44,25 @@ function emphasis(node: BodyElement, content: string, before: string, after: str
   return fits ? signs + content + signs : inTags(node, content);
 }
 
-function formula(node: BodyElement, place: Place, after: string): string {
+function formula(node: BodyElement, place: Place, before: string, after: string): string {
   const latex = (node.attributes['data-latex'] ?? '').trim();
   // A line break ends a LaTeX comment, and a cell would take the backslash of \| for its own.
   if (/%.*\n/.test(latex) || (place === 'cell' && latex.includes('\\|'))) {
     return formulaAsHtml(node);
   }
   const source = `$${latex.replace(/\s*\n\s*/g, ' ')}$`;
-  if (dollarFormula(source)?.[0] !== source || TWO_VARIABLES.test(source + after)) {
-    return formulaAsHtml(node);
-  }
+  // A digit after it is parted from it later.
+  const next = after.replace(/\d/, '');
+  if (dollarFormula(source + next, before)?.[0] !== source) return formulaAsHtml(node);
   const written = node.tag === MATH_TYPES.block ? `$${source}$` : source;
   return place === 'cell' ? written.replaceAll('|', '\\|') : written;
 }
 
-function element(node: BodyElement, place: Place, before: string, after: string): string {
+/** `written` is the last two characters so far. */
+function element(node: BodyElement, place: Place, written: string, after: string): string {
+  const before = written.slice(-1);
   if (node.tag === MATH_TYPES.inline || node.tag === MATH_TYPES.block) {
-    return (before === '$' ? NOTHING : '') + formula(node, place, after);
+    return (before === '$' ? NOTHING : '') + formula(node, place, written, after);
   }
   if (node.tag === 'br') return '<br>';
   if (node.tag === 'code' && !node.children.some(isElement) && before !== '`') {
@@ -79,15 +81,15 @@ function element(node: BodyElement, place: Place, before: string, after: string)
 }
 
 function joined(nodes: BodyNode[], place: Place): string {
-  let before = '';
+  let written = '';
   const pieces = nodes.map((node, at) => {
-    const next = nodes[at + 1];
+    const [before, next] = [written.slice(-1), nodes[at + 1]];
     const after = isElement(next) ? '<' : (next?.charAt(0) ?? '');
     // A digit after its closing sign would make a formula a price.
     const piece = isElement(node)
-      ? element(node, place, before, after)
+      ? element(node, place, written, after)
       : (before === '$' && /^\d/.test(node) ? NOTHING : '') + escaped(node);
-    before = piece.slice(-1) || before;
+    written = (written + piece).slice(-2);
     return piece;
   });
   return pieces.join('');
