@@ -2,6 +2,10 @@ import { counted, notionCount } from './counting';
 
 const copyCount = counted('conflict copy', 'conflict copies');
 
+interface Restored extends Record<'notions' | 'conflicts' | 'categories' | 'answers', number> {
+  united: string[];
+}
+
 export const settings = {
   title: 'Settings',
   backup: 'Backup',
@@ -19,15 +23,19 @@ export const settings = {
       : `A backup of ${notionCount(notions)} went to the browser. Check that it is in your downloads.`,
   restore: 'Restore',
   restoring: 'Restoring…',
-  restored(counts: Record<'notions' | 'conflicts' | 'categories' | 'answers', number>): string {
-    const { notions, conflicts, categories, answers } = counts;
+  restored({ notions, conflicts, categories, answers, united }: Restored): string {
     const copies = conflicts > 0 ? `, including ${copyCount(conflicts)}` : '';
     const others = [
       ...(categories > 0 ? [counted('category', 'categories')(categories)] : []),
       ...(answers > 0 ? [counted('answer')(answers)] : []),
     ];
-    const also = others.length > 0 ? `. Also ${others.join(' and ')}.` : '';
-    return `Restored ${notionCount(notions)}${copies}${also}`;
+    const names = united.map(name => `“${name}”`).join(', ');
+    const sentences = [
+      `Restored ${notionCount(notions)}${copies}`,
+      ...(others.length > 0 ? [`Also ${others.join(' and ')}`] : []),
+      ...(names ? [`Categories of the same name were united: ${names}`] : []),
+    ];
+    return sentences.join('. ') + (sentences.length > 1 ? '.' : '');
   },
   erase: 'Delete my data',
   eraseMessage:
