@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { change, query, save, seed, stored, theJournal } from '../../../test/journal';
+import { change, newDevice, query, save, seed, stored, theJournal } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
 import { inlineMath, notion, quizOn, TODAY } from '../../../test/records.mjs';
+import { page } from '../../../test/standIns/webView';
 import { keepDraft } from '../../api/journal/actions/drafts';
 import { saveNotion, stopCard } from '../../api/journal/actions/notions';
 import { getEditorStart } from '../../api/journal/queries/drafts';
+import { getNotion } from '../../api/journal/queries/notions';
 
 async function open(title) {
   await launch();
@@ -59,15 +61,53 @@ test('hidden parts are listed by their text, each with a switch', async () => {
   expect(stored('notions')[0].stopped).toEqual(['aaaaaaaa']);
 });
 
-test('a conflict copy leads to its original', async () => {
-  const id = await save({ title: 'Pi' });
-  const { base, saved } = await query(getEditorStart, id);
-  await save({ id, title: 'Tau' }, `${TODAY}T12:01:00.000Z`);
-  const content = { ...saved, title: 'Phi' };
-  await change(saveNotion, { base, content }, `${TODAY}T12:02:00.000Z`);
-  await open(/^Tau \(conflict copy\)/);
-  await tap('Open the original');
-  expect(await screen.findByRole('heading', { name: 'Phi' })).toBeOnTheScreen();
+describe('when a save has displaced another text', () => {
+  const hasTitle = async name =>
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+
+  beforeEach(async () => {
+    const id = await save({ title: 'Pi' });
+    const { base, saved } = await query(getEditorStart, id);
+    await save({ id, title: 'Tau' }, `${TODAY}T12:01:00.000Z`);
+    const content = { ...saved, title: 'Phi' };
+    await change(saveNotion, { base, content }, `${TODAY}T12:02:00.000Z`);
+  });
+
+  test('the conflict copy leads to its original', async () => {
+    await open(/^Tau \(conflict copy\)/);
+    await tap('Open the original');
+    await hasTitle('Phi');
+  });
+
+  test('the notion leads to its copy, until that is deleted', async () => {
+    await open(/^Phi/);
+    await tap('Open the copy');
+    await hasTitle('Tau (conflict copy)');
+    await tap('Delete');
+    await tap('Delete notion');
+    await hasTitle('Phi');
+    expect(screen.queryByText('Open the copy')).toBeNull();
+  });
+
+  test('another device says so too, until the copy is renamed', async () => {
+    const notions = stored('notions');
+    const other = newDevice();
+    await other.seed({ notions });
+    const { id, copyOf } = notions.find(each => each.copyOf);
+    expect(await other.query(getNotion, copyOf)).toMatchObject({ copyId: id });
+    await other.save({ id, title: 'Tau' });
+    expect(await other.query(getNotion, copyOf)).toMatchObject({ copyId: null });
+  });
+});
+
+test('a body of a later format says why it has no cards', async () => {
+  const bodyHtml = '<p>About <span data-hidden="aaaaaaaa">3.14</span></p>';
+  await seed({ notions: [notion('Pi', { bodyHtml, bodyFormat: 99 })] });
+  await open(/^Pi/);
+  await see(/Update the app to edit it and to be quizzed on it/);
+  expect(page.html).toBe(bodyHtml);
+  expect(screen.queryByText(/1 card/)).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Strength' })).toBeNull();
 });
 
 test('a waiting draft is shown, and opens', async () => {

@@ -11,15 +11,15 @@ import { BodyHeader } from '../../components/layout/BodyHeader';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
 import { NotionBody } from '../../components/notion/NotionBody';
+import { RichTextView } from '../../components/RichText/RichTextView';
 import { useAfterPaint } from '../../components/useAfterPaint';
+import { BODY_FORMAT } from '../../models/records';
 import { termsBeyond } from '../../models/text/search';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 import { Details } from './view/Details';
-import { Remark, type RemarkAction } from './view/Remark';
+import { Remarks } from './view/Remarks';
 import { StrengthBar } from './view/StrengthBar';
-
-const words = strings.memory;
 
 export function NotionScreen({ navigation, route }: StackProps<'Notion'>): ReactNode {
   const { id, terms } = route.params;
@@ -35,10 +35,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
   const bodyTerms = useMemo(() => terms && termsBeyond(title, terms), [title, terms]);
 
   const edit = (): void => navigation.navigate('EditNotion', { id });
-  const toOriginal = (original: string): RemarkAction => ({
-    label: words.openOriginal,
-    onPress: () => navigation.push('Notion', { id: original }),
-  });
+  const open = (other: string): void => navigation.push('Notion', { id: other });
 
   async function deleteAndLeave(): Promise<void> {
     const { error } = await remove(id);
@@ -66,21 +63,16 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
             <>
               <BodyHeader>
                 <Details notion={notion} today={today} />
-                {notion.syncState === 'conflict' && (
-                  <Remark
-                    text={words.conflictCopy}
-                    action={notion.copyOf ? toOriginal(notion.copyOf) : undefined}
-                  />
-                )}
-                {notion.hasDraft && (
-                  <Remark
-                    text={words.draftWaiting}
-                    action={{ label: words.openDraft, onPress: edit }}
-                  />
-                )}
+                <Remarks notion={notion} onOpen={open} onEdit={edit} />
               </BodyHeader>
-              <NotionBody bodyHtml={notion.bodyHtml} terms={bodyTerms} />
-              <StrengthBar notion={notion} today={today} />
+              {notion.bodyFormat > BODY_FORMAT ? (
+                <RichTextView html={notion.bodyHtml} terms={bodyTerms} />
+              ) : (
+                <>
+                  <NotionBody bodyHtml={notion.bodyHtml} terms={bodyTerms} />
+                  <StrengthBar notion={notion} today={today} />
+                </>
+              )}
             </>
           ) : (
             !removal.isSuccess && <Missing title={strings.notions.missing} />

@@ -14,6 +14,10 @@ export const notions = {
   conflicts: (count: number): string => `Only conflict copies (${count})`,
   syncState: { pending: 'Pending', synced: 'Synced', conflict: 'Conflict' },
   noBody: 'This notion has no body.',
+  hasCopy: 'This notion was changed in two places, and a copy keeps the other text.',
+  openCopy: 'Open the copy',
+  newerBody:
+    'This notion was written with a newer version of the app. Update the app to edit it and to be quizzed on it.',
   missing: 'This notion no longer exists.',
   created: (date: string): string => `Created ${date}`,
   edited: (date: string): string => `Edited ${date}`,

@@ -8,6 +8,8 @@ export interface StoredNotion
   extends Omit<Notion, 'categoryId'>, Pick<NotionSummary, 'categoryId' | 'syncState'> {
   timesReviewed: number;
   hasDraft: boolean;
+  /** A conflict copy of it that is not yet settled. */
+  copyId: string | null;
 }
 
 /** An SQL expression for the `SyncState` of a row of `notions`. */
@@ -24,11 +26,12 @@ export const joinNotion = (id: string): string =>
 
 /** What `storedNotion` needs of a row of `notions` joined to its record. */
 export const NOTION_COLUMNS = `json, categoryId, timesReviewed, ${SYNC_STATE} AS syncState,
-  EXISTS (SELECT 1 FROM drafts WHERE slot = notions.id) AS hasDraft`;
+  EXISTS (SELECT 1 FROM drafts WHERE slot = notions.id) AS hasDraft,
+  (SELECT id FROM notions AS copy WHERE copy.copyOf = notions.id AND copy.isCopy) AS copyId`;
 
 export interface NotionColumns extends Pick<
   StoredNotion,
-  'categoryId' | 'timesReviewed' | 'syncState'
+  'categoryId' | 'timesReviewed' | 'syncState' | 'copyId'
 > {
   json: string;
   hasDraft: 0 | 1;
