@@ -7,6 +7,9 @@ export type { Category };
 
 export type CategoryLook = Pick<Category, 'name' | 'color' | 'icon'>;
 
+/** How its cards are studied. Each is absent until it is chosen. `language` is a BCP 47 tag. */
+export type CategorySettings = Pick<Category, 'language' | 'typesAnswer' | 'examOn'>;
+
 export interface CountedCategory extends Category {
   notionCount: number;
 }

@@ -1,8 +1,8 @@
-import type { CategoryLook } from '../category';
+import type { CategoryLook, CategorySettings } from '../category';
 import { lookStampsOf } from '../merge/categories';
 import { restamped } from '../merge/pieces';
 import type { Category } from '../records';
-import { stampAfter, type Moment } from './moment';
+import { stampAfter, withStamps, type Moment } from './moment';
 
 const tidy = <Look extends Partial<CategoryLook>>(look: Look): Look =>
   look.name === undefined ? look : { ...look, name: look.name.trim() };
@@ -26,6 +26,7 @@ export function withLook(
   changes: Partial<CategoryLook>,
   moment: Moment,
 ): Category[] {
+  if (Object.keys(changes).length === 0) return members;
   const updatedAt = stampAfter(moment, ...members);
   return members.map(member => ({
     ...member,
@@ -33,6 +34,15 @@ export function withLook(
     updatedAt,
     lookStamps: restamped(lookStampsOf(member), Object.keys(changes), updatedAt),
   }));
+}
+
+export function withSettings(
+  members: Category[],
+  changes: CategorySettings,
+  moment: Moment,
+): Category[] {
+  const stamped = withStamps(changes, stampAfter(moment, ...members));
+  return members.map(member => ({ ...member, ...stamped }));
 }
 
 export function withPosition(members: Category[], position: number, moment: Moment): Category[] {

@@ -84,3 +84,14 @@ test('two categories that became one are renamed and deleted as one', async () =
   await change(deleteCategory, { id: history.id, notions: 'delete' });
   expect(await counts()).toEqual([['Uncategorized', 1]]);
 });
+
+test('a setting is stamped on all that are united, and leaves the look’s stamps alone', async () => {
+  await seed({ categories: [category('history')] });
+  const before = stored('categories');
+  await change(saveCategory, { id: history.id, settings: { language: 'fr-FR' } });
+  const languageAt = expect.stringContaining(TODAY);
+  expect(stored('categories')).toEqual(
+    before.map(each => ({ ...each, language: 'fr-FR', languageAt })),
+  );
+  expect((await query(listCategories))[0].language).toBe('fr-FR');
+});

@@ -3,8 +3,14 @@ import {
   nextPosition,
   type Category,
   type CategoryLook,
+  type CategorySettings,
 } from '../../../models/category';
-import { newCategory, withLook, withPosition } from '../../../models/changes/categories';
+import {
+  newCategory,
+  withLook,
+  withPosition,
+  withSettings,
+} from '../../../models/changes/categories';
 import { deletedWithCategory, tombstoneOf } from '../../../models/changes/deletion';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
@@ -18,36 +24,45 @@ function checkName(name: string, live: Category[], id?: string): void {
   if (problem) throw new UserError(problem);
 }
 
-async function createCategory(tx: Transaction, look: CategoryLook): Promise<string> {
+async function createCategory(
+  tx: Transaction,
+  look: CategoryLook,
+  settings: CategorySettings,
+): Promise<string> {
   const { shown } = await unitedCategories(tx.sql);
   checkName(look.name, shown);
   const category = newCategory(look, nextPosition(shown), tx);
-  await applyOwn(tx, 'categories', [category]);
+  await applyOwn(tx, 'categories', withSettings([category], settings, tx));
   return category.id;
 }
 
 async function editCategory(
   tx: Transaction,
   id: string,
-  changes: Partial<CategoryLook>,
+  look: Partial<CategoryLook>,
+  settings: CategorySettings,
 ): Promise<string> {
   const { shown, shownId, membersOf } = await unitedCategories(tx.sql);
   const members = membersOf(id);
   if (members.length === 0) throw new UserError(strings.categories.gone);
-  if (changes.name !== undefined) checkName(changes.name, shown, shownId(id));
-  if (Object.keys(changes).length > 0) {
-    await applyOwn(tx, 'categories', withLook(members, changes, tx));
-  }
+  if (look.name !== undefined) checkName(look.name, shown, shownId(id));
+  await applyOwn(tx, 'categories', withSettings(withLook(members, look, tx), settings, tx));
   return id;
 }
 
-/** A new category's look or, with an id, what the learner changed of one. */
-export type CategoryEdit =
-  { id?: undefined; look: CategoryLook } | { id: string; look: Partial<CategoryLook> };
+/** A new category's look or, with an id, what the learner changed of one; and changed settings. */
+export type CategoryEdit = { settings?: CategorySettings } & (
+  { id?: undefined; look: CategoryLook } | { id: string; look?: Partial<CategoryLook> }
+);
 
 /** Gives the id. */
-export const saveCategory = (tx: Transaction, { id, look }: CategoryEdit): Promise<string> =>
-  id === undefined ? createCategory(tx, look) : editCategory(tx, id, look);
+export const saveCategory = (
+  tx: Transaction,
+  { id, look, settings = {} }: CategoryEdit,
+): Promise<string> =>
+  id === undefined
+    ? createCategory(tx, look, settings)
+    : editCategory(tx, id, look ?? {}, settings);
 
 /** Every category is stamped, so that of two orders one wins whole. */
 export async function reorderCategories(tx: Transaction, ids: string[]): Promise<void> {
