@@ -11,6 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./standIns/modal'));
 jest.mock('react-native-localize', () => ({
   getCountry: jest.fn(() => 'US'),
   getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),

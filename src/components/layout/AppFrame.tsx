@@ -4,6 +4,7 @@ import { GestureRoot } from '../gestures/Swipe';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, palettes } from '../../shared/theme';
 import { KeyboardRoot } from './KeyboardArea';
+import { SheetHost } from './SheetLayer';
 import { SharedWebViewRoot } from '../RichText/frame/SharedWebView';
 import { SchemeContext } from '../theme';
 import { ToastProvider } from '../feedback/Toast';
@@ -19,7 +20,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
           <KeyboardRoot>
             <View style={styles.column}>
               <SharedWebViewRoot>
-                <ToastProvider>{children}</ToastProvider>
+                <SheetHost>
+                  <ToastProvider>{children}</ToastProvider>
+                </SheetHost>
               </SharedWebViewRoot>
             </View>
           </KeyboardRoot>

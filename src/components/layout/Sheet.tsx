@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ComponentRef, PropsWithChildren, ReactNode, Ref } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../shared/strings';
 import { COLUMN_WIDTH, RADIUS, space } from '../../shared/theme';
 import { Button, IconButton } from '../controls/Button';
 import { useTapGuard } from '../controls/tapGuard/useTapGuard';
 import { KeyboardArea } from './KeyboardArea';
+import { SheetLayer } from './SheetLayer';
 import { Text } from '../Text';
 import { themedStyles } from '../theme';
 
@@ -39,13 +40,7 @@ export function Sheet({
   const close = (): void => onClose?.();
   const outside = useTapGuard(null, close);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <SheetLayer label={title} onRequestClose={close}>
       <View style={[styles.scrim, { paddingTop: top }]}>
         <KeyboardArea>
           <View
@@ -74,7 +69,7 @@ export function Sheet({
           </ScrollView>
         </KeyboardArea>
       </View>
-    </Modal>
+    </SheetLayer>
   );
 }
 
