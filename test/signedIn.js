@@ -2,11 +2,14 @@
 import { connect } from './account';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
+import { keepDraft } from '../src/api/journal/actions/drafts';
 import { createExchange } from '../src/api/remote/sync/exchange';
 import { adoptJournal } from '../src/api/remote/sync/state';
-import { newDevice } from './journal';
-import { tap, type } from './phone';
+import { BLANK_CONTENT } from '../src/models/notion';
+import { change, newDevice, save } from './journal';
+import { see, start, tap, type } from './phone';
 import { PASSWORD } from './server.mjs';
+import { network } from './standIns/networking';
 
 const POLL_MS = 10;
 const PATIENCE_MS = 20_000;
@@ -48,4 +51,41 @@ export async function otherDevice(server, email, options) {
   await device.change(adoptJournal, account);
   const { pull, push } = createExchange(device.journal, client, account.id);
   return { ...device, client, sync: () => pull().then(() => push()) };
+}
+
+/** What the account holds. */
+export async function titlesOf(server, email) {
+  const device = await otherDevice(server, email);
+  await device.sync();
+  return device.titles();
+}
+
+/** Ends in Settings, with a new account that holds one notion. */
+export async function beginWithNotion(server, email) {
+  await save({ title: 'Nephron' });
+  await start();
+  await tap('Settings', 'tab');
+  await tap('Sign in');
+  await see(/will be added to the account/);
+  await signIn(server, email, { isNew: true });
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+}
+
+export const keepHalfWritten = () =>
+  act(() => change(keepDraft, { base: null, content: { ...BLANK_CONTENT, title: 'Half' } }));
+
+/** Keeps the requests to a path from the server. `release` resolves once they have ended. */
+export function holdBack(path) {
+  const [held, replies] = [[], []];
+  let open;
+  const gate = new Promise(resolve => (open = resolve));
+  network().intercept = (request, forward) => {
+    if (request.path !== path) return forward();
+    held.push(request);
+    replies.push(gate.then(forward));
+    return replies.at(-1);
+  };
+  return { held, release: () => (open(), Promise.allSettled(replies)) };
 }

@@ -10,6 +10,9 @@ export type FailureKind =
   /** The server cannot be reached, or did not answer properly. Both may pass. */
   | 'offline'
   | 'unavailable'
+  | 'badCertificate'
+  /** A request may or may not have been carried out. */
+  | 'unconfirmed'
   /** What answers at that address is not this app's server. */
   | 'noAccounts'
   | 'wrongCredentials'

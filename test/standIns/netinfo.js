@@ -15,6 +15,8 @@ export function setConnected(connected) {
   for (const listener of listeners) listener(state());
 }
 
+export const fetch = async () => state();
+
 export function configure({ reachabilityShouldRun = () => true }) {
   isProbing = reachabilityShouldRun();
   // So does the library.

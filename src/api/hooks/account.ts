@@ -1,14 +1,20 @@
 import type { ResetReply } from '../../models/protocol/account';
 import { owner, type Owner } from '../journal/device';
-import type { Account, Handover, HandoverChoice } from '../remote/account/account';
-import { getBelonging, goesWithoutAccount, type Belonging } from '../remote/account/state';
-import type { Unsent } from '../remote/account/unsent';
+import type { Account } from '../remote/account/account';
+import type { Handover, HandoverChoice, SignIn } from '../remote/account/entering';
+import {
+  awaitsFirstSync,
+  getBelonging,
+  goesWithoutAccount,
+  wasDeleted,
+  type Belonging,
+} from '../remote/account/state';
 import type * as Auth from '../remote/http/auth';
 import { journalApi, reading, using, writing } from './store';
 
 export { ownServer } from '../remote/http/address';
 export type { Arrival } from '../remote/account/session';
-export type { Handover, Owner, Unsent };
+export type { Handover, Owner };
 
 // Both load their code on demand, so that a learner without an account never pays for it.
 
@@ -24,6 +30,7 @@ const withAuth = <Arg, T>(
 
 export const {
   useOwnerQuery,
+  useAwaitsFirstSyncQuery,
   useBelongingQuery,
   useCheckServerMutation,
   useGoWithoutAccountMutation,
@@ -41,6 +48,10 @@ export const {
       queryFn: reading(owner.get),
       providesTags: ['owner'],
     }),
+    awaitsFirstSync: build.query<boolean, void>({
+      queryFn: reading(async sql => (await awaitsFirstSync.get(sql)) ?? false),
+      providesTags: ['owner'],
+    }),
     // As it is on arrival, so that Sign-in does not change in the moment of signing in.
     belonging: build.query<Belonging, void>({
       queryFn: reading(getBelonging),
@@ -50,12 +61,13 @@ export const {
       queryFn: withAuth((auth, server) => auth.checkServer(server)),
     }),
     goWithoutAccount: build.mutation<void, void>({
-      queryFn: writing(tx => goesWithoutAccount.set(tx, true)),
+      queryFn: writing(tx => {
+        goesWithoutAccount.set(tx, true);
+        wasDeleted.set(tx, null);
+      }),
     }),
-    signIn: build.mutation<Handover | null, Auth.Credentials & { isNew: boolean }>({
-      queryFn: withAccount((account, { isNew, ...credentials }) =>
-        account.signIn(credentials, isNew),
-      ),
+    signIn: build.mutation<Handover | null, SignIn>({
+      queryFn: withAccount((account, signIn) => account.signIn(signIn)),
     }),
     settleHandover: build.mutation<void, HandoverChoice>({
       queryFn: withAccount((account, choice) => account.settle(choice)),
@@ -71,7 +83,7 @@ export const {
         auth.confirmReset(server, token, password),
       ),
     }),
-    signOutIfSafe: build.mutation<Unsent | null, void>({
+    signOutIfSafe: build.mutation<boolean, void>({
       queryFn: withAccount(account => account.signOutIfSafe()),
     }),
     signOut: build.mutation<void, void>({ queryFn: withAccount(account => account.signOut()) }),

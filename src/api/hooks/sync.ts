@@ -1,14 +1,14 @@
-import { countUnsentChanges } from '../remote/account/unsent';
+import { getUnsent, type Unsent } from '../remote/account/unsent';
 import { listSetAside, type SetAside } from '../remote/sync/state';
 import { journalApi, reading } from './store';
 
 export type { SetAside };
 
-export const { useWaitingQuery, useSetAsideQuery } = journalApi.injectEndpoints({
+export const { useUnsentQuery, useSetAsideQuery } = journalApi.injectEndpoints({
   endpoints: build => ({
-    waiting: build.query<number, void>({
-      queryFn: reading(countUnsentChanges),
-      providesTags: ['outbox', 'synced', 'reminder'],
+    unsent: build.query<Unsent, void>({
+      queryFn: reading(getUnsent),
+      providesTags: ['outbox', 'synced', 'reminder', 'drafts'],
     }),
     setAside: build.query<SetAside[], void>({
       queryFn: reading(listSetAside),

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAwaitsFirstSyncQuery } from '../../api/hooks/account';
 import { useHomeQuery } from '../../api/hooks/calendar';
 import { useActivityQuery } from '../../api/hooks/journal';
 import { useQuizStart } from '../../api/hooks/useQuizStart';
@@ -37,6 +38,7 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const quiz = useQuizStart(id => navigation.navigate('Quiz', { id }));
   const isFocused = useIsFocused();
   const isPainted = useAfterPaint(activity !== undefined);
+  const { data: isAwaited } = useAwaitsFirstSyncQuery(undefined, { skip: !isPainted });
   const homeQuery = useHomeQuery(today, { skip: !isPainted || !isFocused || quiz.isStarting });
 
   // Counted from today, so that the calendar follows it into a new month.
@@ -92,7 +94,7 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
             {home => (
               <View style={styles.below}>
                 <View>
-                  {Object.keys(loaded).length > 0 && (
+                  {(isAwaited ? home.due : Object.keys(loaded).length) > 0 && (
                     <Review
                       due={home.due}
                       hasAnsweredToday={today in home.answerCounts}

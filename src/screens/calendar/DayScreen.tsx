@@ -9,6 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { NotionList } from '../../components/notion/NotionList';
 import { dayLabels } from '../../shared/dayLabels';
 import { strings } from '../../shared/strings';
+import { OnceArrived } from '../OnceArrived';
 import type { StackProps } from '../routes';
 import { DayStudyNote } from './DayStudyNote';
 
@@ -33,11 +34,13 @@ export function DayScreen({ navigation, route }: StackProps<'Day'>): ReactNode {
         categories={categories}
         onOpen={open}
         empty={
-          <EmptyState
-            glyph={NotebookPen}
-            title={strings.calendar.dayEmpty}
-            hint={day === today ? strings.calendar.todayHint : strings.calendar.dayHint}
-          />
+          <OnceArrived>
+            <EmptyState
+              glyph={NotebookPen}
+              title={strings.calendar.dayEmpty}
+              hint={day === today ? strings.calendar.todayHint : strings.calendar.dayHint}
+            />
+          </OnceArrived>
         }
       />
     </Screen>

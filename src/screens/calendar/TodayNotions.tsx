@@ -9,6 +9,7 @@ import type { Activity } from '../../models/activity';
 import type { NotionSummary } from '../../models/notion';
 import type { Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
+import { OnceArrived } from '../OnceArrived';
 import type { TabProps } from '../routes';
 
 interface Props extends TabProps {
@@ -25,10 +26,14 @@ export function TodayNotions({ activity, today, newest, navigation }: Props): Re
   const count = activity[today];
 
   if (!count) {
-    return Object.keys(activity).length > 0 ? (
-      <Section title={todayEmpty} about={todayHint} />
-    ) : (
-      <Section title={strings.firstNotion} about={firstHint} />
+    return (
+      <OnceArrived>
+        {Object.keys(activity).length > 0 ? (
+          <Section title={todayEmpty} about={todayHint} />
+        ) : (
+          <Section title={strings.firstNotion} about={firstHint} />
+        )}
+      </OnceArrived>
     );
   }
   return (

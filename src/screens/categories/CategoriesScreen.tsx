@@ -10,6 +10,7 @@ import { useToast } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
 import { UNCATEGORIZED, type CountedCategory } from '../../models/category';
 import { strings } from '../../shared/strings';
+import { OnceArrived } from '../OnceArrived';
 import type { StackProps } from '../routes';
 import { CategoryActions } from './CategoryActions';
 import { CategoryForm } from './CategoryForm';
@@ -57,11 +58,13 @@ export function CategoriesScreen({ navigation }: StackProps<'Categories'>): Reac
             onActions={category => setSheet({ kind: 'actions', id: category.id })}
           >
             {ids.length === 0 && (
-              <EmptyState
-                glyph={Tags}
-                title={strings.categories.empty}
-                hint={strings.categories.emptyHint}
-              />
+              <OnceArrived>
+                <EmptyState
+                  glyph={Tags}
+                  title={strings.categories.empty}
+                  hint={strings.categories.emptyHint}
+                />
+              </OnceArrived>
             )}
           </CategoryList>
         )}

@@ -17,6 +17,7 @@ import { Text } from '../../components/Text';
 import { chosenCategories, notionsIn, stillLive } from '../../models/category';
 import { cardsIn, FIRST_SETUP, type ChosenSetup } from '../../models/quiz';
 import { strings } from '../../shared/strings';
+import { OnceArrived } from '../OnceArrived';
 import type { TabProps } from '../routes';
 import { DeckOptions } from './setup/DeckOptions';
 import { DueByCategory } from './setup/DueByCategory';
@@ -101,7 +102,9 @@ export function QuizSetupScreen({ navigation }: TabProps): ReactNode {
           hasNotions ? (
             options
           ) : (
-            <EmptyState glyph={Layers} title={strings.quiz.empty} hint={strings.quiz.emptyHint} />
+            <OnceArrived>
+              <EmptyState glyph={Layers} title={strings.quiz.empty} hint={strings.quiz.emptyHint} />
+            </OnceArrived>
           )
         }
       </Loaded>

@@ -12,13 +12,16 @@ const words = strings.settings;
 /** For a journal without an account. */
 export function EraseSection(): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
-  const [eraseJournal] = useEraseMutation();
+  const [eraseJournal, { error, isLoading, reset }] = useEraseMutation();
   const toast = useToast();
 
-  async function erase(): Promise<string | undefined> {
-    const { error } = await eraseJournal();
-    if (!error) toast(words.erased);
-    return error?.message;
+  async function erase(): Promise<void> {
+    if (!(await eraseJournal()).error) toast(words.erased);
+  }
+
+  function close(): void {
+    setIsAsking(false);
+    reset();
   }
 
   return (
@@ -28,8 +31,10 @@ export function EraseSection(): ReactNode {
         <EraseSheet
           title={words.erase}
           message={words.eraseMessage}
-          erase={erase}
-          onClose={() => setIsAsking(false)}
+          problem={error?.message}
+          isErasing={isLoading}
+          onErase={erase}
+          onClose={close}
         />
       )}
     </Section>

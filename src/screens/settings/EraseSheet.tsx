@@ -9,24 +9,23 @@ const words = strings.settings;
 interface Props {
   title: string;
   message: string;
-  /** Gives the cause if it fails. If it succeeds, all screens start anew. */
-  erase(): Promise<string | undefined>;
+  problem: string | undefined;
+  isErasing: boolean;
+  /** If it succeeds, all screens start anew. */
+  onErase(): void;
   onClose(): void;
 }
 
 /** Asks for the word DELETE before something that cannot be undone. */
-export function EraseSheet({ title, message, erase, onClose }: Props): ReactNode {
+export function EraseSheet({
+  title,
+  message,
+  problem,
+  isErasing,
+  onErase,
+  onClose,
+}: Props): ReactNode {
   const [typed, setTyped] = useState('');
-  const [isErasing, setIsErasing] = useState(false);
-  const [problem, setProblem] = useState<string>();
-
-  async function confirm(): Promise<void> {
-    setProblem(undefined);
-    setIsErasing(true);
-    setProblem(await erase());
-    setIsErasing(false);
-  }
-
   return (
     <Sheet title={title} message={message} onClose={isErasing ? undefined : onClose}>
       <Field
@@ -42,7 +41,7 @@ export function EraseSheet({ title, message, erase, onClose }: Props): ReactNode
         kind="danger"
         label={isErasing ? words.erasing : words.eraseConfirm}
         disabled={typed.trim() !== words.eraseWord || isErasing}
-        onPress={confirm}
+        onPress={onErase}
       />
     </Sheet>
   );

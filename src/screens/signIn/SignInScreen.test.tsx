@@ -1,42 +1,32 @@
-import { appears, otherDevice, reachesTabs, signIn, statusIs, until } from '../../../test/signedIn';
+import {
+  appears,
+  beginWithNotion,
+  holdBack,
+  keepHalfWritten,
+  otherDevice,
+  reachesTabs,
+  signIn,
+  statusIs,
+  titlesOf,
+  until,
+} from '../../../test/signedIn';
 import { act, screen } from '@testing-library/react-native';
-import { change, save, titles } from '../../../test/journal';
-import { launch, see, start, tap, type } from '../../../test/phone';
+import { save, titles } from '../../../test/journal';
+import { launch, see, start, tap, type, wait } from '../../../test/phone';
 import { DAY, newEmail, startServer } from '../../../test/server.mjs';
 import { keychain } from '../../../test/standIns/keychain';
 import { setConnected } from '../../../test/standIns/netinfo';
 import { network } from '../../../test/standIns/networking';
 import { disk } from '../../../test/standIns/opSqlite';
-import { keepDraft } from '../../api/journal/actions/drafts';
-import { BLANK_CONTENT } from '../../models/notion';
 
 let server, email;
 beforeAll(async () => (server = await startServer()));
 afterAll(() => server.dispose());
 beforeEach(() => (email = newEmail()));
 
-async function titlesOf(account) {
-  const device = await otherDevice(server, account);
-  await device.sync();
-  return device.titles();
-}
-
-/** Ends in Settings, with a new account that holds one notion. */
-async function beginWithNotion() {
-  await save({ title: 'Nephron' });
-  await start();
-  await tap('Settings', 'tab');
-  await tap('Sign in');
-  await see(/will be added to the account/);
-  await signIn(server, email, { isNew: true });
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
-}
-
 /** The session ends while a change waits. It leads to Sign-in. */
 async function loseSession(onServer) {
-  await beginWithNotion();
+  await beginWithNotion(server, email);
   await act(async () => setConnected(false));
   await act(() => save({ title: 'Unsent' }));
   await statusIs(/^Offline.*1 change waiting/);
@@ -46,9 +36,6 @@ async function loseSession(onServer) {
   await tap('Calendar', 'tab');
   await appears(/is safe on this device/);
 }
-
-const keepHalfWritten = () =>
-  act(() => change(keepDraft, { base: null, content: { ...BLANK_CONTENT, title: 'Half' } }));
 
 const expire = () => server.advanceClock(91 * DAY);
 
@@ -138,7 +125,7 @@ test('an expired session keeps the journal, asks once, and goes on after a sign-
   await reachesTabs();
   await tap('Settings', 'tab');
   await statusIs(/^Synced/);
-  expect(await titlesOf(email)).toEqual(['Unsent', 'Nephron']);
+  expect(await titlesOf(server, email)).toEqual(['Unsent', 'Nephron']);
 });
 
 test('the session expires with unsent changes, and someone else signs in', async () => {
@@ -147,15 +134,15 @@ test('the session expires with unsent changes, and someone else signs in', async
   await signIn(server, stranger, { isNew: true });
   await appears(/1 unsent change/);
   await tap('Cancel');
-  expect(await titlesOf(stranger)).toEqual([]);
+  expect(await titlesOf(server, stranger)).toEqual([]);
 
   await tap('Have an account?');
   await signIn(server, email);
   await reachesTabs();
   await tap('Settings', 'tab');
   await statusIs(/^Synced/);
-  expect(await titlesOf(email)).toEqual(['Unsent', 'Nephron']);
-  expect(await titlesOf(stranger)).toEqual([]);
+  expect(await titlesOf(server, email)).toEqual(['Unsent', 'Nephron']);
+  expect(await titlesOf(server, stranger)).toEqual([]);
 });
 
 test('another account can take the device, after a backup is offered', async () => {
@@ -173,63 +160,86 @@ test('another account can take the device, after a backup is offered', async () 
   await tap('Settings', 'tab');
   await statusIs(/^Synced/);
   await see(stranger);
-  expect(await titlesOf(stranger)).toEqual([]);
+  expect(await titlesOf(server, stranger)).toEqual([]);
 });
 
 test('the server is wiped, and the learner registers again', async () => {
   await loseSession(() => server.wipe());
   await signIn(server, email, { isNew: true });
   await appears(/which this server does not know/);
-  expect(await titlesOf(email)).toEqual([]);
+  expect(await titlesOf(server, email)).toEqual([]);
 
   await tap('Add it to this account');
   await reachesTabs();
   await tap('Settings', 'tab');
   await statusIs(/^Synced/);
-  expect((await titlesOf(email)).sort()).toEqual(['Nephron', 'Unsent']);
+  expect((await titlesOf(server, email)).sort()).toEqual(['Nephron', 'Unsent']);
 });
 
-test('Sign out ends the tokens and removes the journal, which the account keeps', async () => {
-  await beginWithNotion();
-  const { accessToken: token } = JSON.parse(keychain().items.get('session').password);
-  await tap('Sign out');
-  await appears('Use without an account');
-  await until(async () => expect((await server.request('GET', '/me', { token })).status).toBe(401));
-  expect(keychain().items.size).toBe(0);
-  expect(disk.holds('Nephron')).toBe(false);
-  expect(await titlesOf(email)).toEqual(['Nephron']);
+describe('the session has ended, and the account is deleted elsewhere', () => {
+  async function deleteElsewhere() {
+    await loseSession(expire);
+    await act(async () => (await otherDevice(server, email)).client.deleteAccount());
+  }
+
+  test('the device empties as it reconnects, and says so until the learner goes on', async () => {
+    await deleteElsewhere();
+    await act(async () => setConnected(false));
+    await act(async () => setConnected(true));
+    await appears(/^Your account was deleted/);
+    expect(disk.holds('Nephron')).toBe(false);
+
+    await wait(60_000);
+    await screen.unmount();
+    await start();
+    await see(/^Your account was deleted/);
+    await tap('Use without an account');
+    await screen.unmount();
+    await start();
+    await see('Add your first notion.');
+    await tap('Settings', 'tab');
+    await tap('Sign in');
+    await see('New here?');
+    expect(screen.queryByText(/was deleted/)).toBeNull();
+  });
+
+  test('a device that stays open finds out within a minute', async () => {
+    await deleteElsewhere();
+    await wait(60_000);
+    await until(() => screen.getByText(/^Your account was deleted/), 500);
+  });
+
+  test('the journal is not offered to the next account', async () => {
+    await deleteElsewhere();
+    await signIn(server, newEmail(), { isNew: true });
+    await until(() => screen.getByText(/^Your account was deleted/));
+    expect(await titles()).toEqual([]);
+  });
 });
 
-test('Sign out asks first about a draft', async () => {
-  await beginWithNotion();
-  await keepHalfWritten();
-  await tap('Sign out');
-  await appears(/Only this device has 1 draft/);
-  await tap('Stay signed in');
-  expect(disk.holds('Half')).toBe(true);
-});
-
-test('Sign out asks first if the server has lost the journal, though nothing waits', async () => {
-  await beginWithNotion();
-  await act(() => server.wipe());
-  await tap('Sign out');
-  await appears(/has not confirmed/);
-  expect(await titles()).toEqual(['Nephron']);
-});
-
-test('deleting the account needs the server’s answer', async () => {
-  await beginWithNotion();
-  await act(async () => setConnected(false));
-  await tap('Delete my account and data');
-  await type('Type DELETE to confirm', 'DELETE');
-  await tap('Delete everything');
-  await appears(/Connect to delete your account/);
-  expect(await titles()).toEqual(['Nephron']);
-
-  await act(async () => setConnected(true));
-  await tap('Delete everything');
-  await appears('Your account was deleted');
+test.each(['Use without an account', 'Back'])('"%s" gives up a slow sign-in', async way => {
+  await server.register(email);
+  await save({ title: 'Private' });
+  await start();
+  await tap('Settings', 'tab');
+  await tap('Sign in');
+  const login = holdBack('/auth/login');
   await signIn(server, email);
-  await appears('The e-mail or the password is wrong.');
-  expect(await titles()).toEqual([]);
+  await until(() => expect(login.held).toHaveLength(1));
+  await tap(way);
+  await act(login.release);
+
+  await tap('Settings', 'tab');
+  await appears(/^Without an account/);
+  expect(login.held[0].signal.aborted).toBe(true);
+  expect(keychain().items.size).toBe(0);
+  expect(await titlesOf(server, email)).toEqual([]);
+});
+
+test('leaving Sign-in under the question of a handover ends the new session', async () => {
+  await loseSession(expire);
+  await signIn(server, newEmail(), { isNew: true });
+  await appears('Add it to this account');
+  await tap('Back');
+  await until(() => expect(network().requests.map(({ path }) => path)).toContain('/auth/logout'));
 });

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +23,7 @@ import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
 import { CredentialsForm } from './CredentialsForm';
 import { HandoverSheet } from './HandoverSheet';
+import { useAttempts } from './useAttempts';
 import type { Mode } from './useCredentialsForm';
 
 const words = strings.account;
@@ -32,16 +34,24 @@ const TITLES: Record<Mode, string> = {
   reset: words.reset,
 };
 
-function WithoutAccount({ isMain, onDone }: { isMain: boolean; onDone(): void }): ReactNode {
+interface WithoutProps {
+  isMain: boolean;
+  onChosen(): void;
+  onDone(): void;
+}
+
+function WithoutAccount({ isMain, onChosen, onDone }: WithoutProps): ReactNode {
   const [goWithout, { error }] = useGoWithoutAccountMutation();
+
+  async function choose(): Promise<void> {
+    onChosen();
+    if (!(await goWithout()).error) onDone();
+  }
+
   return (
     <View style={styles.without}>
       <Notice message={error?.message} />
-      <Button
-        kind={isMain ? 'primary' : 'secondary'}
-        label={words.without}
-        onPress={async () => (await goWithout()).error || onDone()}
-      />
+      <Button kind={isMain ? 'primary' : 'secondary'} label={words.without} onPress={choose} />
       {!isMain && (
         <Text variant="small" tone="pencil" centered>
           {words.aboutWithout}
@@ -58,6 +68,8 @@ export function SignInScreen({
   const { bottom } = useSafeAreaInsets();
   const [mode, setMode] = useState<Mode>(route.name === 'SignIn' ? 'signIn' : 'reset');
   const [handover, setHandover] = useState<Handover | null>(null);
+  const attempts = useAttempts();
+  useFocusEffect(useCallback(() => () => setHandover(null), []));
   const query = useBelongingQuery(undefined, { refetchOnMountOrArgChange: true });
   const belonging = query.data;
   const [checkServer, check] = useCheckServerMutation();
@@ -85,9 +97,10 @@ export function SignInScreen({
       back={isWelcome ? undefined : { onPress: navigation.goBack }}
     >
       <Loaded query={query}>
-        {({ owner, hasData }) => (
+        {({ owner, hasData, wasDeleted }) => (
           <View style={[styles.page, isWelcome && { paddingBottom: bottom }]}>
             {isWelcome && <Text tone="pencil">{words.tagline}</Text>}
+            <Notice kind="info" message={wasDeleted ? words.aboutDeleted : undefined} />
             {hasNoAccounts && !owner ? (
               <EmptyState glyph={CloudOff} title={words.filesOnly} hint={words.aboutFilesOnly} />
             ) : (
@@ -109,12 +122,19 @@ export function SignInScreen({
                 <CredentialsForm
                   mode={mode}
                   owner={owner}
+                  beginAttempt={attempts.begin}
                   onMode={setMode}
                   onSignedIn={waiting => (waiting ? setHandover(waiting) : toCalendar())}
                 />
               </View>
             )}
-            {!owner && <WithoutAccount isMain={hasNoAccounts} onDone={toCalendar} />}
+            {!owner && (
+              <WithoutAccount
+                isMain={hasNoAccounts}
+                onChosen={attempts.giveUp}
+                onDone={toCalendar}
+              />
+            )}
           </View>
         )}
       </Loaded>

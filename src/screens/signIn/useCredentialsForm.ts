@@ -25,6 +25,8 @@ type Problems = Partial<Record<keyof Values | 'form', string>>;
 interface Options {
   mode: Mode;
   owner: Owner | null;
+  /** Gives the signal that ends an attempt. */
+  beginAttempt(): AbortSignal;
   onSignedIn(handover: Handover | null): void;
 }
 
@@ -56,6 +58,7 @@ function problemsOf(values: Values, mode: Mode): Problems {
 function placed({ kind, message }: Failure, mode: Mode): Problems {
   const { connectToReset, connectToSignIn, serverUnreached } = strings.account;
   if (kind === 'emailTaken') return { email: message };
+  if (kind === 'badCertificate') return { server: message };
   if (kind === 'noAccounts' && !ownServer) return { server: message };
   if (kind !== 'offline') return { form: message };
   const form = mode === 'reset' ? connectToReset : connectToSignIn;
@@ -64,7 +67,12 @@ function placed({ kind, message }: Failure, mode: Mode): Problems {
 }
 
 /** One form for all three modes, so that what was typed stays when the mode changes. */
-export function useCredentialsForm({ mode, owner, onSignedIn }: Options): CredentialsForm {
+export function useCredentialsForm({
+  mode,
+  owner,
+  beginAttempt,
+  onSignedIn,
+}: Options): CredentialsForm {
   const [signIn] = useSignInMutation();
   const [requestReset] = useRequestResetMutation();
   const [last, setLast] = useState<{ mode: Mode; failure?: Failure; reply?: ResetReply }>();
@@ -80,7 +88,13 @@ export function useCredentialsForm({ mode, owner, onSignedIn }: Options): Creden
         const { data, error } = await requestReset(credentials);
         return setLast({ mode, reply: data, failure: error as Failure | undefined });
       }
-      const { data = null, error } = await signIn({ ...credentials, isNew: mode === 'create' });
+      const signal = beginAttempt();
+      const { data = null, error } = await signIn({
+        ...credentials,
+        isNew: mode === 'create',
+        signal,
+      });
+      if (signal.aborted) return;
       if (error) setLast({ mode, failure: error as Failure });
       else onSignedIn(data);
     },

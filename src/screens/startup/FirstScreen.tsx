@@ -6,11 +6,6 @@ import { useToast } from '../../components/feedback/Toast';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 
-const MESSAGES: Partial<Record<Arrival, string>> = {
-  signedOut: strings.account.signedOut,
-  deleted: strings.account.accountDeleted,
-};
-
 /**
  * Sends a new install, or a device that has left its account, to Sign-in. Until that is known the
  * tabs are built unseen, so that the usual start loses no time and the wrong screen never shows.
@@ -34,8 +29,7 @@ export function FirstScreen({
     function arrive(arrival: Arrival | null): void {
       if (!arrival) return setIsKnown(true);
       navigation.reset({ routes: [{ name: arrival === 'replaced' ? 'Tabs' : 'SignIn' }] });
-      const message = MESSAGES[arrival];
-      if (message) toast(message);
+      if (arrival === 'signedOut') toast(strings.account.signedOut);
     }
     // A journal that cannot be read is the gate's to report.
     session.takeArrival(isAtRoot).then(arrive, () => undefined);

@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PERIODS, type Period, type Statistics } from '../../models/statistics';
 import { strings } from '../../shared/strings';
 import { deviceWeekStart } from '../../shared/weekStart';
+import { OnceArrived } from '../OnceArrived';
 import type { TabProps } from '../routes';
 import { ActivityBars } from './ActivityBars';
 import { CategoryPie } from './CategoryPie';
@@ -43,11 +44,13 @@ export function StatisticsScreen({ navigation }: TabProps): ReactNode {
       <Loaded query={query}>
         {statistics =>
           statistics.total === 0 ? (
-            <EmptyState
-              glyph={ChartColumn}
-              title={strings.statistics.empty}
-              hint={strings.statistics.emptyHint}
-            />
+            <OnceArrived>
+              <EmptyState
+                glyph={ChartColumn}
+                title={strings.statistics.empty}
+                hint={strings.statistics.emptyHint}
+              />
+            </OnceArrived>
           ) : (
             <>
               <Segmented

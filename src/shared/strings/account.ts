@@ -32,7 +32,7 @@ export const account = {
     `The journal of ${email} is safe on this device. Sign in again to sync it.`,
   connectToSignIn: 'Connect to sign in',
   connectToReset: 'Connect to reset your password',
-  connectToDelete: 'Connect to delete your account. Nothing was deleted.',
+  connectToDelete: 'Connect to delete your account.',
   filesOnly: 'This address has no accounts',
   aboutFilesOnly:
     'It serves only the app’s files. Everything else works, and your journal stays in this browser.',
@@ -84,6 +84,8 @@ export const account = {
     `Only this device has ${unsent}, which signing out would remove for good.`,
   signOutUnconfirmed:
     'The server has not confirmed that it still has your journal. Signing out removes it from this device.',
+  signOutSafe: 'Your account now has everything. Signing out removes it from this device.',
+  signOutNow: 'Sign out now',
   draftsNotBackedUp: 'A backup holds no drafts. Go back, and save the ones you want.',
   stay: 'Stay signed in',
   discard: 'Discard and sign out',
@@ -91,8 +93,15 @@ export const account = {
   delete: 'Delete my account and data',
   aboutDelete:
     'Your account and its whole journal will be gone for good: from this device now, from your others when they next connect, and from the server. Backup files are not touched.',
+  deletionUnconfirmed:
+    'The server’s answer did not arrive, so it is not known whether your account was deleted. This device finds out when it next connects, and empties if it was.',
+  notDeleted: 'Your account was not deleted. Try again.',
 
   offline: 'The server cannot be reached.',
+  badCertificate:
+    'The server’s certificate is not trusted, has expired or is for another name. Ask the person who runs it, and check this phone’s date.',
+  localNetworkBarred:
+    'To reach a server on your own network, allow “Nearby devices” for this app in Android’s settings.',
   silent: 'The server did not answer in time.',
   unavailable: 'The server has a problem. Try again in a moment.',
   foreignReply: 'Something other than the server answered, such as a Wi-Fi sign-in page.',
@@ -102,4 +111,5 @@ export const account = {
   resetLinkInvalid: 'This link is wrong, used or expired. Ask for another.',
   sessionExpired: 'Your session has ended. Sign in again to sync.',
   accountDeleted: 'Your account was deleted',
+  aboutDeleted: 'Your account was deleted, and its journal has been removed from this device.',
 } as const;

@@ -23,6 +23,8 @@ export const sync = {
   last: (when: string): string => `Last sync: ${when}`,
   never: 'not yet',
   progress: 'Syncing your journal…',
+  notArrived: 'Your journal has not arrived yet',
+  onItsWay: 'It is on its way from your account.',
   setAside: (count: number): string => `${recordCount(count)} set aside`,
   aboutSetAside: 'The rest syncs as usual, and “Sync now” tries these again.',
   unnamed: (kind: string): string => KINDS[kind] ?? 'A record',

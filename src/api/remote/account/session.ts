@@ -2,8 +2,9 @@ import { toFailure } from '../../../shared/failure';
 import { owner } from '../../journal/device';
 import type { Journal } from '../../journal/journal';
 import { STARTING, type SyncStatus } from '../sync/status';
-import type { Account, Erasure } from './account';
-import { isNewInstall, untoldServer, wasAskedToSignIn } from './state';
+import type { Account } from './account';
+import type { Erasure } from './leaving';
+import { isNewInstall, untoldServer, wasAskedToSignIn, wasDeleted } from './state';
 
 /** Why the screens, as they start, leave the place that the address names. */
 export type Arrival = 'newInstall' | Erasure;
@@ -65,7 +66,11 @@ export function createSession(journal: Journal): Session {
     async takeArrival(isAtRoot) {
       const [cause, mayBeNew] = [erasure, isFirstArrival && isAtRoot];
       [erasure, isFirstArrival] = [null, false];
-      return cause ?? (mayBeNew && (await journal.read(isNewInstall)) ? 'newInstall' : null);
+      if (cause) return cause;
+      const [isDeleted, isNew] = await journal.read(sql =>
+        Promise.all([wasDeleted.get(sql), mayBeNew && isNewInstall(sql)]),
+      );
+      return isDeleted ? 'deleted' : isNew ? 'newInstall' : null;
     },
     takeTurnToAsk: () =>
       journal

@@ -12,6 +12,12 @@ export const wasAskedToSignIn = deviceValue<true>('askedToSignIn', null);
 /** The server that has not yet confirmed a sign-out. */
 export const untoldServer = deviceValue<string>('untoldServer', null);
 
+/** The journal's account was deleted, and the learner has not yet gone on from that news. */
+export const wasDeleted = deviceValue<true>('accountWasDeleted', null);
+
+/** The account may hold more than this journal has, as no pull has reached its end. */
+export const awaitsFirstSync = deviceValue<true>('awaitsFirstSync', 'owner');
+
 export const lastSync = deviceValue<string>('lastSync', null);
 
 const HAS_DATA = '(EXISTS (SELECT 1 FROM records) OR EXISTS (SELECT 1 FROM drafts))';
@@ -26,9 +32,11 @@ export const isNewInstall = async (sql: Sql): Promise<boolean> =>
 export interface Belonging {
   owner: Owner | null;
   hasData: boolean;
+  wasDeleted: boolean;
 }
 
 export const getBelonging = async (sql: Sql): Promise<Belonging> => ({
   owner: await owner.get(sql),
   hasData: (await sql.json<number>(`SELECT ${HAS_DATA}`)) === 1,
+  wasDeleted: (await wasDeleted.get(sql)) ?? false,
 });

@@ -9,7 +9,7 @@ export interface Unsent {
   drafts: number;
 }
 
-export const countUnsentChanges = async (sql: Sql): Promise<number> =>
+const countUnsentChanges = async (sql: Sql): Promise<number> =>
   (await countWaiting(sql)) + ((await reminderChoice.get(sql))?.isUnsent ? 1 : 0);
 
 export const getUnsent = async (sql: Sql): Promise<Unsent> => ({

@@ -5,9 +5,10 @@ import {
   sessionReply,
   type ResetReply,
 } from '../../../models/protocol/account';
-import { UserError } from '../../../shared/errors';
+import { isFailure, UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import type { Owner } from '../../journal/device';
+import { openWayTo } from './localNetwork';
 import { ForeignReply, request } from './request';
 import { usesCookie, type Tokens } from './tokens';
 
@@ -26,41 +27,60 @@ export interface Grant {
 }
 
 /** Makes sure that this app's server is there, so that a mistyped address gets no password. */
-export async function checkServer(server: string): Promise<void> {
+export async function checkServer(server: string, signal?: AbortSignal): Promise<void> {
+  await openWayTo(server);
   try {
-    await request(server, { method: 'GET', path: '/health', reply: healthReply });
+    await request(server, { method: 'GET', path: '/health', reply: healthReply, signal });
   } catch (error) {
     if (!(error instanceof ForeignReply)) throw error;
     throw new UserError(strings.account.noAccounts, { kind: 'noAccounts' });
   }
 }
 
-async function openSession(path: string, { server, email, password }: Credentials): Promise<Grant> {
-  await checkServer(server);
+async function openSession(
+  path: string,
+  { server, email, password }: Credentials,
+  signal?: AbortSignal,
+): Promise<Grant> {
+  await checkServer(server, signal);
   const body = JSON.stringify({ email, password, cookie: usesCookie });
   const { user, ...tokens } = await request(server, {
     method: 'POST',
     path,
     body,
     reply: sessionReply,
+    signal,
   });
   return { account: { id: user.id, email: user.email, server }, tokens };
 }
 
-export const register = (credentials: Credentials): Promise<Grant> =>
-  openSession('/auth/register', credentials);
+export const register = (credentials: Credentials, signal?: AbortSignal): Promise<Grant> =>
+  openSession('/auth/register', credentials, signal);
 
-export const logIn = (credentials: Credentials): Promise<Grant> =>
-  openSession('/auth/login', credentials);
+export const logIn = (credentials: Credentials, signal?: AbortSignal): Promise<Grant> =>
+  openSession('/auth/login', credentials, signal);
 
 /** Naming the account tells a device of its deletion even when no token is left. */
-export const refresh = ({ id, server }: Owner, old: Tokens | null): Promise<Tokens> =>
+export const refresh = (
+  { id, server }: Owner,
+  old: Tokens | null,
+  signal: AbortSignal,
+): Promise<Tokens> =>
   request(server, {
     method: 'POST',
     path: '/auth/refresh',
     body: JSON.stringify({ refreshToken: old?.refreshToken, userId: id }),
     reply: sessionReply,
+    signal,
   });
+
+/** Asks with an empty token, which spends neither the stored one nor the cookie. */
+export async function checkNotDeleted(account: Owner, signal: AbortSignal): Promise<void> {
+  await checkServer(account.server, signal);
+  await refresh(account, { accessToken: '', refreshToken: '' }, signal).catch((error: unknown) => {
+    if (!isFailure(error, 'sessionExpired')) throw error;
+  });
+}
 
 export const logOut = (server: string, tokens: Tokens | null): Promise<void> =>
   request(server, {

@@ -19,17 +19,18 @@ export function createClient(owner: Owner, store: TokenStore): Client {
   const life = new AbortController();
   let waits = new AbortController();
   let current = store.load(owner);
+  let refused: Tokens | undefined;
   let renewal: Promise<Tokens> | undefined;
 
   async function renew(): Promise<Tokens> {
-    const tokens = await refresh(owner, await current);
+    const tokens = await refresh(owner, await current, life.signal);
     if (!life.signal.aborted) await store.save(owner, tokens);
     current = Promise.resolve(tokens);
     return tokens;
   }
 
-  /** Requests that were refused together share one refresh. */
-  async function tokensAfter(refused: Tokens | null): Promise<Tokens> {
+  /** Requests that were refused together share one refresh, and none is sent until one succeeds. */
+  async function goodTokens(): Promise<Tokens> {
     const tokens = await current;
     if (tokens && tokens !== refused) return tokens;
     return (renewal ??= renew().finally(() => (renewal = undefined)));
@@ -38,12 +39,13 @@ export function createClient(owner: Owner, store: TokenStore): Client {
   async function signedIn<T = void>(call: Call<T>): Promise<T> {
     const sendWith = ({ accessToken }: Tokens): Promise<T> =>
       request(owner.server, { signal: life.signal, ...call, accessToken });
-    const tokens = await tokensAfter(null);
+    const tokens = await goodTokens();
     try {
       return await sendWith(tokens);
     } catch (error) {
       if (!isFailure(error, 'sessionExpired')) throw error;
-      return sendWith(await tokensAfter(tokens));
+      if (tokens === (await current)) refused = tokens;
+      return sendWith(await goodTokens());
     }
   }
 

@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
 import { errorReply, type ErrorCode } from '../../../models/protocol/account';
 import { UserError, type FailureKind } from '../../../shared/errors';
@@ -9,6 +9,9 @@ import { gzipBody } from './gzip';
 export const SILENCE_MS = 15_000;
 /** Below this length, compressing takes longer than sending. */
 const GZIP_FROM = 16_000;
+
+/** In the words of Android and of iOS, which speaks the app's only language. */
+const BAD_CERTIFICATE = /certificate|CertPath|Chain validation failed|Hostname .* not verified/i;
 
 const words = strings.account;
 
@@ -30,6 +33,9 @@ export class ForeignReply extends UserError {
   }
 }
 
+/** Nothing answered. */
+export class NoReply extends UserError {}
+
 export interface Call<T> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
@@ -43,6 +49,12 @@ export interface Call<T> {
   accessToken?: string;
   signal?: AbortSignal;
 }
+
+/** React Native leaves the system's words in the reply. A browser tells nothing. */
+const unreached = ({ request }: AxiosError): UserError =>
+  BAD_CERTIFICATE.test(request?.responseText ?? '')
+    ? new UserError(words.badCertificate, { kind: 'badCertificate' })
+    : new NoReply(words.offline, { kind: 'offline' });
 
 async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<AxiosResponse> {
   const connection = new AbortController();
@@ -66,11 +78,11 @@ async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<A
       validateStatus: null,
       withXSRFToken: false,
     });
-  } catch {
+  } catch (error) {
     // The error holds the request, with its token or password, so it is kept from the log.
     throw connection.signal.aborted && !signal?.aborted
-      ? new UserError(words.silent, { kind: 'unavailable' })
-      : new UserError(words.offline, { kind: 'offline' });
+      ? new NoReply(words.silent, { kind: 'unavailable' })
+      : unreached(error as AxiosError);
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', hangUp);

@@ -1,8 +1,10 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, fetch } from '@react-native-community/netinfo';
 
 // Left alone, the library probes a third party's host.
 configure({ reachabilityShouldRun: () => false });
 
+export const isConnected = async (): Promise<boolean> => (await fetch()).isConnected !== false;
+
 /** Soon says whether there is a connection, and then at each change of network. */
 export const watchConnection: (listener: (isConnected: boolean) => void) => () => void = listener =>
-  addEventListener(({ isConnected }) => listener(isConnected !== false));
+  addEventListener(state => listener(state.isConnected !== false));

@@ -22,14 +22,16 @@ interface Options {
   client: Client;
   ownerId: string;
   onStatus(status: SyncStatus): void;
-  /** The server will not have this session again, and the loop has stopped. */
-  onEnd(kind: 'sessionExpired' | 'accountDeleted'): void;
+  /** All that the server had is in the journal. */
+  onPulled(): Promise<void>;
+  onDeleted(): void;
 }
 
 const isInBackground = (): boolean => AppState.currentState === 'background';
 
 /** Decides when to sync. What a sync does is the exchange's. */
-export function startSyncLoop({ journal, client, ownerId, onStatus, onEnd }: Options): SyncLoop {
+export function startSyncLoop(options: Options): SyncLoop {
+  const { journal, client, ownerId, onStatus, onPulled, onDeleted } = options;
   const exchange = createExchange(journal, client, ownerId);
   let isStopped = false;
   let isConnected = true;
@@ -41,11 +43,14 @@ export function startSyncLoop({ journal, client, ownerId, onStatus, onEnd }: Opt
   let lastSyncAt: string | undefined;
   /** Stands until a whole sync goes through. */
   let failure: Failure | undefined;
+  /** The retries then only ask after the session, by which a deletion is heard of. */
+  let isExpired = false;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let sentZone: string | undefined;
 
   function phase(): SyncStatus['phase'] {
+    if (isExpired) return 'expired';
     if (failure) return isConnected ? 'failed' : 'offline';
     return stepsUnderWay > 0 || progress !== undefined ? 'syncing' : 'idle';
   }
@@ -55,17 +60,15 @@ export function startSyncLoop({ journal, client, ownerId, onStatus, onEnd }: Opt
   }
 
   const onProgress: OnProgress = fraction => {
-    [progress, failure] = [fraction, undefined];
+    [progress, failure, isExpired] = [fraction, undefined, false];
     report();
   };
 
   function fail(error: unknown): void {
     if (isStopped) return;
     failure = toFailure(error);
-    if (failure.kind === 'sessionExpired' || failure.kind === 'accountDeleted') {
-      stop();
-      return onEnd(failure.kind);
-    }
+    isExpired ||= failure.kind === 'sessionExpired';
+    if (failure.kind === 'accountDeleted') onDeleted();
     // Otherwise it is the return of the connection, or of the learner, that tries again.
     if (isConnected && !isInBackground()) retry ??= setTimeout(catchUp, retryDelay(++failures));
   }
@@ -114,9 +117,10 @@ export function startSyncLoop({ journal, client, ownerId, onStatus, onEnd }: Opt
     cancelRetry();
     await attempt(async () => {
       await exchange.pull(onProgress);
+      await onPulled();
       await exchange.push(onProgress);
       await sendTimeZone();
-      [failure, failures] = [undefined, 0];
+      [failure, failures, isExpired] = [undefined, 0, false];
       cancelRetry();
     });
     void listen();
@@ -124,7 +128,7 @@ export function startSyncLoop({ journal, client, ownerId, onStatus, onEnd }: Opt
 
   const sendChanges = coalesced(async () => {
     if (!failure) await attempt(() => exchange.push(onProgress));
-    else if (isConnected) await catchUp();
+    else if (isConnected && !isExpired) await catchUp();
   });
 
   /** A waiting pull may not have survived what happened, and would be silent about it. */

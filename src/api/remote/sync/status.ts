@@ -1,5 +1,5 @@
 export interface SyncStatus {
-  /** With `expired`, nothing is tried until the next sign-in. `failed` is tried again by itself. */
+  /** With `expired`, nothing syncs until the next sign-in. `failed` is tried again by itself. */
   phase: 'syncing' | 'idle' | 'offline' | 'failed' | 'expired';
   /** Why it failed. */
   reason?: string;

@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSetAsideQuery, useWaitingQuery, type SetAside } from '../../../api/hooks/sync';
+import { useSetAsideQuery, useUnsentQuery, type SetAside } from '../../../api/hooks/sync';
 import type { SyncStatus } from '../../../api/hooks/useSyncStatus';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Icon, type Glyph } from '../../../components/Icon';
@@ -61,7 +61,7 @@ const SetAsideList = ({ records }: { records: SetAside[] }): ReactNode => (
 );
 
 export function SyncState({ phase, reason, progress, lastSyncAt }: SyncStatus): ReactNode {
-  const { data: waiting } = useWaitingQuery();
+  const waiting = useUnsentQuery().data?.changes;
   const { data: setAside } = useSetAsideQuery();
   const unfinished = setAside?.length ? 'incomplete' : 'syncing';
   const isWhole = waiting === 0 && setAside?.length === 0;

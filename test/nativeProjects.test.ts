@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import { DomUtils, parseDocument } from 'htmlparser2';
+
+const { getElementsByTagName, nextElementSibling, textContent } = DomUtils;
+
+const tagsIn = (path, name) =>
+  getElementsByTagName(name, parseDocument(readFileSync(path, 'utf8'), { xmlMode: true }));
+
+test('Android declares the local network for release builds', () => {
+  const permissions = tagsIn('android/app/src/main/AndroidManifest.xml', 'uses-permission');
+  expect(permissions.map(({ attribs }) => attribs)).toContainEqual({
+    'android:name': 'android.permission.ACCESS_LOCAL_NETWORK',
+  });
+});
+
+test.each(['main', 'debug'])('Android trusts the authorities that the user added: %s', build => {
+  const path = `android/app/src/${build}/res/xml/network_security_config.xml`;
+  const anchors = getElementsByTagName('certificates', tagsIn(path, 'base-config'));
+  expect(anchors.map(({ attribs }) => attribs.src)).toEqual(['system', 'user']);
+});
+
+test('iOS can say why it asks for the local network', () => {
+  const keys = tagsIn('ios/NotesQuizLearning/Info.plist', 'key');
+  const key = keys.find(each => textContent(each) === 'NSLocalNetworkUsageDescription');
+  expect(textContent(nextElementSibling(key))).toMatch(/server/);
+});
