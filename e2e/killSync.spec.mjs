@@ -21,15 +21,10 @@ function journal() {
 }
 
 /** Presses nothing to make it sync. */
-async function untilSynced({ app }, email) {
+async function untilSynced({ app }) {
   await app.tab('Settings');
   await expect(app.syncStatus).toHaveText(/^(Synced|Sign in again)/, RECOVERY);
-  // Chromium takes up to 30 seconds to write a new cookie, so a kill can cost the session.
-  if ((await app.syncStatus.textContent()).startsWith('Sign in again')) {
-    await app.press('Sign in');
-    await app.signIn(email);
-    await untilSynced({ app }, email);
-  }
+  expect(await app.syncStatus.textContent(), 'the session outlives the kill').not.toMatch(/^Sign/);
 }
 
 async function killDuringSyncs(server, victim, { launch, random, note }) {
@@ -48,15 +43,15 @@ async function killDuringSyncs(server, victim, { launch, random, note }) {
   }
 
   async function firstSync(device, route) {
+    await device.signInForGood(email);
     const { app } = device;
     const page = Math.ceil(random() * PAGES);
     let requests = 0;
     const isThatPage = request => request.url().includes(route) && ++requests === page;
-    await app.open('/sign-in');
-    await Promise.all([app.page.waitForRequest(isThatPage, RECOVERY), app.signIn(email)]);
+    await Promise.all([app.page.waitForRequest(isThatPage, RECOVERY), app.goTo('/')]);
     await sleep(random() * PAGE_MS);
     await strike(device, `${route}, page ${page}`);
-    await untilSynced(device, email);
+    await untilSynced(device);
   }
 
   const first = await launch(server.origin);
@@ -77,7 +72,7 @@ async function killDuringSyncs(server, victim, { launch, random, note }) {
   await sleep(random() * SMALL_PUSH_MS);
   await strike(first, 'an edit');
   if (victim === 'the server') await first.app.press('Back');
-  await untilSynced(first, email);
+  await untilSynced(first);
 
   await second.app.tab('Notions');
   await expect(second.app.rows.first()).toHaveText(/^Edited/, RECOVERY);

@@ -1,5 +1,5 @@
 // What the kill tests share. For a long run: KILLS=200 SEED=7 npx playwright test kill
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { launchOptions, PHONE } from '../scripts/chromium.mjs';
 import { seededRandom } from '../test/random.mjs';
@@ -29,6 +29,19 @@ class Device {
     this.pid = processInfo.find(({ type }) => type === 'browser').id;
   }
 
+  /**
+   * Signs in, syncs nothing, and starts the browser again on a blank page. Chromium writes a new
+   * cookie after 30 seconds or as it quits, and a kill before that leaves no session to keep.
+   */
+  async signInForGood(email) {
+    await this.context.route('**/sync/*', route => route.abort());
+    await this.app.open('/sign-in');
+    await this.app.signIn(email);
+    await expect(this.app.streak).toBeVisible();
+    await this.context.close();
+    await this.launch();
+  }
+
   /** The browser and all its processes. */
   async kill() {
     const closed = this.context.waitForEvent('close', { timeout: 0 });
@@ -37,12 +50,14 @@ class Device {
   }
 }
 
-const test = base.extend({
+export const test = base.extend({
+  /** Gives the function that starts a device, new or as a copy of one that is closed. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
   async launch({}, provide, testInfo) {
     const devices = [];
-    await provide(async origin => {
+    await provide(async (origin, original) => {
       const device = new Device(testInfo.outputPath(`profile${devices.length}`), origin);
+      if (original) await cp(original.profile, device.profile, { recursive: true });
       devices.push(device);
       await device.launch();
       return device;

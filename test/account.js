@@ -13,7 +13,7 @@ let serial = 0;
 export async function connect(server, email, { isNew = false, password = PASSWORD } = {}) {
   const credentials = { server: server.origin, email, password };
   const { account, tokens } = await (isNew ? register : logIn)(credentials);
-  const store = createTokenStore(`device-${++serial}`);
+  const store = createTokenStore(null, `device-${++serial}`);
   await store.save(account, tokens);
   return { account, store, client: createClient(account, store) };
 }

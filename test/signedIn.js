@@ -44,6 +44,13 @@ export const reachesTabs = () => until(() => screen.getByRole('tab', { name: 'Se
 export const statusIs = text =>
   until(() => expect(screen.getByTestId('sync-status')).toHaveTextContent(text));
 
+/** From a sign-in to Settings. */
+export async function syncs() {
+  await reachesTabs();
+  await tap('Settings', 'tab');
+  await statusIs(/^Synced/);
+}
+
 /** The learner's other device, which syncs when it is told to. */
 export async function otherDevice(server, email, options) {
   const device = newDevice();
@@ -68,9 +75,7 @@ export async function beginWithNotion(server, email) {
   await tap('Sign in');
   await see(/will be added to the account/);
   await signIn(server, email, { isNew: true });
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
+  await syncs();
 }
 
 export const keepHalfWritten = () =>

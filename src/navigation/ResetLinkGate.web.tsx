@@ -5,7 +5,7 @@ import type * as Twin from './ResetLinkGate';
 const RESET_PATH = '/reset-password';
 
 const NewPasswordScreen = lazyScreen(
-  async () => (await import('../screens/signIn/NewPasswordScreen')).NewPasswordScreen,
+  async () => (await import('../screens/signIn/link/NewPasswordScreen')).NewPasswordScreen,
 );
 
 function onNewLink(listener: () => void): () => void {
@@ -27,6 +27,8 @@ export const ResetLinkGate: typeof Twin.ResetLinkGate = ({ children }) => {
       key={token}
       server={location.origin}
       token={token}
+      isFirst={new URLSearchParams(location.search).has('new')}
+      onOpenApp={() => location.replace('/')}
       onSignIn={() => location.replace('/sign-in')}
       onAskAgain={() => location.replace(RESET_PATH)}
     />

@@ -23,6 +23,7 @@ export type FailureKind =
   | 'accountDeleted'
   /** The server has lost commits that this device knows of. */
   | 'historyLost'
+  /** The account, or the server's whole disk, has no room for a push. Deletes still go. */
   | 'accountFull'
   | 'unexpected';
 

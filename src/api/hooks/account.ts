@@ -1,4 +1,5 @@
-import type { ResetReply } from '../../models/protocol/account';
+import type { Device, HealthReply, ResetReply } from '../../models/protocol/account';
+import { toFailure } from '../../shared/failure';
 import { owner, type Owner } from '../journal/device';
 import type { Account } from '../remote/account/account';
 import type { Handover, HandoverChoice, SignIn } from '../remote/account/entering';
@@ -9,12 +10,14 @@ import {
   wasDeleted,
   type Belonging,
 } from '../remote/account/state';
+import type { Change } from '../remote/account/profile';
 import type * as Auth from '../remote/http/auth';
 import { journalApi, reading, using, writing } from './store';
 
 export { ownServer } from '../remote/http/address';
 export type { Arrival } from '../remote/account/session';
-export type { Handover, Owner };
+export type { Credentials } from '../remote/http/auth';
+export type { Change, Handover, Owner };
 
 // Both load their code on demand, so that a learner without an account never pays for it.
 
@@ -32,12 +35,17 @@ export const {
   useOwnerQuery,
   useAwaitsFirstSyncQuery,
   useBelongingQuery,
+  useIsOpenElsewhereQuery,
   useCheckServerMutation,
   useGoWithoutAccountMutation,
   useSignInMutation,
   useSettleHandoverMutation,
   useRequestResetMutation,
   useConfirmResetMutation,
+  useChangePasswordMutation,
+  useChangeEmailMutation,
+  useListDevicesMutation,
+  useEndSessionsMutation,
   useSignOutIfSafeMutation,
   useSignOutMutation,
   useDeleteAccountMutation,
@@ -57,7 +65,15 @@ export const {
       queryFn: reading(getBelonging),
       keepUnusedDataFor: 0,
     }),
-    checkServer: build.mutation<void, string>({
+    isOpenElsewhere: build.query<boolean, void>({
+      queryFn: using(({ journal }) =>
+        journal.open().then(
+          () => false,
+          error => toFailure(error).kind === 'inUse',
+        ),
+      ),
+    }),
+    checkServer: build.mutation<HealthReply, string>({
       queryFn: withAuth((auth, server) => auth.checkServer(server)),
     }),
     goWithoutAccount: build.mutation<void, void>({
@@ -82,6 +98,18 @@ export const {
       queryFn: withAuth((auth, { server, token, password }) =>
         auth.confirmReset(server, token, password),
       ),
+    }),
+    changePassword: build.mutation<void, Change>({
+      queryFn: withAccount((account, change) => account.changePassword(change)),
+    }),
+    changeEmail: build.mutation<void, Change>({
+      queryFn: withAccount((account, change) => account.changeEmail(change)),
+    }),
+    listDevices: build.mutation<Device[], void>({
+      queryFn: withAccount(account => account.listDevices()),
+    }),
+    endSessions: build.mutation<void, string | null>({
+      queryFn: withAccount((account, id) => account.endSessions(id)),
     }),
     signOutIfSafe: build.mutation<boolean, void>({
       queryFn: withAccount(account => account.signOutIfSafe()),

@@ -15,6 +15,7 @@ import { NotionList } from '../../components/notion/NotionList';
 import { stillLive } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
+import { OnceArrived } from '../OnceArrived';
 import type { TabProps } from '../routes';
 import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
@@ -99,7 +100,9 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
         query={notions}
         subject={subject}
         categories={categories}
-        empty={search || categoryId || conflictsOnly ? NO_MATCH : noNotions}
+        empty={
+          <OnceArrived>{search || categoryId || conflictsOnly ? NO_MATCH : noNotions}</OnceArrived>
+        }
         onOpen={open}
       />
     </Screen>

@@ -3,10 +3,12 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { ownServer } from '../../api/hooks/account';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
+import { PasswordField } from '../../components/controls/PasswordField';
+import { AS_TYPED, KEEPS_KEYBOARD } from '../../components/controls/typing';
 import { Notice } from '../../components/feedback/Notice';
+import { Text } from '../../components/Text';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
-import { PasswordField } from './PasswordField';
 import { useCredentialsForm, type Mode } from './useCredentialsForm';
 
 const words = strings.account;
@@ -17,13 +19,13 @@ const ACTIONS: Record<Mode, { label: string; busy: string }> = {
   reset: { label: words.sendLink, busy: words.sendingLink },
 };
 
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
-// The keyboard stays up, for the next field or to correct this one. Browsers know the older name.
-const KEEPS_KEYBOARD = { submitBehavior: 'submit', blurOnSubmit: false } as const;
+type Props = Parameters<typeof useCredentialsForm>[0] & {
+  /** The server is known to make no accounts for those who ask. */
+  isClosed: boolean;
+  onMode(mode: Mode): void;
+};
 
-type Props = Parameters<typeof useCredentialsForm>[0] & { onMode(mode: Mode): void };
-
-export function CredentialsForm({ onMode, ...options }: Props): ReactNode {
+export function CredentialsForm({ isClosed, onMode, ...options }: Props): ReactNode {
   const { mode } = options;
   const { values, problems, delivery, isSubmitting, change, submit } = useCredentialsForm(options);
   const email = useRef<ComponentRef<typeof TextInput>>(null);
@@ -85,10 +87,15 @@ export function CredentialsForm({ onMode, ...options }: Props): ReactNode {
       />
       <View style={styles.links}>
         {mode === 'signIn'
-          ? link(words.newHere, 'create')
+          ? !isClosed && link(words.newHere, 'create')
           : link(mode === 'create' ? words.haveAccount : words.remembered, 'signIn')}
         {mode !== 'reset' && link(words.forgot, 'reset')}
       </View>
+      {isClosed && mode !== 'reset' && (
+        <Text variant="small" tone="pencil">
+          {words.signUpClosed}
+        </Text>
+      )}
     </View>
   );
 }

@@ -4,9 +4,9 @@ import {
   holdBack,
   keepHalfWritten,
   otherDevice,
-  reachesTabs,
   signIn,
   statusIs,
+  syncs,
   titlesOf,
   until,
 } from '../../../test/signedIn';
@@ -103,9 +103,7 @@ test('a reminder tried before signing in leaves the account’s, which Settings 
   await tap('Daily reminder', 'switch');
   await tap('Sign in');
   await signIn(server, email);
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
+  await syncs();
   expect(await accountsTime()).toBe('07:30');
 
   await until(() => expect(screen.getByRole('switch', { name: 'Daily reminder' })).toBeChecked());
@@ -122,9 +120,7 @@ test('an expired session keeps the journal, asks once, and goes on after a sign-
 
   await tap('Sign in');
   await signIn(server, email);
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
+  await syncs();
   expect(await titlesOf(server, email)).toEqual(['Unsent', 'Nephron']);
 });
 
@@ -138,9 +134,7 @@ test('the session expires with unsent changes, and someone else signs in', async
 
   await tap('Have an account?');
   await signIn(server, email);
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
+  await syncs();
   expect(await titlesOf(server, email)).toEqual(['Unsent', 'Nephron']);
   expect(await titlesOf(server, stranger)).toEqual([]);
 });
@@ -170,9 +164,7 @@ test('the server is wiped, and the learner registers again', async () => {
   expect(await titlesOf(server, email)).toEqual([]);
 
   await tap('Add it to this account');
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
+  await syncs();
   expect((await titlesOf(server, email)).sort()).toEqual(['Nephron', 'Unsent']);
 });
 

@@ -123,6 +123,7 @@ export function SignInScreen({
                   mode={mode}
                   owner={owner}
                   beginAttempt={attempts.begin}
+                  isClosed={check.data?.signUp === 'closed'}
                   onMode={setMode}
                   onSignedIn={waiting => (waiting ? setHandover(waiting) : toCalendar())}
                 />

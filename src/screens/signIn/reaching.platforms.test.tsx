@@ -1,11 +1,4 @@
-import {
-  appears,
-  beginWithNotion,
-  reachesTabs,
-  signIn,
-  statusIs,
-  until,
-} from '../../../test/signedIn';
+import { appears, beginWithNotion, signIn, statusIs, syncs, until } from '../../../test/signedIn';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -38,9 +31,7 @@ test('a bad certificate is named, at Sign-in and in Settings', async () => {
 
   network().ca = ca;
   await tap('Create account');
-  await reachesTabs();
-  await tap('Settings', 'tab');
-  await statusIs(/^Synced/);
+  await syncs();
   network().ca = undefined;
   await tap('Sync now');
   await appears(/^The server’s certificate is not trusted/);
@@ -77,7 +68,7 @@ describe('a server at home', () => {
   test.each(['192.168.1.20:4827', 'nas.local'])('%s: Android asks at once', async address => {
     moveHome();
     await enter(address);
-    await reachesTabs();
+    await syncs();
     expect(ask.mock.calls).toEqual(ASKED);
   });
 
@@ -85,13 +76,14 @@ describe('a server at home', () => {
     moveHome();
     await enter('notes.example.com');
     if (isAndroid) await wait(SILENCE_MS);
-    await reachesTabs();
+    await syncs();
     expect(ask.mock.calls).toEqual(ASKED);
   });
 
   test('a server that answers, and a phone that is offline, need no question', async () => {
     await beginWithNotion(server, newEmail());
     await act(async () => setConnected(false));
+    await statusIs(/^Offline/);
     await tap('Sync now');
     await statusIs(/^Offline/);
     expect(ask).not.toHaveBeenCalled();
@@ -109,9 +101,7 @@ describe('a server at home', () => {
   test('"Sync now" asks again once the permission is taken back', async () => {
     moveHome();
     await enter('10.0.0.2');
-    await reachesTabs();
-    await tap('Settings', 'tab');
-    await statusIs(/^Synced/);
+    await syncs();
     isGranted = false;
     await tap('Sync now');
     await until(() => expect(ask).toHaveBeenCalledTimes(2));

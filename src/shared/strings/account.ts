@@ -22,6 +22,7 @@ export const account = {
   serverInsecure: 'The address must begin with https, so that your notes travel encrypted.',
   serverUnreached: 'If you are online, check this address.',
   newHere: 'New here?',
+  signUpClosed: 'New here? Ask whoever runs this server for an account.',
   haveAccount: 'Have an account?',
   forgot: 'Forgot password?',
   remembered: 'Remembered it?',
@@ -49,11 +50,24 @@ export const account = {
   },
   newPassword: 'New password',
   savePassword: 'Save password',
-  savingPassword: 'Saving…',
+  connectToSave: 'Connect to save your password',
+  saving: 'Saving…',
   anotherLink: 'Ask for another link',
   passwordChanged: 'Your password was changed',
   aboutChanged: (email: string): string =>
-    `Sign in as ${email} here, or wherever you have the app open. Each device asks for the new password.`,
+    `Sign in as ${email}. Each of your devices asks for the new password.`,
+  signInElsewhere: 'The app is open in another tab or window. Go there to sign in.',
+  askElsewhere:
+    'The app is open in another tab or window. Go there, and choose “Forgot password?”.',
+  aboutFirstPassword: 'An account has been made for you. Choose its password.',
+  firstLinkInvalid:
+    'This link is wrong, used or expired. If you have not chosen a password yet, ask whoever runs this server for another.',
+  accountReady: 'Your account is ready',
+  aboutReady: (email: string, server: string): string =>
+    `You sign in as ${email}. On a phone, give ${server} as the server.`,
+  signOutFirst: (email: string): string =>
+    `This browser holds the journal of ${email}. To use your account here, first sign out in Settings.`,
+  openApp: 'Open the app',
 
   unsent: ({ changes, drafts }: { changes: number; drafts: number }): string =>
     [changes > 0 && changeCount(changes), drafts > 0 && draftCount(drafts)]
@@ -105,6 +119,8 @@ export const account = {
   silent: 'The server did not answer in time.',
   unavailable: 'The server has a problem. Try again in a moment.',
   foreignReply: 'Something other than the server answered, such as a Wi-Fi sign-in page.',
+  diskFull:
+    'The server’s disk is full. Your changes are safe here, and are sent once it has room. Tell whoever runs it.',
   noAccounts: 'No Notes Quiz Learning server answers at this address.',
   wrongCredentials: 'The e-mail or the password is wrong.',
   emailTaken: 'This e-mail is already used. Sign in, or reset its password.',

@@ -11,6 +11,7 @@ import { importing } from './importing';
 import { memory } from './memory';
 import { notions } from './notions';
 import { paste } from './paste';
+import { profile } from './profile';
 import { quiz } from './quiz';
 import { reminder } from './reminder';
 import { settings } from './settings';
@@ -31,6 +32,7 @@ export const strings = {
   memory,
   notions,
   paste,
+  profile,
   quiz,
   reminder,
   settings,

@@ -2,14 +2,15 @@ import { toFailure } from '../../../shared/failure';
 import type { Journal } from '../../journal/journal';
 import { openWayTo } from '../http/localNetwork';
 import { createTokenStore } from '../http/tokens';
-import { listSetAside, retrySetAside } from '../sync/state';
 import type { SyncStatus } from '../sync/status';
 import { createEntering, type Entering } from './entering';
 import { createLeaving, type Erasure, type Leaving } from './leaving';
+import { createProfile, type Profile } from './profile';
 import { untoldServer } from './state';
 import { createSyncing } from './syncing';
 
-export interface Account extends Entering, Pick<Leaving, 'signOutIfSafe' | 'deleteAccount'> {
+export interface Account
+  extends Entering, Profile, Pick<Leaving, 'signOutIfSafe' | 'deleteAccount'> {
   /** Starts to sync for the journal's owner, if it has one. */
   resume(): Promise<void>;
   stop(): void;
@@ -24,7 +25,7 @@ interface Listeners {
 }
 
 export function createAccount(journal: Journal, { onStatus, onErasure }: Listeners): Account {
-  const tokens = createTokenStore();
+  const tokens = createTokenStore(journal);
   const syncing = createSyncing(journal, tokens, {
     onStatus,
     onDeleted: () => void leaving.leave('deleted').catch(toFailure),
@@ -33,6 +34,7 @@ export function createAccount(journal: Journal, { onStatus, onErasure }: Listene
 
   return {
     ...createEntering({ journal, tokens, syncing, leaving }),
+    ...createProfile(syncing),
     stop: syncing.stop,
     signOutIfSafe: leaving.signOutIfSafe,
     signOut: () => leaving.leave('signedOut'),
@@ -48,9 +50,7 @@ export function createAccount(journal: Journal, { onStatus, onErasure }: Listene
       const link = await syncing.link();
       if (!link) return;
       await openWayTo(link.server);
-      const [, setAside] = await Promise.all([link.loop.syncNow(), journal.read(listSetAside)]);
-      if (setAside.length === 0) return;
-      await journal.write(retrySetAside);
+      await link.loop.retrySetAside();
       await link.loop.syncNow();
     },
   };

@@ -13,7 +13,7 @@ export interface SignIn extends Credentials {
   /** The account is to be created. */
   isNew: boolean;
   /** Gives the sign-in up, also while its handover waits. */
-  signal: AbortSignal;
+  signal?: AbortSignal;
 }
 
 /** Someone signed in over another account's journal. Nothing has changed yet. */
@@ -73,7 +73,7 @@ export function createEntering({ journal, tokens, syncing, leaving }: Parts): En
   }
 
   /** What its owner has deleted is offered to no one. */
-  const leaveIfDeleted = (account: Owner, signal: AbortSignal): Promise<void> =>
+  const leaveIfDeleted = (account: Owner, signal?: AbortSignal): Promise<void> =>
     checkNotDeleted(account, signal).catch(async (error: unknown) => {
       if (isFailure(error, 'accountDeleted')) await leaving.leave('deleted');
       throw error;
@@ -90,9 +90,9 @@ export function createEntering({ journal, tokens, syncing, leaving }: Parts): En
       if (from?.server === credentials.server) await leaveIfDeleted(from, signal);
       const grant = await (isNew ? register : logIn)(credentials, signal);
       const offer = (offered = { ...grant, isNew });
-      if (signal.aborted) return settle('cancel').then(() => null);
+      if (signal?.aborted) return settle('cancel').then(() => null);
       if (!from || from.id === offer.account.id) return settle('add').then(() => null);
-      signal.addEventListener('abort', () => void (offered === offer && settle('cancel')));
+      signal?.addEventListener('abort', () => void (offered === offer && settle('cancel')));
       return { from, to: offer.account, unsent };
     },
   };

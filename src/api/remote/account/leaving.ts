@@ -1,11 +1,12 @@
-import { isFailure, UserError } from '../../../shared/errors';
+import { isFailure } from '../../../shared/errors';
 import { toFailure } from '../../../shared/failure';
 import { strings } from '../../../shared/strings';
 import { owner } from '../../journal/device';
 import { eraseJournal } from '../../journal/erase';
 import type { Journal } from '../../journal/journal';
-import { checkServer, logOut } from '../http/auth';
+import { logOut } from '../http/auth';
 import { usesCookie, type Tokens, type TokenStore } from '../http/tokens';
+import { confirmed } from './confirmed';
 import { untoldServer, wasDeleted } from './state';
 import type { Syncing } from './syncing';
 import { getUnsent } from './unsent';
@@ -103,14 +104,10 @@ export function createLeaving({ journal, tokens, syncing, onErasure }: Parts): L
     async deleteAccount() {
       const link = await syncing.link();
       if (!link) return;
-      // Of a request that fails, nobody knows whether it arrived. So this one fails first if it can.
-      await checkServer(link.server);
-      await link.client.deleteAccount().catch(async (error: unknown) => {
+      const unsure = strings.account.deletionUnconfirmed;
+      await confirmed(link, link.client.deleteAccount, unsure).catch(async (error: unknown) => {
         // Sync may have heard of the deletion first, and cut this request off.
-        if (isFailure(error, 'accountDeleted') || !(await syncing.link())) return;
-        if (!isFailure(error, 'offline') && !isFailure(error, 'unavailable')) throw error;
-        void link.loop.syncNow();
-        throw new UserError(strings.account.deletionUnconfirmed, { kind: 'unconfirmed' });
+        if (!isFailure(error, 'accountDeleted') && (await syncing.link())) throw error;
       });
       await leave('deleted');
     },

@@ -16,6 +16,8 @@ export interface Link {
   server: string;
   client: Client;
   loop: SyncLoop;
+  /** Notes the account's address, if it has changed. */
+  takeEmail(email: string): Promise<void>;
 }
 
 export interface Syncing {
@@ -40,9 +42,22 @@ export function createSyncing(
   function start(account: Owner, lastSyncAt: string | undefined, isFirst: boolean): Link {
     const owned = ownedBy(journal, account.id);
     const client = createClient(account, tokens);
+    let knownEmail = account.email;
+
+    async function takeEmail(email: string): Promise<void> {
+      if (email !== knownEmail) await owned.write(tx => owner.set(tx, { ...account, email }));
+      knownEmail = email;
+    }
+
+    const pull: Client['pull'] = async query => {
+      const reply = await client.pull(query);
+      if (reply.email) await takeEmail(reply.email);
+      return reply;
+    };
+
     const loop = startSyncLoop({
       journal,
-      client,
+      client: { ...client, pull },
       ownerId: account.id,
       onDeleted,
       async onPulled() {
@@ -58,7 +73,7 @@ export function createSyncing(
         onStatus({ ...status, lastSyncAt });
       },
     });
-    return { server: account.server, client, loop };
+    return { server: account.server, client, loop, takeEmail };
   }
 
   function stop(): void {

@@ -1,8 +1,11 @@
+import { Platform } from 'react-native';
 import {
   healthReply,
   resetConfirmReply,
   resetReply,
   sessionReply,
+  type DeviceKind,
+  type HealthReply,
   type ResetReply,
 } from '../../../models/protocol/account';
 import { isFailure, UserError } from '../../../shared/errors';
@@ -13,6 +16,8 @@ import { ForeignReply, request } from './request';
 import { usesCookie, type Tokens } from './tokens';
 
 // The requests that need no access token.
+
+const device = Platform.select<DeviceKind>({ ios: 'ios', android: 'android', default: 'browser' });
 
 export interface Credentials {
   /** The server's origin. */
@@ -27,10 +32,10 @@ export interface Grant {
 }
 
 /** Makes sure that this app's server is there, so that a mistyped address gets no password. */
-export async function checkServer(server: string, signal?: AbortSignal): Promise<void> {
+export async function checkServer(server: string, signal?: AbortSignal): Promise<HealthReply> {
   await openWayTo(server);
   try {
-    await request(server, { method: 'GET', path: '/health', reply: healthReply, signal });
+    return await request(server, { method: 'GET', path: '/health', reply: healthReply, signal });
   } catch (error) {
     if (!(error instanceof ForeignReply)) throw error;
     throw new UserError(strings.account.noAccounts, { kind: 'noAccounts' });
@@ -43,7 +48,7 @@ async function openSession(
   signal?: AbortSignal,
 ): Promise<Grant> {
   await checkServer(server, signal);
-  const body = JSON.stringify({ email, password, cookie: usesCookie });
+  const body = JSON.stringify({ email, password, cookie: usesCookie, device });
   const { user, ...tokens } = await request(server, {
     method: 'POST',
     path,
@@ -64,20 +69,25 @@ export const logIn = (credentials: Credentials, signal?: AbortSignal): Promise<G
 export const refresh = (
   { id, server }: Owner,
   old: Tokens | null,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Tokens> =>
   request(server, {
     method: 'POST',
     path: '/auth/refresh',
-    body: JSON.stringify({ refreshToken: old?.refreshToken, userId: id }),
+    body: JSON.stringify({
+      refreshToken: old?.refreshToken,
+      receipt: old?.receipt,
+      userId: id,
+      device,
+    }),
     reply: sessionReply,
     signal,
   });
 
 /** Asks with an empty token, which spends neither the stored one nor the cookie. */
-export async function checkNotDeleted(account: Owner, signal: AbortSignal): Promise<void> {
+export async function checkNotDeleted(account: Owner, signal?: AbortSignal): Promise<void> {
   await checkServer(account.server, signal);
-  await refresh(account, { accessToken: '', refreshToken: '' }, signal).catch((error: unknown) => {
+  await refresh(account, { refreshToken: '' }, signal).catch((error: unknown) => {
     if (!isFailure(error, 'sessionExpired')) throw error;
   });
 }

@@ -1,4 +1,9 @@
-import { user, type ProfileRequest } from '../../../models/protocol/account';
+import {
+  devicesReply,
+  user,
+  type Device,
+  type ProfileRequest,
+} from '../../../models/protocol/account';
 import { pullReply, pushReply } from '../../../models/protocol/sync';
 import { isFailure } from '../../../shared/errors';
 import type { Owner } from '../../journal/device';
@@ -10,6 +15,12 @@ import type { Tokens, TokenStore } from './tokens';
 /** One account on its server. It renews its tokens by itself. */
 export interface Client extends Remote {
   saveTimeZone(timezone: string): Promise<void>;
+  changePassword(password: string, newPassword: string): Promise<void>;
+  /** Gives the address as the server has stored it. */
+  changeEmail(password: string, email: string): Promise<string>;
+  listDevices(): Promise<Device[]>;
+  /** With null, all but this one. */
+  endSessions(id: string | null): Promise<void>;
   deleteAccount(): Promise<void>;
   /** Gives up every request, now and later, and writes to the token store no more. */
   close(): void;
@@ -32,7 +43,7 @@ export function createClient(owner: Owner, store: TokenStore): Client {
   /** Requests that were refused together share one refresh, and none is sent until one succeeds. */
   async function goodTokens(): Promise<Tokens> {
     const tokens = await current;
-    if (tokens && tokens !== refused) return tokens;
+    if (tokens?.accessToken && tokens !== refused) return tokens;
     return (renewal ??= renew().finally(() => (renewal = undefined)));
   }
 
@@ -66,6 +77,20 @@ export function createClient(owner: Owner, store: TokenStore): Client {
       }),
     saveReminder: reminderTime => saveProfile({ reminderTime }),
     saveTimeZone: timezone => saveProfile({ timezone }),
+    changePassword: (password, newPassword) =>
+      signedIn({
+        method: 'POST',
+        path: '/me/password',
+        body: JSON.stringify({ password, newPassword }),
+      }),
+    async changeEmail(password, email) {
+      const body = JSON.stringify({ password, email });
+      return (await signedIn({ method: 'POST', path: '/me/email', body, reply: user })).email;
+    },
+    listDevices: async () =>
+      (await signedIn({ method: 'GET', path: '/me/devices', reply: devicesReply })).devices,
+    endSessions: id =>
+      signedIn({ method: 'DELETE', path: id ? `/me/devices/${id}` : '/me/devices' }),
     deleteAccount: () => signedIn({ method: 'DELETE', path: '/me' }),
     stopWaiting() {
       waits.abort();

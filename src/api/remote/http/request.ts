@@ -22,7 +22,9 @@ const REFUSALS: Partial<Record<ErrorCode, [FailureKind, string?]>> = {
   resetLinkInvalid: ['resetLinkInvalid', words.resetLinkInvalid],
   unauthorized: ['sessionExpired', words.sessionExpired],
   accountDeleted: ['accountDeleted', words.accountDeleted],
+  signUpClosed: ['refused', words.signUpClosed],
   accountFull: ['accountFull'],
+  diskFull: ['accountFull', words.diskFull],
   historyLost: ['historyLost', words.unavailable],
 };
 
@@ -90,9 +92,11 @@ async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<A
 }
 
 function refusal({ status, data }: AxiosResponse): UserError {
-  if (status >= 500) return new UserError(words.unavailable, { kind: 'unavailable' });
-  if (!v.is(errorReply, data)) return new ForeignReply();
-  const [kind, message = data.message] = REFUSALS[data.code as ErrorCode] ?? ['refused'];
+  const isOurs = v.is(errorReply, data);
+  const known = isOurs ? REFUSALS[data.code as ErrorCode] : undefined;
+  if (status >= 500 && !known) return new UserError(words.unavailable, { kind: 'unavailable' });
+  if (!isOurs) return new ForeignReply();
+  const [kind, message = data.message] = known ?? ['refused'];
   return new UserError(message, { kind });
 }
 

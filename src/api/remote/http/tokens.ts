@@ -6,11 +6,15 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 import type { Owner } from '../../journal/device';
+import type { Journal } from '../../journal/journal';
 
 export interface Tokens {
-  accessToken: string;
+  /** A browser has none as its page starts. */
+  accessToken?: string;
   /** A browser has it in a cookie, which no script can read. */
   refreshToken?: string;
+  /** Tells the server which cookie a browser last got, should a kill have set that back. */
+  receipt?: string;
 }
 
 /** Holds the tokens of one session, and gives them out for that account and server alone. */
@@ -25,7 +29,7 @@ export const usesCookie: boolean = false;
 
 const nameOf = ({ id, server }: Owner): string => `${id} ${server}`;
 
-export const createTokenStore = (service = 'session'): TokenStore => ({
+export const createTokenStore = (_journal: Journal, service = 'session'): TokenStore => ({
   async load(owner) {
     // An item that can no longer be decrypted is as good as none: the learner signs in again.
     const item = await getGenericPassword({ service }).catch(() => false as const);

@@ -13,6 +13,8 @@ import type { SyncStatus } from './status';
 export interface SyncLoop {
   /** Syncs both ways, and says whether that went through. */
   syncNow(): Promise<boolean>;
+  /** The next sync then tries them again. */
+  retrySetAside(): Promise<void>;
   /** It then sends and reports nothing more. */
   stop(): void;
 }
@@ -161,5 +163,9 @@ export function startSyncLoop(options: Options): SyncLoop {
     client.close();
   }
 
-  return { stop, syncNow: () => catchUp().then(() => !failure && !isStopped) };
+  return {
+    stop,
+    retrySetAside: exchange.retrySetAside,
+    syncNow: () => catchUp().then(() => !failure && !isStopped),
+  };
 }

@@ -1,6 +1,7 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSyncNowMutation, type Owner } from '../../../api/hooks/account';
 import { useKeepStorageMutation } from '../../../api/hooks/backup';
 import { useSyncStatus } from '../../../api/hooks/useSyncStatus';
@@ -9,6 +10,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Section } from '../../../components/layout/Section';
 import { Text } from '../../../components/Text';
 import { strings } from '../../../shared/strings';
+import { ProfileRows } from './ProfileRows';
 import { SyncState } from './SyncState';
 
 const words = strings.account;
@@ -37,9 +39,12 @@ function WithAccount({ owner, onSignIn }: Props & { owner: Owner }): ReactNode {
       {status.phase === 'expired' ? (
         <Row label={words.signIn} glyph={LogIn} onPress={onSignIn} />
       ) : (
-        <Row label={strings.sync.now} glyph={RefreshCw} onPress={() => syncNow()} />
+        <View>
+          <Row label={strings.sync.now} glyph={RefreshCw} onPress={() => syncNow()} />
+          <Notice message={error?.message} />
+          <ProfileRows email={owner.email} />
+        </View>
       )}
-      <Notice message={error?.message} />
     </Section>
   );
 }

@@ -9,11 +9,9 @@ import type { SyncStatus } from '../../../api/hooks/useSyncStatus';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { Text, type Tone } from '../../../components/Text';
-import { dayLabels } from '../../../shared/dayLabels';
-import { localDay } from '../../../shared/localDay';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
-import { deviceTimeZone } from '../../../shared/timeZone';
+import { whenOf } from './whenOf';
 
 const words = strings.sync;
 const SHOWN_SET_ASIDE = 10;
@@ -28,16 +26,6 @@ const LOOKS: Record<State, [label: string, Glyph, Tone]> = {
   failed: [words.failed, CloudAlert, 'danger'],
   expired: [words.expired, CloudAlert, 'danger'],
 };
-
-function whenOf(instant: string): string {
-  const date = new Date(instant);
-  const time = date.toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: deviceTimeZone(),
-  });
-  return `${dayLabels.date(localDay(date))}, ${time}`;
-}
 
 const Detail = ({ children }: { children: string }): ReactNode => (
   <Text variant="small" tone="pencil">

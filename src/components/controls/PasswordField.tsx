@@ -2,13 +2,14 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/controls/Button';
-import { Input } from '../../components/controls/Field';
-import { Notice } from '../../components/feedback/Notice';
-import { Text } from '../../components/Text';
+import { IconButton } from './Button';
+import { Input } from './Field';
+import { Notice } from '../feedback/Notice';
+import { Text } from '../Text';
 import { MIN_PASSWORD_LENGTH } from '../../models/protocol/account';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
+import { AS_TYPED } from './typing';
 
 interface Props extends ComponentProps<typeof Input> {
   /** It is being chosen, so a password manager may offer one. */
@@ -27,8 +28,7 @@ export function PasswordField({ isNew, error, ...props }: Props): ReactNode {
         <Input
           secureTextEntry={!isShown}
           autoComplete={isNew ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...AS_TYPED}
           enterKeyHint="go"
           placeholder={isNew ? strings.account.passwordHint(MIN_PASSWORD_LENGTH) : undefined}
           style={styles.input}
