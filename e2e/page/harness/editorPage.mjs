@@ -40,7 +40,7 @@ export class EditorPage {
 
   /** Loads the page anew, and ends in an empty editor. */
   async open() {
-    await this.browser.goTo(this.site.editorUrl);
+    await this.browser.goTo(this.site.editorUrl());
     await this.send({ type: 'look', scheme: 'light', ground: 'paper', textScale: 1 });
     await this.show('');
   }

@@ -43,20 +43,21 @@ async function serve(pages) {
 export async function startSite(root = '.') {
   const module = await readFile(join(root, 'src/components/RichText/page.generated.js'), 'utf8');
   const pageHtml = JSON.parse(module.slice(module.indexOf('"'), module.lastIndexOf('"') + 1));
-  const editor = await serve({
+  const pages = {
     '/': FRAME,
     '/page': pageHtml.replace('<head>', `<head><script>(${standInForWebView})()</script>`),
-  });
-  // WebKit cleans what was copied only if it comes from another origin.
-  const published = {};
-  const elsewhere = await serve(published);
+  };
+  // WebKit cleans what was copied if it comes from another origin, as another WebView's copy does.
+  // So no page has the origin of the one before it.
+  const servers = await Promise.all([serve(pages), serve(pages)]);
+  const nextOrigin = () => servers.reverse()[0].origin;
   return {
-    editorUrl: editor.origin,
+    editorUrl: nextOrigin,
     publish(html) {
-      const path = `/page${Object.keys(published).length}`;
-      published[path] = `<!doctype html>${html}`;
-      return elsewhere.origin + path;
+      const path = `/page${Object.keys(pages).length}`;
+      pages[path] = `<!doctype html>${html}`;
+      return nextOrigin() + path;
     },
-    close: () => [editor, elsewhere].forEach(server => server.close()),
+    close: () => servers.forEach(server => server.close()),
   };
 }

@@ -34,7 +34,7 @@ const LEAST_LETTERS_IN_WORD = 4;
 
 function isJoinedBefore({ raw, before, after }: Signs): boolean {
   if (raw.startsWith('_')) return WORD_BEFORE.test(before);
-  if (raw !== '*') return OPERAND.test(before.slice(-1));
+  if (raw !== '*') return OPERAND.test(before);
   return FACTOR_BEFORE.test(before) || (/\d $/.test(before) && /^\d/.test(after));
 }
 

@@ -3,8 +3,8 @@
 /** Shows as nothing. It parts signs that would merge, and fills a header row that is blank. */
 export const NOTHING = '<!-- -->';
 
-/** Signs right after one of these are arithmetic, as in `2**3` or `a==b`, unless they mark an ending. */
-export const OPERAND = /[a-zα-ω\d²³)\]]/i;
+/** Signs right after this are arithmetic, as in `2**3` or `a==b`, unless they mark an ending. */
+export const OPERAND = /([a-zα-ω\d²³)\]]|\d[%!])$/i;
 
 /** `> 5 mg` and `>= 5` compare, and are no quotes. */
 export const COMPARISON = /^ {0,3}>(=(?!=)| ?\d(?!\d*[.)](\s|$)))/;

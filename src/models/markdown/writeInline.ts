@@ -31,15 +31,15 @@ function isEdge(outside: string, inside: string, signs: string): boolean {
   return WORD.test(inside) && (inWord || HARMLESS_NEIGHBOUR.test(outside));
 }
 
-function emphasis(node: BodyElement, content: string, before: string, after: string): string {
+function emphasis(node: BodyElement, content: string, written: string, after: string): string {
   const signs = SIGNS[node.tag];
   const fits =
     signs &&
     !content.includes(signs) &&
     !content.startsWith(signs.charAt(0)) &&
     !content.endsWith(signs.charAt(0)) &&
-    !OPERAND.test(before) &&
-    isEdge(before, content.charAt(0), signs) &&
+    !OPERAND.test(written) &&
+    isEdge(written.slice(-1), content.charAt(0), signs) &&
     isEdge(after, content.slice(-1), signs);
   return fits ? signs + content + signs : inTags(node, content);
 }
@@ -77,7 +77,7 @@ function element(node: BodyElement, place: Place, written: string, after: string
       return `[${content}](${address})`;
     }
   }
-  return content && emphasis(node, content, before, after);
+  return content && emphasis(node, content, written, after);
 }
 
 function joined(nodes: BodyNode[], place: Place): string {

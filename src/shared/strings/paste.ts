@@ -2,8 +2,16 @@ export const paste = {
   tooLarge: (kilobytes: number): string =>
     `That is too large: a body can hold at most ${kilobytes} KB. Nothing was pasted.`,
   mediaLeftOut: 'A notion cannot hold pictures or audio, so they were left out.',
+  embeddedLeftOut: 'A video or an embedded page was left out.',
+  fileLeftOut: 'A notion cannot hold a file, so only its name was pasted.',
+  linksLeftOut: 'A link that does not lead to a web page became plain text.',
+  highlightsLeftOut: 'Highlights became plain text.',
+  overlineLeftOut: 'A line over a longer text or over code was left out.',
+  stackFlattened: 'Text that stood in two rows was put on one line.',
+  signsUnknown: 'Some signs of a picture font came as other characters.',
   formulaGap: '[formula]',
-  formulasLeftOut: 'The page did not hand over a formula’s source. Add it where [formula] stands.',
+  formulasLeftOut:
+    'A formula came without a source that can be read. Add it where [formula] stands.',
   tablesSplit: (limit: number): string =>
     `Tables are limited to ${limit} × ${limit}, so a larger one was split.`,
   propertiesLeftOut: 'The title, category and dates above the text were left out.',

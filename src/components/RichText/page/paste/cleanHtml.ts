@@ -1,8 +1,7 @@
 import { HIDDEN_ATTRIBUTE, UNREAD_ELEMENTS } from '../../../../models/body/html';
-import { lowered, raised } from '../../../../models/text/raisedAndLowered';
-import { annotatedLatex, create, formulaElement } from './dom';
+import { annotatedLatex, create, formulaElement, spellShift } from './dom';
 
-/** Wider or taller cells would only make the table's layout slow. */
+/** Cells that span more, and more than their table has rows, would only make its layout slow. */
 const MAX_SPAN = 50;
 
 /** Spreadsheets may copy rows without their table, and the parser would run the cells together. */
@@ -31,10 +30,13 @@ export function tidy(body: HTMLElement): HTMLElement {
     caption.parentElement?.before(create(caption, 'div', ...caption.childNodes));
     caption.remove();
   });
-  // A list that skips a level has no item to nest under, and would be given an empty one.
+  // A list that skips a level would be given an empty item. It goes under the item before, if any.
   each(':is(ul, ol) > :is(ul, ol):first-child', inner => {
     const outer = inner.parentElement;
-    outer?.before(inner);
+    const before = outer?.previousElementSibling;
+    const item = before?.matches('ul, ol') && before.querySelector(':scope > li:last-child');
+    if (item) item.append(inner);
+    else outer?.before(inner);
     if (outer?.innerHTML.trim() === '') outer.remove();
   });
   // These become one piece, which would show a hidden part that is inside it.
@@ -46,12 +48,13 @@ export function tidy(body: HTMLElement): HTMLElement {
     around.append(piece);
   });
   // A block of code takes no format, and code in a line is treated alike.
-  each(':is(pre, code) sup', sup => sup.replaceWith(raised(sup.textContent)));
-  each(':is(pre, code) sub', sub => sub.replaceWith(lowered(sub.textContent)));
+  each(':is(pre, code) :is(sup, sub)', spellShift);
   for (const span of ['colspan', 'rowspan']) {
     each(`[${span}]`, cell => {
       const size = parseInt(cell.getAttribute(span) ?? '', 10) || 1;
-      cell.setAttribute(span, String(Math.min(Math.max(size, 1), MAX_SPAN)));
+      const rows =
+        span === 'rowspan' && size > MAX_SPAN ? (cell.closest('table')?.rows.length ?? 0) : 0;
+      cell.setAttribute(span, String(Math.min(Math.max(size, 1), Math.max(rows, MAX_SPAN))));
     });
   }
   return body;

@@ -1,4 +1,16 @@
 import { MATH_TYPES } from '../../../../models/body/html';
+import { lowered, raised } from '../../../../models/text/raisedAndLowered';
+
+const PIXELS: Record<string, number | undefined> = {
+  px: 1,
+  pt: 4 / 3,
+  in: 96,
+  cm: 96 / 2.54,
+  em: 16,
+  rem: 16,
+  ex: 8,
+  '%': 0.2,
+};
 
 export const all = (root: Element, selector: string): HTMLElement[] => [
   ...root.querySelectorAll<HTMLElement>(selector),
@@ -21,6 +33,26 @@ export const isBlank = (node: Node): boolean =>
       node instanceof Element &&
       (node.matches('[data-latex], hr') || node.querySelector('[data-latex], hr'))
     ));
+
+/** A CSS length, roughly, in text of the usual size. */
+export const pixels = (length: string): number =>
+  (parseFloat(length) || 0) * (PIXELS[length.replace(/^[-\d.]+/, '')] ?? 0);
+
+export const hasBorder = ({ style }: HTMLElement, side: 'top' | 'bottom'): boolean =>
+  style.getPropertyValue(`border-${side}-style`) === 'solid' &&
+  parseFloat(style.getPropertyValue(`border-${side}-width`)) !== 0;
+
+/** Spells a `<sup>` or a `<sub>` in plain characters: `²`, `^n`, or `^(n+1)`. */
+export function spellShift(shifted: Element): void {
+  const [spell, sign] = shifted.matches('sup') ? [raised, '^'] : [lowered, '_'];
+  const text = shifted.textContent;
+  const isTerm = spell(text).startsWith(sign) && /[^\p{L}\p{N}]/u.test(text);
+  if (isTerm || shifted.querySelector('[data-latex]')) {
+    shifted.replaceWith(`${sign}(`, ...shifted.childNodes, ')');
+  } else {
+    shifted.replaceWith(spell(text));
+  }
+}
 
 export const annotatedLatex = (math: Element): string | undefined =>
   math.querySelector('annotation[encoding="application/x-tex"]')?.textContent;

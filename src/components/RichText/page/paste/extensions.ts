@@ -1,4 +1,5 @@
 import { Extension, type Extensions } from '@tiptap/core';
+import { copying } from './copying';
 import { Link } from './link';
 import { pastePlugin } from './pastePlugin';
 import { Ruby } from './ruby';
@@ -6,7 +7,9 @@ import { Ruby } from './ruby';
 const Paste = Extension.create({
   name: 'notionPaste',
   priority: 1000,
-  addProseMirrorPlugins: () => [pastePlugin],
+  addProseMirrorPlugins() {
+    return [pastePlugin, copying(this.editor.schema)];
+  },
 });
 
 /** Pasting, and the content that comes only from a paste. */

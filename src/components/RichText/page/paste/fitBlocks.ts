@@ -45,6 +45,15 @@ export function fitBlocks(body: HTMLElement): void {
   for (const paragraph of all(body, 'p:not(:has(br))')) {
     if (paragraph.textContent === '' && isBlank(paragraph)) paragraph.remove();
   }
+  // A page draws these as one blank line, and the editor would draw two.
+  for (const lineBreak of all(body, 'p > br:only-child')) {
+    if (lineBreak.parentElement?.textContent === '') lineBreak.remove();
+  }
+  for (const lineBreak of all(body, `:is(p, ${HEADING}, ul, ol, div) + br`)) {
+    const between = lineBreak.previousSibling;
+    if (between instanceof Element || (between && isBlank(between)))
+      lineBreak.replaceWith(create(lineBreak, 'p'));
+  }
   all(body, BLOCK_FORMULA).forEach(liftFormula);
   all(body, 'li').forEach(startWithParagraph);
 }

@@ -29,8 +29,11 @@ function refuse(event: Event, data: DataTransfer | null): boolean {
   withdrawNotice();
   plainText = data?.getData('text/plain') ?? '';
   if (!data || data.getData('text/html')) return false;
-  const refused = telling(() => {
-    if (!plainText && data.files.length > 0) throw new Refusal(strings.paste.mediaLeftOut);
+  const refused = telling(notices => {
+    if (data.files.length > 0) {
+      if (!plainText) throw new Refusal(strings.paste.mediaLeftOut);
+      notices.add(strings.paste.fileLeftOut);
+    }
     checkText(plainText);
     return false;
   }, true);

@@ -26,6 +26,7 @@ export function markdownSlice(text: string, at: ResolvedPos, notices: Notices): 
   const markdown = readMarkdown(text);
   if (!markdown) return;
   if (markdown.hadProperties) notices.add(strings.paste.propertiesLeftOut);
+  if (markdown.html.includes('<mark>')) notices.add(strings.paste.highlightsLeftOut);
   const { content } = DOMParser.fromSchema(at.doc.type.schema).parse(
     readHtml(markdown.html, '', notices),
     { preserveWhitespace: true },

@@ -1,5 +1,6 @@
 import { MathMLToLaTeX } from 'mathml-to-latex';
 import { all, annotatedLatex } from '../dom';
+import { moveNumbers } from './equationNumbers';
 import { signsAsLatex, spaceAsLatex, tokenAsLatex } from './tokens';
 
 // mathml-to-latex is right about structure, but changes some signs, drops accents and adds
@@ -38,6 +39,9 @@ const STRIKES = new Map([
 const TOKENS = 'mi, mo, mn, mtext, ms';
 /** KaTeX puts these inside a token, as in `\overset{def}{=}`. */
 const STACKS = 'mover, munder, munderover, msub, msup, msubsup, mfrac, msqrt';
+
+/** LaTeX has nothing for these, and their digits would run together. */
+const COLUMN_SUMS = 'mstack, mlongdiv';
 
 const OPENER = /^[([{|‖∣∥⟨⌊⌈]$/;
 const CLOSER = /^[)\]}|‖∣∥⟩⌋⌉]?$/;
@@ -116,8 +120,9 @@ function convert(math: Element): string {
 export function latexOf(math: Element): string | undefined {
   const source = annotatedLatex(math) ?? math.getAttribute('alttext');
   if (source) return source.trim();
-  if (math.querySelectorAll('*').length > MAX_ELEMENTS) return;
+  if (math.querySelectorAll('*').length > MAX_ELEMENTS || math.querySelector(COLUMN_SUMS)) return;
   for (const note of all(math, 'annotation, annotation-xml')) note.remove();
+  moveNumbers(math);
   try {
     return convert(math).replace(/ {2,}/g, ' ');
   } catch {

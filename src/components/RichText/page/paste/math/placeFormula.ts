@@ -5,7 +5,7 @@ import { latexOf } from './latexOf';
 
 /** Puts a formula where a page drew one or, when its source is not known, a visible gap. */
 export function placeFormula(
-  drawing: Element,
+  drawing: ChildNode,
   latex: string | null | undefined,
   block: boolean,
   notices: Notices,

@@ -1,4 +1,6 @@
+import { strings } from '../../../../../shared/strings';
 import { all } from '../dom';
+import type { Notices } from '../notices';
 
 const paired = (typed: string, shown: string): Map<string, string> =>
   new Map([...typed].map((char, at) => [char, shown.charAt(at)]));
@@ -18,6 +20,9 @@ const FONTS = new Map([
 
 /** Word may also move such a character into the private-use area, by this much. */
 const PRIVATE_SHIFT = 0xf000;
+/** These have no letters or digits of their own, so any that are left stand for other signs. */
+const PICTURE_FONT = /^(w(ing|eb)dings|zapf ?dingbats|mt extra)/;
+const LATIN_OR_PRIVATE = /[!-~¡-ÿ\uf021-\uf0ff]/;
 const SETS_FONT = '[face], [style*="font-family"]';
 
 const fontOf = (element: HTMLElement): string =>
@@ -36,9 +41,13 @@ function respell(node: Node, signs: Map<string, string>): void {
   }
 }
 
-export function readSymbolFonts(body: HTMLElement): void {
+export function readSymbolFonts(body: HTMLElement, notices: Notices): void {
   for (const element of all(body, SETS_FONT)) {
-    const signs = element instanceof HTMLElement && FONTS.get(fontOf(element));
+    const font = element instanceof HTMLElement ? fontOf(element) : '';
+    const signs = FONTS.get(font);
     if (signs) respell(element, signs);
+    if (PICTURE_FONT.test(font) && LATIN_OR_PRIVATE.test(element.textContent)) {
+      notices.add(strings.paste.signsUnknown);
+    }
   }
 }

@@ -1,5 +1,7 @@
-import { lowered, raised } from '../../../../../models/text/raisedAndLowered';
-import { all, create, rename } from '../dom';
+import { linkAddress } from '../../../../../models/body/links';
+import { strings } from '../../../../../shared/strings';
+import { all, create, isBlank, rename, spellShift } from '../dom';
+import type { Notices } from '../notices';
 
 const UNKNOWN_BLOCKS = 'details, summary, dt, legend, main, nav, center, menu';
 const ROW = /^(inline-)?(flex|grid)$/;
@@ -61,22 +63,27 @@ function keepNumbers(list: HTMLOListElement): void {
   }
 }
 
-/** Text is raised or lowered only once, so a power of a power would read as a product. */
-function spellInnerShift(inner: HTMLElement): void {
-  inner.replaceWith((inner.matches('sup') ? raised : lowered)(inner.textContent));
+function losesAddress(link: HTMLElement): boolean {
+  const address = link.getAttribute('href');
+  // WebKit takes away every address that is not the web's.
+  if (address === null) return !link.matches('[name], [id], [class]') && !isBlank(link);
+  // One without a scheme leads to a place in the page itself, as a footnote's does.
+  return /^[a-z][\w+.-]*:/i.test(address) && !linkAddress(address);
 }
 
-/** What a page says by its layout and its controls. */
-export function readWebPage(body: HTMLElement, plainText: string): void {
+/** What a page says by its layout. */
+export function readWebPage(body: HTMLElement, plainText: string, notices: Notices): void {
   for (const bracket of all(body, 'rp')) bracket.remove();
   for (const box of all(body, '[style*="none"]')) if (box.style.display === 'none') box.remove();
-  for (const box of all(body, 'input[type="checkbox"]')) {
-    box.replaceWith(box.hasAttribute('checked') ? '☑' : '☐');
-  }
+  if (all(body, 'a').some(losesAddress)) notices.add(strings.paste.linksLeftOut);
+  for (const quote of all(body, 'q')) quote.replaceWith('“', ...quote.childNodes, '”');
   body.querySelectorAll<HTMLOListElement>('ol[reversed], ol:has(> [value])').forEach(keepNumbers);
-  all(body, ':is(sup, sub) :is(sup, sub):not(:has([data-latex]))')
-    .reverse()
-    .forEach(spellInnerShift);
+  // Text is raised or lowered only once, so a power of a power would read as a product.
+  all(body, ':is(sup, sub) :is(sup, sub)').reverse().forEach(spellShift);
   keepWordsApart(body, plainText);
+  // A word with its reading is one piece of plain text, which could not hold a formula.
+  for (const reading of all(body, 'ruby:has([data-latex]) rt')) {
+    reading.replaceWith('(', ...reading.childNodes, ')');
+  }
   all(body, 'ruby:not(:has(rb + rb))').forEach(splitRuby);
 }
