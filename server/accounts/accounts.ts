@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import type { User } from '../../src/models/protocol/account';
-import { compiledOnce } from '../database/compiled';
 import type { Account, Queries, Transact } from '../database/types';
 import { Refusal } from '../http/refusal';
 
@@ -43,15 +42,6 @@ export async function createAccount(
   return account;
 }
 
-/** It is an update because SQLite has no FOR UPDATE. */
-const lockAccount = compiledOnce((db, id: string) =>
-  db
-    .updateTable('accounts')
-    .set(({ ref }) => ({ revision: ref('revision') }))
-    .where('id', '=', id)
-    .returningAll(),
-);
-
 /**
  * Runs a transaction that begins by locking the account's row, so that all changes to one account
  * take turns, in any number of processes.
@@ -62,8 +52,13 @@ export const withAccountLocked = <T>(
   work: (transaction: Queries, account: Account) => Promise<T>,
 ): Promise<T> =>
   transact(async transaction => {
-    const [account] = await lockAccount(transaction, id);
-    if (!account) throw new Error('The account has no row.');
+    // It is an update because SQLite has no FOR UPDATE.
+    const account = await transaction
+      .updateTable('accounts')
+      .set(({ ref }) => ({ revision: ref('revision') }))
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
     if (account.deletionRequestedAt !== null) throw accountDeleted();
     return work(transaction, account);
   });

@@ -3,7 +3,6 @@ import type { FastifyRequest } from 'fastify';
 import { RESET_LINK_MINUTES } from '../../src/models/protocol/account';
 import { ID } from '../../src/models/records/fields';
 import type { Context } from '../context';
-import { compiledOnce } from '../database/compiled';
 import type { Account, Queries, Token } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { DAY, HOUR, MINUTE } from '../limits';
@@ -64,22 +63,19 @@ export async function tokenRefusal(db: Queries, accountId: string): Promise<Refu
 export const bearerToken = ({ headers }: FastifyRequest): string =>
   headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
 
-const accountsWithAccess = compiledOnce((db, hash: string, now: number) =>
-  db
-    .selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
-    .selectAll('accounts')
-    .where('hash', '=', hash)
-    .where('purpose', '=', 'access')
-    .where('expiresAt', '>', now),
-);
-
 export async function authenticate(
   { reader, now }: Context,
   request: FastifyRequest,
 ): Promise<Account> {
   const token = bearerToken(request);
-  const [account] = await accountsWithAccess(reader, digest(token), now());
+  const account = await reader
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .selectAll('accounts')
+    .where('hash', '=', digest(token))
+    .where('purpose', '=', 'access')
+    .where('expiresAt', '>', now())
+    .executeTakeFirst();
   if (!account) throw await tokenRefusal(reader, claimedAccount(token));
   return account;
 }

@@ -1,5 +1,3 @@
-import { ExpressionWrapper, PrimitiveValueListNode, ValuesNode, type Expression } from 'kysely';
-
 const MAX_ROWS = 512;
 const FEW_ROWS = 16;
 
@@ -11,7 +9,3 @@ export function* chunks<T>(rows: T[]): Generator<T[]> {
     yield rows.slice(at, (at += length));
   }
 }
-
-/** `values (…), (…)`, whose columns both databases name column1, column2 and so on. */
-export const values = (rows: (string | number)[][]): Expression<unknown> =>
-  new ExpressionWrapper(ValuesNode.create(rows.map(PrimitiveValueListNode.create)));

@@ -1,6 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isKind, KINDS } from '../../src/models/records';
-import { compiledOnce } from '../database/compiled';
 import type { Queries, StoredRecord } from '../database/types';
 import { partsOf } from './keys';
 import { toWire } from './revisions';
@@ -31,20 +30,20 @@ const selectBatches = (
     ])
     .groupBy(['revision', 'kind']);
 
-const selectBetween = compiledOnce((db, accountId: string, since: number, until: number) =>
-  selectBatches(db)
-    .where('accountId', '=', accountId)
-    .where('revision', '>', since)
-    .where('revision', '<=', until),
-);
-
 /** The JSON of each batch that an account has after `since`, up to `until`. */
 export const batchesBetween = async (
   db: Queries,
   accountId: string,
   since: number,
   until: number,
-): Promise<Buffer[]> => asJson(await selectBetween(db, accountId, since, until));
+): Promise<Buffer[]> =>
+  asJson(
+    await selectBatches(db)
+      .where('accountId', '=', accountId)
+      .where('revision', '>', since)
+      .where('revision', '<=', until)
+      .execute(),
+  );
 
 /** The JSON of the batches that these records make. */
 export const batchesOf = async (db: Queries, keys: string[]): Promise<Buffer[]> =>

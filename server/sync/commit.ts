@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { chunks, values } from '../database/bulk';
-import { compiledOnce } from '../database/compiled';
+import { chunks } from '../database/bulk';
 import type { Account, Commit, StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
 import type { Limits } from '../limits';
@@ -55,45 +54,6 @@ function sizeChanges(revision: number, writes: Write[]): SizeChange[] {
   return [...changes].map(([at, bytes]) => ({ revision: at, bytes }));
 }
 
-const storeRecords = compiledOnce(
-  (db, accountId: string, revision: number, now: number, records: Incoming[]) => {
-    const rows = records.map(({ key, kind, bytes, deleted, json }) => [
-      key,
-      kind,
-      bytes,
-      deleted,
-      json,
-    ]);
-    // `where true` tells SQLite that `on conflict` is no part of a join.
-    const query = sql`
-    insert into records ("accountId", revision, key, kind, bytes, deleted, json, "deletedAt")
-    select ${accountId}, ${revision}, column1, column2,
-      cast(column3 as integer), cast(column4 as integer), column5,
-      case when cast(column4 as integer) = 1 then cast(${now} as bigint) end
-    from (${values(rows)}) as pushed where true
-    on conflict (key) do update set revision = excluded.revision,
-      bytes = excluded.bytes, deleted = excluded.deleted, json = excluded.json,
-      "deletedAt" = excluded."deletedAt"`;
-    return { compile: () => query.compile(db) };
-  },
-);
-
-const resizeCommits = compiledOnce((db, accountId: string, writes: number, changes: SizeChange[]) =>
-  db
-    .insertInto('commits')
-    .values(changes.map(change => ({ ...change, accountId, writes })))
-    .onConflict(conflict =>
-      conflict
-        .columns(['accountId', 'revision'])
-        .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
-    ),
-);
-
-const updateAccount = compiledOnce(
-  (db, id: string, fields: Usage & Pick<Account, 'revision' | 'writes'>) =>
-    db.updateTable('accounts').set(fields).where('id', '=', id),
-);
-
 /** Stores records under the account's next revision, which it returns. The account is locked. */
 export async function commit(
   { db, limits, now }: Context,
@@ -106,12 +66,48 @@ export async function commit(
   const revision = nextRevision(account, now());
   const writeCount = account.writes + writes.length;
 
-  for (const chunk of chunks(writes.map(({ record }) => record))) {
-    await storeRecords(db, accountId, revision, now(), chunk);
+  for (const chunk of chunks(writes)) {
+    const rows = chunk.map(({ record: { key, kind, bytes, deleted, json } }) => {
+      return {
+        key,
+        accountId,
+        kind,
+        revision,
+        bytes,
+        deleted,
+        deletedAt: deleted ? now() : null,
+        json,
+      };
+    });
+    await db
+      .insertInto('records')
+      .values(rows)
+      .onConflict(conflict =>
+        conflict.column('key').doUpdateSet(({ ref }) => ({
+          revision: ref('excluded.revision'),
+          bytes: ref('excluded.bytes'),
+          deleted: ref('excluded.deleted'),
+          deletedAt: ref('excluded.deletedAt'),
+          json: ref('excluded.json'),
+        })),
+      )
+      .execute();
   }
   for (const chunk of chunks(sizeChanges(revision, writes))) {
-    await resizeCommits(db, accountId, writeCount, chunk);
+    await db
+      .insertInto('commits')
+      .values(chunk.map(change => ({ ...change, accountId, writes: writeCount })))
+      .onConflict(conflict =>
+        conflict
+          .columns(['accountId', 'revision'])
+          .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
+      )
+      .execute();
   }
-  await updateAccount(db, accountId, { ...usage, revision, writes: writeCount });
+  await db
+    .updateTable('accounts')
+    .set({ ...usage, revision, writes: writeCount })
+    .where('id', '=', accountId)
+    .execute();
   return revision;
 }

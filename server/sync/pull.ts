@@ -1,5 +1,4 @@
 import { PAGE_BYTES } from '../../src/models/protocol/sync';
-import { compiledOnce } from '../database/compiled';
 import type { Account, Commit, Queries } from '../database/types';
 import { batchesBetween, withJson } from './batches';
 import { toWire } from './revisions';
@@ -10,20 +9,17 @@ const ENVELOPE_BYTES = 200;
 
 type PageEnd = Pick<Commit, 'revision' | 'writes'>;
 
-const commitsBetween = compiledOnce((db, accountId: string, since: number, until: number) =>
-  db
+async function endOfPage(db: Queries, account: Account, since: number): Promise<PageEnd> {
+  const commits = await db
     .selectFrom('commits')
     .select(['revision', 'writes', 'bytes'])
-    .where('accountId', '=', accountId)
+    .where('accountId', '=', account.id)
     .where('revision', '>', since)
-    .where('revision', '<=', until)
+    .where('revision', '<=', account.revision)
     .where('bytes', '>', 0)
     .orderBy('revision')
-    .limit(MAX_PAGE_COMMITS + 1),
-);
-
-async function endOfPage(db: Queries, account: Account, since: number): Promise<PageEnd> {
-  const commits = await commitsBetween(db, account.id, since, account.revision);
+    .limit(MAX_PAGE_COMMITS + 1)
+    .execute();
 
   let bytes = 0;
   const firstLeftOut = commits.findIndex((commit, index) => {

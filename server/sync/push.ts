@@ -2,7 +2,6 @@ import { PAGE_BYTES, type PushRequest } from '../../src/models/protocol/sync';
 import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
 import { chunks } from '../database/bulk';
-import { compiledOnce } from '../database/compiled';
 import type { Queries } from '../database/types';
 import { batchesOf, withJson } from './batches';
 import { commit, type Held, type Write } from './commit';
@@ -12,10 +11,6 @@ import { checkSeen, toWire } from './revisions';
 
 const keysOf = (records: { key: string }[]): string[] => records.map(({ key }) => key);
 
-const selectHeld = compiledOnce((db, keys: string[]) =>
-  db.selectFrom('records').select(['key', 'revision', 'bytes', 'deleted']).where('key', 'in', keys),
-);
-
 /** What can be stored, and the server's own records where the base is not theirs. */
 async function compareBases(
   db: Queries,
@@ -24,7 +19,11 @@ async function compareBases(
   const writes: Write[] = [];
   const stale: Held[] = [];
   for (const chunk of chunks(incoming)) {
-    const rows = await selectHeld(db, keysOf(chunk));
+    const rows = await db
+      .selectFrom('records')
+      .select(['key', 'revision', 'bytes', 'deleted'])
+      .where('key', 'in', keysOf(chunk))
+      .execute();
     const held = new Map(rows.map(row => [row.key, row]));
     for (const record of chunk) {
       const replaced = held.get(record.key);
