@@ -16,19 +16,16 @@ function cachedStatements(sqlite: Libsql.Database): (text: string) => SqliteStat
   };
 }
 
-/** One connection. Its queries run on this thread, and its commits wait for the disk on another. */
+/** One connection. Its queries run on this thread. */
 export async function connect(path: string): Promise<{ db: Queries; sqlite: Libsql.Database }> {
   // Loaded here, so that a server on PostgreSQL needs no build of it for its platform.
-  const { default: Blocking } = await import('libsql');
-  const { default: Threaded } = await import('libsql/promise');
-  const sqlite = new Blocking(path);
+  const { default: Sqlite } = await import('libsql');
+  const sqlite = new Sqlite(path);
   sqlite.exec('pragma busy_timeout = 5000; pragma temp_store = memory');
 
   class Dialect extends SqliteDialect {
     override createDriver(): Driver {
       const driver = super.createDriver();
-      // Both classes wrap the same native handle. Changing threads would slow every other query.
-      driver.commitTransaction = () => Threaded.prototype.exec.call(sqlite, 'commit');
       // A commit that the disk refuses is undone already.
       driver.rollbackTransaction = async () => {
         if (sqlite.inTransaction) sqlite.exec('rollback');
