@@ -1,6 +1,7 @@
 import { appendFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { groupCommits } from './groupCommit';
 import { connect } from './libsql';
 import type { Database } from './types';
 
@@ -29,7 +30,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
   return {
     db,
     reader: reading.db,
-    transact: work => db.transaction().execute(work),
+    transact: groupCommits(db),
     keyType: 'text',
     // SQLite admits one writer at a time by itself.
     lockLayout: async () => {},
