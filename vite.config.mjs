@@ -4,6 +4,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { classicScripts } from './scripts/classicScripts.mjs';
+import { NOT_A_SCREEN } from './src/models/protocol/routes.ts';
 
 const fromRoot = path => resolve(import.meta.dirname, path);
 
@@ -58,8 +59,7 @@ const offline = VitePWA({
     maximumFileSizeToCacheInBytes: 10_000_000,
     inlineWorkboxRuntime: true,
     clientsClaim: true,
-    // The server's routes, and files. Every other address is a screen.
-    navigateFallbackDenylist: [/^\/(auth|sync|me|health)([/?]|$)/, /^[^?]*\.\w+(\?|$)/],
+    navigateFallbackDenylist: [NOT_A_SCREEN],
   },
 });
 

@@ -5,11 +5,9 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import files from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { NOT_A_SCREEN } from '../../src/models/protocol/routes';
 import type { Context } from '../context';
 import { notFound } from './refusal';
-
-/** A missing file or route must not get the app in its place. */
-const NOT_A_SCREEN = /^\/(assets|auth|sync|me)(\/|$)|\.\w+$/;
 
 async function inlineScriptHashes(folder: string): Promise<string[]> {
   // The API serves phones even where the browser's build is missing.
@@ -72,8 +70,7 @@ export async function pages(
   });
 
   app.setNotFoundHandler((request, reply) => {
-    const [path = ''] = request.url.split('?');
-    const isScreen = ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(path);
+    const isScreen = ['GET', 'HEAD'].includes(request.method) && !NOT_A_SCREEN.test(request.url);
     if (!isScreen) throw notFound();
     return reply.sendFile('index.html');
   });

@@ -1,0 +1,2 @@
+/** The server's routes, and files. Every other path, with or without its query, is a screen. */
+export const NOT_A_SCREEN = /^\/(assets|auth|sync|me|health)([/?]|$)|^[^?]*\.\w+(\?|$)/;
