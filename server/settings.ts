@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { isIPv4 } from 'node:net';
-import { homedir } from 'node:os';
+import { existsSync, readFileSync } from 'node:fs';
+import { isIPv4, isIPv6 } from 'node:net';
+import { homedir, hostname } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 
@@ -11,13 +11,16 @@ export interface Settings {
   host: string;
   port: number;
   dataDir: string;
-  databaseUrl?: string;
+  postgres?: { url: string; disk?: string };
   publicUrl?: URL;
+  /** Whether only its own machine reaches the server. Behind a proxy the host is loopback too. */
+  isLocal: boolean;
+  signUp: 'open' | 'closed';
   tls?: { cert: Buffer; key: Buffer };
   smtp?: { url: URL; from: string };
 }
 
-/** A reason not to start, which the person who runs the server can mend. */
+/** A reason not to go on, which the person who runs the server can mend. */
 export class SetupError extends Error {}
 
 export const isLoopback = (host: string): boolean =>
@@ -69,16 +72,40 @@ function readSmtp({ SMTP_URL, MAIL_FROM }: NodeJS.ProcessEnv): Settings['smtp'] 
   return { url: readUrl('SMTP_URL', SMTP_URL, ['smtp', 'smtps']), from: MAIL_FROM };
 }
 
-export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  if (env.DATABASE_URL && !/^postgres(ql)?:\/\//.test(env.DATABASE_URL)) {
+function readPostgres({ DATABASE_URL, DATABASE_DISK }: NodeJS.ProcessEnv): Settings['postgres'] {
+  if (!DATABASE_URL) return;
+  if (!/^postgres(ql)?:\/\//.test(DATABASE_URL)) {
     throw new SetupError('DATABASE_URL must be a URL that begins with postgres://.');
   }
+  if (DATABASE_DISK && !existsSync(DATABASE_DISK)) {
+    throw new SetupError('DATABASE_DISK must be a folder that exists.');
+  }
+  return { url: DATABASE_URL, disk: DATABASE_DISK };
+}
+
+function readSignUp(text: string): Settings['signUp'] {
+  if (text === 'open' || text === 'closed') return text;
+  throw new SetupError('SIGN_UP must be open or closed.');
+}
+
+export function servedOrigin({ host, tls }: Settings, port: number): string {
+  const isEveryAddress = host === '0.0.0.0' || host === '::';
+  const name = isEveryAddress ? hostname() : isIPv6(host) ? `[${host}]` : host;
+  return new URL(`${tls ? 'https' : 'http'}://${name}:${port}`).origin;
+}
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const host = !env.HOST || env.HOST === 'localhost' ? '127.0.0.1' : env.HOST;
+  const publicUrl = env.PUBLIC_URL ? readPublicUrl(env.PUBLIC_URL) : undefined;
+  const isLocal = isLoopback(host) && isLoopback(publicUrl?.hostname ?? host);
   const settings = {
-    host: !env.HOST || env.HOST === 'localhost' ? '127.0.0.1' : env.HOST,
+    host,
     port: env.PORT ? readPort(env.PORT) : DEFAULT_PORT,
     dataDir: resolve(env.DATA_DIR || join(userDataFolder(env), 'notes-quiz-learning')),
-    databaseUrl: env.DATABASE_URL || undefined,
-    publicUrl: env.PUBLIC_URL ? readPublicUrl(env.PUBLIC_URL) : undefined,
+    postgres: readPostgres(env),
+    publicUrl,
+    isLocal,
+    signUp: readSignUp(env.SIGN_UP || (isLocal ? 'open' : 'closed')),
     tls: readTls(env),
     smtp: readSmtp(env),
   };

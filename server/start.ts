@@ -1,15 +1,18 @@
-import { isIPv6, type AddressInfo } from 'node:net';
-import { hostname } from 'node:os';
+import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import { hasAccounts } from './accounts/accounts';
+import { Background } from './background';
 import type { Context } from './context';
 import { openDatabase } from './database/open';
+import type { Database } from './database/types';
 import { createApp } from './http/app';
-import { HOUR, LIMITS, type Limits } from './limits';
-import { Background } from './log';
+import { Shares } from './http/shares';
+import { LIMITS, MINUTE, type Limits } from './limits';
 import { createMailer } from './mail/mailer';
-import { SetupError, type Settings } from './settings';
+import { servedOrigin, SetupError, type Settings } from './settings';
 import { News } from './sync/news';
-import { upkeep } from './upkeep';
+import { createTurns } from './turns';
+import { upkeep } from './upkeep/upkeep';
 
 export interface StartOptions {
   now?(): number;
@@ -21,15 +24,10 @@ export interface StartOptions {
 export interface RunningServer {
   origin: string;
   port: number;
-  /** Does now what it does by itself each hour. */
+  hadAccounts: boolean;
+  /** Does now what it does by itself each minute. */
   upkeep(): Promise<void>;
   stop(): Promise<void>;
-}
-
-function servedOrigin({ host, tls }: Settings, port: number): string {
-  const isEveryAddress = host === '0.0.0.0' || host === '::';
-  const name = isEveryAddress ? hostname() : isIPv6(host) ? `[${host}]` : host;
-  return new URL(`${tls ? 'https' : 'http'}://${name}:${port}`).origin;
 }
 
 function listeningError({ host, port }: Settings, error: NodeJS.ErrnoException): SetupError {
@@ -41,49 +39,53 @@ function listeningError({ host, port }: Settings, error: NodeJS.ErrnoException):
   );
 }
 
+/** For the links that commands print. */
+const noteOrigin = ({ transact }: Database, origin: string): Promise<void> =>
+  transact(async db => {
+    await db.deleteFrom('served').where('origin', '!=', origin).execute();
+    await db
+      .insertInto('served')
+      .values({ origin })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  });
+
 export async function startServer(
   settings: Settings,
   {
     now = Date.now,
-    limits,
+    limits: overrides,
     // Relative to the bundle, which is in build/.
     webFolder = fileURLToPath(new URL('../dist', import.meta.url)),
   }: StartOptions = {},
 ): Promise<RunningServer> {
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, 'owner');
   const background = new Background();
+  const limits = { ...LIMITS, ...overrides };
   let origin = '';
   const context: Context = {
-    db: database.db,
-    reader: database.reader,
-    transact: database.transact,
+    ...database,
     news: new News(database.relay),
     mailer: createMailer(settings),
     background,
-    limits: { ...LIMITS, ...limits },
+    shares: new Shares(limits),
+    limits,
+    signUp: settings.signUp,
     now,
     origin: () => origin,
   };
-
   const app = createApp(context, settings, webFolder);
-  try {
-    await app.ready();
-    await app.listen({ host: settings.host, port: settings.port }).catch(error => {
-      throw listeningError(settings, error);
-    });
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
-  const { port } = app.server.address() as AddressInfo;
-  origin = settings.publicUrl?.origin ?? servedOrigin(settings, port);
 
-  const startUpkeep = (): void => background.run('Upkeep', upkeep(database, now()));
-  const timer = setInterval(startUpkeep, HOUR);
-  startUpkeep();
+  const inTurn = createTurns();
+  const runUpkeep = (): Promise<void> => inTurn('upkeep', () => upkeep(context));
+  async function keepUp(): Promise<never> {
+    for (;;) {
+      await background.run('Upkeep', runUpkeep());
+      await background.pause(MINUTE);
+    }
+  }
 
   async function stop(): Promise<void> {
-    clearInterval(timer);
     context.news.close();
     await app.close();
     await background.finish();
@@ -91,5 +93,19 @@ export async function startServer(
   }
   let stopped: Promise<void> | undefined;
 
-  return { origin, port, upkeep: () => upkeep(database, now()), stop: () => (stopped ??= stop()) };
+  try {
+    await app.ready();
+    await app.listen({ host: settings.host, port: settings.port }).catch(error => {
+      throw listeningError(settings, error);
+    });
+    const { port } = app.server.address() as AddressInfo;
+    origin = settings.publicUrl?.origin ?? servedOrigin(settings, port);
+    await noteOrigin(database, origin);
+    const hadAccounts = await hasAccounts(database.reader);
+    void background.run('Upkeep', keepUp());
+    return { origin, port, hadAccounts, upkeep: runUpkeep, stop: () => (stopped ??= stop()) };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

@@ -3,27 +3,52 @@
 //   const server = await startServer();
 //   const { accessToken } = await server.register('ada@example.com');
 //   await server.dispose();
-import { execFileSync, fork } from 'node:child_process';
+import { execFileSync, fork, spawn } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { request as httpsRequest } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 
 export const PASSWORD = 'correct horse battery';
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 
 const BUNDLE = 'build/test-server.mjs';
+const COMMAND = 'build/notes-quiz-learning.mjs';
 /** Every test comes from one address. */
 const ROOMY_LIMITS = { registrationsPerHour: 1e9, signInsPerHour: 1e9, resetsPerHour: 1e9 };
 
-let isBuilt = false;
+/** As `limits`, it makes any disk count as full. */
+export const FULL_DISK = { diskReserveBytes: 1e18, diskReservePart: 1 };
+
+const built = new Set();
 let serial = 0;
 
 export const newEmail = () => `learner${++serial}@example.com`;
+
+/** Once in each process. */
+function build(entry, output) {
+  if (!built.has(output))
+    execFileSync(process.execPath, ['scripts/build-server.mjs', entry, output]);
+  built.add(output);
+  return output;
+}
+
+/** Starts the built command, with these settings alone. */
+export const launch = (env, ...words) =>
+  spawn(process.execPath, [build('server/main.ts', COMMAND), ...words], { env });
+
+export async function outcomeOf(child) {
+  const [[code], output, errors] = await Promise.all([
+    once(child, 'exit'),
+    text(child.stdout),
+    text(child.stderr),
+  ]);
+  return { code, output, errors };
+}
 
 class TestServer {
   /** All that it has printed, over all its runs. */
@@ -34,7 +59,23 @@ class TestServer {
   linksRead = new Set();
 
   constructor(folder, options) {
-    Object.assign(this, { folder, options, dataDir: join(folder, 'data') });
+    Object.assign(this, { folder, options, dataDir: options.dataDir ?? join(folder, 'data') });
+  }
+
+  get dataSettings() {
+    return { DATA_DIR: this.dataDir, DATABASE_URL: this.database?.url, DATABASE_DISK: this.folder };
+  }
+
+  /** Runs the built command on this server's data, and resolves to `{ code, output, errors }`. */
+  command(...words) {
+    return outcomeOf(launch(this.dataSettings, ...words));
+  }
+
+  /** Resolves to the link that `account add` prints. */
+  async addAccount(email) {
+    const { output, errors } = await this.command('account', 'add', email);
+    if (errors) throw new Error(errors);
+    return output.match(/^http\S+/m)[0];
   }
 
   /** After `stop` or `kill`, it starts again on the same port, with the same data and clock. */
@@ -42,15 +83,15 @@ class TestServer {
     const { env, limits = ROOMY_LIMITS, webFolder, nodeOptions = [] } = this.options;
     const options = JSON.stringify({ limits, webFolder, clock: this.clock });
     // None of the caller's own settings get through, so no real data can be touched.
-    this.process = fork(BUNDLE, [options], {
-      env: { PORT: this.port, DATA_DIR: this.dataDir, DATABASE_URL: this.database?.url, ...env },
+    this.process = fork(build('test/serverProcess.ts', BUNDLE), [options], {
+      env: { PORT: this.port, SIGN_UP: 'open', ...this.dataSettings, ...env },
       execArgv: nodeOptions,
       silent: true,
     });
     this.exited = once(this.process, 'close');
     for (const stream of [this.process.stdout, this.process.stderr]) {
-      stream.setEncoding('utf8').on('data', text => {
-        this.output += text;
+      stream.setEncoding('utf8').on('data', printed => {
+        this.output += printed;
         this.printed.emit('text');
       });
     }
@@ -200,18 +241,15 @@ class TestServer {
 /**
  * Starts a server on a free port with empty data. Its address is `origin`. Options:
  *
- * - `env`: settings, as for the command
+ * - `env`: settings, as for the command. Sign-up is open unless they say otherwise
  * - `limits`: overrides of server/limits.ts. Unless given, those on one address are lifted
+ * - `dataDir`: the embedded database's folder, in place of a new one
  * - `webFolder`: a folder to serve in place of dist/
  * - `postgres`: the result of `startPostgres` in scripts/postgres.mjs, to use that database
  * - `database`: with `postgres`, another server's `database`, to share it
  * - `nodeOptions`: arguments for Node
  */
 export async function startServer(options = {}) {
-  if (!isBuilt) {
-    execFileSync(process.execPath, ['scripts/build-server.mjs', 'test/serverProcess.ts', BUNDLE]);
-    isBuilt = true;
-  }
   const server = new TestServer(await mkdtemp(join(tmpdir(), 'notes-server-')), options);
   server.database = options.database ?? (await options.postgres?.createDatabase());
   try {

@@ -20,7 +20,7 @@ const ownerIn = (table: string): 'id' | 'accountId' => (table === 'accounts' ? '
 /** A connection beside the server's, as whoever restores a database has. */
 let beside: Promise<Database> | undefined;
 const transact: Database['transact'] = async work =>
-  (await (beside ??= openDatabase(settings))).transact(work);
+  (await (beside ??= openDatabase(settings, 'guest'))).transact(work);
 
 const actions = {
   setClock(next: typeof clock) {

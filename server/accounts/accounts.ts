@@ -1,12 +1,16 @@
-import { randomBytes } from 'node:crypto';
 import type { User } from '../../src/models/protocol/account';
-import type { Account, Queries, Transact } from '../database/types';
+import type { Account, Database, Queries } from '../database/types';
 import { Refusal } from '../http/refusal';
+import { createTurns } from '../turns';
+import { endTokens, randomId } from './tokens';
 
-export const randomId = (bytes = 12): string => randomBytes(bytes).toString('base64url');
+export const UNUSED = { revision: 0, writes: 0, liveRecords: 0, bytes: 0 };
 
 export const accountDeleted = (): Refusal =>
   new Refusal('accountDeleted', 'This account was deleted.');
+
+export const emailTaken = (): Refusal =>
+  new Refusal('emailTaken', 'This e-mail already has an account.');
 
 export const asUser = ({ id, email, createdAt, reminderTime, timezone }: Account): User => ({
   id,
@@ -20,45 +24,77 @@ export const asUser = ({ id, email, createdAt, reminderTime, timezone }: Account
 export const findByEmail = (db: Queries, email: string): Promise<Account | undefined> =>
   db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
 
+export async function hasAccounts(db: Queries): Promise<boolean> {
+  const some = db.selectFrom('accounts').select('id').where('email', 'is not', null).limit(1);
+  return (await some.execute()).length > 0;
+}
+
 export async function createAccount(
   db: Queries,
   fields: Pick<Account, 'email' | 'passwordHash' | 'createdAt'>,
 ): Promise<Account> {
   const account = await db
     .insertInto('accounts')
-    .values({
-      ...fields,
-      id: randomId(),
-      timezone: 'UTC',
-      revision: 0,
-      writes: 0,
-      liveRecords: 0,
-      bytes: 0,
-    })
+    .values({ ...fields, ...UNUSED, id: randomId(), timezone: 'UTC' })
     .onConflict(conflict => conflict.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!account) throw new Refusal('emailTaken', 'This e-mail already has an account.');
+  if (!account) throw emailTaken();
   return account;
 }
 
-/**
- * Runs a transaction that begins by locking the account's row, so that all changes to one account
- * take turns, in any number of processes.
- */
+export const updateAccount = (
+  db: Queries,
+  id: string,
+  fields: Partial<Account>,
+): Promise<Account> =>
+  db
+    .updateTable('accounts')
+    .set(fields)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Until the transaction ends, in any number of processes. SQLite has no FOR UPDATE. */
+export const lockAccount = (db: Queries, id: string): Promise<Account> =>
+  db
+    .updateTable('accounts')
+    .set(({ ref }) => ({ revision: ref('revision') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Changes wait here, where one account's cannot take up all connections to the database. */
+const inTurn = createTurns();
+
+/** Runs a transaction in its turn among all changes to this account. */
 export const withAccountLocked = <T>(
-  transact: Transact,
+  { transact }: Pick<Database, 'transact'>,
   id: string,
   work: (transaction: Queries, account: Account) => Promise<T>,
 ): Promise<T> =>
-  transact(async transaction => {
-    // It is an update because SQLite has no FOR UPDATE.
-    const account = await transaction
-      .updateTable('accounts')
-      .set(({ ref }) => ({ revision: ref('revision') }))
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (account.deletionRequestedAt !== null) throw accountDeleted();
-    return work(transaction, account);
+  inTurn(id, () =>
+    transact(async transaction => {
+      const account = await lockAccount(transaction, id);
+      if (account.deletionRequestedAt !== null) throw accountDeleted();
+      return work(transaction, account);
+    }),
+  );
+
+/** Its records go at the next upkeep. */
+export const deleteAccount = (
+  database: Pick<Database, 'transact'>,
+  id: string,
+  now: number,
+): Promise<void> =>
+  withAccountLocked(database, id, async db => {
+    await updateAccount(db, id, {
+      deletionRequestedAt: now,
+      email: null,
+      passwordHash: null,
+      reminderTime: null,
+      timezone: '',
+      syncedAt: null,
+    });
+    await endTokens(db, id);
   });

@@ -12,12 +12,18 @@ import {
 import type { Context } from '../context';
 import { NO_CONTENT } from '../http/openapi';
 import { DAY } from '../limits';
-import { addressOf, countAttempt, countGuess, forgetGuesses } from './attempts';
-import { refresh, register, signIn, signOut, type Session } from './sessions';
-import { bearerToken, findToken } from './tokens';
+import { addressOf, asGuess, countAttempt } from './attempts';
+import { bearerToken } from './authenticate';
+import { partsOf } from './receipts';
+import { endSessions, refresh, register, signIn, type Session } from './sessions';
+import { findToken } from './tokens';
 
 /** The most that browsers allow. The server decides when the token itself expires. */
 const COOKIE_SECONDS = (400 * DAY) / 1000;
+
+/** 0.2.0 names no device, but only a browser asks for a cookie. */
+const withDevice = <Body extends { cookie: boolean }>(body: Body): Body =>
+  body.cookie ? { ...body, device: 'browser' } : body;
 
 export async function sessionRoutes(app: FastifyInstance, context: Context): Promise<void> {
   await app.register(cookies);
@@ -38,7 +44,7 @@ export async function sessionRoutes(app: FastifyInstance, context: Context): Pro
     if (!inCookie) return session;
     const { refreshToken, ...rest } = session;
     reply.setCookie(cookieName(), refreshToken, { ...cookieOptions(), maxAge: COOKIE_SECONDS });
-    return rest;
+    return { ...rest, receipt: partsOf(refreshToken).receipt };
   }
 
   app.post<{ Body: InferOutput<typeof registerRequest> }>(
@@ -51,10 +57,10 @@ export async function sessionRoutes(app: FastifyInstance, context: Context): Pro
       },
     },
     async (request, reply) => {
-      const { email, password, cookie } = request.body;
-      await countAttempt(context, 'registrationsPerHour', addressOf(request));
-      const session = await register(context, email, password);
-      return handOver(reply.code(201), session, cookie);
+      const { body } = request;
+      await countAttempt(context, 'registrationsPerHour', { address: addressOf(request) });
+      const session = await register(context, withDevice(body));
+      return handOver(reply.code(201), session, body.cookie);
     },
   );
 
@@ -62,13 +68,11 @@ export async function sessionRoutes(app: FastifyInstance, context: Context): Pro
     '/auth/login',
     { schema: { summary: 'Sign in', body: loginRequest, response: { 200: sessionReply } } },
     async (request, reply) => {
-      const { email, password, cookie } = request.body;
-      const address = addressOf(request);
-      await countAttempt(context, 'signInsPerHour', address);
-      await countGuess(context, email, address);
-      const session = await signIn(context, email, password);
-      await forgetGuesses(context, email, address);
-      return handOver(reply, session, cookie);
+      const { body } = request;
+      const session = await asGuess(context, request, body.email, () =>
+        signIn(context, withDevice(body)),
+      );
+      return handOver(reply, session, body.cookie);
     },
   );
 
@@ -78,8 +82,9 @@ export async function sessionRoutes(app: FastifyInstance, context: Context): Pro
       schema: { summary: 'Renew a session', body: refreshRequest, response: { 200: sessionReply } },
     },
     async (request, reply) => {
-      const session = await refresh(context, refreshTokenOf(request), request.body.userId);
-      return handOver(reply, session, request.body.refreshToken === undefined);
+      const cookie = request.body.refreshToken === undefined;
+      const body = withDevice({ ...request.body, cookie });
+      return handOver(reply, await refresh(context, refreshTokenOf(request), body), cookie);
     },
   );
 
@@ -87,11 +92,11 @@ export async function sessionRoutes(app: FastifyInstance, context: Context): Pro
     '/auth/logout',
     { schema: { summary: 'Sign out', body: logoutRequest, response: NO_CONTENT } },
     async (request, reply) => {
-      const { db, now } = context;
+      const { reader, now } = context;
       const token =
-        (await findToken(db, 'refresh', refreshTokenOf(request), now())) ??
-        (await findToken(db, 'access', bearerToken(request), now()));
-      if (token) await signOut(context, token);
+        (await findToken(reader, 'refresh', partsOf(refreshTokenOf(request)).secret, now())) ??
+        (await findToken(reader, 'access', bearerToken(request), now()));
+      if (token) await endSessions(context, token.accountId, '=', token.sessionId);
       return reply.clearCookie(cookieName(), cookieOptions()).code(204).send();
     },
   );

@@ -1,92 +1,142 @@
-import type { SessionReply } from '../../src/models/protocol/account';
+import type { DeviceKind, SessionReply } from '../../src/models/protocol/account';
 import type { Context } from '../context';
-import type { Account, Queries, Token } from '../database/types';
+import type { Account, Queries } from '../database/types';
 import { Refusal } from '../http/refusal';
-import { asUser, createAccount, findByEmail, randomId, withAccountLocked } from './accounts';
-import { hashPassword, isPassword } from './passwords';
-import { claimedAccount, findToken, issueToken, tokenRefusal } from './tokens';
+import { asUser, createAccount, findByEmail, withAccountLocked } from './accounts';
+import { claimedAccount, tokenRefusal } from './authenticate';
+import { hashPassword, isPassword, wrongCredentials } from './passwords';
+import { isUnspent, partsOf, receiptAfter } from './receipts';
+import { endTokens, findToken, issueToken, LIFETIMES, randomId } from './tokens';
 
 export type Session = SessionReply & { refreshToken: string };
 
-const wrongCredentials = (): Refusal =>
-  new Refusal('wrongCredentials', 'The e-mail or the password is wrong.');
+interface SignIn {
+  email: string;
+  password: string;
+  device?: DeviceKind;
+}
 
-async function issueSession(
+/** One more ends the one that was unused for longest. */
+const MAX_SESSIONS = 50;
+
+/** The last used comes first. One that 0.2.0 began has several secrets until its next refresh. */
+export const sessionsOf = (
+  db: Queries,
+  accountId: string,
+): Promise<{ id: string; device: DeviceKind | null; usedAt: number }[]> =>
+  db
+    .selectFrom('tokens')
+    .select(({ fn }) => [
+      'sessionId as id',
+      fn.max('device').as('device'),
+      fn.max('usedAt').as('usedAt'),
+    ])
+    .where(({ and }) => and({ accountId, purpose: 'refresh' }))
+    .groupBy('sessionId')
+    .orderBy('usedAt', 'desc')
+    .execute();
+
+async function openSession(
   db: Queries,
   account: Account,
   now: number,
-  previous?: Token,
+  device?: DeviceKind,
 ): Promise<Session> {
-  const fields = {
-    accountId: account.id,
-    sessionId: previous?.sessionId ?? randomId(),
-    generation: previous ? previous.generation + 1 : 0,
-  };
+  for (const { id } of (await sessionsOf(db, account.id)).slice(MAX_SESSIONS - 1)) {
+    await endTokens(db, account.id, '=', id);
+  }
+  const session = { accountId: account.id, sessionId: randomId() };
+  const receipts = { receiptKey: randomId(24), receipt: '' };
   return {
     user: asUser(account),
-    accessToken: await issueToken(db, { ...fields, purpose: 'access' }, now),
-    refreshToken: await issueToken(db, { ...fields, purpose: 'refresh' }, now),
+    accessToken: await issueToken(db, { ...session, purpose: 'access' }, now),
+    refreshToken: await issueToken(
+      db,
+      { ...session, ...receipts, device, purpose: 'refresh' },
+      now,
+    ),
   };
 }
 
 export async function register(
-  { transact, now }: Context,
-  email: string,
-  password: string,
+  { transact, now, signUp }: Context,
+  { email, password, device }: SignIn,
 ): Promise<Session> {
+  if (signUp === 'closed') {
+    throw new Refusal(
+      'signUpClosed',
+      'This server is closed to new accounts. Ask whoever runs it for one.',
+    );
+  }
   const passwordHash = await hashPassword(password);
-  return transact(async transaction => {
-    const account = await createAccount(transaction, { email, passwordHash, createdAt: now() });
-    return issueSession(transaction, account, now());
+  return transact(async db => {
+    const account = await createAccount(db, { email, passwordHash, createdAt: now() });
+    return openSession(db, account, now(), device);
   });
 }
 
 export async function signIn(
-  { db, transact, now }: Context,
-  email: string,
-  password: string,
+  context: Context,
+  { email, password, device }: SignIn,
 ): Promise<Session> {
-  const found = await findByEmail(db, email);
+  const found = await findByEmail(context.reader, email);
   if (!(await isPassword(password, found?.passwordHash)) || !found) throw wrongCredentials();
-  return withAccountLocked(transact, found.id, (transaction, account) => {
+  return withAccountLocked(context, found.id, (db, account) => {
     // A reset may have come in while the password was being checked.
     if (account.passwordHash !== found.passwordHash) throw wrongCredentials();
-    return issueSession(transaction, account, now());
+    return openSession(db, account, context.now(), device);
   });
 }
 
 export async function refresh(
-  { db, transact, now }: Context,
+  context: Context,
   refreshToken: string,
-  accountId = claimedAccount(refreshToken),
+  request: { userId?: string; receipt?: string; device?: DeviceKind },
 ): Promise<Session> {
-  const token = await findToken(db, 'refresh', refreshToken, now());
-  if (token?.accountId !== accountId) throw await tokenRefusal(db, accountId);
+  const { userId: accountId = claimedAccount(refreshToken), device } = request;
+  const { secret, receipt } = partsOf(refreshToken);
+  const now = context.now();
+  const isKnown =
+    (await findToken(context.reader, 'refresh', secret, now))?.accountId === accountId;
+  if (!isKnown) throw await tokenRefusal(context.reader, accountId);
 
-  return withAccountLocked(transact, accountId, async (transaction, account) => {
-    // A sign-out may have come in before the lock was taken.
-    if (!(await findToken(transaction, 'refresh', refreshToken, now()))) {
-      throw await tokenRefusal(transaction, accountId);
-    }
-    // Using this token shows that it arrived. It stays itself, in case this reply does not.
-    await transaction
+  const renewed = await withAccountLocked(context, accountId, async (db, account) => {
+    // It may have changed before the lock was taken.
+    const session = await findToken(db, 'refresh', secret, now);
+    if (!session) return;
+    const { hash, sessionId } = session;
+    const used = [receipt, request.receipt ?? receipt].find(each => isUnspent(session, each));
+    // Two hold this session, and nothing tells which of them is its owner.
+    if (used === undefined) return void (await endTokens(db, accountId, '=', sessionId));
+
+    await db
       .deleteFrom('tokens')
-      .where('accountId', '=', accountId)
-      .where('sessionId', '=', token.sessionId)
-      .where('purpose', '=', 'refresh')
-      .where('generation', '<', token.generation)
+      .where(({ and }) => and({ accountId, sessionId, purpose: 'refresh' }))
+      .where('hash', '!=', hash)
       .execute();
-    return issueSession(transaction, account, now(), token);
+    await db
+      .updateTable('tokens')
+      .set({ receipt: used, device, usedAt: now, expiresAt: now + LIFETIMES.refresh })
+      .where('hash', '=', hash)
+      .execute();
+    return {
+      user: asUser(account),
+      accessToken: await issueToken(db, { accountId, sessionId, purpose: 'access' }, now),
+      refreshToken: `${secret}.${receiptAfter(session, used)}`,
+    };
   });
+  if (renewed) return renewed;
+  context.news.announce(accountId);
+  throw await tokenRefusal(context.reader, accountId);
 }
 
-export async function signOut({ transact, news }: Context, token: Token): Promise<void> {
-  await withAccountLocked(transact, token.accountId, transaction =>
-    transaction
-      .deleteFrom('tokens')
-      .where('accountId', '=', token.accountId)
-      .where('sessionId', '=', token.sessionId)
-      .execute(),
-  );
-  news.announce(token.accountId);
+/** Ends that session, or all but that one. Their waiting pulls hear of it at once. */
+export async function endSessions(
+  context: Context,
+  accountId: string,
+  is: '=' | '!=',
+  sessionId: string,
+): Promise<void> {
+  await withAccountLocked(context, accountId, db => endTokens(db, accountId, is, sessionId));
+  context.news.announce(accountId);
 }

@@ -1,81 +1,86 @@
-import { createHash } from 'node:crypto';
-import type { FastifyRequest } from 'fastify';
+import { createHash, randomBytes } from 'node:crypto';
 import { RESET_LINK_MINUTES } from '../../src/models/protocol/account';
-import { ID } from '../../src/models/records/fields';
-import type { Context } from '../context';
-import type { Account, Queries, Token } from '../database/types';
-import { Refusal } from '../http/refusal';
-import { DAY, HOUR, MINUTE } from '../limits';
-import { accountDeleted, randomId } from './accounts';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import type { Queries, Tables, Token } from '../database/types';
+import { CLOCK_SLACK, DAY, HOUR, MINUTE } from '../limits';
 
-const LIFETIMES = { access: HOUR, refresh: 90 * DAY, reset: RESET_LINK_MINUTES * MINUTE };
+type Purpose = Token['purpose'];
+
+export const LIFETIMES: Record<Purpose, number> = {
+  access: HOUR,
+  refresh: 90 * DAY,
+  reset: RESET_LINK_MINUTES * MINUTE,
+  firstPassword: 7 * DAY,
+};
+
+/** Of one purpose, in one session. Links belong to none, and count together. */
+const MAX_TOKENS = 10;
+
+export const randomId = (bytes = 12): string => randomBytes(bytes).toString('base64url');
 
 export const digest = (text: string): string =>
   createHash('sha256').update(text).digest('base64url');
 
 export async function issueToken(
   db: Queries,
-  fields: Omit<Token, 'hash' | 'expiresAt'>,
+  fields: Pick<Token, 'accountId' | 'purpose' | 'sessionId'> & Partial<Token>,
   now: number,
 ): Promise<string> {
-  const token = `${fields.accountId}.${randomId(24)}`;
+  const { accountId, purpose, sessionId } = fields;
+  const alike = db
+    .selectFrom('tokens')
+    .select('hash')
+    .where(({ and }) => and({ accountId, sessionId, purpose }));
+  await db
+    .deleteFrom('tokens')
+    .where(
+      'hash',
+      'in',
+      alike.where('hash', 'not in', alike.orderBy('expiresAt', 'desc').limit(MAX_TOKENS - 1)),
+    )
+    .execute();
+
+  const token = `${accountId}.${randomId(24)}`;
   await db
     .insertInto('tokens')
-    .values({ ...fields, hash: digest(token), expiresAt: now + LIFETIMES[fields.purpose] })
+    .values({ ...fields, hash: digest(token), usedAt: now, expiresAt: now + LIFETIMES[purpose] })
     .execute();
   return token;
 }
 
+/** A later one came from a clock that was ahead. */
+export const latestExpiry = (purpose: Purpose, now: number): number =>
+  now + LIFETIMES[purpose] + CLOCK_SLACK;
+
+/** So that a corrected clock signs no one out, the upkeep shortens a refresh token instead. */
+export const isValid =
+  (purpose: Purpose, token: string, now: number) =>
+  (where: ExpressionBuilder<Tables, 'tokens'>): ExpressionWrapper<Tables, 'tokens', SqlBool> =>
+    where.and([
+      where('hash', '=', digest(token)),
+      where('purpose', '=', purpose),
+      where('expiresAt', '>', now),
+      ...(purpose === 'refresh' ? [] : [where('expiresAt', '<=', latestExpiry(purpose, now))]),
+    ]);
+
 export const findToken = (
   db: Queries,
-  purpose: Token['purpose'],
+  purpose: Purpose,
   token: string,
   now: number,
 ): Promise<Token | undefined> =>
   db
     .selectFrom('tokens')
     .selectAll()
-    .where('hash', '=', digest(token))
-    .where('purpose', '=', purpose)
-    .where('expiresAt', '>', now)
+    .where(isValid(purpose, token, now))
     .executeTakeFirst();
 
-export const endAllTokens = (db: Queries, accountId: string): Promise<unknown> =>
-  db.deleteFrom('tokens').where('accountId', '=', accountId).execute();
-
-/** The account that a token names. It proves nothing. */
-export function claimedAccount(token: string): string {
-  const [id = ''] = token.split('.', 1);
-  return ID.test(id) ? id : '';
-}
-
-/** The refusal of a token that is not valid for this account. */
-export async function tokenRefusal(db: Queries, accountId: string): Promise<Refusal> {
-  const deleted = await db
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', '=', accountId)
-    .where('deletionRequestedAt', 'is not', null)
-    .executeTakeFirst();
-  return deleted ? accountDeleted() : new Refusal('unauthorized', 'Sign in again.');
-}
-
-export const bearerToken = ({ headers }: FastifyRequest): string =>
-  headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-
-export async function authenticate(
-  { reader, now }: Context,
-  request: FastifyRequest,
-): Promise<Account> {
-  const token = bearerToken(request);
-  const account = await reader
-    .selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
-    .selectAll('accounts')
-    .where('hash', '=', digest(token))
-    .where('purpose', '=', 'access')
-    .where('expiresAt', '>', now())
-    .executeTakeFirst();
-  if (!account) throw await tokenRefusal(reader, claimedAccount(token));
-  return account;
+/** Ends all of an account's sessions and links, or those that `which` picks by their session. */
+export function endTokens(
+  db: Queries,
+  accountId: string,
+  ...which: [] | [is: '=' | '!=', sessionId: string]
+): Promise<unknown> {
+  const all = db.deleteFrom('tokens').where('accountId', '=', accountId);
+  return (which.length === 0 ? all : all.where('sessionId', ...which)).execute();
 }

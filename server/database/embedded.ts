@@ -1,51 +1,105 @@
 import { appendFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sql } from 'kysely';
+import { logFailure } from '../log';
+import { Ballast } from './ballast';
+import { chunks } from './bulk';
+import { diskFull, spaceAt } from './disk';
+import { clearGaps, MAX_PAGES } from './gaps';
 import { groupCommits } from './groupCommit';
-import { connect } from './libsql';
-import type { Database } from './types';
+import { connect, queriesOn } from './libsql';
+import { lockFolder } from './lock';
+import type { Database, Role, Transact } from './types';
+import { PAGE_SIZE, WriteAheadLog } from './writeAheadLog';
 
-export async function openEmbedded(folder: string): Promise<Database> {
-  const path = join(folder, 'server.db');
+const PAGES_PER_STEP = 64;
+
+export const fileIn = (folder: string): string => join(folder, 'server.db');
+
+const isOutOfRoom = (error: unknown): boolean =>
+  ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE'].includes((error as { code: string }).code);
+
+export async function openEmbedded(folder: string, role: Role): Promise<Database> {
+  const path = fileIn(folder);
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  const ballast = new Ballast(folder);
+  // Even opening takes a little room.
+  if (spaceAt(folder).free < ballast.bytes / 16) ballast.drop();
+  const lock = role === 'owner' ? await lockFolder(folder) : undefined;
   // SQLite gives its other files the mode of this one.
   await appendFile(path, '', { mode: 0o600 });
 
-  const { db, sqlite } = await connect(path);
-  sqlite.exec(`
-    pragma page_size = 16384;
+  const [writing, reading] = [await connect(path), await connect(path)];
+  writing.exec(`
+    pragma page_size = ${PAGE_SIZE};
+    pragma max_page_count = ${MAX_PAGES};
     pragma journal_mode = wal;
-    pragma wal_autocheckpoint = 4000;
+    pragma wal_autocheckpoint = 0;
     pragma synchronous = full;
     pragma secure_delete = on;
-    pragma cache_size = -32000`);
-  const reading = await connect(path);
-  reading.sqlite.exec('pragma query_only = on');
+    pragma cache_size = -16000`);
+  reading.exec('pragma query_only = on');
+  const [writer, reader] = [queriesOn(writing), queriesOn(reading)];
+  const sizes = reading.prepare('select * from pragma_page_count, pragma_freelist_count');
+  const countPages = (): { page_count: number; freelist_count: number } => sizes.all()[0] as never;
+  // No longer than the ballast, which then has room for a checkpoint.
+  const log = new WriteAheadLog(writing, `${path}-wal`, ballast.bytes);
 
-  async function emptyLog(): Promise<boolean> {
-    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
-    return rows[0]?.busy === 0;
-  }
+  /** Commands leave it to the server, which has to see every page that was written. */
+  const checkpoint = (mode: 'passive' | 'truncate'): Promise<void> =>
+    writer.connection().execute(async () => {
+      try {
+        if (role === 'owner') log.checkpoint(mode);
+      } catch (error) {
+        // What was committed stays in the log meanwhile.
+        if (isOutOfRoom(error)) ballast.drop();
+        else logFailure('A checkpoint', error);
+      }
+    });
+
+  const commit = groupCommits(writer, () => void (log.isLong() && checkpoint('passive')));
+  const transact: Transact = async work => {
+    try {
+      return await commit(work);
+    } catch (error) {
+      if (!isOutOfRoom(error)) throw error;
+      ballast.drop();
+      await checkpoint('truncate');
+      return commit(work).catch(again => Promise.reject(isOutOfRoom(again) ? diskFull() : again));
+    }
+  };
+
+  if (role === 'owner') ballast.keep();
+  // Nothing is known of what earlier runs left.
+  for (let page = countPages().page_count; page > 1; page--) log.writtenPages.add(page);
 
   return {
-    db,
-    reader: reading.db,
-    transact: groupCommits(db),
+    reader,
+    transact,
     keyType: 'text',
     // SQLite admits one writer at a time by itself.
     lockLayout: async () => {},
-    async scrub() {
-      // secure_delete misses the copies that rows leave when they move between pages.
-      await db.connection().execute(async () =>
-        // The copy that it makes may not fit in memory.
-        sqlite.exec('pragma temp_store = file; vacuum; pragma temp_store = memory'),
-      );
-      if (!(await emptyLog())) throw new Error('Another program is reading the database.');
+    space() {
+      const { free, size } = spaceAt(folder);
+      return { free: ballast.keep() ? free + countPages().freelist_count * PAGE_SIZE : 0, size };
+    },
+    async scrub(pause) {
+      log.notePages();
+      for (const pages of chunks([...log.writtenPages], PAGES_PER_STEP)) {
+        // First, so that a page which is written meanwhile is noted again.
+        for (const page of pages) log.writtenPages.delete(page);
+        await transact(transaction => clearGaps(transaction, pages)).catch(error => {
+          for (const page of pages) log.writtenPages.add(page);
+          throw error;
+        });
+        await pause();
+      }
+      await checkpoint('truncate');
     },
     async close() {
-      await reading.db.destroy();
-      await emptyLog();
-      await db.destroy();
+      await reader.destroy();
+      await checkpoint('truncate');
+      await writer.destroy();
+      lock?.close();
     },
   };
 }

@@ -29,7 +29,7 @@ async function inSavepoint(transaction: Queries, work: Work): Promise<Outcome> {
  *
  * It doubles the small syncs a second, which are otherwise 0.7 times CouchDB's.
  */
-export function groupCommits(db: Queries): Transact {
+export function groupCommits(db: Queries, afterCommit: () => void): Transact {
   let members: Work[] = [];
   let outcomes: Promise<Outcome[]>;
 
@@ -49,7 +49,7 @@ export function groupCommits(db: Queries): Transact {
 
   return async <T>(work: (transaction: Queries) => Promise<T>) => {
     const place = members.push(work) - 1;
-    if (place === 0) outcomes = commitGroup();
+    if (place === 0) outcomes = commitGroup().finally(afterCommit);
     const outcome = (await outcomes)[place]!;
     if ('error' in outcome) throw outcome.error;
     return outcome.result as T;

@@ -2,9 +2,11 @@ import { Kysely, SqliteDialect, type Driver, type SqliteStatement } from 'kysely
 import type Libsql from 'libsql';
 import type { Queries } from './types';
 
+export type Sqlite = Libsql.Database;
+
 const CACHED_STATEMENTS = 200;
 
-function cachedStatements(sqlite: Libsql.Database): (text: string) => SqliteStatement {
+function cachedStatements(sqlite: Sqlite): (text: string) => SqliteStatement {
   const statements = new Map<string, SqliteStatement>();
   return text => {
     const statement = statements.get(text) ?? (sqlite.prepare(text) as SqliteStatement);
@@ -16,16 +18,20 @@ function cachedStatements(sqlite: Libsql.Database): (text: string) => SqliteStat
   };
 }
 
-/** One connection. Its queries run on this thread. */
-export async function connect(path: string): Promise<{ db: Queries; sqlite: Libsql.Database }> {
+export async function connect(path: string): Promise<Sqlite> {
   // Loaded here, so that a server on PostgreSQL needs no build of it for its platform.
-  const { default: Sqlite } = await import('libsql');
-  const sqlite = new Sqlite(path);
+  const { default: Connection } = await import('libsql');
+  const sqlite = new Connection(path);
   sqlite.exec('pragma busy_timeout = 5000; pragma temp_store = memory');
+  return sqlite;
+}
 
+export function queriesOn(sqlite: Sqlite): Queries {
   class Dialect extends SqliteDialect {
     override createDriver(): Driver {
       const driver = super.createDriver();
+      // A command may be writing too, and only a transaction that has not read yet can wait for it.
+      driver.beginTransaction = async () => void sqlite.exec('begin immediate');
       // A commit that the disk refuses is undone already.
       driver.rollbackTransaction = async () => {
         if (sqlite.inTransaction) sqlite.exec('rollback');
@@ -33,12 +39,6 @@ export async function connect(path: string): Promise<{ db: Queries; sqlite: Libs
       return driver;
     }
   }
-  const database = {
-    prepare: cachedStatements(sqlite),
-    close: () => sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
-  };
-  return { db: new Kysely({ dialect: new Dialect({ database }) }), sqlite };
+  const database = { prepare: cachedStatements(sqlite), close: () => sqlite.close() };
+  return new Kysely({ dialect: new Dialect({ database }) });
 }

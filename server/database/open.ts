@@ -2,18 +2,22 @@ import { SetupError, type Settings } from '../settings';
 import { openEmbedded } from './embedded';
 import { migrate } from './migrations';
 import { openPostgres } from './postgres';
-import type { Database } from './types';
+import type { Database, Role } from './types';
 
-export async function openDatabase({ databaseUrl, dataDir }: Settings): Promise<Database> {
+export const causeOf = (error: unknown): string =>
+  (error as Error).message || String((error as NodeJS.ErrnoException).code);
+
+export async function openDatabase({ postgres, dataDir }: Settings, role: Role): Promise<Database> {
   let database: Database | undefined;
   try {
-    database = databaseUrl ? openPostgres(databaseUrl) : await openEmbedded(dataDir);
-    await migrate(database);
-    return database;
+    const opened = (database = postgres
+      ? openPostgres(postgres)
+      : await openEmbedded(dataDir, role));
+    await opened.transact(transaction => migrate(opened, transaction, role));
+    return opened;
   } catch (error) {
     await database?.close();
-    const place = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new SetupError(`Cannot open the database ${place}: ${message || code}`);
+    const place = postgres ? 'at DATABASE_URL' : `in ${dataDir}`;
+    throw new SetupError(`Cannot open the database ${place}: ${causeOf(error)}`);
   }
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { logFailure } from '../log';
+import type { Settings } from '../settings';
+import { diskFull, spaceAt } from './disk';
 import type { Database, Queries, Relay } from './types';
 
 const CHANNEL = 'account_changed';
@@ -9,6 +11,7 @@ const NOTIFY_EACH = 'select pg_notify($1, payload) from unnest($2::text[]) as pa
 const RECONNECT_MS = 1000;
 /** Any number that no other program on this database locks. */
 const LAYOUT_LOCK = 4827;
+const DISK_FULL = '53100';
 
 const ignore = (): void => {};
 
@@ -70,7 +73,10 @@ class NotifyRelay implements Relay {
   }
 }
 
-export function openPostgres(connectionString: string): Database {
+export function openPostgres({
+  url: connectionString,
+  disk,
+}: NonNullable<Settings['postgres']>): Database {
   const config = { connectionString, keepAlive: true, connectionTimeoutMillis: 10_000 };
   // A process that hangs in a transaction must not keep its account locked.
   const pool = new pg.Pool({ ...config, idle_in_transaction_session_timeout: 60_000 });
@@ -81,13 +87,17 @@ export function openPostgres(connectionString: string): Database {
   const db: Queries = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const relay = new NotifyRelay(config, pool);
   return {
-    db,
     reader: db,
-    transact: work => db.transaction().execute(work),
+    transact: work =>
+      db
+        .transaction()
+        .execute(work)
+        .catch(error => Promise.reject(error.code === DISK_FULL ? diskFull() : error)),
     keyType: 'text collate "C"',
     relay,
     lockLayout: transaction =>
       sql`select pg_advisory_xact_lock(${LAYOUT_LOCK})`.execute(transaction),
+    space: () => (disk ? spaceAt(disk) : undefined),
     // Its files are left to autovacuum.
     scrub: async () => {},
     async close() {

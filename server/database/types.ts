@@ -1,17 +1,20 @@
 import type { Kysely } from 'kysely';
+import type { DeviceKind } from '../../src/models/protocol/account';
 
-// Instants, revisions among them, are milliseconds since 1970.
+// Instants are milliseconds since 1970, and revisions have their form.
 
 /** After a deletion only the id and the dates are left, to tell the account's other devices. */
 export interface Account {
   id: string;
   email: string | null;
+  /** Null until an added account's link is used. */
   passwordHash: string | null;
   createdAt: number;
   reminderTime: string | null;
   timezone: string;
   deletionRequestedAt: number | null;
   purgedAt: number | null;
+  syncedAt: number | null;
   /** That of the latest commit, or 0. */
   revision: number;
   /** How many times a record was stored, over all commits. */
@@ -23,12 +26,16 @@ export interface Account {
 export interface Token {
   hash: string;
   accountId: string;
-  purpose: 'access' | 'refresh' | 'reset';
+  purpose: 'access' | 'refresh' | 'reset' | 'firstPassword';
   /** Shared by all the tokens that descend from one sign-in. */
   sessionId: string;
-  /** How many refreshes lie between that sign-in and this token. */
-  generation: number;
+  usedAt: number;
   expiresAt: number;
+  // The rest is of a refresh token, whose row lasts as long as its session.
+  device: DeviceKind | null;
+  /** The last that was used. */
+  receipt: string | null;
+  receiptKey: string | null;
 }
 
 export interface Commit {
@@ -49,20 +56,34 @@ export interface StoredRecord {
   bytes: number;
   /** 1 for a tombstone. The embedded database cannot bind a boolean. */
   deleted: number;
-  /** When the server got the tombstone, until it is purged. */
+  /** When the server got the tombstone, until it and its answers are purged. */
   deletedAt: number | null;
+  /** Of an answer. */
+  notionKey: string | null;
   /** Null once the tombstone is purged. */
   json: string | null;
 }
 
-interface Tables {
+export interface Tables {
   layout: { version: number };
+  /** The public address, as of the server's last start. */
+  served: { origin: string };
   accounts: Account;
   tokens: Token;
-  attempts: { key: string; count: number; expiresAt: number };
+  attempts: { key: string; emailHash: string | null; count: number; expiresAt: number };
   commits: Commit;
   records: StoredRecord;
 }
+
+/** The primary key of each table that holds data. */
+export const TABLE_KEYS: { [Table in Exclude<keyof Tables, 'layout'>]: (keyof Tables[Table])[] } = {
+  served: ['origin'],
+  accounts: ['id'],
+  tokens: ['hash'],
+  attempts: ['key'],
+  commits: ['accountId', 'revision'],
+  records: ['key'],
+};
 
 /** The database, or a transaction in it. */
 export type Queries = Kysely<Tables>;
@@ -77,9 +98,17 @@ export interface Relay {
   listen(listener: (accountId?: string) => void): void;
 }
 
+/** The embedded database has one owner at a time. A guest works beside a server, and never upgrades. */
+export type Role = 'owner' | 'guest';
+
+/** A disk's, in bytes. */
+export interface Space {
+  free: number;
+  size: number;
+}
+
 /** All that differs between the two databases. */
 export interface Database {
-  db: Queries;
   /** For queries that change nothing. It sees what is on disk, and waits for no commit. */
   reader: Queries;
   transact: Transact;
@@ -88,7 +117,9 @@ export interface Database {
   relay?: Relay;
   /** Keeps other processes from migrating until the transaction ends. */
   lockLayout(transaction: Queries): Promise<unknown>;
-  /** Clears what deleted rows left in the database's files. */
-  scrub(): Promise<unknown>;
+  /** Undefined if the disk cannot be seen from here. */
+  space(): Space | undefined;
+  /** Clears what deleted rows left in the database's files, with a pause after each step. */
+  scrub(pause: () => Promise<void>): Promise<unknown>;
   close(): Promise<void>;
 }

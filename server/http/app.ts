@@ -2,18 +2,25 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { healthReply } from '../../src/models/protocol/account';
+import { healthReply, type HealthReply } from '../../src/models/protocol/account';
+import { requireSignIn } from '../accounts/authenticate';
+import { credentialRoutes } from '../accounts/credentialRoutes';
+import { deviceRoutes } from '../accounts/deviceRoutes';
 import { profileRoutes } from '../accounts/profileRoutes';
 import { resetRoutes } from '../accounts/resetRoutes';
 import { sessionRoutes } from '../accounts/sessionRoutes';
 import type { Context } from '../context';
 import { MINUTE } from '../limits';
-import { isLoopback, type Settings } from '../settings';
+import type { Settings } from '../settings';
 import { syncRoutes } from '../sync/routes';
-import { readBodies, SMALL_BODY_BYTES } from './bodies';
+import { hasDiskRoom } from '../sync/usage';
+import { readBodies } from './bodies';
 import { describeRoutes } from './openapi';
 import { pages } from './pages';
+import { isNearestProxy } from './proxy';
 import { Refusal, refuseConnection, sendError } from './refusal';
+import { SMALL_BYTES } from './shares';
+import { whenOver } from './whenOver';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
@@ -35,25 +42,29 @@ async function api(app: FastifyInstance, { context }: { context: Context }): Pro
   app.get(
     '/health',
     { schema: { summary: 'Check the server and its database', response: { 200: healthReply } } },
-    async () => {
-      await context.db.selectFrom('layout').select('version').execute();
-      return { name: 'notes-quiz-learning', version: VERSION };
+    async (): Promise<HealthReply> => {
+      await context.reader.selectFrom('layout').select('version').execute();
+      const disk = hasDiskRoom(context) ? 'ok' : 'full';
+      return { name: 'notes-quiz-learning', version: VERSION, signUp: context.signUp, disk };
     },
   );
   await app.register(async scope => sessionRoutes(scope, context));
   resetRoutes(app, context);
-  profileRoutes(app, context);
-  syncRoutes(app, context);
+  await app.register(async scope => {
+    requireSignIn(scope, context);
+    for (const routes of [profileRoutes, credentialRoutes, deviceRoutes, syncRoutes])
+      routes(scope, context);
+  });
 }
 
 /** Lets the requests under way finish. Connections that merely stay open hold nothing up. */
 function drainOnClose(app: FastifyInstance): void {
   let underWay = 0;
   let isClosing = false;
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async (request, reply) => {
     if (isClosing) throw new Refusal('unavailable', 'The server is stopping. Try again.', 1);
     underWay++;
-    reply.raw.once('close', () => underWay--);
+    whenOver(request, reply, () => underWay--);
   });
   app.addHook('preClose', async () => {
     isClosing = true;
@@ -67,12 +78,13 @@ export function createApp(
   settings: Settings,
   webFolder: string,
 ): FastifyInstance {
-  const { host, publicUrl, tls } = settings;
+  const { isLocal, publicUrl, tls } = settings;
   const isBehindProxy = publicUrl?.protocol === 'https:' && !tls;
   const app = Fastify({
     https: tls ?? null,
-    trustProxy: isBehindProxy && ['loopback', 'linklocal', 'uniquelocal'],
-    bodyLimit: SMALL_BODY_BYTES,
+    trustProxy: isBehindProxy && isNearestProxy,
+    bodyLimit: SMALL_BYTES,
+    connectionTimeout: context.limits.silenceMs,
     requestTimeout: 2 * MINUTE,
     forceCloseConnections: true,
     return503OnClosing: false,
@@ -82,12 +94,12 @@ export function createApp(
 
   app.setErrorHandler(sendError);
   drainOnClose(app);
-  readBodies(app);
+  readBodies(app, context.shares);
   app.register(api, { context });
   app.register(pages, {
     context,
     folder: webFolder,
-    isRemote: !isLoopback(publicUrl?.hostname ?? host),
+    isRemote: !isLocal,
   });
   return app;
 }

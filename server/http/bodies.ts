@@ -1,15 +1,11 @@
 import { isUtf8 } from 'node:buffer';
-import { finished } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { countValues } from './countValues';
 import { Refusal, tooLarge } from './refusal';
+import type { Shares } from './shares';
 
-/** The limit of every body but a push. */
-export const SMALL_BODY_BYTES = 16_000;
-/** What larger bodies may add up to while they are being received and stored. */
-const BYTES_IN_FLIGHT = 80_000_000;
 /** What parsing adds, which dwarfs the text of a body full of tiny values. */
 const BYTES_PER_VALUE = 16;
 
@@ -49,26 +45,13 @@ function validate(schema: v.GenericSchema, input: unknown): { value: unknown } |
   return { error: new Refusal('invalid', `${field}: ${issues[0].message}`) };
 }
 
-/** Reads JSON bodies within a cap on memory, and checks them with the routes' valibot schemas. */
-export function readBodies(app: FastifyInstance): void {
-  let bytesInFlight = 0;
-  const responses = new WeakMap<FastifyRequest, NodeJS.WritableStream>();
-
-  function reserve(request: FastifyRequest, bytes: number): void {
-    if (bytes <= SMALL_BODY_BYTES) return;
-    if (bytesInFlight + bytes > BYTES_IN_FLIGHT) {
-      throw new Refusal('unavailable', 'The server is busy. Try again.', 1);
-    }
-    bytesInFlight += bytes;
-    finished(responses.get(request)!, () => (bytesInFlight -= bytes));
-  }
-
-  app.addHook('preParsing', async (request, reply) => {
+/** Reads JSON bodies within their account's share, and checks them with the routes' valibot schemas. */
+export function readBodies(app: FastifyInstance, shares: Shares): void {
+  app.addHook('preParsing', async request => {
     const { bodyLimit } = request.routeOptions;
     const { 'content-length': length = 0, 'transfer-encoding': isChunked } = request.headers;
-    responses.set(request, reply.raw);
     if (Number(length) > bodyLimit) throw tooLarge(bodyLimit);
-    reserve(request, isChunked ? bodyLimit : Number(length));
+    shares.reserve(request, isChunked ? bodyLimit : Number(length));
   });
 
   app.removeAllContentTypeParsers();
@@ -76,7 +59,7 @@ export function readBodies(app: FastifyInstance): void {
     'application/json',
     { parseAs: 'buffer' },
     async (request: FastifyRequest, raw: Buffer) => {
-      return parse(inflate(request, raw), bytes => reserve(request, bytes - raw.length));
+      return parse(inflate(request, raw), bytes => shares.reserve(request, bytes - raw.length));
     },
   );
 

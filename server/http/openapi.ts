@@ -20,11 +20,12 @@ export async function describeRoutes(api: FastifyInstance): Promise<void> {
       info: { title: 'Notes Quiz Learning', version: VERSION },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: ({ url, schema: { body, querystring, response, ...rest } }) => ({
+    transform: ({ url, schema: { body, params, querystring, response, ...rest } }) => ({
       url,
       schema: {
         ...rest,
         ...(body ? { body: convert(body) } : {}),
+        ...(params ? { params: convert(params) } : {}),
         ...(querystring ? { querystring: convert(querystring) } : {}),
         response: Object.fromEntries(
           Object.entries({ ...(response as object), default: errorReply }).map(

@@ -41,11 +41,9 @@ function smtpMailer({ url, from }: NonNullable<Settings['smtp']>): Mailer {
   };
 }
 
-export function createMailer({ smtp, host, publicUrl }: Settings): Mailer {
+export function createMailer({ smtp, isLocal }: Settings): Mailer {
   if (smtp) return smtpMailer(smtp);
-  // Behind a proxy the host is loopback too, but the terminal is not the learner's.
-  if (!isLoopback(host) || !isLoopback(publicUrl?.hostname ?? host))
-    return { delivery: 'notSetUp' };
+  if (!isLocal) return { delivery: 'notSetUp' };
   return {
     delivery: 'printed',
     sendResetLink: async (email, link) => console.log(`Reset link for ${email}: ${link}`),

@@ -1,7 +1,9 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isKind, KINDS } from '../../src/models/records';
+import { chunks } from '../database/bulk';
 import type { Queries, StoredRecord } from '../database/types';
 import { partsOf } from './keys';
+import { REVIVED } from './purgedNotions';
 import { toWire } from './revisions';
 
 interface Batch {
@@ -46,23 +48,27 @@ export const batchesBetween = async (
   );
 
 /** The JSON of the batches that these records make. */
-export const batchesOf = async (db: Queries, keys: string[]): Promise<Buffer[]> =>
-  asJson(await selectBatches(db).where('key', 'in', keys).execute());
+export async function batchesOf(db: Queries, keys: string[]): Promise<Buffer[]> {
+  const batches = [];
+  for (const chunk of chunks(keys)) {
+    batches.push(...(await selectBatches(db).where('key', 'in', chunk).execute()));
+  }
+  return asJson(batches);
+}
 
 function asJson(batches: Batch[]): Buffer[] {
   return batches
     .sort((a, b) => a.revision - b.revision || kindOrder(a.kind) - kindOrder(b.kind))
-    .map(({ kind, revision, records, purged }) =>
-      withJson(
-        {
-          kind,
-          revision: toWire(revision),
-          purged: purged?.split(',').map(key => partsOf(key).id) ?? [],
-        },
+    .map(({ kind, revision, records, purged }) => {
+      const ids = purged?.split(',').map(key => partsOf(key).id) ?? [];
+      const fields =
+        kind === REVIVED ? { kind: 'notions', purged: [], revived: ids } : { kind, purged: ids };
+      return withJson(
+        { ...fields, revision: toWire(revision) },
         'records',
         records === null ? [] : [Buffer.from(records)],
-      ),
-    );
+      );
+    });
 }
 
 /** The JSON of an object with one more field: a list whose items are JSON already. */

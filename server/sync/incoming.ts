@@ -1,19 +1,15 @@
 import { MAX_PUSH_RECORDS, type PushReply, type PushRequest } from '../../src/models/protocol/sync';
-import { isTombstone, type AnyRecord } from '../../src/models/records';
+import { isTombstone, type AnyRecord, type QuizAnswer } from '../../src/models/records';
 import { decode } from '../../src/models/records/codec';
 import { ID } from '../../src/models/records/fields';
+import type { StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { keyOf } from './keys';
 import { fromWire } from './revisions';
 
 /** A pushed record that the codec accepts. */
-export interface Incoming {
-  key: string;
-  kind: string;
+export interface Incoming extends Omit<StoredRecord, 'accountId' | 'revision' | 'deletedAt'> {
   base: number;
-  json: string;
-  bytes: number;
-  deleted: number;
 }
 
 function idOf(value: unknown): string | null {
@@ -53,7 +49,11 @@ export function decodeChanges(
       const { record, json } = decoded;
       // With its comma.
       const bytes = Buffer.byteLength(json) + 1;
-      incoming.push({ key, kind, base, json, bytes, deleted: +isTombstone(record) });
+      const notionKey =
+        kind === 'quizAnswers'
+          ? keyOf(accountId, 'notions', (record as QuizAnswer).notionId)
+          : null;
+      incoming.push({ key, kind, base, json, bytes, deleted: +isTombstone(record), notionKey });
     }
   }
   return { incoming, refused };

@@ -7,9 +7,10 @@ const MAX_PAGE_COMMITS = 2000;
 /** Room for the fields around a commit's records. */
 const ENVELOPE_BYTES = 200;
 
-type PageEnd = Pick<Commit, 'revision' | 'writes'>;
+/** A page's last commit, and its whole size. */
+type Extent = Pick<Commit, 'revision' | 'writes' | 'bytes'>;
 
-async function endOfPage(db: Queries, account: Account, since: number): Promise<PageEnd> {
+async function extentOfPage(db: Queries, account: Account, since: number): Promise<Extent> {
   const commits = await db
     .selectFrom('commits')
     .select(['revision', 'writes', 'bytes'])
@@ -21,27 +22,35 @@ async function endOfPage(db: Queries, account: Account, since: number): Promise<
     .limit(MAX_PAGE_COMMITS + 1)
     .execute();
 
-  let bytes = 0;
-  const firstLeftOut = commits.findIndex((commit, index) => {
-    bytes += commit.bytes + ENVELOPE_BYTES;
-    return index > 0 && (bytes > PAGE_BYTES || index === MAX_PAGE_COMMITS);
-  });
-  return commits[firstLeftOut - 1] ?? account;
+  let page: Extent = { ...account, bytes: 0 };
+  for (const [index, commit] of commits.entries()) {
+    const bytes = page.bytes + commit.bytes + ENVELOPE_BYTES;
+    if (index > 0 && (bytes > PAGE_BYTES || index === MAX_PAGE_COMMITS)) return page;
+    page = { ...commit, bytes };
+  }
+  return { ...account, bytes: page.bytes };
 }
 
 /**
  * The JSON of a pull's reply. It needs no transaction: all commits up to the account's revision are
  * complete, and a record that is replaced meanwhile moves to a later page.
  */
-export async function readPage(db: Queries, account: Account, since: number): Promise<Buffer> {
+export async function readPage(
+  db: Queries,
+  account: Account,
+  since: number,
+  reserve: (bytes: number) => void,
+): Promise<Buffer> {
   const hasNews = since < account.revision;
-  const end = hasNews ? await endOfPage(db, account, since) : account;
+  const end = hasNews ? await extentOfPage(db, account, since) : { ...account, bytes: 0 };
+  reserve(end.bytes);
   const batches = hasNews ? await batchesBetween(db, account.id, since, end.revision) : [];
   const fields = {
     until: toWire(end.revision),
     // Counting would take longer as the account grows. This includes records since replaced.
     remaining: account.writes - end.writes,
     reminderTime: account.reminderTime,
+    email: account.email,
   };
   return withJson(fields, 'batches', batches);
 }

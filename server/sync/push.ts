@@ -1,38 +1,16 @@
 import { PAGE_BYTES, type PushRequest } from '../../src/models/protocol/sync';
 import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
-import { chunks } from '../database/bulk';
-import type { Queries } from '../database/types';
 import { batchesOf, withJson } from './batches';
-import { commit, type Held, type Write } from './commit';
-import { decodeChanges, type Incoming } from './incoming';
+import { commit } from './commit';
+import { keysOf, withHeld, type Held, type Write } from './held';
+import { decodeChanges } from './incoming';
 import { partsOf } from './keys';
+import { notePurgesAhead, revivalsIn } from './purgedNotions';
 import { checkSeen, toWire } from './revisions';
 
-const keysOf = (records: { key: string }[]): string[] => records.map(({ key }) => key);
-
-/** What can be stored, and the server's own records where the base is not theirs. */
-async function compareBases(
-  db: Queries,
-  incoming: Incoming[],
-): Promise<{ writes: Write[]; stale: Held[] }> {
-  const writes: Write[] = [];
-  const stale: Held[] = [];
-  for (const chunk of chunks(incoming)) {
-    const rows = await db
-      .selectFrom('records')
-      .select(['key', 'revision', 'bytes', 'deleted'])
-      .where('key', 'in', keysOf(chunk))
-      .execute();
-    const held = new Map(rows.map(row => [row.key, row]));
-    for (const record of chunk) {
-      const replaced = held.get(record.key);
-      if (replaced && replaced.revision !== record.base) stale.push(replaced);
-      else writes.push({ record, replaced });
-    }
-  }
-  return { writes, stale };
-}
+const isStale = ({ record, replaced }: Write): boolean =>
+  replaced !== undefined && replaced.revision !== record.base;
 
 /** As many as fit a page, and at least one; then the rest. */
 function splitAtPage(records: Held[]): [Held[], Held[]] {
@@ -52,23 +30,28 @@ export async function push(
   const { incoming, refused } = decodeChanges(accountId, changes);
 
   const { batches, ...fields } = await withAccountLocked(
-    context.transact,
+    context,
     accountId,
     async (db, account) => {
       await checkSeen(db, account, seen);
-      const { writes, stale } = await compareBases(db, incoming);
-      const [returned, deferred] = splitAtPage(stale);
-      const batches = [];
-      for (const chunk of chunks(returned)) {
-        batches.push(...(await batchesOf(db, keysOf(chunk))));
-      }
+      const compared = await withHeld(db, incoming);
+      const writes = compared.filter(write => !isStale(write));
+      const [stale, deferred] = splitAtPage(
+        compared.filter(isStale).map(({ replaced }) => replaced!),
+      );
+      const revivals = await revivalsIn(db, accountId, writes);
+
       const revision =
-        writes.length > 0 ? await commit({ ...context, db }, account, writes) : account.revision;
+        writes.length > 0
+          ? await commit(context, db, account, [...writes, ...revivals])
+          : account.revision;
+      await notePurgesAhead(db, writes, context.now());
       return {
         revision: toWire(revision),
         previous: toWire(account.revision),
         deferred: keysOf(deferred).map(partsOf),
-        batches,
+        // The device that pushed does not pull its own commit.
+        batches: await batchesOf(db, keysOf([...stale, ...revivals.map(({ record }) => record)])),
       };
     },
   );

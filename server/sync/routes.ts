@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import {
   MAX_PUSH_BYTES,
@@ -10,9 +10,10 @@ import {
   type PushRequest,
 } from '../../src/models/protocol/sync';
 import { instant } from '../../src/models/records/fields';
-import { authenticate, bearerToken, claimedAccount } from '../accounts/tokens';
+import { authenticate } from '../accounts/authenticate';
 import type { Context } from '../context';
-import { SIGNED_IN } from '../http/openapi';
+import type { Account } from '../database/types';
+import { whenOver } from '../http/whenOver';
 import { readPage } from './pull';
 import { push } from './push';
 import { checkSeen, fromWire } from './revisions';
@@ -29,24 +30,47 @@ const pullQuery = v.object({
   ),
 });
 
+/** The caller's account, once it has changed in a way that a pull shows, or the time is up. */
+async function untilNews(
+  context: Context,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  seconds: number,
+): Promise<Account> {
+  const { id, revision, reminderTime, email } = request.caller;
+  // Watching starts before reading, so that no change falls between the two.
+  const watch = context.news.watch(id, seconds);
+  whenOver(request, reply, watch.end);
+  for (let hasTimeLeft = true; ; hasTimeLeft = await watch.next()) {
+    if (request.raw.socket.destroyed) return request.caller;
+    // The news may be that this session has ended, or may not concern this device.
+    const account = await authenticate(context, request);
+    const isSame =
+      account.revision === revision &&
+      account.reminderTime === reminderTime &&
+      account.email === email;
+    if (!isSame || !hasTimeLeft) return account;
+  }
+}
+
 export function syncRoutes(app: FastifyInstance, context: Context): void {
+  const { reader, shares } = context;
+
   app.post<{ Body: PushRequest }>(
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
       schema: {
         summary: 'Send changed records',
-        security: SIGNED_IN,
         body: pushRequest,
         response: { 200: pushReply },
       },
-      // Before the body is read, so that a stranger's costs nothing.
-      async onRequest(request) {
-        await authenticate(context, request);
-      },
     },
     async (request, reply) => {
-      const json = await push(context, claimedAccount(bearerToken(request)), request.body);
+      const json = await shares.during(request, () =>
+        push(context, request.caller.id, request.body),
+      );
+      shares.reserve(request, json.length);
       return reply.type('application/json').send(json);
     },
   );
@@ -56,7 +80,6 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
     {
       schema: {
         summary: 'Get the records that changed, or wait for some',
-        security: SIGNED_IN,
         querystring: pullQuery,
         response: { 200: pullReply },
       },
@@ -64,25 +87,17 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
     async (request, reply) => {
       const { seen, wait } = request.query;
       const since = fromWire(request.query.since);
-      // Watching starts before reading, so that no change falls between the two.
-      const watch = wait ? context.news.watch(claimedAccount(bearerToken(request)), wait) : null;
-      if (watch) reply.raw.once('close', watch.end);
-
-      let account = await authenticate(context, request);
-      await checkSeen(context.reader, account, seen);
-      const { revision, reminderTime } = account;
-      let isWaiting = revision <= Math.max(since, 0);
-      while (watch && isWaiting) {
-        const hasTimeLeft = await watch.next();
-        if (reply.raw.destroyed) return reply.hijack();
-        // The news may be that this session has ended, or may not concern this device.
-        account = await authenticate(context, request);
+      let account: Account = request.caller;
+      await checkSeen(reader, account, seen);
+      if (wait && account.revision <= Math.max(since, 0)) {
+        account = await untilNews(context, request, reply, wait);
         // PostgreSQL can be restored under a running server.
-        await checkSeen(context.reader, account, seen);
-        isWaiting =
-          hasTimeLeft && account.revision === revision && account.reminderTime === reminderTime;
+        await checkSeen(reader, account, seen);
       }
-      return reply.type('application/json').send(await readPage(context.reader, account, since));
+      const json = await shares.during(request, () =>
+        readPage(reader, account, since, bytes => shares.reserve(request, bytes)),
+      );
+      return reply.type('application/json').send(json);
     },
   );
 }

@@ -28,14 +28,16 @@ const outcomesOf = async promises =>
 /** A word that comes after an unknown one is refused only at the commit. */
 async function databaseFor(t) {
   const folder = await mkdtemp(join(tmpdir(), 'notes-test-'));
-  const database = await openEmbedded(folder);
+  const database = await openEmbedded(folder, 'owner');
   t.after(async () => {
     await database.close();
     await rm(folder, { recursive: true });
   });
-  await run(
-    database.db,
-    'create table words (word text primary key, after references words deferrable initially deferred)',
+  await database.transact(db =>
+    run(
+      db,
+      'create table words (word text primary key, after references words deferrable initially deferred)',
+    ),
   );
   return {
     ...database,
@@ -79,31 +81,25 @@ test('a failed commit answers none of its group, not even with a refusal', async
   assert.deepEqual(await wordsIn(reader), ['d']);
 });
 
-test('a full disk that ends the transaction fails the whole group, and names the cause', async t => {
-  const { db, reader, store } = await databaseFor(t);
-  await run(db, 'pragma max_page_count = 10');
-  assert.deepEqual(
-    await outcomesOf([store('a'), store('b'.repeat(1e6)), store('c')]),
-    Array(3).fill('database or disk is full'),
-  );
+test('a full disk refuses what does not fit with the cause, and stores nothing of it', async t => {
+  const { reader, transact, store } = await databaseFor(t);
+  await transact(db => run(db, 'pragma max_page_count = 10'));
+  await assert.rejects(store('b'.repeat(1e6)), { code: 'diskFull' });
   await store('d');
   assert.deepEqual(await wordsIn(reader), ['d']);
 });
 
 test('nothing is answered or shown before its group is committed', async t => {
-  const { db, reader, transact, store } = await databaseFor(t);
+  const { reader, transact, store } = await databaseFor(t);
   const events = [];
   await Promise.all([
     store('a').then(() => events.push('answered')),
     transact(async () => {
-      void wordsIn(db).then(words => events.push(`the writer has ${words.length}`));
       await setImmediate();
       events.push(`the reader has ${(await wordsIn(reader)).length}`);
     }),
   ]);
-  await wordsIn(db);
-  assert.equal(events.shift(), 'the reader has 0');
-  assert.deepEqual(events.sort(), ['answered', 'the writer has 1']);
+  assert.deepEqual(events, ['the reader has 0', 'answered']);
 });
 
 test('a transaction that arrives during a group joins the next one', async t => {

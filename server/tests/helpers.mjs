@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import Sqlite from 'better-sqlite3';
 import { startPostgres } from '../../scripts/postgres.mjs';
 import { certificateIn } from '../../test/certificate.mjs';
-import { NOW } from '../../test/records.mjs';
+import { notion, NOW } from '../../test/records.mjs';
 import { PASSWORD, startServer } from '../../test/server.mjs';
 
 const TIMEOUT = { timeout: 120_000 };
@@ -37,7 +38,7 @@ export function onBothDatabases(define) {
       define((title, body) =>
         test(title, TIMEOUT, async t => {
           const start = options => serverFor(t, { postgres, ...options });
-          await body({ server: shared, start, postgres });
+          await body({ server: shared, start, postgres, t });
           assert.doesNotMatch(shared.output, /failed|Warning/);
         }));
     });
@@ -59,6 +60,13 @@ export async function assertRefused(reply, status, code, message = /./) {
   assert.match(body.message, message);
 }
 
+/** Of a command. */
+export function assertFailed({ code, errors }, message) {
+  assert.equal(code, 1);
+  assert.match(errors, message);
+  assert.doesNotMatch(errors, /\n\s+at |secret/);
+}
+
 export async function bodyOf(reply) {
   const { status, body } = await reply;
   assert.ok(status < 300, JSON.stringify(body));
@@ -71,9 +79,48 @@ export const post = (server, path, body, options) =>
 export const login = (server, email, password = PASSWORD, options) =>
   post(server, '/auth/login', { email, password }, options);
 
-export const tokenIn = link => link.split('#token=')[1];
+export const confirm = (server, token, password = 'a new password', options) =>
+  post(server, '/auth/password-reset/confirm', { token, password }, options);
+
+export async function askForLink(server, email) {
+  assert.deepEqual(await bodyOf(post(server, '/auth/password-reset', { email })), {
+    delivery: 'printed',
+  });
+  return tokenIn(await server.resetLink(email));
+}
+
+export const tokenIn = link => link.match(/#token=(\S+)/)[1];
 
 export const tombstoneOf = notion => ({ ...notion, title: '', bodyHtml: '', deletedAt: NOW });
+
+export const largeNotions = (count, word = 'x') =>
+  Array.from({ length: count }, () => notion('Large', { bodyHtml: ''.padEnd(100_000, word) }));
+
+/** Every row, or every byte of the embedded database's files. */
+export async function storedText(server) {
+  if (!server.database) {
+    const files = readdirSync(server.dataDir).filter(name => name.startsWith('server.'));
+    return files.map(name => readFileSync(join(server.dataDir, name), 'latin1')).join();
+  }
+  const tables = ['accounts', 'tokens', 'attempts', 'commits', 'records'];
+  return JSON.stringify(
+    await rowsOf(
+      server,
+      tables.map(table => `select ${table}::text from ${table}`).join(' union all '),
+    ),
+  );
+}
+
+/** Runs SQL on the server's database. */
+export async function rowsOf({ database, dataDir, options }, query) {
+  if (database) return options.postgres.query(query, database);
+  const sqlite = new Sqlite(join(dataDir, 'server.db'), { readonly: true });
+  try {
+    return sqlite.prepare(query).all();
+  } finally {
+    sqlite.close();
+  }
+}
 
 export const recordsIn = batches => batches.flatMap(({ records }) => records);
 export const titlesIn = batches => recordsIn(batches).map(({ title }) => title);
@@ -100,6 +147,9 @@ export function device(server, session, options) {
       });
       await pull();
       return { reply };
+    },
+    async allRecords() {
+      return (await this.pullAll()).flatMap(({ batches }) => recordsIn(batches));
     },
     async pullAll() {
       const pages = [await bodyOf(pull())];

@@ -11,6 +11,7 @@ import {
   assertRefused,
   bodyOf,
   certificateFor,
+  confirm,
   device,
   login,
   newDevice,
@@ -24,7 +25,7 @@ import {
 const PUBLIC_URL = 'https://notes.example.com';
 const MAIL_FROM = 'Notes <notes@example.com>';
 
-/** A mail server that wants TLS and a password. `inbox` emits each mail. */
+/** A mail server that wants TLS and a password. `inbox` emits each mail, unless it `isRefusing`. */
 async function smtpFor(t, { cert, key }) {
   const inbox = new EventEmitter();
   const smtp = new SMTPServer({
@@ -34,6 +35,8 @@ async function smtpFor(t, { cert, key }) {
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    onMailFrom: (_address, _session, done) =>
+      done(inbox.isRefusing ? new Error('Try later') : undefined),
     async onData(stream, { envelope, secure }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
       // Quoted-printable, of ASCII text.
@@ -76,12 +79,7 @@ test('a reset goes through a real mail server, to the public address', async t =
   const [link] = mails[0].raw.match(/https:\S+/);
   assert.ok(link.startsWith(`${PUBLIC_URL}/reset-password#token=`));
 
-  await bodyOf(
-    post(server, '/auth/password-reset/confirm', {
-      token: tokenIn(link),
-      password: 'a new password',
-    }),
-  );
+  await bodyOf(confirm(server, tokenIn(link)));
   await bodyOf(login(server, email, 'a new password'));
   assert.equal(server.output, '');
 });
@@ -97,6 +95,26 @@ test('a mail server that cannot be verified gets nothing, and the log says so', 
   await server.stop();
   assert.match(server.output, /Sending a reset link failed.*certificate/);
   assert.ok(!server.output.includes(user.id));
+});
+
+test('a mail that is refused is tried again, and uses no attempt', async t => {
+  const certificate = certificateFor(t);
+  const { inbox, url } = await smtpFor(t, certificate);
+  const server = await serverFor(t, {
+    env: { SMTP_URL: url, MAIL_FROM, NODE_EXTRA_CA_CERTS: certificate.cert },
+    limits: { mailRetryMs: Array(1000).fill(20) },
+    mayFail: true,
+  });
+  const { email } = await newDevice(server);
+  const ask = () => bodyOf(post(server, '/auth/password-reset', { email }));
+  inbox.isRefusing = true;
+  for (let count = 0; count < 7; count++) {
+    await Promise.all([ask(), once(server.printed, 'text')]);
+  }
+
+  inbox.isRefusing = false;
+  const [{ raw }] = await once(inbox, 'mail');
+  await bodyOf(confirm(server, tokenIn(raw)));
 });
 
 test('two devices sync over TLS, with a verified certificate', async t => {

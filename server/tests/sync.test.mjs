@@ -5,6 +5,7 @@ import { DAY } from '../../test/server.mjs';
 import {
   assertRefused,
   bodyOf,
+  largeNotions,
   newDevice,
   onBothDatabases,
   post,
@@ -16,8 +17,6 @@ import {
 
 const PAGE_BYTES = 2_000_000;
 
-const largeNotions = count =>
-  Array.from({ length: count }, () => notion('Large', { bodyHtml: 'x'.repeat(100_000) }));
 const idsOf = records => records.map(({ id }) => id).sort();
 
 onBothDatabases(test => {
@@ -35,6 +34,7 @@ onBothDatabases(test => {
       until: null,
       remaining: 0,
       reminderTime: null,
+      email: ada.email,
     });
   });
 

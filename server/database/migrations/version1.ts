@@ -1,9 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from './types';
+import type { Queries } from '../types';
 
-/** Append only: a database's version is the number of these that it has had. */
-const MIGRATIONS: ((key: RawBuilder<unknown>) => RawBuilder<unknown>[])[] = [
-  key => [
+export async function version1(db: Queries, key: RawBuilder<unknown>): Promise<void> {
+  for (const statement of [
     sql`create table accounts (
       id ${key} primary key,
       email text unique,
@@ -52,29 +51,7 @@ const MIGRATIONS: ((key: RawBuilder<unknown>) => RawBuilder<unknown>[])[] = [
       json text)`,
     sql`create index records_by_revision on records ("accountId", revision, kind)`,
     sql`create index records_to_purge on records (revision) where deleted = 1 and json is not null`,
-  ],
-  () => [
-    sql`alter table records add column "deletedAt" bigint`,
-    sql`update records set "deletedAt" = revision where deleted = 1`,
-    sql`drop index records_to_purge`,
-    sql`create index records_to_purge on records ("deletedAt") where "deletedAt" is not null`,
-  ],
-];
-
-/** One transaction on both databases. Kysely's own migrator uses none on SQLite. */
-export const migrate = ({ transact, keyType, lockLayout }: Database): Promise<void> =>
-  transact(async transaction => {
-    await lockLayout(transaction);
-    await sql`create table if not exists layout (version integer primary key)`.execute(transaction);
-    const { length: done } = await transaction.selectFrom('layout').select('version').execute();
-    if (done > MIGRATIONS.length) throw new Error('a newer version of the app wrote it.');
-
-    for (const [index, migration] of MIGRATIONS.entries()) {
-      if (index < done) continue;
-      for (const statement of migration(sql.raw(keyType))) await statement.execute(transaction);
-      await transaction
-        .insertInto('layout')
-        .values({ version: index + 1 })
-        .execute();
-    }
-  });
+  ]) {
+    await statement.execute(db);
+  }
+}

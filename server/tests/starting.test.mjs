@@ -1,41 +1,25 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
-import { before, test } from 'node:test';
+import { test } from 'node:test';
 import Libsql from 'libsql';
-import { PASSWORD } from '../../test/server.mjs';
-import { serverFor, temporaryFolder } from './helpers.mjs';
+import { launch, outcomeOf, PASSWORD } from '../../test/server.mjs';
+import { assertFailed, serverFor, temporaryFolder } from './helpers.mjs';
 
-const { bin, version } = JSON.parse(readFileSync('package.json', 'utf8'));
-
-before(() => execFileSync(process.execPath, ['scripts/build-server.mjs']));
+const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 /** Starts the command for a user whose home is `home`. */
-const launch = (home, env, ...options) =>
-  spawn(process.execPath, [bin['notes-quiz-learning'], ...options], {
-    env: { HOME: home, LOCALAPPDATA: home, PORT: '0', ...env },
-  });
+const launchAt = (home, env, ...words) =>
+  launch({ HOME: home, LOCALAPPDATA: home, PORT: '0', ...env }, ...words);
 
-async function run(t, env, ...options) {
-  const child = launch(temporaryFolder(t), env, ...options);
+function run(t, env, ...words) {
+  const child = launchAt(temporaryFolder(t), env, ...words);
   t.after(() => child.kill('SIGKILL'));
-  const [[code], output, errors] = await Promise.all([
-    once(child, 'exit'),
-    text(child.stdout),
-    text(child.stderr),
-  ]);
-  return { code, output, errors };
+  return outcomeOf(child);
 }
 
-async function assertWontStart(t, env, message) {
-  const { code, errors } = await run(t, env);
-  assert.equal(code, 1);
-  assert.match(errors, message);
-  assert.doesNotMatch(errors, /\n\s+at |secret/);
-}
+const assertWontStart = async (t, env, message) => assertFailed(await run(t, env), message);
 
 test('--help and --version answer, and another option is refused', async t => {
   assert.deepEqual(await run(t, {}, '--version'), { code: 0, output: `${version}\n`, errors: '' });
@@ -51,7 +35,7 @@ test('with no set-up it keeps its data in the user’s folder, and stops cleanly
     ['register', 201],
     ['login', 200],
   ]) {
-    const child = launch(home);
+    const child = launchAt(home);
     t.after(() => child.kill('SIGKILL'));
     const [origin] = String(await once(child.stdout, 'data')).match(/http:\/\/127\.0\.0\.1:\d+/);
     const response = await fetch(`${origin}/auth/${route}`, {
@@ -75,6 +59,31 @@ test('it refuses to move to another port, where the journal would seem gone', as
   await assertWontStart(t, { PORT: port }, new RegExp(`^Port ${port} is taken`));
 });
 
+test('a second server on one embedded database refuses to start', async t => {
+  const server = await serverFor(t);
+  await assertWontStart(t, { DATA_DIR: server.dataDir }, /a server is running on it/);
+  await server.register();
+});
+
+test('a wrong command, or one that finds no database, says so and makes nothing', async t => {
+  const home = temporaryFolder(t);
+  await Promise.all(
+    [
+      [['account'], /not a whole command.*Usage/s],
+      [['account', 'add'], /not a whole command/],
+      [['account', 'list', 'ada@example.com'], /not a whole command/],
+      [['account', 'add', 'ada'], /not an e-mail address/],
+      [['account', 'list'], /no database in/],
+      [['account', 'link', 'ada@example.com'], /no database in/],
+      [['backup', join(home, 'copy.db')], /no database in/],
+      [['move-to-postgres'], /Set DATABASE_URL/],
+    ].map(async ([words, message]) =>
+      assertFailed(await outcomeOf(launchAt(home, {}, ...words)), message),
+    ),
+  );
+  assert.deepEqual(readdirSync(home), []);
+});
+
 test('a setting that is wrong or unsafe is named', async t => {
   const missing = join(temporaryFolder(t), 'missing');
   for (const [env, message] of [
@@ -82,6 +91,8 @@ test('a setting that is wrong or unsafe is named', async t => {
     [{ PUBLIC_URL: 'http://notes.example.com' }, /PUBLIC_URL must begin with https/],
     [{ PUBLIC_URL: 'https://example.com/notes' }, /no path/],
     [{ PORT: 'eighty' }, /PORT/],
+    [{ SIGN_UP: 'no' }, /SIGN_UP must be open or closed/],
+    [{ DATABASE_URL: 'postgres://a:secret@127.0.0.1', DATABASE_DISK: missing }, /DATABASE_DISK/],
     [{ TLS_CERT: missing }, /both TLS_CERT and TLS_KEY/],
     [{ TLS_CERT: missing, TLS_KEY: missing }, /cannot be used/],
     [{ SMTP_URL: 'smtp://a:secret@127.0.0.1' }, /MAIL_FROM/],

@@ -1,0 +1,72 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Limits } from '../limits';
+import { Refusal } from './refusal';
+import { whenOver } from './whenOver';
+
+/** The limit of every body but a push. Up to this size, a body or a reply needs no share. */
+export const SMALL_BYTES = 16_000;
+
+interface Share {
+  accountId: string;
+  requests: number;
+  bytes: number;
+}
+
+/** One request's part of a share. */
+interface Hold {
+  share: Share;
+  bytes: number;
+  /** Its connection, and any work on it, which goes on if the connection drops. */
+  users: number;
+}
+
+const busy = (): Refusal => new Refusal('unavailable', 'The server is busy. Try again.', 1);
+
+/** Divides the memory for requests and replies among the accounts. */
+export class Shares {
+  private readonly shares = new Map<string, Share>();
+  private readonly holds = new WeakMap<FastifyRequest, Hold>();
+  private bytes = 0;
+
+  constructor(private readonly limits: Limits) {}
+
+  admit(accountId: string, request: FastifyRequest, reply: FastifyReply): void {
+    const share = this.shares.get(accountId) ?? { accountId, requests: 0, bytes: 0 };
+    if (share.requests >= this.limits.accountRequestsInFlight) throw busy();
+    const hold = { share, bytes: 0, users: 1 };
+    share.requests++;
+    this.shares.set(accountId, share);
+    this.holds.set(request, hold);
+    whenOver(request, reply, () => this.leave(hold));
+  }
+
+  /** A request that has its account's share to itself may go past it. */
+  reserve(request: FastifyRequest, bytes: number): void {
+    const hold = this.holds.get(request);
+    if (!hold || bytes <= SMALL_BYTES) return;
+    const { share } = hold;
+    const isPastShare =
+      share.bytes > hold.bytes && share.bytes + bytes > this.limits.accountBytesInFlight;
+    if (hold.users === 0 || isPastShare || this.bytes + bytes > this.limits.bytesInFlight)
+      throw busy();
+    hold.bytes += bytes;
+    share.bytes += bytes;
+    this.bytes += bytes;
+  }
+
+  /** Keeps what the request holds until this work is over too. */
+  async during<T>(request: FastifyRequest, work: () => Promise<T>): Promise<T> {
+    const hold = this.holds.get(request)!;
+    if (hold.users === 0) throw busy();
+    hold.users++;
+    return work().finally(() => this.leave(hold));
+  }
+
+  private leave(hold: Hold): void {
+    if (--hold.users > 0) return;
+    const { share, bytes } = hold;
+    this.bytes -= bytes;
+    share.bytes -= bytes;
+    if (--share.requests === 0) this.shares.delete(share.accountId);
+  }
+}

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { chunks } from '../database/bulk';
+import { diskFull } from '../database/disk';
+import type { Account, Queries, StoredRecord } from '../database/types';
+import { Refusal } from '../http/refusal';
+
+/** What of a record counts toward the size of its account and its commit. */
+export type Counted = Pick<StoredRecord, 'revision' | 'bytes' | 'deleted'>;
+
+export interface Turnover {
+  added: Counted[];
+  removed: Counted[];
+}
+
+type Usage = Pick<Account, 'liveRecords' | 'bytes'>;
+
+/** What a byte of small records takes on disk, with its indexes and in the log. */
+const DISK_BYTES_PER_BYTE = 6;
+
+/** What deleting one record may add on a full disk. Tombstones alone would otherwise fill it. */
+const DELETION_BYTES = 1000;
+
+const total = (records: Counted[]): Usage => ({
+  liveRecords: records.filter(({ deleted }) => !deleted).length,
+  bytes: records.reduce((sum, { bytes }) => sum + bytes, 0),
+});
+
+function usageAfter({ liveRecords, bytes }: Usage, turnover: Turnover): Usage {
+  const [added, removed] = [total(turnover.added), total(turnover.removed)];
+  return {
+    liveRecords: liveRecords + added.liveRecords - removed.liveRecords,
+    bytes: bytes + added.bytes - removed.bytes,
+  };
+}
+
+export function hasDiskRoom({ space, limits }: Context, bytes = 0): boolean {
+  const disk = space();
+  if (!disk) return true;
+  const reserve = Math.min(limits.diskReserveBytes, disk.size * limits.diskReservePart);
+  return disk.free >= Math.max(reserve, bytes * DISK_BYTES_PER_BYTE);
+}
+
+export function checkRoom(context: Context, before: Usage, turnover: Turnover): void {
+  const { accountBytes, accountRecords } = context.limits;
+  const after = usageAfter(before, turnover);
+  // A tombstone can be larger than its record, and deleting must stay possible.
+  const onlyDeletes = turnover.added.every(({ deleted }) => deleted);
+  if (
+    after.bytes > Math.max(before.bytes, accountBytes * (onlyDeletes ? 2 : 1)) ||
+    after.liveRecords > Math.max(before.liveRecords, accountRecords)
+  ) {
+    throw new Refusal(
+      'accountFull',
+      `The account is full: the limit is ${accountRecords} records and ` +
+        `${accountBytes / 1e6} MB. Delete some notions to make room.`,
+    );
+  }
+  const growth = after.bytes - before.bytes;
+  const allowed = onlyDeletes ? DELETION_BYTES * (before.liveRecords - after.liveRecords) : 0;
+  if (growth > allowed && !hasDiskRoom(context, growth)) throw diskFull();
+}
+
+/** Books the change in the account's row and in its commits. The account is locked. */
+export async function book(db: Queries, account: Account, turnover: Turnover): Promise<void> {
+  const { id: accountId, revision, writes } = account;
+  const changes = new Map<number, number>();
+  const add = (at: number, bytes: number): unknown =>
+    changes.set(at, (changes.get(at) ?? 0) + bytes);
+  for (const record of turnover.added) add(record.revision, record.bytes);
+  for (const record of turnover.removed) add(record.revision, -record.bytes);
+
+  for (const chunk of chunks([...changes])) {
+    await db
+      .insertInto('commits')
+      .values(chunk.map(([at, bytes]) => ({ accountId, revision: at, writes, bytes })))
+      .onConflict(conflict =>
+        conflict
+          .columns(['accountId', 'revision'])
+          .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
+      )
+      .execute();
+  }
+  await db
+    .updateTable('accounts')
+    .set({ ...usageAfter(account, turnover), revision, writes })
+    .where('id', '=', accountId)
+    .execute();
+}
