@@ -77,7 +77,7 @@ test('a reverse card has its title nowhere before it is revealed', async ({ app,
   await expect(app.article).toHaveCSS('text-align', 'center');
   expect(await page.getByRole('main').ariaSnapshot()).not.toMatch(/osmosis/i);
 
-  await app.text('Which notion is this?').click({ delay: 500 });
+  await app.text('Uncategorized').click({ delay: 500 });
   await expect(page.getByRole('heading', { name: 'Osmosis' })).toBeVisible();
   await expect(app.article).toHaveText('In osmosis, water crosses a membrane.');
 });

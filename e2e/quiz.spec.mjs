@@ -235,3 +235,49 @@ test('keys turn, answer and undo, from inside the card too, but not in the edito
   await keyboard.press('u');
   await expect(app.text('Card 2 of 2')).toBeVisible();
 });
+
+test('a double tap on Stop or on Undo moves one card, and no answer makes no score', async ({
+  app,
+}) => {
+  await app.seed({ notions: cards('A', 'B', 'C') });
+  await app.press('Review 3 due');
+  await app.button('Stop quizzing this').click({ trial: true });
+  await app.doubleTap('Stop quizzing this');
+  await expect(app.text('Card 1 of 2')).toBeVisible();
+  await app.press('Show answer');
+  await expect(app.article).toHaveText('Back of B');
+  await app.press('Stop quizzing this');
+  await expect(app.text('Card 1 of 1')).toBeVisible();
+  await app.doubleTap('Undo');
+  await expect(app.text('Card 1 of 2')).toBeVisible();
+  await app.press('Show answer');
+  await expect(app.article).toHaveText('Back of B');
+
+  await app.press('Stop quizzing this');
+  await expect(app.text('Card 1 of 1')).toBeVisible();
+  await app.press('Stop quizzing this');
+  await expect(app.text('No cards were answered.')).toBeVisible();
+  await expect(app.text('0 of 0')).toBeHidden();
+});
+
+test('stopping a direction names it, and the other is not due', async ({ app }) => {
+  await app.seed({ notions: [notion('chien', { bodyHtml: '<p>dog</p>', bothWays: true })] });
+  await app.press('Review 1 due', 'Stop quizzing this');
+  await expect(app.text(/^“Title to body” is stopped/)).toBeVisible();
+  await app.open('/quiz');
+  await expect(app.text('0 cards due')).toBeVisible();
+});
+
+test('a quit quiz goes on after a retry, and home offers it if the app closes then', async ({
+  app,
+}) => {
+  await app.seed({ notions: cards('A', 'B', 'C') });
+  await app.press('Review 3 due', 'Show answer', 'Forgot');
+  await expect(app.text('Card 2 of 3')).toBeVisible();
+  await app.press('Quit quiz', 'Retry forgotten', 'Show answer', 'Knew it');
+  await expect(app.text('2 cards left in this quiz')).toBeVisible();
+  await app.press('Continue', 'Show answer', 'Knew it');
+  await expect(app.text('Card 3 of 3')).toBeVisible();
+  await app.open('/');
+  await expect(app.button('Resume quiz 1 card left')).toBeVisible();
+});

@@ -55,11 +55,11 @@ export interface Quiz extends Pick<QuizSession, 'id' | 'categoryIds' | 'retryOf'
   forgot: number;
   /** Cards that have no answer and can still be asked. */
   notAsked: number;
-  /** The card to ask. Null at the end, and for any quiz but the last one started on this device. */
+  /** The card to ask. Null at the end, and for any quiz but this device's last and those it retries. */
   next: CardId | null;
-  /** The answer that Undo takes back, unless there is a `lastStopped`. */
+  /** What Undo takes back, unless there is a `lastStopped`: the last answer to a card still here. */
   lastAnswer: QuizAnswer | null;
-  /** The card that Undo puts back: it was stopped after the last answer. */
+  /** The card that Undo puts back: it was stopped in this quiz, after that answer. */
   lastStopped: CardId | null;
 }
 

@@ -6,6 +6,7 @@ import {
   abandonQuiz,
   answerCard,
   continueQuiz,
+  resumeQuiz,
   retryForgotten,
   startQuiz,
   stopCardInQuiz,
@@ -66,6 +67,7 @@ export const {
   useStopCardInQuizMutation,
   useUndoLastCardMutation,
   useAbandonQuizMutation,
+  useResumeQuizMutation,
 } = quizApi.injectEndpoints({
   endpoints: build => ({
     // The screen holds the set-up once it has changed, so remembering that needs no new read.
@@ -107,5 +109,6 @@ export const {
       onQueryStarted: showAtOnce,
     }),
     abandonQuiz: build.mutation<void, void>({ queryFn: writing(abandonQuiz) }),
+    resumeQuiz: build.mutation<void, string>({ queryFn: writing(resumeQuiz) }),
   }),
 });

@@ -12,7 +12,8 @@ export interface CardId {
 
 export const cardKey = ({ notionId, part }: CardId): string => `${notionId} ${part}`;
 
-export const isDirection = (part: string): boolean => part === WHOLE || part === REVERSE;
+export const isDirection = (part: string): part is typeof WHOLE | typeof REVERSE =>
+  part === WHOLE || part === REVERSE;
 
 /** The cards that a notion makes. One with hidden parts is quizzed by those alone. */
 export function partsOf({ bodyHtml, bothWays }: Pick<Notion, 'bodyHtml' | 'bothWays'>): string[] {

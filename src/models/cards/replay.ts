@@ -14,6 +14,7 @@ export type Schedule = (typeof SCHEDULES)[number];
 export interface CardPlan {
   parts: string[];
   stopped: string[];
+  directionStoppedOn?: Day;
   writtenOn: Day;
   firstDue: Day;
 }
@@ -41,6 +42,7 @@ export const planOf = (notion: Notion): CardPlan => ({
   // A body of a later format might be asked with its answer showing.
   parts: notion.bodyFormat > BODY_FORMAT ? [] : partsOf(notion),
   stopped: notion.stopped,
+  directionStoppedOn: notion.directionStoppedOn,
   writtenOn: notion.localDate,
   firstDue: notion.firstDue ?? notion.localDate,
 });
@@ -96,6 +98,17 @@ function takeTurns(forward: Card, reverse: Card, last: QuizAnswer | undefined): 
   if (last) Object.assign(other, { lastAskedPart: last.part, datedOn: last.localDate });
 }
 
+/** Whoever stops one direction has just seen it, so the other waits for the next day. */
+function putOff(card: Card, stoppedOn: Day): void {
+  // An answer since then has settled its date.
+  if (card.answeredOn !== null && card.answeredOn >= stoppedOn) return;
+  const tomorrow = shiftDay(stoppedOn, 1);
+  for (const schedule of SCHEDULES) {
+    if (dueDateOf(card, schedule, stoppedOn) < tomorrow) card.due[schedule] = tomorrow;
+  }
+  card.datedOn = stoppedOn;
+}
+
 /** A notion's cards under both schedules, from nothing but its answers. */
 export function replay(plan: CardPlan, answers: QuizAnswer[]): Card[] {
   const log = logOf(answers);
@@ -109,6 +122,8 @@ export function replay(plan: CardPlan, answers: QuizAnswer[]): Card[] {
   const [forward, reverse] = cards.filter(card => isDirection(card.part) && !card.isStopped);
   if (forward && reverse) {
     takeTurns(forward, reverse, log.filter(({ part }) => isDirection(part)).at(-1));
+  } else if (forward && plan.directionStoppedOn && cards.some(({ isStopped }) => isStopped)) {
+    putOff(forward, plan.directionStoppedOn);
   }
   return cards;
 }

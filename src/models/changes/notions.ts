@@ -1,3 +1,4 @@
+import { isDirection } from '../cards/parts';
 import { UNCATEGORIZED } from '../category';
 import { lineage, stopStampsOf, versionOf } from '../merge/notions';
 import { restamped } from '../merge/pieces';
@@ -76,5 +77,8 @@ export function withCardStopped(
     stopped: (isStopped ? [...others, part] : others).sort(),
     stoppedAt,
     stopStamps: restamped(stopStampsOf(notion), [part], stoppedAt),
+    ...(isStopped &&
+      isDirection(part) &&
+      withStamps({ directionStoppedOn: moment.today }, stoppedAt)),
   };
 }

@@ -60,6 +60,7 @@ const notion = {
   stopped: v.optional(ids, () => []),
   stoppedAt: stamp,
   stopStamps: pieceStamps,
+  ...stamped('directionStoppedOn', v.optional(day)),
   firstDue: v.optional(v.nullable(day), null),
   copyOf: v.optional(v.nullable(id), null),
   restoredAt: stamp,

@@ -54,8 +54,9 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
   useKeys(useIsFocused() ? { u: undo } : {});
 
   const due = quiz ? cardsIn(dueCounts, quiz.categoryIds) : 0;
-  const remaining = quiz?.next
-    ? strings.quiz.leftInQuiz(quiz.notAsked)
+  const unfinished = quiz?.next ? quiz : quiz?.unfinished;
+  const remaining = unfinished
+    ? strings.quiz.leftInQuiz(unfinished.notAsked)
     : due > 0 && strings.quiz.stillDue(due);
 
   return (
@@ -75,7 +76,7 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
                 label={strings.quiz.continue}
                 accessibilityHint={remaining}
                 disabled={isBusy}
-                onPress={async () => ask(quiz?.next ? id : (await continueQuiz(id)).data)}
+                onPress={async () => ask(unfinished?.id ?? (await continueQuiz(id)).data)}
               />
             </View>
           )}

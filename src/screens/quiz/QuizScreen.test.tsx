@@ -79,7 +79,7 @@ test('a reverse card keeps its title back, and a tap on its page waits out a dou
   await seed({ notions: [notion('Osmosis', { bodyHtml, bothWays: true, stopped: ['whole'] })] });
   await launch();
   await tap('Review 1 due');
-  await see('Which notion is this?');
+  await see('Show answer');
   await act(() => page.send({ type: 'tap' }));
   expect(screen.queryByText('Osmosis')).toBeNull();
   expect(page.html).toBe('<p><span data-hidden="thetitle">Osmosis</span> moves water</p>');

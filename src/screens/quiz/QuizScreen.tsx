@@ -15,8 +15,9 @@ import { Notice } from '../../components/feedback/Notice';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { useToast } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
-import { cardKey } from '../../models/cards/parts';
+import { cardKey, isDirection, partsOf } from '../../models/cards/parts';
 import { answeredIn, type AnswerResult } from '../../models/quiz';
+import type { Notion } from '../../models/records';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
@@ -26,6 +27,13 @@ import { Flashcard } from './card/Flashcard';
 import { useKeys } from './card/keys';
 import { UndoButton } from './UndoButton';
 import { useQuizEnd } from './useQuizEnd';
+
+function stoppedMessage(notion: Notion, part: string): string {
+  const isLeft = (other: string): boolean => other !== part && !notion.stopped.includes(other);
+  return isDirection(part) && partsOf(notion).some(isLeft)
+    ? strings.quiz.directionStopped(strings.memory.directions[part])
+    : strings.quiz.stopped;
+}
 
 export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode {
   const sessionId = route.params.id;
@@ -59,7 +67,8 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
     if (card && revealed) commit(answerCard({ sessionId, ...card, result }));
   }
   async function stop(): Promise<void> {
-    if (card && (await commit(stopCard({ sessionId, ...card })))) toast(strings.quiz.stopped);
+    if (!card || !notion || !(await commit(stopCard({ sessionId, ...card })))) return;
+    toast(stoppedMessage(notion, card.part));
   }
 
   useKeys(

@@ -6,15 +6,15 @@ import { answeredIn, type Quiz } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 
-function verdictOn({ knew, forgot, notAsked }: Quiz): string {
+function verdictOn({ forgot, notAsked }: Quiz): string {
   if (forgot > 0) return strings.quiz.forgotCount(forgot);
-  if (knew === 0) return strings.quiz.noneAnswered;
   return notAsked > 0 ? strings.quiz.answersKept : strings.quiz.allKnown;
 }
 
 export function Score({ quiz }: { quiz: Quiz }): ReactNode {
   const { knew, notAsked } = quiz;
   const answered = answeredIn(quiz);
+  if (answered === 0) return <Text variant="title">{strings.quiz.noneAnswered}</Text>;
   return (
     <View style={styles.score}>
       <Text variant="display" tone="accent">
@@ -25,7 +25,7 @@ export function Score({ quiz }: { quiz: Quiz }): ReactNode {
           </Text>
         )}
       </Text>
-      <ProgressBar label={strings.quiz.knew} fraction={knew && knew / (answered + notAsked)} />
+      <ProgressBar label={strings.quiz.knew} fraction={knew / (answered + notAsked)} />
       <Text tone="pencil">{verdictOn(quiz)}</Text>
     </View>
   );

@@ -8,6 +8,7 @@ import { strings } from '../../shared/strings';
 /** A click leaves the focus where it was, or the next Space would press it again. */
 export const UndoButton = ({ quiz, onUndo }: { quiz: Quiz; onUndo(): void }): ReactNode => (
   <Button
+    once
     kind="quiet"
     label={strings.quiz.undo}
     glyph={Undo2}

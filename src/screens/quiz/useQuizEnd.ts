@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { useAbandonQuizMutation } from '../../api/hooks/quiz';
+import { useEffect, useState } from 'react';
+import { useAbandonQuizMutation, useResumeQuizMutation } from '../../api/hooks/quiz';
 import { answeredIn, type Quiz } from '../../models/quiz';
 import type { StackProps } from '../routes';
 
@@ -12,6 +12,14 @@ export function useQuizEnd(
   isFocused: boolean,
 ): void {
   const [abandon] = useAbandonQuizMutation();
+
+  // Only as it was found: quitting ends it again while this screen is still on its way out.
+  const [resume] = useResumeQuizMutation();
+  const [found, setFound] = useState<Quiz>();
+  if (!found && quiz?.next) setFound(quiz);
+  useEffect(() => {
+    if (found && found.status !== 'active') resume(found.id);
+  }, [found, resume]);
 
   // Not while the editor is open above, which is what would be replaced.
   const endedId = isFocused && quiz && !quiz.next ? quiz.id : undefined;

@@ -5,19 +5,22 @@ import {
   query,
   restoreFile,
   reviewStates,
+  save,
   seed,
   stored,
 } from '../../../../test/journal';
 import { backupOf, NOW, notion, quizOn, TODAY } from '../../../../test/records.mjs';
 import { disk } from '../../../../test/standIns/opSqlite';
 import { countDue } from '../queries/decks';
+import { getHome } from '../queries/home';
 import { getNotion } from '../queries/notions';
-import { getQuiz } from '../queries/quizzes';
+import { getOpenQuiz, getQuiz, getUnfinishedQuiz } from '../queries/quizzes';
 import { deleteNotions, stopCard } from './notions';
 import {
   abandonQuiz,
   answerCard,
   continueQuiz,
+  resumeQuiz,
   retryForgotten,
   startQuiz,
   stopCardInQuiz,
@@ -187,4 +190,108 @@ test('Continue keeps the size of the quiz before a retry, and takes only due car
   for (const card of notions.slice(5, 10)) await answer(second, card, 'knew');
   await change(continueQuiz, second);
   expect(stored('quizSessions').map(({ size }) => size)).toEqual([5, 1, 5, 2]);
+});
+
+const nextIn = async id => (await query(getQuiz, id)).next;
+const hiding = (...parts) =>
+  `<p>${parts.map(part => `<span data-hidden="${part.repeat(8)}">${part}</span>`).join(' ')}</p>`;
+
+test('stopping one direction puts the other off until tomorrow, and Undo restores both', async () => {
+  const dog = notion('chien', { bodyHtml: '<p>dog</p>', bothWays: true });
+  await seed({ notions: [dog] });
+  const before = disk.rows('SELECT * FROM cards');
+  const sessionId = await start();
+  await change(stopCardInQuiz, { sessionId, notionId: dog.id, part: 'whole' });
+  expect(await query(countDue, TODAY)).toEqual({});
+  expect(await query(countDue, plusDays(TODAY, 1))).toEqual({ uncategorized: 1 });
+
+  await change(undoLastCard, sessionId);
+  expect(disk.rows('SELECT * FROM cards')).toEqual(before);
+});
+
+test('the rest of a quit quiz outlasts a retry of what it forgot', async () => {
+  const [a, b, c] = overdue(3);
+  await seed({ notions: [a, b, c] });
+  const id = await start();
+  await answer(id, a, 'forgot');
+  await change(abandonQuiz);
+  const retry = await change(retryForgotten, id);
+  await answer(retry, a, 'knew');
+
+  const rest = { id, notAsked: 2, next: { notionId: b.id } };
+  expect((await query(getOpenQuiz, retry)).unfinished).toMatchObject(rest);
+  expect(await query(getUnfinishedQuiz)).toMatchObject(rest);
+});
+
+test('home offers a quit quiz only while it is resumed', async () => {
+  const [a, b] = overdue(2);
+  await seed({ notions: [a, b] });
+  const offered = async () => (await query(getHome, TODAY)).interrupted?.id;
+  const id = await start();
+  await answer(id, a, 'knew');
+  await change(abandonQuiz);
+  expect(await offered()).toBeUndefined();
+  await change(resumeQuiz, id);
+  expect(await offered()).toBe(id);
+  await change(abandonQuiz);
+  expect(await offered()).toBeUndefined();
+});
+
+test('Undo leaves a card that was stopped from its view, and the answer to a deleted one', async () => {
+  const [a, b, c, d] = overdue(4);
+  await seed({ notions: [a, b, c, d] });
+  const id = await start();
+  await answer(id, a, 'knew');
+  await answer(id, b, 'forgot');
+  await change(stopCard, { notionId: c.id, part: 'whole', isStopped: true });
+  await change(deleteNotions, [b.id]);
+
+  expect(await change(undoLastCard, id)).toMatchObject({
+    ...{ knew: 0, forgot: 1, notAsked: 2, next: { notionId: a.id } },
+    ...{ lastAnswer: null, lastStopped: null },
+  });
+});
+
+test('Undo follows the order of the steps, not that of the deck', async () => {
+  const [a, b, c] = overdue(3);
+  await seed({ notions: [a, b, c] });
+  const sessionId = await start();
+  await change(stopCardInQuiz, { sessionId, notionId: a.id, part: 'whole' });
+  await answer(sessionId, b, 'knew');
+  await change(stopCard, { notionId: a.id, part: 'whole', isStopped: false });
+  await answer(sessionId, a, 'forgot');
+  expect(await change(undoLastCard, sessionId)).toMatchObject({ knew: 1, forgot: 0 });
+});
+
+test('a notion’s new cards take the place of the one that an edit took away', async () => {
+  const [a, b, c] = overdue(3);
+  await seed({ notions: [a, b, c] });
+  const id = await start();
+  await save({ id: a.id, bodyHtml: hiding('y', 'x') });
+
+  const asked = [];
+  for (let card; (card = await nextIn(id));) {
+    asked.push(card.part === 'whole' ? card.notionId : card.part[0]);
+    await answer(id, { id: card.notionId }, 'knew', NOW, card.part);
+  }
+  expect(asked).toEqual(['y', b.id, c.id, 'x']);
+  expect(await query(getQuiz, id)).toMatchObject({ knew: 4, status: 'finished' });
+  expect((await change(undoLastCard, id)).next.part).toBe('xxxxxxxx');
+});
+
+test('one direction takes the place of hidden parts that are shown again', async () => {
+  const word = notion('chien', { bodyHtml: hiding('x', 'y'), bothWays: true });
+  await seed({ notions: [word] });
+  const id = await start();
+  await save({ id: word.id, bodyHtml: '<p>dog</p>' });
+  expect(await query(getQuiz, id)).toMatchObject({ notAsked: 1, next: { part: 'whole' } });
+  expect(await answer(id, word, 'knew')).toMatchObject({ next: null });
+});
+
+test('every deck spreads the cards of one notion', async () => {
+  const cloze = notion('Cloze', { bodyHtml: hiding('x', 'y', 'z'), localDate: '2027-01-01' });
+  await seed({ notions: [cloze, ...overdue(2)] });
+  await start();
+  const [{ notionIds }] = stored('quizSessions');
+  expect(notionIds.map(id => id === cloze.id)).toEqual([true, false, true, false, true]);
 });

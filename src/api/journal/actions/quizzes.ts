@@ -1,8 +1,9 @@
 import { cardKey, type CardId } from '../../../models/cards/parts';
 import { logOf } from '../../../models/cards/replay';
+import { spread } from '../../../models/cards/spread';
 import { tombstoneOf } from '../../../models/changes/deletion';
 import { endedQuiz, newAnswer, newQuiz } from '../../../models/changes/quizzes';
-import { cardsIn, type AnswerResult, type QuizSetup } from '../../../models/quiz';
+import { answeredIn, cardsIn, type AnswerResult, type QuizSetup } from '../../../models/quiz';
 import type { QuizSession } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
@@ -13,6 +14,8 @@ import {
   getOpenQuiz,
   getQuiz,
   lastQuizId,
+  quizStops,
+  resumedQuizId,
   type OpenQuiz,
 } from '../queries/quizzes';
 import { answersWith, getRecord } from '../records';
@@ -45,6 +48,14 @@ async function sessionOf(tx: Transaction, id: string): Promise<QuizSession> {
 export async function abandonQuiz(tx: Transaction): Promise<void> {
   const id = await lastQuizId.get(tx.sql);
   if (id !== null) await end(tx, id, 'abandoned');
+  resumedQuizId.set(tx, null);
+}
+
+/** Makes an ended quiz the one that this device is in, so that home offers it after a restart. */
+export async function resumeQuiz(tx: Transaction, id: string): Promise<void> {
+  await abandonQuiz(tx);
+  lastQuizId.set(tx, id);
+  resumedQuizId.set(tx, id);
 }
 
 async function begin(
@@ -54,9 +65,10 @@ async function begin(
 ): Promise<string> {
   if (deck.length === 0) throw new UserError(strings.quiz.nothingToAsk);
   await abandonQuiz(tx);
-  const quiz = newQuiz(origin, deck, tx);
+  const quiz = newQuiz(origin, spread(deck), tx);
   await applyOwn(tx, 'quizSessions', [quiz]);
   lastQuizId.set(tx, quiz.id);
+  if (origin.retryOf === null) quizStops.set(tx, null);
   return quiz.id;
 }
 
@@ -96,10 +108,12 @@ export async function answerCard(
 
 export async function stopCardInQuiz(
   tx: Transaction,
-  { sessionId, ...card }: CardId & { sessionId: string },
+  card: CardId & { sessionId: string },
 ): Promise<OpenQuiz | null> {
+  const [quiz, stops] = await Promise.all([getQuiz(tx.sql, card.sessionId), quizStops.get(tx.sql)]);
   await stopCard(tx, { ...card, isStopped: true });
-  return moveOn(tx, sessionId);
+  quizStops.set(tx, [...(stops ?? []), { ...card, answered: quiz ? answeredIn(quiz) : 0 }]);
+  return moveOn(tx, card.sessionId);
 }
 
 /** The card's schedule is a replay, so without the answer it is exactly as before. */
@@ -109,10 +123,19 @@ export async function undoAnswer(tx: Transaction, id: string): Promise<void> {
   );
 }
 
+async function undoStop(tx: Transaction, card: CardId): Promise<void> {
+  const stops = (await quizStops.get(tx.sql)) ?? [];
+  quizStops.set(
+    tx,
+    stops.filter(stop => cardKey(stop) !== cardKey(card)),
+  );
+  await stopCard(tx, { ...card, isStopped: false });
+}
+
 /** Goes back one card, whether that was answered or stopped. */
 export async function undoLastCard(tx: Transaction, sessionId: string): Promise<OpenQuiz | null> {
   const quiz = await getQuiz(tx.sql, sessionId);
-  if (quiz?.lastStopped) await stopCard(tx, { ...quiz.lastStopped, isStopped: false });
+  if (quiz?.lastStopped) await undoStop(tx, quiz.lastStopped);
   else if (quiz?.lastAnswer) await undoAnswer(tx, quiz.lastAnswer.id);
   return getOpenQuiz(tx.sql, sessionId);
 }

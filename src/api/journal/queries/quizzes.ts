@@ -1,94 +1,125 @@
 import { cardKey, type CardId } from '../../../models/cards/parts';
-import { logOf } from '../../../models/cards/replay';
-import { answeredIn, deckOf, FIRST_SETUP, type ChosenSetup, type Quiz } from '../../../models/quiz';
-import { isLive } from '../../../models/records';
-import type { Sql } from '../../database/sql';
+import {
+  answeredIn,
+  deckOf,
+  FIRST_SETUP,
+  isCounted,
+  type ChosenSetup,
+  type CountedAnswer,
+  type Quiz,
+} from '../../../models/quiz';
+import { arrayOf, type Sql } from '../../database/sql';
 import { deviceValue } from '../device';
-import { answersWith, getRecord } from '../records';
+import { getRecord } from '../records';
 import { notionSummaries, type ListedNotion } from './notionLists';
 import { getNotion, joinNotion, type StoredNotion } from './notions';
+import { ASKABLE, cardsLeft, cardsWhere, STOPPED } from './quizCards';
 
-/** The last quiz started on this device: the only one that it may go on with, or abandon. */
+/** The last quiz started on this device. It may go on only with that, and with what that retries. */
 export const lastQuizId = deviceValue<string>('quizId', 'quizSessions');
+
+/** A quiz that was ended and is open again. Its status cannot say so, as that only moves on. */
+export const resumedQuizId = deviceValue<string>('resumedQuizId', 'quizSessions');
+
+export interface Stop extends CardId {
+  sessionId: string;
+  /** How many answers the quiz had by then. */
+  answered: number;
+}
+
+/** The cards that were stopped in this device's quizzes, for Undo. */
+export const quizStops = deviceValue<Stop[]>('quizStops', 'quizSessions');
 
 export const lastSetup = deviceValue<ChosenSetup>('quizSetup');
 
 export const getSetup = async (sql: Sql): Promise<ChosenSetup> =>
   (await lastSetup.get(sql)) ?? FIRST_SETUP;
 
-/** Those of the cards that can be asked: they still exist, and have not been stopped. */
-async function askable(sql: Sql, deck: CardId[]): Promise<CardId[]> {
-  const places = await sql.json<number[]>(
-    `SELECT json_group_array(deck.key) FROM jsonb_each(?) AS deck ${joinNotion('value ->> 0')}
-     CROSS JOIN cards ON notionKey = notions.key AND part = value ->> 1`,
-    [JSON.stringify(deck.map(({ notionId, part }) => [notionId, part]))],
+/** In the order in which this device stored them, which a wrong clock cannot upset. */
+async function answersIn(sql: Sql, id: string): Promise<CountedAnswer[]> {
+  const logged = await sql.json<CountedAnswer[]>(
+    `SELECT ${arrayOf('json')} FROM (SELECT json FROM records INDEXED BY answersByQuiz
+       WHERE kind = 'quizAnswers' AND json ->> 'sessionId' = ? ORDER BY key)`,
+    [id],
   );
-  return places.flatMap(place => deck[place] ?? []);
+  return [...new Map(logged.filter(isCounted).map(answer => [cardKey(answer), answer])).values()];
 }
 
-/** A quiz passes over stopped cards, and those that are gone. */
-async function lastStoppedOf(sql: Sql, passedOver: CardId[]): Promise<CardId | null> {
-  const card = passedOver.at(-1);
-  const notion = card && (await getRecord(sql, 'notions', card.notionId));
-  return card && isLive(notion) && notion.stopped.includes(card.part) ? card : null;
+/** Undo passes over a step whose card could not come back. */
+async function lastSteps(
+  sql: Sql,
+  id: string,
+  given: CountedAnswer[],
+): Promise<Pick<Quiz, 'lastAnswer' | 'lastStopped'>> {
+  const stops = ((await quizStops.get(sql)) ?? []).filter(({ sessionId }) => sessionId === id);
+  const lastAnswer = (await cardsWhere(sql, given, ASKABLE)).at(-1) ?? null;
+  const stop = (await cardsWhere(sql, stops, STOPPED)).at(-1);
+  const isLast = stop && (!lastAnswer || stop.answered > given.indexOf(lastAnswer));
+  return { lastAnswer, lastStopped: isLast ? { notionId: stop.notionId, part: stop.part } : null };
+}
+
+/** This device's last quiz, then the one that it retries, and so on. */
+async function ownQuizIds(sql: Sql): Promise<string[]> {
+  const ids: string[] = [];
+  let id = await lastQuizId.get(sql);
+  while (id !== null && !ids.includes(id)) {
+    ids.push(id);
+    id = (await getRecord(sql, 'quizSessions', id))?.retryOf ?? null;
+  }
+  return ids;
 }
 
 export async function getQuiz(sql: Sql, id: string): Promise<Quiz | null> {
-  const [session, logged, lastId] = await Promise.all([
+  const [session, given, lastId] = await Promise.all([
     getRecord(sql, 'quizSessions', id),
-    answersWith(sql, 'sessionId', [id]),
+    answersIn(sql, id),
     lastQuizId.get(sql),
   ]);
   if (!session) return null;
-  const answers = new Map(logOf(logged).map(answer => [cardKey(answer), answer]));
-  const deck = deckOf(session);
-  const isAnswered = (card: CardId): boolean => answers.has(cardKey(card));
-  const left = await askable(
-    sql,
-    deck.filter(card => !isAnswered(card)),
-  );
-  // In the order of asking, which a wrong clock cannot upset.
-  const given = deck.flatMap(card => answers.get(cardKey(card)) ?? []);
+  const [left, steps] = await Promise.all([
+    cardsLeft(sql, deckOf(session), given),
+    lastSteps(sql, id, given),
+  ]);
   const knew = given.filter(({ result }) => result === 'knew').length;
 
   const { categoryIds, retryOf, status } = session;
   const score = { knew, forgot: given.length - knew, notAsked: left.length };
   const quiz = { id, categoryIds, retryOf, status, ...score };
-  if (lastId !== id) return { ...quiz, next: null, lastAnswer: null, lastStopped: null };
-
-  const [next = null] = left;
-  const passedOver = deck.slice(
-    deck.map(isAnswered).lastIndexOf(true) + 1,
-    next ? deck.indexOf(next) : deck.length,
-  );
-  const lastStopped = await lastStoppedOf(sql, passedOver);
-  return { ...quiz, next, lastAnswer: given.at(-1) ?? null, lastStopped };
+  return lastId === id || (await ownQuizIds(sql)).includes(id)
+    ? { ...quiz, next: left[0] ?? null, ...steps }
+    : { ...quiz, next: null, lastAnswer: null, lastStopped: null };
 }
 
 export interface OpenQuiz extends Quiz {
   /** That of the card to ask. It comes with the quiz, so that a card never shows without it. */
   notion: StoredNotion | null;
+  /** After a retry's last card: the quiz that it came from, if that has cards left. */
+  unfinished: Quiz | null;
 }
 
 export async function getOpenQuiz(sql: Sql, id: string): Promise<OpenQuiz | null> {
   const quiz = await getQuiz(sql, id);
-  return quiz && { ...quiz, notion: quiz.next && (await getNotion(sql, quiz.next.notionId)) };
+  if (!quiz) return null;
+  const notion = quiz.next && (await getNotion(sql, quiz.next.notionId));
+  const unfinished = !quiz.next && quiz.retryOf ? await getUnfinishedQuiz(sql) : null;
+  return { ...quiz, notion, unfinished };
 }
 
 /** This device's quiz, if it has cards left and was not given up before its first answer. */
 export async function getUnfinishedQuiz(sql: Sql): Promise<Quiz | null> {
-  const id = await lastQuizId.get(sql);
-  const quiz = id === null ? null : await getQuiz(sql, id);
-  return quiz?.next && (quiz.status === 'active' || answeredIn(quiz) > 0) ? quiz : null;
+  const resumedId = await resumedQuizId.get(sql);
+  for (const id of await ownQuizIds(sql)) {
+    const quiz = await getQuiz(sql, id);
+    if (quiz?.next && id === resumedId) return { ...quiz, status: 'active' };
+    if (quiz?.next && (quiz.status === 'active' || answeredIn(quiz) > 0)) return quiz;
+  }
+  return null;
 }
 
 export async function forgottenCards(sql: Sql, quizId: string): Promise<CardId[]> {
-  const log = logOf(await answersWith(sql, 'sessionId', [quizId]));
-  const forgotten = log.filter(({ result }) => result === 'forgot');
-  return askable(
-    sql,
-    forgotten.map(({ notionId, part }) => ({ notionId, part })),
-  );
+  const forgotten = (await answersIn(sql, quizId)).filter(({ result }) => result === 'forgot');
+  const cards = forgotten.map(({ notionId, part }) => ({ notionId, part }));
+  return cardsWhere(sql, cards, ASKABLE);
 }
 
 export async function forgottenNotions(sql: Sql, quizId: string): Promise<ListedNotion[]> {

@@ -8,7 +8,7 @@ export function tapOf(event: GestureResponderEvent): Tap | undefined {
 }
 
 /** Tells programs that press faster than people which controls must wait. Phones have none. */
-export const announceWait: (tap: Tap, tappedId: string) => void = () => undefined;
+export const announceWait: (tap: Tap, repeatableId: string | null) => void = () => undefined;
 
 /** The props through which a control takes part in `announceWait`. */
 export const useWaitProps: (id: string) => object = () => ({});

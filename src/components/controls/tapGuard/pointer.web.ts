@@ -34,7 +34,7 @@ function centreOf(element: Element): Point {
 }
 
 /** Screen readers and test tools press a control's centre, and wait while it is aria-disabled. */
-export const announceWait: typeof Twin.announceWait = (tap, tappedId) => {
+export const announceWait: typeof Twin.announceWait = (tap, repeatableId) => {
   const end = performance.now() + DOUBLE_TAP_MS;
   function mark(): void {
     const guarding = performance.now() < end;
@@ -44,7 +44,7 @@ export const announceWait: typeof Twin.announceWait = (tap, tappedId) => {
       controls.forEach(({ element, setWaiting }, id) => {
         if (!firstScrolls.has(id) && element.offsetWidth)
           firstScrolls.set(id, scrollOf(element, scrolls));
-        setWaiting(guarding && id !== tappedId && distance(centreOf(element), tap) < reach);
+        setWaiting(guarding && id !== repeatableId && distance(centreOf(element), tap) < reach);
       }),
     );
     if (guarding) frame = requestAnimationFrame(mark);

@@ -11,7 +11,7 @@ function admit(event: GestureResponderEvent, id: string, once: boolean): boolean
   if (last && isDoubleTap(last.tap, tap) && (last.id === id ? once : !wasScrolledTo(id)))
     return false;
   last = { tap, id };
-  announceWait(tap, id);
+  announceWait(tap, once ? null : id);
   return true;
 }
 

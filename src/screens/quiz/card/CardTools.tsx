@@ -13,7 +13,7 @@ import { space } from '../../../shared/theme';
 function Tool({ glyph, ...props }: { label: string; glyph: Glyph; onPress(): void }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable {...props} {...keepsFocus} style={styles.tool}>
+    <Touchable once {...props} {...keepsFocus} style={styles.tool}>
       <Icon glyph={glyph} size={16} tone="pencil" />
       <Text variant="aside" tone="pencil" style={styles.text}>
         {props.label}

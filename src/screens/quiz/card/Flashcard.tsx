@@ -15,7 +15,6 @@ import { REVERSE } from '../../../models/cards/parts';
 import { TITLE_PART, withTitleHidden } from '../../../models/cards/reverse';
 import type { Category } from '../../../models/category';
 import { WHOLE, type Notion } from '../../../models/records';
-import { strings } from '../../../shared/strings';
 import { RADIUS, space } from '../../../shared/theme';
 import { TapArea, usePageTap } from './taps';
 
@@ -98,13 +97,7 @@ export function Flashcard({
         {isReverse && (
           <ScrollView tabIndex={0} style={styles.answer} contentContainerStyle={styles.fill}>
             <TapArea onTap={onReveal} style={styles.middle}>
-              {revealed ? (
-                <LargeTitle title={title} />
-              ) : (
-                <Text tone="pencil" centered>
-                  {strings.quiz.askTitle}
-                </Text>
-              )}
+              {revealed && <LargeTitle title={title} />}
               <View style={styles.chip}>{chip}</View>
             </TapArea>
           </ScrollView>
