@@ -116,6 +116,7 @@ function traceLetters(text: string): Traced {
 /** `unit` matches one unit at a time. */
 function without({ letters, sources }: Traced, unit: RegExp): Traced {
   const dropped = new Set(Array.from(letters.matchAll(unit), ({ index }) => index));
+  if (dropped.size === 0) return { letters, sources };
   return {
     letters: letters.replace(unit, ''),
     sources: sources.filter((_, at) => !dropped.has(at)),
