@@ -127,6 +127,7 @@ const NAMED = {
     '<pre><span style="text-decoration:overline">A</span></pre>',
     /line over/,
   ],
+  'a strike in code': ['<pre>a <del>b</del></pre>', /block of code/],
   'a sign in a picture font': ['<span style="font-family:Webdings">a</span>', /picture font/],
   'two rows of no known kind': ['<span style="display:inline-block">n<br>k</span>', /two rows/],
   'a sum in columns': ['<math><mstack><mn>1</mn><mn>2</mn></mstack></math>', /formula/],

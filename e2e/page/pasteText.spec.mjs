@@ -72,16 +72,32 @@ test('a highlight becomes plain text, with a word', async ({ editor }) => {
   expect(await editor.notice()).toMatch(/Highlights/);
 });
 
+/** As an event, since xclip offers only one type at a time. */
+function pasteSeveral({ plain, html, file }) {
+  const clipboardData = new DataTransfer();
+  clipboardData.setData('text/plain', plain);
+  if (html) clipboardData.setData('text/html', html);
+  if (file) clipboardData.items.add(new File(['a'], file));
+  const paste = new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true });
+  document.activeElement.dispatchEvent(paste);
+}
+
 test('a file that comes with its name is named as left out', async ({ editor }) => {
-  await editor.evaluate(() => {
-    const clipboardData = new DataTransfer();
-    clipboardData.setData('text/plain', 'cell.pdf');
-    clipboardData.items.add(new File(['a'], 'cell.pdf'));
-    const paste = new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true });
-    document.activeElement.dispatchEvent(paste);
-  });
+  await editor.evaluate(pasteSeveral, { plain: 'cell.pdf', file: 'cell.pdf' });
   expect(await editor.body()).toBe('<p>cell.pdf</p>');
   expect(await editor.notice()).toMatch(/file/);
+});
+
+test('a picture that is pasted into code with text is named as left out', async ({ editor }) => {
+  await editor.show('<pre><code>a</code></pre>');
+  await editor.evaluate(pasteSeveral, { plain: 'b', html: 'b<img alt="">' });
+  expect(await editor.body()).toBe('<pre><code>ba</code></pre>');
+  expect(await editor.notice()).toMatch(/pictures/);
+});
+
+test('text is taken as it is when its HTML is empty', async ({ editor }) => {
+  await editor.evaluate(pasteSeveral, { plain: 'a\nb', html: '<span data-own="1"></span>' });
+  expect(await editor.body()).toBe('<p>a</p><p>b</p>');
 });
 
 test('formulas with spaces, or with no signs around them, are drawn', async ({ editor }) => {

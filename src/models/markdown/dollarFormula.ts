@@ -8,7 +8,7 @@ const COMMAND = /\\([a-z]{2}|[{}|,;])/i;
 const PROSE = /(^|[\p{L}\d,.;:!?)%]\s)\s*\(?\p{L}{2}/u;
 /** A word between two others. Only that tells prose where a text has `=`, `^` or `_`. */
 const SENTENCE =
-  /[\p{L}\d,.;:!?)%] (?!(?:sin|cos|tan|log|ln|exp) )(\p{L}{2,}[,.;:]? \S*[\p{L}\d]|\p{L} \d)/u;
+  /[\p{L}\d,.;:!?)%] (?!(?:sin|cos|tan|log|ln|exp) )(\p{L}{2,}[,.;:]? \S*[\p{L}\d_]|\p{L} \d)/u;
 const PATH = /^\w+[/:]$/;
 /** In `$A1*$B1` or `$a+$b`, the second sign starts a name and ends no formula. */
 const TWO_VARIABLES = /^\$\w[^$\\^]*(?:[+*/=<>,;&(:]\$[A-Za-z]|-\$[A-Z])/;

@@ -6,6 +6,8 @@ import { canClose, canOpen, isPartOfWord, type Signs } from './emphasisRules';
 
 const RUN = /^([*_=~])\1*/;
 const CONTEXT = 4;
+/** How many open runs a closing one tries, as the `*` in `**use *args**` is never closed. */
+const REACH = 8;
 
 /** The tag for so many signs. A body has no highlight, so `<mark>` becomes plain text. */
 const TAGS: Record<string, string | undefined> = {
@@ -35,6 +37,10 @@ export const isRun = (token: Token | undefined): token is Run => token?.type ===
 const unpaired = ({ raw, pairs }: Run): number =>
   pairs.reduce((left, { signs }) => left - signs.length, raw.length);
 
+/** `*` and `**` do not answer each other. `***` is both. */
+const answers = (opener: Run | undefined, closer: Run): boolean =>
+  opener?.raw === closer.raw || opener?.raw === '***' || closer.raw === '***';
+
 function join(opener: Run, closer: Run): void {
   while (unpaired(opener) > 0 && unpaired(closer) > 0) {
     const signs = opener.raw.slice(0, Math.min(unpaired(opener), unpaired(closer), 2));
@@ -61,11 +67,10 @@ export function pairRuns(tokens: Token[]): void {
 
   function close(closer: Run): void {
     while (unpaired(closer) > 0) {
-      const place = placesOf(closer).at(-1) ?? open.length;
+      const nearest = placesOf(closer).slice(-REACH).reverse();
+      const place = nearest.find(at => answers(open[at], closer)) ?? open.length;
       const opener = open[place];
-      // `*` and `**` do not answer each other. `***` is both.
-      const lengths = opener ? opener.raw.length + closer.raw.length : 0;
-      if (!opener || lengths === 3) return;
+      if (!opener) return;
       join(opener, closer);
       // What was opened in between cannot reach out of this pair.
       for (const run of open.splice(unpaired(opener) > 0 ? place + 1 : place)) placesOf(run).pop();

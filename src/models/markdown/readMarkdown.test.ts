@@ -78,6 +78,7 @@ test.each([
     '***a*** ***b** c* **d *e***',
     '<p><em><strong>a</strong></em> <em><strong>b</strong> c</em> <strong>d <em>e</em></strong></p>',
   ],
+  ['**use *args**', '<p><strong>use *args</strong></p>'],
   ['**a _b** c_', '<p><strong>a _b</strong> c_</p>'],
   ['$2x + 3xy$', `<p>${math('2x + 3xy')}</p>`],
   [
@@ -120,6 +121,7 @@ test.each([
   'The set \\{1, 2\\} is 50\\% \\\\ of it',
   '$\\alpha \\\\ \\_ with no end',
   'C:\\Users\\_me\\*.txt and \\d+\\.\\d+',
+  'Vec<std::string>',
   '09. May',
   '+ 5',
 ])('%s stays as typed beside Markdown', text => {

@@ -31,6 +31,8 @@ const marked: Marked = new Marked({
       const link = Tokenizer.prototype.link.call(this, text);
       return link?.type === 'image' || link?.href.includes(':') ? link : undefined;
     },
+    // `Vec<std::string>` would be a link.
+    autolink: text => (/^<(https?:|mailto:|[\w.+-]+@)/.test(text) ? false : undefined),
     url: () => undefined,
     // A definition that nothing refers to, such as a footnote, would vanish.
     def: () => undefined,

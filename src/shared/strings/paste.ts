@@ -7,6 +7,7 @@ export const paste = {
   linksLeftOut: 'A link that does not lead to a web page became plain text.',
   highlightsLeftOut: 'Highlights became plain text.',
   overlineLeftOut: 'A line over a longer text or over code was left out.',
+  plainInCode: 'A block of code holds only plain text, so its links or strikes were left out.',
   stackFlattened: 'Text that stood in two rows was put on one line.',
   signsUnknown: 'Some signs of a picture font came as other characters.',
   formulaGap: '[formula]',

@@ -67,7 +67,13 @@ export const pastePlugin: Plugin = new Plugin({
     handlePaste(view, { clipboardData }, slice, asPlainText) {
       // Nothing is left of a refused paste, and it must not replace the selection.
       if (slice.content.size === 0) return true;
-      if (asPlainText || view.state.selection.$from.parent.type.spec.code) return false;
+      if (view.state.selection.$from.parent.type.spec.code) {
+        // Code takes the plain twin, which has no trace of a picture.
+        if (/<img\s/i.test(clipboardData?.getData('text/html') ?? ''))
+          notify(strings.paste.mediaLeftOut);
+        return false;
+      }
+      if (asPlainText) return false;
       return clipboardData !== null && isOnlyText(clipboardData) && pasteMarkdown(view);
     },
   },

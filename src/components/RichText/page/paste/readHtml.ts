@@ -1,5 +1,6 @@
 import { checkMarkup, checkText } from './bounds';
 import { parseInert, tidy } from './cleanHtml';
+import { create, isBlank } from './dom';
 import { fitBlocks } from './fitBlocks';
 import type { Notices } from './notices';
 import { readCodeEditor } from './sources/codeEditor';
@@ -38,11 +39,16 @@ export function readHtml(html: string, plainText: string, notices: Notices): HTM
   readSymbolFonts(body, notices);
   readStackedText(body, notices);
   readStyledText(body, notices);
-  readControls(body);
   noteMedia(body, notices);
   tidy(body);
-  readCodeEditor(body);
+  readCodeEditor(body, notices);
   readWebPage(body, plainText, notices);
+  readControls(body);
+  // Some programs put the text only in the plain twin.
+  if (notices.size === 0 && plainText.trim() && isBlank(body)) {
+    checkText(plainText);
+    body.replaceChildren(...plainText.split('\n').map(line => create(body, 'p', line)));
+  }
   checkText(body.textContent.replace(/\s+/g, ' '));
 
   // The editor's own copies fit already, and say how deep they are open, which must not change.

@@ -1,4 +1,6 @@
+import { strings } from '../../../../../shared/strings';
 import { all, create } from '../dom';
+import type { Notices } from '../notices';
 
 const MONOSPACE = /mono|courier|consolas|menlo|monaco/i;
 const KEEPS_SPACES = /white-space(-collapse)?:\s*(pre|break-spaces)/;
@@ -26,7 +28,7 @@ function linesOf(root: Node): string {
 }
 
 /** Editors copy code as styled lines, with no `<pre>` around them. */
-export function readCodeEditor(body: HTMLElement): void {
+export function readCodeEditor(body: HTMLElement, notices: Notices): void {
   const seen = new Set<Node>();
   for (const first of all(body, '[style*="white-space"]')) {
     if (seen.has(first) || !isCode(first) || first.closest('pre')) continue;
@@ -42,6 +44,7 @@ export function readCodeEditor(body: HTMLElement): void {
     first.before(block);
     for (const part of run) block.append(part);
   }
+  if (body.querySelector('pre :is(a[href*=":"], s, del)')) notices.add(strings.paste.plainInCode);
   // The schema would end a code block at the first line or reading that is an element.
   for (const block of all(body, 'pre:has(div, p, li, tr, ruby)')) {
     for (const reading of all(block, 'rt')) reading.replaceWith(`(${reading.textContent})`);
