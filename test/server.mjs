@@ -54,12 +54,12 @@ class TestServer {
   /** All that it has printed, over all its runs. */
   output = '';
   port = 0;
-  clock = { offset: 0 };
   printed = new EventEmitter();
   linksRead = new Set();
 
   constructor(folder, options) {
     Object.assign(this, { folder, options, dataDir: options.dataDir ?? join(folder, 'data') });
+    this.clock = { offset: options.startTime ? options.startTime - Date.now() : 0 };
   }
 
   get dataSettings() {
@@ -244,6 +244,7 @@ class TestServer {
  * - `env`: settings, as for the command. Sign-up is open unless they say otherwise
  * - `limits`: overrides of server/limits.ts. Unless given, those on one address are lifted
  * - `dataDir`: the embedded database's folder, in place of a new one
+ * - `startTime`: what its clock shows at first, in milliseconds
  * - `webFolder`: a folder to serve in place of dist/
  * - `postgres`: the result of `startPostgres` in scripts/postgres.mjs, to use that database
  * - `database`: with `postgres`, another server's `database`, to share it
