@@ -30,9 +30,8 @@ function isSpacedFormula(spaced: string, before: string, after: string): boolean
   if (spaced.endsWith(' ') && /^[\w\\]/.test(after)) return false;
   if (COMMAND.test(latex)) return !PROSE.test(latex.slice(0, latex.indexOf('\\')));
   const isBesideNumber = /\d\s?$/.test(before) || /^\s?\d/.test(after);
-  return (
-    /^ .*[a-z].* $/i.test(spaced) && !isBesideNumber && !PROSE.test(latex) && !SENTENCE.test(latex)
-  );
+  const isProse = PROSE.test(latex) || SENTENCE.test(latex);
+  return /^ .* $/.test(spaced) && /[a-z]/i.test(latex) && !isBesideNumber && !isProse;
 }
 
 /** The formula between dollar signs that `text` starts with. `before` is what comes just before. */

@@ -111,7 +111,7 @@ test.each([
 });
 
 test.each([
-  '**a* and *b**',
+  '**a* and *b',
   '***a** and ****b****',
   'count(*) or count(*), (*.txt) or (*.md), "*" or "*"',
   '*p = a*b',
