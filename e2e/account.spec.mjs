@@ -1,5 +1,5 @@
 import { notion } from '../test/records.mjs';
-import { newEmail } from '../test/server.mjs';
+import { newEmail, PASSWORD } from '../test/server.mjs';
 import { expect, test } from './test.mjs';
 
 async function enter(app, email, options) {
@@ -86,6 +86,71 @@ test('acceptance 11: deleting the account empties both devices, and signing in f
     await expect(app.text('Half written')).toBeHidden();
     expect((await app.downloadBackup()).notions).toEqual([]);
   }
+});
+
+test('a device whose session has ended hears of a deletion, and says so after a reload', async ({
+  app,
+  page,
+  context,
+  server,
+}) => {
+  const { user, accessToken: token } = await server.register();
+  await enter(app, user.email);
+  await add(app, 'Mitosis');
+  await expectSynced(app);
+  await server.request('DELETE', '/me/devices', { token });
+  await expect(app.syncStatus).toHaveText('Sign in again to sync');
+
+  await context.setOffline(true);
+  await server.request('DELETE', '/me', { token });
+  await context.setOffline(false);
+  await expect(app.text('Your account was deleted')).toBeVisible();
+  await app.goTo('/notions');
+  await expect(app.text('Your account was deleted')).toBeVisible();
+  await app.press('Use without an account');
+  await expect(app.streak).toBeVisible();
+  await page.reload();
+  await expect(app.text('Add your first notion.')).toBeVisible();
+});
+
+test('the browser’s Back gives up a slow sign-in', async ({ app, page, context, server }) => {
+  const { email } = (await server.register()).user;
+  await app.seed({ notions: [notion('Private')] });
+  await app.tab('Settings');
+  await app.press('Sign in');
+  const held = new Promise(resolve => context.route('**/auth/login', resolve));
+  await app.signIn(email);
+  await held;
+  await Promise.all([page.waitForEvent('requestfailed'), page.goBack()]);
+  await expect(app.text('Without an account the app sends nothing')).toBeVisible();
+});
+
+test('a new e-mail reaches the other device, and a new password ends its session', async ({
+  newDevice,
+}) => {
+  const [email, next] = [newEmail(), newEmail()];
+  const first = await enter(await newDevice(), email, { isNew: true });
+  const second = await enter(await newDevice(), email);
+  await Promise.all([expectSynced(first), expectSynced(second)]);
+  const { keyboard } = first.page;
+
+  await first.press('Change e-mail');
+  await expect(first.field('Current password')).toBeFocused();
+  await keyboard.type(`${PASSWORD}\n${next}\n`);
+  await expect(first.text('Your e-mail was changed')).toBeVisible();
+  await expect(second.text(next)).toBeVisible();
+
+  await first.press('Change password');
+  await first.field('Current password').fill(PASSWORD);
+  await first.field('New password').fill('a new staple');
+  await first.press('Save password');
+  await expect(second.syncStatus).toHaveText('Sign in again to sync');
+  await second.press('Sign in');
+  await expect(second.field('E-mail')).toHaveValue(next);
+  await second.signIn(next, { password: 'a new staple' });
+  await expectSynced(second);
+  await first.page.reload();
+  await expectSynced(first);
 });
 
 test('a new install opens on Sign-in, never on the calendar, until it chooses', async ({

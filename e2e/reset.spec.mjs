@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { startServer } from '../test/server.mjs';
+import { newEmail, startServer } from '../test/server.mjs';
 import { App } from './app.mjs';
 import { expect, test as base } from './test.mjs';
 
@@ -27,6 +27,13 @@ const test = base.extend({
     await provide({ server, inbox });
     await server.dispose();
     smtp.close();
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
+  async closed({}, provide) {
+    const server = await startServer({ env: { SIGN_UP: 'closed' } });
+    await provide(server);
+    await server.dispose();
   },
 });
 
@@ -88,4 +95,63 @@ test('without mail the link is printed, and works when pasted into the same tab'
   await app.press('Sign in');
   await app.signIn(email, { password: NEW_PASSWORD });
   await expect(app.streak).toBeVisible();
+});
+
+test('beside a tab that holds the app, a link sends the learner there', async ({
+  app,
+  context,
+  server,
+}) => {
+  const { email } = (await server.register()).user;
+  await app.goTo('/');
+  await askForLink(app, email);
+  const tab = new App(await context.newPage(), server.origin);
+  await tab.page.goto(await server.resetLink(email));
+  await choose(tab, NEW_PASSWORD);
+  await expect(tab.text('open in another tab or window. Go there to sign in')).toBeVisible();
+  await expect(tab.page.getByRole('button')).toHaveCount(0);
+
+  await tab.page.reload();
+  await choose(tab, NEW_PASSWORD);
+  await expect(tab.text('Go there, and choose “Forgot password?”')).toBeVisible();
+  await expect(tab.button('Ask for another link')).toBeHidden();
+
+  await app.page.close();
+  await tab.page.reload();
+  await choose(tab, NEW_PASSWORD);
+  await tab.press('Ask for another link');
+  await expect(tab.button('Send reset link')).toBeVisible();
+});
+
+test('a closed server says whom to ask, and their link leads to being signed in', async ({
+  closed,
+  page,
+}) => {
+  const email = newEmail();
+  const app = new App(page, closed.origin);
+  await app.goTo('/');
+  await expect(app.text('Ask whoever runs this server')).toBeVisible();
+  await expect(app.button('New here?')).toBeHidden();
+
+  const link = await closed.addAccount(email);
+  await page.goto(link);
+  await expect(app.text('An account has been made for you')).toBeVisible();
+  await choose(app, NEW_PASSWORD);
+  await expect(app.text('Your account is ready')).toBeVisible();
+  await app.press('Sign in');
+  await expect(app.text('Add your first notion.')).toBeVisible();
+  await app.tab('Settings');
+  await expect(app.syncStatus).toHaveText(/^Synced/);
+  await expect(app.text(email)).toBeVisible();
+
+  await page.goto(link);
+  await choose(app, NEW_PASSWORD);
+  await expect(app.alert).toHaveText(/used or expired.*ask whoever runs this server/);
+
+  await page.goto(await closed.addAccount(newEmail()));
+  await choose(app, NEW_PASSWORD);
+  await expect(app.text(`holds the journal of ${email}`)).toBeVisible();
+  await app.press('Open the app');
+  await app.tab('Settings');
+  await expect(app.text(email)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { notion } from '../../test/records.mjs';
-import { newEmail } from '../../test/server.mjs';
+import { newEmail, PASSWORD } from '../../test/server.mjs';
 
 export async function account(app, stop, server) {
   const [first, second] = [newEmail(), newEmail()];
@@ -19,6 +19,12 @@ export async function account(app, stop, server) {
   await app.field('New password').fill('a new staple');
   await app.page.keyboard.press('Enter');
   await stop('password-changed', app.text('Your password was changed'));
+
+  await app.page.goto(await server.addAccount(newEmail()));
+  await stop('first-password', app.text('has been made for you'));
+  await app.field('New password').fill('a new staple');
+  await app.page.keyboard.press('Enter');
+  await stop('account-ready', app.button('Sign in'));
 
   await app.seed({ notions: [notion('Nephron')] });
   await app.tab('Settings');
@@ -46,4 +52,37 @@ export async function account(app, stop, server) {
   await stop('handover-removal', app.button('Remove and sign in'));
   await app.press('Cancel', 'Back');
   await stop('expired-calendar', app.text('Sign in again to sync'));
+}
+
+export async function profile(app, stop, server) {
+  const { user, accessToken: token } = await server.register();
+  const { email } = user;
+  for (const device of ['ios', 'android']) {
+    await server.request('POST', '/auth/login', { body: { email, password: PASSWORD, device } });
+  }
+  const context = app.page.context();
+  await context.route('**/health', async route =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), signUp: 'closed' } }),
+  );
+  await app.goTo('/');
+  await stop('sign-in-closed', app.text('Ask whoever runs'));
+  await app.signIn(email);
+  await app.tab('Settings');
+  await app.press('Change password', 'Save password');
+  await stop('change-password', app.alert);
+  await app.press('Cancel', 'Change e-mail');
+  await stop('change-e-mail', app.field('New e-mail'));
+  await app.press('Cancel', 'Devices');
+  await stop('devices', app.button('End all other sessions'));
+  await app.press('Done');
+
+  await context.setOffline(true);
+  await app.press('Devices');
+  await stop('devices-offline', app.button('Retry'));
+  await app.press('Done', 'Sign out');
+  await expect(app.button('Discard and sign out')).toBeVisible();
+  await context.setOffline(false);
+  await stop('sign-out-safe', app.button('Sign out now'));
+  await server.request('DELETE', '/me', { token });
+  await stop('account-deleted', app.text('Your account was deleted'));
 }

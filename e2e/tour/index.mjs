@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { account } from './account.mjs';
+import { account, profile } from './account.mjs';
 import { browsing, empty } from './browsing.mjs';
 import { failures } from './failures.mjs';
 import { importing, settings } from './settings.mjs';
@@ -16,6 +16,7 @@ const WALKS = {
   importing,
   settings,
   account,
+  profile,
   syncing,
   progress,
   failures,

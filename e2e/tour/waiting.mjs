@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { notion } from '../../test/records.mjs';
-import { newEmail } from '../../test/server.mjs';
 import { replaceJournal } from '../journalFile.mjs';
 
 /**
@@ -54,7 +53,7 @@ export async function progress(app, stop) {
   await stopAndLetGo('importing');
 }
 
-export async function syncing(app, stop) {
+export async function syncing(app, stop, server) {
   const context = app.page.context();
   const revision = '2000-01-01T00:00:00.000Z';
   const unreadable = { kind: 'notions', revision, records: [{ ...notion('Later'), title: 7 }] };
@@ -74,7 +73,7 @@ export async function syncing(app, stop) {
   await context.route('**/sync/pull*', route => answer(route));
 
   await app.goTo('/');
-  await app.signIn(newEmail(), { isNew: true });
+  await app.signIn((await server.register()).user.email);
   await stop('first-sync', app.page.locator('[role=progressbar][aria-valuenow="40"]'));
   await app.tab('Settings');
   await expect(app.text('1 record set aside')).toBeVisible();
@@ -84,6 +83,11 @@ export async function syncing(app, stop) {
 
   await answerWith(route => route.fulfill({ status: 503 }));
   await stop('settings-failed', app.text('Sync failed, will retry'));
+  await app.tab('Calendar');
+  await stop('not-arrived', app.button('Retry'));
+  await app.tab('Notions');
+  await stop('notions-not-arrived', app.button('Retry'));
+  await app.tab('Settings');
 
   const nothingNew = { batches: [], remaining: 0, until: revision, reminderTime: null };
   const isWaiting = route => new URL(route.request().url()).searchParams.has('wait');
