@@ -12,6 +12,7 @@ import {
 } from '../../api/hooks/quiz';
 import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
+import { useKeys } from '../../components/controls/keys';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Notice } from '../../components/feedback/Notice';
@@ -23,7 +24,6 @@ import { canUndo, cardsIn } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
-import { useKeys } from './card/keys';
 import { Score } from './Score';
 import { UndoButton } from './UndoButton';
 

@@ -9,6 +9,7 @@ import {
   useStopCardInQuizMutation,
   useUndoLastCardMutation,
 } from '../../api/hooks/quiz';
+import { useKeys } from '../../components/controls/keys';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Notice } from '../../components/feedback/Notice';
@@ -24,7 +25,6 @@ import type { StackProps } from '../routes';
 import { Answers } from './card/Answers';
 import { CardTools } from './card/CardTools';
 import { Flashcard } from './card/Flashcard';
-import { useKeys } from './card/keys';
 import { UndoButton } from './UndoButton';
 import { useQuizEnd } from './useQuizEnd';
 

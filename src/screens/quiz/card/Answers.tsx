@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Text } from '../../../components/Text';
+import { KeyHint } from '../../../components/controls/KeyHint';
 import type { AnswerResult } from '../../../models/quiz';
 import { strings } from '../../../shared/strings';
 import { space, TOUCH_TARGET } from '../../../shared/theme';
-import { hasKeyboard } from './keys';
 
 interface Props {
   revealed: boolean;
@@ -30,11 +29,7 @@ export function Answers({ revealed, onReveal, onAnswer }: Props): ReactNode {
         {revealed && <Button label={knew} onPress={() => onAnswer('knew')} style={styles.button} />}
         {!revealed && <Button label={showAnswer} onPress={onReveal} style={styles.button} />}
       </View>
-      {hasKeyboard() && (
-        <Text variant="fixed" tone="pencil" centered>
-          {keys}
-        </Text>
-      )}
+      <KeyHint>{keys}</KeyHint>
     </View>
   );
 }
