@@ -100,3 +100,18 @@ test('a double tap on Back up saves one file', async ({ app, page }) => {
   await expect(app.text('Added this week')).toBeVisible();
   expect(downloads).toHaveLength(1);
 });
+
+test('a double tap removes one row or one column, and hides once', async ({ app, page }) => {
+  const cells = count => app.body.locator('td, th').nth(count - 1);
+  await app.startNotion('Table');
+  await page.keyboard.type('word');
+  await tapTwice(app, 'Hide', 150, app.text('1 card'));
+  await app.press('Table', 'Insert table');
+  await tapTwice(app, 'Remove row', 150, cells(6));
+  await tapTwice(app, 'Remove column', 150, cells(4));
+  // Commands take turns, so a second removal would be over by the time this shows.
+  await app.press('Bold');
+  await expect(app.button('Bold')).toHaveAttribute('aria-pressed', 'true');
+  await expect(app.body.locator('td, th')).toHaveCount(4);
+  await expect(app.body.locator('[data-hidden]')).toHaveText('word');
+});

@@ -1,4 +1,4 @@
-// Speaks the page's side of the protocol. The real page is tested in Chromium.
+// Speaks the page's side of the protocol. The real page is tested in browsers.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -37,7 +37,13 @@ const startPage = send => ({
     if (message.type === 'snapshot') {
       this.focused = false;
       send({ type: 'snapshot', html: this.html + this.composing });
+      if (message.empties) Object.assign(this, { html: '', composing: '' });
     }
+    if (message.type === 'follow') {
+      send({ type: 'snapshot', html: this.html });
+      if (this.html === message.from) this.html = message.to;
+    }
+    if (message.type === 'prepend') this.type(message.html + this.html);
   },
 });
 

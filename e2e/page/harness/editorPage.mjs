@@ -11,9 +11,10 @@ function selectInPage({ text, edge }) {
     if (start < 0) continue;
     const end = start + text.length;
     const [from, to] = { start: [start, start], end: [end, end] }[edge] ?? [start, end];
-    getSelection().setBaseAndExtent(node, from, node, to);
-    // The browser's own event comes later, and not at all if nothing has changed.
-    return void document.dispatchEvent(new Event('selectionchange'));
+    // Through the editor, which would undo a jump to its start so soon after it got the focus.
+    const { view, commands } = document.querySelector('.tiptap').editor;
+    commands.setTextSelection({ from: view.posAtDOM(node, from), to: view.posAtDOM(node, to) });
+    return;
   }
   throw new Error(`No text node holds "${text}"`);
 }

@@ -3,12 +3,14 @@ import type { NotionEdit } from '../../models/notion';
 import { discardDrafts, keepDraft } from '../journal/actions/drafts';
 import { deleteNotions, moveNotion, saveNotion, stopCard } from '../journal/actions/notions';
 import { getEditorStart, type EditorStart } from '../journal/queries/drafts';
+import { getEditedNotion, type EditedNotion } from '../journal/queries/editedNotion';
 import { journalApi, reading, writing } from './store';
 
 export type { EditorStart };
 
 export const {
   useEditorStartQuery,
+  useEditedNotionQuery,
   useSaveNotionMutation,
   useMoveNotionMutation,
   useDeleteNotionMutation,
@@ -22,6 +24,11 @@ export const {
     editorStart: build.query<EditorStart, { id?: string; visit: string }>({
       keepUnusedDataFor: 0,
       queryFn: reading((sql, { id }) => getEditorStart(sql, id)),
+    }),
+    editedNotion: build.query<EditedNotion | null, { id: string; visit: string }>({
+      keepUnusedDataFor: 0,
+      queryFn: reading((sql, { id }) => getEditedNotion(sql, id)),
+      providesTags: ['notions', 'categories'],
     }),
     saveNotion: build.mutation<string, NotionEdit>({ queryFn: writing(saveNotion) }),
     moveNotion: build.mutation<void, { id: string; to: string }>({ queryFn: writing(moveNotion) }),

@@ -1,15 +1,21 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { strings } from '../../shared/strings';
 import { Frame } from './frame/Frame';
-import type { Command, Cursor, OpenFormula, FromPage } from './protocol';
+import type { Command, Cursor, OpenFormula, FromPage, ToPage } from './protocol';
 import { usePage } from './usePage';
+
+/** The content with the last word in it, or null if the page died before it answered. */
+type Snapshot = Promise<string | null>;
 
 export interface RichTextEditorHandle {
   send(command: Command): void;
-  /** Empties the page and its undo history. */
-  clear(): void;
-  /** The content with the last word in it, or null if the page died before it answered. */
-  snapshot(): Promise<string | null>;
+  snapshot(): Snapshot;
+  /** Empties the page and its undo history in the same step, so that no key falls between. */
+  take(): Snapshot;
+  /** Puts blocks before the content. */
+  prepend(html: string): void;
+  /** Changes the content if it is still `from`. Gives what it was. */
+  follow(from: string, to: string): Snapshot;
 }
 
 interface Props {
@@ -20,29 +26,34 @@ interface Props {
   onCursor(cursor: Cursor): void;
   onFormula(formula: OpenFormula | null): void;
   onNotice(message: string | undefined): void;
+  onAskWhatToHide(): void;
+  onSave(another: boolean): void;
+  onTypedAhead(text: string): void;
 }
 
 export function RichTextEditor({ ref, html, ...events }: Props): ReactNode {
   const { frame, post, load } = usePage();
   const started = useRef(false);
   const waiting = useRef<((html: string | null) => void)[]>([]);
-  const answerSnapshots = (content: string | null): void =>
-    waiting.current.splice(0).forEach(resolve => resolve(content));
+
+  const ask = (message: ToPage): Snapshot =>
+    new Promise(resolve => {
+      if (!started.current) return resolve(html);
+      waiting.current.push(resolve);
+      post(message);
+    });
 
   useImperativeHandle(ref, () => ({
     send: post,
-    clear: () => load({ html: '', editable: true }),
-    snapshot: () =>
-      new Promise(resolve => {
-        if (!started.current) return resolve(html);
-        waiting.current.push(resolve);
-        post({ type: 'snapshot' });
-      }),
+    snapshot: () => ask({ type: 'snapshot', empties: false }),
+    take: () => ask({ type: 'snapshot', empties: true }),
+    prepend: blocks => post({ type: 'prepend', html: blocks }),
+    follow: (from, to) => ask({ type: 'follow', from, to }),
   }));
 
   function start(): void {
     if (started.current) {
-      answerSnapshots(null);
+      waiting.current.splice(0).forEach(resolve => resolve(null));
       events.onFormula(null);
       events.onNotice(strings.editor.restarted);
     }
@@ -55,15 +66,22 @@ export function RichTextEditor({ ref, html, ...events }: Props): ReactNode {
       case 'ready':
         return start();
       case 'content':
-        return events.onContent(message.html);
+        // A snapshot that is on its way is later, and the form may have moved on with it.
+        return waiting.current.length > 0 ? undefined : events.onContent(message.html);
       case 'snapshot':
-        return answerSnapshots(message.html);
+        return waiting.current.shift()?.(message.html);
       case 'cursor':
         return events.onCursor(message.cursor);
       case 'formula':
         return events.onFormula(message.formula);
       case 'notice':
         return events.onNotice(message.message);
+      case 'askWhatToHide':
+        return events.onAskWhatToHide();
+      case 'save':
+        return events.onSave(message.another);
+      case 'typedAhead':
+        return events.onTypedAhead(message.text);
     }
   }
 

@@ -34,14 +34,29 @@ export interface OpenFormula extends Formula {
   hidden: boolean;
 }
 
-/** `here` is the selection or, without one, the hidden part or the word at the cursor. */
-export type HideScope = 'here' | 'cell' | 'column' | 'item' | 'items';
+/** The editor's shortcuts, by their `keyName`. */
+export const KEYS = {
+  save: 'mod+enter',
+  saveAndAddAnother: 'mod+shift+enter',
+  hide: 'mod+shift+1',
+  math: 'mod+shift+2',
+} as const;
+
+/**
+ * `here` is the selection or, without one, the hidden part or the word at the cursor. `below` is a
+ * column without its first row.
+ */
+export type HideScope = 'here' | 'cell' | 'below' | 'column' | 'item' | 'items';
 
 export interface HideChoice {
   scope: HideScope;
   /** All of it is hidden already, so choosing it shows it again. */
   hidden: boolean;
 }
+
+/** Whether Hide can mean only one thing, and so need not ask. */
+export const isPlainChoice = ([narrowest, ...wider]: HideChoice[]): boolean =>
+  narrowest?.scope === 'here' && wider.length === 0;
 
 /** What is at the cursor. */
 export interface Cursor {
@@ -58,6 +73,8 @@ export type Command =
   | { type: 'undo' }
   | { type: 'redo' }
   | { type: 'hide'; scope: HideScope }
+  /** Takes the narrowest choice. If it `asks`, it does so only where there is no other. */
+  | { type: 'hideAtCursor'; asks: boolean }
   | { type: 'format'; format: Format }
   | { type: 'insertTable'; rows: number; columns: number }
   | { type: 'editTable'; edit: TableEdit }
@@ -95,8 +112,12 @@ export type ToPage =
   | Command
   | ({ type: 'show' } & PageDocument)
   | ({ type: 'look' } & Look)
-  /** Ends any composition, then asks for the content. */
-  | { type: 'snapshot' }
+  /** Ends any composition, then asks for the content. It can empty the page in the same step. */
+  | { type: 'snapshot'; empties: boolean }
+  /** Puts blocks before the content. */
+  | { type: 'prepend'; html: string }
+  /** Changes the content, unless it is no longer `from`. The answer is a snapshot from before. */
+  | { type: 'follow'; from: string; to: string }
   | { type: 'ping' };
 
 export type FromPage =
@@ -109,6 +130,12 @@ export type FromPage =
   /** A formula was opened, or with null, closed. */
   | { type: 'formula'; formula: OpenFormula | null }
   | { type: 'notice'; message?: string }
+  /** Hide could mean several things at the cursor, or nothing. */
+  | { type: 'askWhatToHide' }
+  /** The key for Save was pressed, or that for "Save and add another". */
+  | { type: 'save'; another: boolean }
+  /** Was typed while the cursor was on its way to the open formula's field, or else to the title. */
+  | { type: 'typedAhead'; text: string }
   // The next three come only from a page that is not editable.
   | { type: 'tap' }
   | { type: 'link'; url: string }
@@ -120,6 +147,7 @@ const TAKES_FOCUS: Record<Command['type'], boolean> = {
   undo: true,
   redo: true,
   hide: true,
+  hideAtCursor: true,
   format: true,
   insertTable: true,
   editTable: true,

@@ -4,7 +4,9 @@ import { launch, see, tap, type, wait } from '../../../test/phone';
 import { category, notion, TODAY } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { page } from '../../../test/standIns/webView';
+import { deleteNotions } from '../../api/journal/actions/notions';
 import { applyEdits } from '../../api/journal/apply';
+import { strings } from '../../shared/strings';
 
 const stored = () =>
   records('notions').map(({ title, bodyHtml, localDate }) => ({ title, bodyHtml, localDate }));
@@ -136,6 +138,53 @@ test('"Save and add another" keeps the category and both ways, and a double tap 
   expect(disk.rows('SELECT * FROM drafts')).toEqual([]);
 });
 
+test('"Save and add another" empties the form before its commit, and takes turns', async () => {
+  await write('one', '<p>1</p>');
+  let finish;
+  const slowWrite = change(() => new Promise(resolve => (finish = resolve)));
+  for (const [title, html] of [
+    ['two', '<p>2</p>'],
+    ['three', '<p>3</p>'],
+  ]) {
+    await tap('Save and add another');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+    expect(page.html).toBe('');
+    await type('Title', title);
+    await act(() => page.type(html));
+  }
+  await tap('Save');
+  expect(stored()).toEqual([]);
+
+  finish();
+  await act(() => slowWrite);
+  await see('3 notions added today');
+  expect(stored()).toMatchObject([
+    { title: 'one', bodyHtml: '<p>1</p>' },
+    { title: 'two', bodyHtml: '<p>2</p>' },
+    { title: 'three', bodyHtml: '<p>3</p>' },
+  ]);
+});
+
+test('a notion whose commit fails comes back, above what has been typed since', async () => {
+  await write('one', '<p>1</p>');
+  let finish;
+  const slowWrite = change(() => new Promise(resolve => (finish = resolve)));
+  await tap('Save and add another');
+  await type('Title', 'a < b');
+  await act(() => page.type('<p>2</p>'));
+  disk.failing = /INTO records/;
+  finish();
+  await act(() => slowWrite);
+
+  await see(/Not saved.*storage is full/);
+  const bodyHtml = '<p>1</p><p>a &lt; b</p><p>2</p>';
+  expect(page.html).toBe(bodyHtml);
+  disk.failing = null;
+  await tap('Save');
+  await see('1 notion added today');
+  expect(stored()).toMatchObject([{ title: 'one', bodyHtml }]);
+});
+
 test('the picker refuses a taken name, and files the notion under a new one', async () => {
   await seed({ categories: [category('French')] });
   await write('Haus', '');
@@ -178,6 +227,63 @@ describe('a notion that is stored', () => {
         .map(({ bodyHtml }) => bodyHtml)
         .sort(),
     ).toEqual(['<p>22/7</p>', '<p>3.14</p>']);
+  });
+
+  const texts = () => stored().map(({ title, bodyHtml }) => `${title} ${bodyHtml}`);
+
+  async function whileEditing(changeElsewhere, touch) {
+    await edit();
+    await screen.findByLabelText('Title');
+    await touch?.();
+    await act(changeElsewhere);
+    await wait(200);
+  }
+
+  const rewrite = () => save({ id: pi.id, title: 'π', bodyHtml: '<p>22/7</p>' });
+  const remove = () => change(tx => deleteNotions(tx, [pi.id]));
+
+  test('follows a change from elsewhere while untouched, so typing makes no copy', async () => {
+    await whileEditing(rewrite);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('π');
+    expect(page.html).toBe('<p>22/7</p>');
+    await act(() => page.type('<p>22/7 or so</p>'));
+    await tap('Save');
+    await wait(200);
+    expect(texts()).toEqual(['π <p>22/7 or so</p>']);
+  });
+
+  test('does not follow it if a first key is still on its way from the page', async () => {
+    await whileEditing(rewrite, () => (page.html = '<p>3.</p>'));
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pi');
+    expect(page.html).toBe('<p>3.</p>');
+    await tap('Save');
+    await wait(200);
+    expect(texts().sort()).toEqual([
+      expect.stringContaining('<p>3.</p>'),
+      expect.stringContaining('22/7'),
+    ]);
+  });
+
+  test('says so when it is deleted elsewhere while untouched, and is not brought back', async () => {
+    await whileEditing(remove);
+    await see(strings.notions.missing);
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+    expect(records('notions')[0].deletedAt).not.toBeNull();
+  });
+
+  test('stays when it is deleted elsewhere after a touch, and Save brings it back', async () => {
+    await whileEditing(remove, () => type('Title', 'Pi!'));
+    await tap('Save');
+    await wait(200);
+    expect(records('notions')).toMatchObject([{ title: 'Pi!', deletedAt: null }]);
+  });
+
+  test('turns read-only when a newer version writes it', async () => {
+    await whileEditing(() =>
+      change(tx => applyEdits(tx, 'notions', [pi.id], kept => ({ ...kept, bodyFormat: 99 }))),
+    );
+    await see(/newer version of the app/);
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   test('opens read-only if a newer version wrote it', async () => {

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { useCategoriesQuery } from '../../api/hooks/journal';
 import { useEditorStartQuery } from '../../api/hooks/notions';
 import { Loaded } from '../../components/feedback/Loaded';
@@ -10,7 +10,7 @@ import type { StackProps } from '../routes';
 import { NewerNotion } from './NewerNotion';
 import { NotionForm } from './NotionForm';
 
-/** Loads the notion and its draft, once, and hands them to the form. */
+/** Loads the notion and its draft, and hands them to the form. */
 export function EditorScreen({
   navigation,
   route,
@@ -18,7 +18,8 @@ export function EditorScreen({
   const id = route.name === 'EditNotion' ? route.params.id : undefined;
   const { from, categoryId } = (route.name === 'NewNotion' && route.params) || {};
   const title = id === undefined ? strings.editor.newTitle : strings.editor.editTitle;
-  const query = useEditorStartQuery({ id, visit: useId() });
+  const [losses, setLosses] = useState(0);
+  const query = useEditorStartQuery({ id, visit: `${useId()} ${losses}` });
   const start = query.currentData;
   const categories = useCategoriesQuery();
   const awaitsCategories = categoryId !== undefined && categories.isLoading;
@@ -29,7 +30,14 @@ export function EditorScreen({
     const preset = categories.data?.find(category => category.id === categoryId);
     return (
       !awaitsCategories && (
-        <NotionForm key={id} from={from} categoryId={preset?.id} title={title} start={start} />
+        <NotionForm
+          key={id}
+          from={from}
+          categoryId={preset?.id}
+          title={title}
+          start={start}
+          onLost={() => setLosses(losses + 1)}
+        />
       )
     );
   }

@@ -2,7 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
-import type { Command, OpenFormula } from '../../components/RichText/protocol';
+import { useKeys } from '../../components/controls/keys';
+import { KEYS, type Command, type OpenFormula } from '../../components/RichText/protocol';
 import { Segmented } from '../../components/controls/Segmented';
 import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/Text';
@@ -31,10 +32,17 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
   // The field owns its cursor, but for the moment in which it is put somewhere.
   const [placed, setPlaced] = useState<Selection | undefined>(cursorAt(formula.latex.length));
 
-  function update(changes: Partial<OpenFormula>): void {
-    onChange({ ...formula, ...changes });
-    send({ type: 'setFormula', formula: { ...formula, ...changes } });
+  const update = (changes: Partial<OpenFormula>): void => onChange({ ...formula, ...changes });
+  const toggleHidden = (): void => update({ hidden: !formula.hidden });
+
+  function finish(): void {
+    if (tooLong) return;
+    // Text that was selected becomes the formula, even if it was not edited.
+    update({});
+    send({ type: 'closeFormula', keep: true });
   }
+
+  useKeys({ [KEYS.hide]: toggleHidden, [KEYS.math]: finish });
 
   function insert(sign: Sign): void {
     const { latex, cursor } = withSign(formula.latex, selection.current, sign);
@@ -46,9 +54,7 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
     <View role="group" aria-label={strings.editor.math}>
       <Strip
         label={strings.editor.signsLabel}
-        end={
-          <HideButton hidden={formula.hidden} onPress={() => update({ hidden: !formula.hidden })} />
-        }
+        end={<HideButton hidden={formula.hidden} onPress={toggleHidden} />}
       >
         {SIGNS.map(sign => (
           <Touchable
@@ -99,15 +105,7 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
               label={strings.cancel}
               onPress={() => send({ type: 'closeFormula', keep: false })}
             />
-            <Button
-              label={strings.done}
-              disabled={tooLong}
-              onPress={() => {
-                // Text that was selected becomes the formula, even if it was not edited.
-                update({});
-                send({ type: 'closeFormula', keep: true });
-              }}
-            />
+            <Button label={strings.done} disabled={tooLong} onPress={finish} />
           </View>
         </View>
       </View>

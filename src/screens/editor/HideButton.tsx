@@ -17,6 +17,8 @@ export const HideButton = ({
     label={strings.editor.hide}
     glyph={EyeOff}
     choice={{ role: 'toggle', chosen: hidden }}
+    // A second tap would undo the first, and a part that is hidden anew has lost its history.
+    once
     onPress={onPress}
     style={styles.button}
   />

@@ -1,20 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EditorStart } from '../../api/hooks/notions';
 import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
+import { KeyHint } from '../../components/controls/KeyHint';
+import { hasCommandKey, useKeys } from '../../components/controls/keys';
 import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { useToast } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
-import type { Command, Cursor, OpenFormula } from '../../components/RichText/protocol';
+import {
+  isPlainChoice,
+  KEYS,
+  type Command,
+  type Cursor,
+  type OpenFormula,
+} from '../../components/RichText/protocol';
 import {
   RichTextEditor,
   type RichTextEditorHandle,
 } from '../../components/RichText/RichTextEditor';
 import { Text } from '../../components/Text';
+import { titleProblem } from '../../models/limits';
 import type { Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
@@ -38,45 +47,85 @@ interface Props {
   categoryId: string | undefined;
   title: string;
   start: EditorStart;
+  /** The notion can no longer be edited, and nothing had been typed. */
+  onLost(): void;
 }
 
-export function NotionForm({ from, categoryId, title, start }: Props): ReactNode {
+export function NotionForm({ from, categoryId, title, start, onLost }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const toast = useToast();
-  const form = useNotionForm(start, categoryId);
   const titleInput = useRef<TitleHandle>(null);
   const editor = useRef<RichTextEditorHandle>(null);
   const [cursor, setCursor] = useState(NO_CURSOR);
+  const [offering, setOffering] = useState(false);
   const [formula, setFormula] = useState<OpenFormula | null>(null);
-  const [added, setAdded] = useState(0);
+  /** Where in its source the typing began, while a formula is open. */
+  const formulaStart = useRef<number>(undefined);
+  const form = useNotionForm({ start, categoryId, editor, inFormula: formula !== null, onLost });
   const isNew = !start.base;
 
   function send(command: Command): void {
     form.report(undefined);
+    setOffering(false);
     editor.current?.send(command);
   }
 
-  const freshBody = async (): Promise<string | null> => editor.current?.snapshot() ?? null;
+  function moveCursor(moved: Cursor): void {
+    setCursor(moved);
+    if (isPlainChoice(moved.hideChoices)) setOffering(false);
+  }
 
-  /** "Save and add another" has left a form in which nothing is written yet. */
-  const awaitsNext = added > 0 && !form.unsaved;
+  function openFormula(opened: OpenFormula | null): void {
+    formulaStart.current = opened?.latex.length;
+    setFormula(opened);
+    setOffering(false);
+  }
+
+  function changeFormula(changed: OpenFormula): void {
+    setFormula(changed);
+    send({ type: 'setFormula', formula: changed });
+  }
+
+  /** It was typed before anything that has reached the field itself. */
+  function typeAhead(text: string): void {
+    const at = formulaStart.current;
+    if (at === undefined) return form.change({ title: text + form.latest().title });
+    if (formula)
+      changeFormula({
+        ...formula,
+        latex: formula.latex.slice(0, at) + text + formula.latex.slice(at),
+      });
+  }
+
+  // At once, and again after the render in which a title that a formula had folded away is back.
+  const [titleVisits, setTitleVisits] = useState(0);
+  useLayoutEffect(() => {
+    if (titleVisits > 0) titleInput.current?.focus();
+  }, [titleVisits]);
+
+  function goToTitle(): void {
+    titleInput.current?.focus();
+    setTitleVisits(count => count + 1);
+  }
 
   async function save(): Promise<void> {
-    if (awaitsNext && (await freshBody()) === '') return form.leaving.leave();
-    const saved = await form.save(freshBody);
-    if (saved && from && from !== today) toast(strings.editor.addedToToday);
+    const outcome = await form.save();
+    if (outcome === 'committed' && from && from !== today) toast(strings.editor.addedToToday);
+    if (outcome === 'stays' && titleProblem(form.latest().title)) goToTitle();
   }
 
-  async function saveAndAddAnother(): Promise<void> {
-    // At once, so that the keyboard has no time to close.
-    titleInput.current?.focus();
-    if (awaitsNext || !(await form.saveAndStartAnother(freshBody))) return;
-    editor.current?.clear();
-    setFormula(null);
-    setAdded(count => count + 1);
-    titleInput.current?.focus();
+  function saveAndAddAnother(): void {
+    if (!isNew) return void save();
+    if (form.saveAndStartAnother()) {
+      // Not through a render, as the next key may come before one.
+      titleInput.current?.clear();
+      openFormula(null);
+    }
+    goToTitle();
   }
+
+  useKeys({ [KEYS.save]: save, [KEYS.saveAndAddAnother]: saveAndAddAnother });
 
   return (
     <Screen
@@ -112,7 +161,9 @@ export function NotionForm({ from, categoryId, title, start }: Props): ReactNode
           {form.content === start.draft && (
             <Notice kind="info" message={strings.editor.draftRestored} />
           )}
-          {awaitsNext && <Notice kind="info" message={strings.editor.added(added)} />}
+          {form.added > 0 && !form.unsaved && (
+            <Notice kind="info" message={strings.editor.added(form.added)} />
+          )}
           <Notice message={form.draftProblem} />
           <Notice message={form.problem} />
         </FormHeader>
@@ -120,15 +171,19 @@ export function NotionForm({ from, categoryId, title, start }: Props): ReactNode
           ref={editor}
           html={form.content.bodyHtml}
           onContent={bodyHtml => form.change({ bodyHtml })}
-          onCursor={setCursor}
-          onFormula={setFormula}
+          onCursor={moveCursor}
+          onFormula={openFormula}
           onNotice={form.report}
+          onAskWhatToHide={() => setOffering(true)}
+          onSave={another => (another ? saveAndAddAnother() : save())}
+          onTypedAhead={typeAhead}
         />
         {formula ? (
-          <FormulaBar formula={formula} onChange={setFormula} send={send} />
+          <FormulaBar formula={formula} onChange={changeFormula} send={send} />
         ) : (
-          <Toolbar cursor={cursor} send={send} />
+          <Toolbar cursor={cursor} offering={offering} send={send} />
         )}
+        <KeyHint>{strings.editor.keys(hasCommandKey() ? '⌘' : 'Ctrl', isNew)}</KeyHint>
       </View>
       {form.leaving.asking && (
         <Sheet

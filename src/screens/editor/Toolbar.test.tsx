@@ -10,10 +10,14 @@ const report = (...scopes) =>
     }),
   );
 
+const ask = () => act(() => page.send({ type: 'askWhatToHide' }));
+
 test('Hide’s offer follows the cursor, until there is nothing to ask or another tool is used', async () => {
   await launch();
   await tap('Add notion');
   await tap('Hide');
+  expect(page.received.at(-1)).toEqual({ type: 'hideAtCursor', asks: true });
+  await ask();
   await report('cell', 'column');
   await see('Whole column');
 
@@ -21,7 +25,7 @@ test('Hide’s offer follows the cursor, until there is nothing to ask or anothe
   await report('cell', 'column');
   expect(screen.queryByText('Whole column')).toBeNull();
 
-  await tap('Hide');
+  await ask();
   await see('Whole column');
   await tap('Bold');
   expect(screen.queryByText('Whole column')).toBeNull();

@@ -12,8 +12,10 @@ import Table from 'lucide-react-native/icons/table';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/controls/Button';
+import { useKeys } from '../../components/controls/keys';
 import type { Glyph } from '../../components/Icon';
 import {
+  KEYS,
   TABLE_EDITS,
   type Command,
   type Cursor,
@@ -38,40 +40,33 @@ const GLYPHS: Record<Format, Glyph> = {
 
 interface Props {
   cursor: Cursor;
+  /** The learner is being asked what to hide. Any command ends that. */
+  offering: boolean;
   send(command: Command): void;
 }
 
-export function Toolbar({ cursor, send }: Props): ReactNode {
+export function Toolbar({ cursor, offering, send }: Props): ReactNode {
   const [sizingTable, setSizingTable] = useState(false);
-  const [offering, setOffering] = useState(false);
-  const [narrowest, ...wider] = cursor.hideChoices;
-  const isPlain = narrowest?.scope === 'here' && wider.length === 0;
-  // The offer outlasts other reports, as that of the tap before Hide can come after it.
-  if (offering && isPlain) setOffering(false);
+  const openFormula = (): void => send({ type: 'openFormula' });
 
-  function run(command: Command): void {
-    setOffering(false);
-    send(command);
-  }
-
-  function hide(): void {
-    if (isPlain) run({ type: 'hide', scope: 'here' });
-    else setOffering(!offering);
-  }
+  useKeys({
+    [KEYS.hide]: () => send({ type: 'hideAtCursor', asks: false }),
+    [KEYS.math]: openFormula,
+  });
 
   const formatButton = (format: Format): ReactNode => (
     <IconButton
       label={strings.editor.formats[format]}
       glyph={GLYPHS[format]}
       choice={{ role: 'toggle', chosen: cursor.formats.includes(format) }}
-      onPress={() => run({ type: 'format', format })}
+      onPress={() => send({ type: 'format', format })}
     />
   );
 
   return (
     <>
       {offering && (
-        <HideOffer choices={cursor.hideChoices} onChoose={scope => run({ type: 'hide', scope })} />
+        <HideOffer choices={cursor.hideChoices} onChoose={scope => send({ type: 'hide', scope })} />
       )}
       {cursor.inTable && !offering && (
         <Strip label={strings.editor.table}>
@@ -79,8 +74,9 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
             <Button
               key={edit}
               kind="quiet"
+              once={edit.startsWith('remove')}
               label={strings.editor.tableEdits[edit]}
-              onPress={() => run({ type: 'editTable', edit })}
+              onPress={() => send({ type: 'editTable', edit })}
             />
           ))}
         </Strip>
@@ -92,17 +88,18 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
             label={strings.editor.undo}
             glyph={Undo}
             disabled={!cursor.canUndo}
-            onPress={() => run({ type: 'undo' })}
+            onPress={() => send({ type: 'undo' })}
           />
         }
         end={
           <>
-            <IconButton
-              label={strings.editor.math}
-              glyph={Sigma}
-              onPress={() => run({ type: 'openFormula' })}
+            <IconButton label={strings.editor.math} glyph={Sigma} onPress={openFormula} />
+            <HideButton
+              hidden={cursor.hideChoices[0]?.hidden ?? false}
+              onPress={() =>
+                send(offering ? { type: 'focus' } : { type: 'hideAtCursor', asks: true })
+              }
             />
-            <HideButton hidden={narrowest?.hidden ?? false} onPress={hide} />
           </>
         }
       >
@@ -110,7 +107,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
           <IconButton
             label={strings.editor.redo}
             glyph={Redo}
-            onPress={() => run({ type: 'redo' })}
+            onPress={() => send({ type: 'redo' })}
           />
         )}
         {formatButton('bold')}
@@ -131,7 +128,7 @@ export function Toolbar({ cursor, send }: Props): ReactNode {
       {sizingTable && (
         <TableSizeSheet
           onClose={() => setSizingTable(false)}
-          onInsert={(rows, columns) => run({ type: 'insertTable', rows, columns })}
+          onInsert={(rows, columns) => send({ type: 'insertTable', rows, columns })}
         />
       )}
     </>

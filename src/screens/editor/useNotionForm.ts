@@ -1,25 +1,37 @@
-import { useRef, useState } from 'react';
+import { escapeUTF8 } from 'entities';
+import { useRef, useState, type RefObject } from 'react';
 import {
   useDiscardDraftMutation,
   useSaveNotionMutation,
   type EditorStart,
 } from '../../api/hooks/notions';
+import type { RichTextEditorHandle } from '../../components/RichText/RichTextEditor';
 import { bodyProblem, titleProblem } from '../../models/limits';
-import { BLANK_CONTENT, sameContent, type NotionContent } from '../../models/notion';
+import { BLANK_CONTENT, sameContent, sameText, type NotionContent } from '../../models/notion';
 import { strings } from '../../shared/strings';
+import { useContent, type Content } from './useContent';
 import { useDraft } from './useDraft';
+import { useFollowing, type Origin } from './useFollowing';
 import { useLeaving, type Leaving } from './useLeaving';
-
-/** Gives the body with the last word in it, or null if the editor died first. */
-type FreshBody = () => Promise<string | null>;
 
 /** Each drawing of the form would hold up the statements of its save. */
 const UNWATCHED = { selectFromResult: () => ({}) };
+const NO_TEXT = { title: '', bodyHtml: '' };
 
-interface NotionForm {
-  content: NotionContent;
+interface Options {
+  start: EditorStart;
+  /** The category that a new notion starts in. */
+  categoryId: string | undefined;
+  editor: RefObject<RichTextEditorHandle | null>;
+  /** A formula is open, which is an edit even before it has changed. */
+  inFormula: boolean;
+  onLost(): void;
+}
+
+interface NotionForm extends Content {
   unsaved: boolean;
-  change(changes: Partial<NotionContent>): void;
+  /** How many notions "Save and add another" has committed. */
+  added: number;
   titleError: string | undefined;
   /** Apart from other problems, as it lasts and none of them may hide it. */
   draftProblem: string | undefined;
@@ -28,95 +40,141 @@ interface NotionForm {
   report(problem: string | undefined): void;
   busy: boolean;
   leaving: Leaving;
-  /** These two resolve to whether the notion was committed. */
-  save(freshBody: FreshBody): Promise<boolean>;
-  saveAndStartAnother(freshBody: FreshBody): Promise<boolean>;
+  /** Leaves the editor, unless the content is refused or its commit fails. */
+  save(): Promise<'committed' | 'unchanged' | 'stays'>;
+  /** Says whether it has emptied the form, which it does at once, ahead of the commit. */
+  saveAndStartAnother(): boolean;
   discard(): Promise<void>;
 }
 
 /** The editor's content, and its way out: through a commit or a confirmed discard. */
-export function useNotionForm(
-  start: EditorStart,
-  categoryId: string = BLANK_CONTENT.categoryId,
-): NotionForm {
-  const { base } = start;
-  const [saved, setSaved] = useState(start.saved ?? { ...BLANK_CONTENT, categoryId });
-  const [content, setContent] = useState(start.draft ?? saved);
+export function useNotionForm({ start, categoryId, editor, ...options }: Options): NotionForm {
+  const [origin, setOrigin] = useState<Origin>({
+    base: start.base,
+    saved: start.saved ?? { ...BLANK_CONTENT, categoryId: categoryId ?? BLANK_CONTENT.categoryId },
+  });
+  const { base, saved } = origin;
+  const form = useContent(start.draft ?? saved);
+  const { content, latest, change } = form;
   const [attempted, setAttempted] = useState(false);
   const [problem, report] = useState<string>();
   const [busy, setBusy] = useState(false);
-  // State is a render behind, which is too late for a second tap or a last syllable.
-  const latest = useRef({ content, busy });
+  const isClosing = useRef(false);
+  const [added, setAdded] = useState(0);
+  // The commits of notions that have left the form. Each gives whether it succeeded.
+  const adding = useRef(new Set<Promise<boolean>>());
+  const hasStartedAnother = useRef(false);
+  const [isAdding, setIsAdding] = useState(false);
   const [saveNotion] = useSaveNotionMutation(UNWATCHED);
   const [discardDraft] = useDiscardDraftMutation();
 
   const unsaved = !sameContent(content, saved);
-  const leaving = useLeaving(unsaved);
-  const draftFailure = useDraft({ base, draft: unsaved ? content : null, paused: busy });
+  const leaving = useLeaving(unsaved || isAdding);
+  const draftFailure = useDraft({
+    base,
+    draft: unsaved ? content : null,
+    paused: busy || isAdding,
+  });
+  const untouched = !unsaved && !busy && !options.inFormula;
+  useFollowing({ origin, setOrigin, form, editor, untouched, onLost: options.onLost });
 
-  function change(changes: Partial<NotionContent>): void {
-    latest.current.content = { ...latest.current.content, ...changes };
-    setContent(latest.current.content);
-  }
+  /** "Save and add another" has left a form in which nothing is written yet. */
+  const awaitsNext = (): boolean => hasStartedAnother.current && sameText(latest(), NO_TEXT);
 
-  const release = (): void => setBusy((latest.current.busy = false));
+  const setClosing = (closing: boolean): void => setBusy((isClosing.current = closing));
 
-  /** Runs one closing step at a time. The form stays busy if it succeeds, until `then` ends that. */
-  async function close<T>(
-    step: () => Promise<T | undefined>,
-    then: (result: T) => void,
-  ): Promise<boolean> {
-    if (latest.current.busy) return false;
-    setBusy((latest.current.busy = true));
-    report(undefined);
-    const result = await step();
-    if (result) then(result);
-    else release();
-    return Boolean(result);
-  }
-
-  async function commit(freshBody: FreshBody): Promise<NotionContent | undefined> {
-    const bodyHtml = await freshBody();
-    if (bodyHtml === null) return;
-    if (bodyHtml !== latest.current.content.bodyHtml) change({ bodyHtml });
+  /** Says why content cannot be saved, if it cannot. */
+  function refuses({ title, bodyHtml }: NotionContent): boolean {
     const tooLarge = bodyProblem(bodyHtml);
+    const hasBadTitle = titleProblem(title) !== undefined;
     report(tooLarge);
-    const committed = latest.current.content;
-    const hasBadTitle = titleProblem(committed.title) !== undefined;
-    if (hasBadTitle) setAttempted(true);
-    if (tooLarge || hasBadTitle) return;
+    setAttempted(hasBadTitle);
+    return hasBadTitle || tooLarge !== undefined;
+  }
+
+  async function commit(committed: NotionContent): Promise<boolean> {
     const { error } = await saveNotion({ base, content: committed });
-    if (!error) return committed;
-    report(strings.editor.notSaved(error.message));
+    if (error) report(strings.editor.notSaved(error.message));
+    return !error;
   }
 
-  function startAnother(committed: NotionContent): void {
-    const blank = { ...committed, title: '', bodyHtml: '' };
-    setSaved(blank);
-    // What was typed during a slow save is the start of the next title.
-    change({ ...blank, title: latest.current.content.title.replace(committed.title, '') });
-    setAttempted(false);
-    release();
+  async function saveContent(): ReturnType<NotionForm['save']> {
+    if ((await Promise.all(adding.current)).includes(false)) return 'stays';
+    const bodyHtml = await editor.current?.snapshot();
+    if (typeof bodyHtml !== 'string') return 'stays';
+    if (bodyHtml !== latest().bodyHtml) change({ bodyHtml });
+    // A commit would bring back a notion that has just been deleted elsewhere.
+    const isUnchanged = base ? sameContent(latest(), saved) : awaitsNext();
+    if (isUnchanged) return 'unchanged';
+    return !refuses(latest()) && (await commit(latest())) ? 'committed' : 'stays';
   }
 
-  async function dropDraft(): Promise<boolean> {
-    // Leaving must stay possible on a full disk. The worst outcome is that the draft comes back.
-    await discardDraft({ id: base?.id });
+  async function save(): ReturnType<NotionForm['save']> {
+    if (isClosing.current) return 'stays';
+    setClosing(true);
+    const outcome = await saveContent();
+    if (outcome === 'stays') setClosing(false);
+    else if (outcome === 'unchanged') await dropDraftAndLeave();
+    else leaving.leave();
+    return outcome;
+  }
+
+  /** A notion whose commit failed comes back, above all that has been typed since. */
+  function putBack(failed: NotionContent): void {
+    const { title, bodyHtml } = latest();
+    const blocks = failed.bodyHtml + (title && `<p>${escapeUTF8(title)}</p>`);
+    editor.current?.prepend(blocks);
+    change({ ...failed, bodyHtml: blocks + bodyHtml });
+  }
+
+  async function add(known: NotionContent): Promise<boolean> {
+    const bodyHtml = await editor.current?.take();
+    const taken = { ...known, bodyHtml: bodyHtml ?? known.bodyHtml };
+    const isAdded = typeof bodyHtml === 'string' && !refuses(taken) && (await commit(taken));
+    if (isAdded) setAdded(count => count + 1);
+    else putBack(taken);
+    return isAdded;
+  }
+
+  function saveAndStartAnother(): boolean {
+    const known = latest();
+    if (isClosing.current || awaitsNext() || refuses(known)) return false;
+    const addition = add(known).finally(() => {
+      adding.current.delete(addition);
+      setIsAdding(adding.current.size > 0);
+    });
+    adding.current.add(addition);
+    hasStartedAnother.current = true;
+    setIsAdding(true);
+    setOrigin({ base, saved: { ...known, ...NO_TEXT } });
+    change(NO_TEXT);
     return true;
   }
 
+  async function dropDraftAndLeave(): Promise<void> {
+    // Leaving must stay possible on a full disk. The worst outcome is that the draft comes back.
+    await discardDraft({ id: base?.id });
+    leaving.leave();
+  }
+
+  async function discard(): Promise<void> {
+    if (isClosing.current) return;
+    setClosing(true);
+    await dropDraftAndLeave();
+  }
+
   return {
-    content,
+    ...form,
     unsaved,
-    change,
+    added,
     titleError: attempted || content.title.trim() ? titleProblem(content.title) : undefined,
     draftProblem: draftFailure && strings.editor.draftNotKept(draftFailure),
     problem,
     report,
     busy,
     leaving,
-    save: freshBody => close(() => commit(freshBody), leaving.leave),
-    saveAndStartAnother: freshBody => close(() => commit(freshBody), startAnother),
-    discard: async () => void (await close(dropDraft, leaving.leave)),
+    save,
+    saveAndStartAnother,
+    discard,
   };
 }

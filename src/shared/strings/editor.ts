@@ -17,6 +17,9 @@ export const editor = {
   saveAndAddAnother: 'Save and add another',
   saveAndAddAnotherInTwoLines: 'Save and\nadd another',
   added: (count: number): string => `${notionCount(count)} added. Write the next one.`,
+  keys: (mod: string, addsAnother: boolean): string =>
+    `${mod}+Enter saves${addsAnother ? ` · ${mod}+Shift+Enter adds another` : ''}\n` +
+    `${mod}+Shift+1 hides · ${mod}+Shift+2 opens and closes Math`,
   bothWays: 'Both ways',
   createCategory: 'Create',
   addedToToday: 'Added to today',
@@ -43,6 +46,7 @@ export const editor = {
   hideScopes: {
     here: 'This word',
     cell: 'This cell',
+    below: 'Below the first row',
     column: 'Whole column',
     item: 'This item',
     items: 'Every item',
@@ -50,6 +54,7 @@ export const editor = {
   unhideScopes: {
     here: 'Unhide this',
     cell: 'Unhide cell',
+    below: 'Unhide below the first row',
     column: 'Unhide column',
     item: 'Unhide item',
     items: 'Unhide every item',

@@ -1,7 +1,11 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
+import { createTable } from '@tiptap/extension-table';
 import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
+import { Selection } from '@tiptap/pm/state';
 import { FORMATS, type Command, type Cursor, type Format, type TableEdit } from '../protocol';
-import { hideChoices, toggleHidden } from './hiding/hide';
+import { hideAtCursor, hideChoices, toggleHidden } from './hiding/hide';
+import { insertBlock } from './inserting/blocks';
+import { standAfter } from './inserting/cursor';
 import { closeFormula, openFormula, setFormula } from './math/formulaEditing';
 
 /** An empty line becomes a block of code. Anywhere else, code is a format like bold. */
@@ -53,6 +57,14 @@ export const cursorOf = (editor: Editor): Cursor => ({
 const step = (editor: Editor): ChainedCommands =>
   editor.chain().command(({ tr }) => Boolean(closeHistory(tr)));
 
+/** Goes after the selection, which it must not replace. The cursor goes to its first cell. */
+function insertTable({ state, view }: Editor, rows: number, columns: number): void {
+  const change = closeHistory(state.tr);
+  if (!state.selection.empty) standAfter(change, state.selection.to, false);
+  const at = insertBlock(change, createTable(state.schema, rows, columns, rows > 1));
+  view.dispatch(change.setSelection(Selection.near(change.doc.resolve(at))).scrollIntoView());
+}
+
 export function runCommand(editor: Editor, command: Command): void {
   switch (command.type) {
     case 'openFormula':
@@ -69,6 +81,9 @@ export function runCommand(editor: Editor, command: Command): void {
     case 'hide':
       toggleHidden(editor, command.scope);
       break;
+    case 'hideAtCursor':
+      hideAtCursor(editor, command.asks);
+      break;
     case 'format':
       CHANGES[command.format](step(editor), editor).run();
       break;
@@ -76,11 +91,7 @@ export function runCommand(editor: Editor, command: Command): void {
       CHANGES[command.edit](step(editor), editor).run();
       break;
     case 'insertTable':
-      // After the selection: the table is an addition, and must not replace selected text.
-      step(editor)
-        .setTextSelection(editor.state.selection.to)
-        .insertTable({ rows: command.rows, cols: command.columns, withHeaderRow: command.rows > 1 })
-        .run();
+      insertTable(editor, command.rows, command.columns);
       break;
   }
   editor.view.focus();

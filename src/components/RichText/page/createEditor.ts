@@ -1,6 +1,4 @@
 import { Editor, Extension } from '@tiptap/core';
-import { Subscript } from '@tiptap/extension-subscript';
-import { Superscript } from '@tiptap/extension-superscript';
 import { Placeholder } from '@tiptap/extensions';
 import type { Node } from '@tiptap/pm/model';
 import { EditorState, Plugin } from '@tiptap/pm/state';
@@ -12,10 +10,15 @@ import { Cover } from './hiding/covers';
 import { Hidden } from './hiding/parts';
 import { pastedParts } from './hiding/pastedParts';
 import { typingAtEdges } from './hiding/typing';
+import { HiddenWholes } from './hiding/wholes';
+import { cursorAfterPaste } from './inserting/cursor';
+import { placePaste } from './inserting/pasting';
 import { limits } from './limits';
+import { Lists } from './lists';
 import { closeFormula, openFormula, selectedFormula } from './math/formulaEditing';
 import { formulaOf, mathNodes } from './math/mathNodes';
 import { pasteExtensions } from './paste/extensions';
+import { raisedText } from './raisedText';
 import { tableNodes } from './tableNodes';
 
 /** Only blocks that have such letters are marked, as marking thousands slows each keystroke. */
@@ -38,8 +41,9 @@ const blockDirection = new Plugin({
 
 const NotionBehaviour = Extension.create({
   name: 'notion',
-  priority: 1000,
-  addProseMirrorPlugins: () => [limits, blockDirection, pastedParts, typingAtEdges],
+  // After the clipboard has been read.
+  priority: 950,
+  addProseMirrorPlugins: () => [limits, blockDirection, placePaste, pastedParts, typingAtEdges],
   addKeyboardShortcuts: () => ({
     Enter: ({ editor }) => {
       if (!selectedFormula(editor.state)) return false;
@@ -47,6 +51,20 @@ const NotionBehaviour = Extension.create({
       return true;
     },
   }),
+});
+
+const LastOfAll = Extension.create({
+  name: 'lastOfAll',
+  priority: 1,
+  addProseMirrorPlugins: () => [cursorAfterPaste],
+});
+
+/** The arrow at the edge of a wide table must not cover the cursor. */
+const sideways = (room: number): Record<'top' | 'bottom' | 'left' | 'right', number> => ({
+  top: 5,
+  bottom: 5,
+  left: room,
+  right: room,
 });
 
 export function createEditor(element: HTMLElement): Editor {
@@ -58,20 +76,24 @@ export function createEditor(element: HTMLElement): Editor {
       Placeholder.configure({
         placeholder: ({ editor: { isEmpty } }) => (isEmpty ? strings.editor.bodyPlaceholder : ''),
       }),
-      Subscript,
-      Superscript,
+      Lists,
       Hidden,
+      HiddenWholes,
       Cover,
+      ...raisedText,
       ...codeNodes,
       ...tableNodes,
       ...mathNodes,
       ...pasteExtensions,
       NotionBehaviour,
+      LastOfAll,
     ],
     // Markdown's other shortcuts would eat the signs in `a * b * c` or `> 5`.
-    enableInputRules: ['heading', 'bulletList', 'orderedList'],
+    enableInputRules: ['heading', 'lists'],
     enablePasteRules: false,
     editorProps: {
+      scrollThreshold: sideways(40),
+      scrollMargin: sideways(80),
       handleClickOn(view, _, node, at, __, direct) {
         if (!view.editable || !direct || !formulaOf(node)) return false;
         editor.commands.setNodeSelection(at);

@@ -1,5 +1,6 @@
+import { Selection } from '@tiptap/pm/state';
 import { CSS_SERIF, palettes } from '../../../shared/theme';
-import type { Look, PageDocument } from '../protocol';
+import { takesFocus, type Command, type Look, type PageDocument } from '../protocol';
 import { listen, send } from './bridge';
 import { runCommand } from './commands';
 import { parseBody } from './content';
@@ -7,9 +8,11 @@ import { createEditor, showDocument } from './createEditor';
 import { catchUpWithCursor, keepFocusInText } from './focus';
 import { covered } from './hiding/covers';
 import { createMatchMarker } from './matches';
+import { listenForKeys } from './keys';
 import { forgetFormula } from './math/formulaEditing';
 import { layOut, relayInput, scrollToAsked } from './reading';
-import { createReporter, type Reporter } from './reporter';
+import { createReporter, endComposition, type Reporter } from './reporter';
+import { releaseTyping } from './typedAhead';
 
 const editor = createEditor(document.body);
 const showMatches = createMatchMarker(editor);
@@ -42,6 +45,46 @@ function show(next: PageDocument): void {
   reporter?.report();
 }
 
+function run(command: Command): void {
+  if (takesFocus(command)) releaseTyping();
+  catchUpWithCursor();
+  runCommand(editor, command);
+  reporter?.report();
+}
+
+/** Gives an editor other content, while the learner stays where they are in it. */
+function replaceContent(html: string): void {
+  const [cursor, scrolled] = [editor.state.selection.head, scrollY];
+  show({ html, editable: true });
+  const { doc, tr: change } = editor.state;
+  editor.view.dispatch(
+    change.setSelection(Selection.near(doc.resolve(Math.min(cursor, doc.content.size)), -1)),
+  );
+  scrollTo(0, scrolled);
+}
+
+const takeContent = (): string => reporter?.take() ?? '';
+
+async function snapshot(empties: boolean): Promise<void> {
+  await endComposition(editor);
+  send({ type: 'snapshot', html: takeContent() });
+  if (empties) show({ html: '', editable: true });
+}
+
+function follow(from: string, to: string): void {
+  const html = takeContent();
+  send({ type: 'snapshot', html });
+  if (html === from && html !== to) replaceContent(to);
+}
+
+function prepend(blocks: string): void {
+  const html = blocks + takeContent();
+  show({ html, editable: true });
+  editor.commands.setTextSelection(editor.state.doc.content.size);
+  send({ type: 'content', html });
+}
+
+listenForKeys(editor, run);
 relayInput(() => !editor.isEditable);
 keepFocusInText(editor.view);
 editor.on('transaction', () => reporter?.report());
@@ -57,15 +100,18 @@ listen(message => {
     case 'look':
       return applyLook(message);
     case 'show':
+      releaseTyping();
       return show(message);
     case 'snapshot':
-      return void reporter?.snapshot();
+      return void snapshot(message.empties);
+    case 'follow':
+      return follow(message.from, message.to);
+    case 'prepend':
+      return prepend(message.html);
     case 'ping':
       return send({ type: 'pong' });
     default:
-      catchUpWithCursor();
-      runCommand(editor, message);
-      reporter?.report();
+      run(message);
   }
 });
 

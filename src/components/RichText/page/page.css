@@ -63,8 +63,17 @@ h2 {
   padding-inline-start: 1.4em;
 }
 
+ol[style] {
+  padding-inline-start: calc(0.9em + var(--digits) * 1ch);
+}
+
 li > :is(p, ul, ol) {
   margin-bottom: 0.15em;
+}
+
+/* An item must begin with a line, which is left empty before a block formula. */
+[role='article'] li > p:first-child:has(> br:only-child):has(+ div.formula) {
+  margin-bottom: -1.5em;
 }
 
 blockquote {

@@ -10,14 +10,15 @@ const COMPOSITION_WAIT_MS = 500;
 export interface Reporter {
   /** Tells the app what has changed since the last report. */
   report(): void;
-  snapshot(): Promise<void>;
+  /** The content for the app to take now. No later report brings it back into a form that has moved on. */
+  take(): string;
   stop(): void;
 }
 
 const pause = (ms: number): Promise<void> => new Promise(resolve => setTimeout(resolve, ms));
 
 /** Some keyboards hold the last word back until the field loses focus. */
-async function endComposition({ view }: Editor): Promise<void> {
+export async function endComposition({ view }: Editor): Promise<void> {
   const wasComposing = view.composing;
   view.dom.blur();
   if (!wasComposing) return;
@@ -55,11 +56,9 @@ export function createReporter(editor: Editor, html: string): Reporter {
       reportedCursor = JSON.stringify(cursor);
       send({ type: 'cursor', cursor });
     },
-    async snapshot() {
-      await endComposition(editor);
-      // No later report may bring this content back into a form that has moved on.
+    take() {
       reportedDoc = editor.state.doc;
-      send({ type: 'snapshot', html: content() });
+      return content();
     },
     stop: () => clearTimeout(timer),
   };

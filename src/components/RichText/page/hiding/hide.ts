@@ -2,12 +2,14 @@ import type { Editor } from '@tiptap/core';
 import { closeHistory } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
 import { Selection, type EditorState } from '@tiptap/pm/state';
-import type { HideChoice, HideScope } from '../../protocol';
-import { isHiddenMark, newPartId, runsIn, setPart, type Span } from './parts';
+import { isPlainChoice, type HideChoice, type HideScope } from '../../protocol';
+import { send } from '../bridge';
+import { isHiddenMark, newPartId, runsIn, setPart, trimmed, type Span } from './parts';
 import { scopesAt } from './scopes';
+import { unhiding } from './wholes';
 
 const isHidden = (doc: Node, spans: Span[]): boolean =>
-  spans.every(span => runsIn(doc, span).every(run => run.part));
+  spans.flatMap(span => trimmed(doc, span)).every(span => runsIn(doc, span).every(run => run.part));
 
 /** The choices are worked out at each keystroke, so a long list is judged by its start. */
 const SPANS_SAMPLED = 100;
@@ -24,6 +26,7 @@ export function toggleHidden({ state, view }: Editor, scope: HideScope): void {
   if (!spans) return;
   const change = closeHistory(state.tr);
   const unhide = isHidden(state.doc, spans);
+  if (unhide) unhiding(change, spans);
   const taken = new Set<string | null>([null]);
 
   for (const span of spans) {
@@ -41,4 +44,11 @@ export function toggleHidden({ state, view }: Editor, scope: HideScope): void {
     change.setStoredMarks(change.selection.$to.marks().filter(mark => !isHiddenMark(mark)));
   }
   view.dispatch(change);
+}
+
+/** The page decides what Hide means, as the app may not yet know where the cursor is. */
+export function hideAtCursor(editor: Editor, asks: boolean): void {
+  const choices = hideChoices(editor.state);
+  if (choices[0] && (!asks || isPlainChoice(choices))) toggleHidden(editor, choices[0].scope);
+  else send({ type: 'askWhatToHide' });
 }

@@ -1,5 +1,10 @@
 [data-hidden] {
   padding: 0.08em 0.15em;
+}
+
+/* The second is a hidden cell or item that was emptied. */
+[data-hidden],
+body:not(.card) [data-hides] > p:first-child:not(:has([data-hidden])) {
   border-bottom: 2px dashed var(--accent);
   border-radius: 4px 4px 0 0;
   background: color-mix(in srgb, var(--accent) 14%, transparent);

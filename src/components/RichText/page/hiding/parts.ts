@@ -16,7 +16,7 @@ export interface Run extends Span {
   part: string | null;
 }
 
-function partAround(element: HTMLElement): string | null {
+function storedPart(element: HTMLElement): string | null {
   const part = element.closest(`[${HIDDEN_ATTRIBUTE}]`)?.getAttribute(HIDDEN_ATTRIBUTE);
   return part && PART_ID.test(part) ? part : null;
 }
@@ -24,7 +24,7 @@ function partAround(element: HTMLElement): string | null {
 export const partAttribute: Attributes = {
   part: {
     default: null,
-    parseHTML: partAround,
+    parseHTML: storedPart,
     renderHTML: ({ part }) => (part ? { [HIDDEN_ATTRIBUTE]: part } : {}),
   },
 };
@@ -40,7 +40,7 @@ export const Hidden: Mark = Mark.create({
       tag: `[${HIDDEN_ATTRIBUTE}]`,
       priority: 100,
       consuming: false,
-      getAttrs: element => (partAround(element) ? null : false),
+      getAttrs: element => (storedPart(element) ? null : false),
     },
   ],
   renderHTML: ({ HTMLAttributes }) => ['span', HTMLAttributes, 0],
@@ -84,4 +84,22 @@ export function setPart(change: Transform, { from, to }: Span, part: string | nu
   change.doc.nodesBetween(from, to, (node, at) => {
     if ('part' in node.attrs) change.setNodeAttribute(at, 'part', part);
   });
+}
+
+/** One character for each position in a line, so that offsets in the text are offsets in it. */
+export const textOf = (doc: Node, { from, to }: Span): string =>
+  doc.textBetween(from, to, '', leaf => (leaf.type.name === 'hardBreak' ? '\n' : '\ufffc'));
+
+/** The span from its first visible character or formula to its last, if it has any. */
+export function trimmed(doc: Node, span: Span): Span[] {
+  const runs = runsIn(doc, span).filter(run => textOf(doc, run).trim());
+  const [first, last] = [runs[0], runs.at(-1)];
+  if (!first || !last) return [];
+  const [head, tail] = [textOf(doc, first), textOf(doc, last)];
+  return [
+    {
+      from: first.from + head.length - head.trimStart().length,
+      to: last.to - tail.length + tail.trimEnd().length,
+    },
+  ];
 }

@@ -1,6 +1,7 @@
 import { combineTransactionSteps, getChangedRanges } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
+import { isPaste } from '../inserting/pasting';
 import { newPartId, partOf, runsIn, setPart, type Run, type Span } from './parts';
 
 /** The pasted runs of parts that are also somewhere else. A part that was cut is not. */
@@ -23,32 +24,19 @@ function partHolding({ doc, selection }: EditorState): string | null {
 }
 
 /** Makes words that were pasted over the selection of `before` join the part that held it. */
-export function joinPart(change: Transaction, before: EditorState): Transaction {
+function joinPart(change: Transaction, before: EditorState): void {
   const host = partHolding(before);
   const { from } = before.selection;
   const { $to } = change.selection;
-  if (!host || from < $to.start()) return change;
+  if (!host || from < $to.start()) return;
   const words = runsIn(change.doc, { from, to: $to.pos }).filter(run => !run.part);
   for (const run of words) setPart(change, run, host);
-  return change;
 }
-
-/** The next change comes from the clipboard or a drag. Tables make theirs without saying so. */
-let arriving = false;
 
 /** A part that is moved keeps its id, and a copy gets a new one. Words pasted into a part join it. */
 export const pastedParts: Plugin = new Plugin({
-  props: {
-    transformPasted(slice) {
-      arriving = true;
-      // A paste that is refused makes no change.
-      queueMicrotask(() => (arriving = false));
-      return slice;
-    },
-  },
   appendTransaction(changes, before, { doc, tr: change }) {
-    if (!arriving || !changes.some(({ docChanged }) => docChanged)) return;
-    arriving = false;
+    if (!changes.some(made => isPaste(made) || made.getMeta('uiEvent') === 'drop')) return;
     const pasted = getChangedRanges(combineTransactionSteps(before.doc, [...changes]));
     const renewed = new Map<string | null, string>();
     for (const copy of copiesIn(
@@ -60,7 +48,7 @@ export const pastedParts: Plugin = new Plugin({
       setPart(change, copy, part);
     }
 
-    if (changes[0]?.getMeta('uiEvent') === 'paste') joinPart(change, before);
+    if (changes.some(isPaste)) joinPart(change, before);
     return change.docChanged ? change : null;
   },
 });

@@ -1,35 +1,31 @@
-import { isHistoryTransaction } from '@tiptap/pm/history';
 import { Plugin, PluginKey, type EditorState, type Transaction } from '@tiptap/pm/state';
 import { cellAround } from '@tiptap/pm/tables';
-import { ReplaceStep } from '@tiptap/pm/transform';
+import { editOf, typedIn, type Typed } from '../typed';
 import { isHiddenMark, partOf, runsIn, setPart } from './parts';
+import { wholePartAt } from './wholes';
 
 // Letters typed at the end of a hidden part finish its word, and a space or a sign leaves it. All
-// that is typed stays in the part in a table's cell, and while its text is being corrected.
+// that is typed stays in the part in a table's cell, in a hidden item, and while it is corrected.
 
-const WORD_END = /[^\p{L}\p{N}\p{M}]/u;
+/** Unicode counts two of the accents that a dead key shows as letters. */
+const WORD_END = /[^\p{L}\p{N}\p{M}]|[ˆˇ]/u;
+/** What a dead key shows until the letter is typed that takes its place. */
+const ACCENT = /^[\p{Sk}ˆˇ~'"]$/u;
 
 const correcting = new PluginKey<boolean>('correcting');
 
-/** The step of a change that was typed, or made with a delete key. */
-function editOf(change: Transaction): ReplaceStep | undefined {
-  if (isHistoryTransaction(change) || /paste|drop|cut/.test(change.getMeta('uiEvent'))) return;
-  const [step, ...more] = change.steps;
-  return step instanceof ReplaceStep && more.length === 0 ? step : undefined;
-}
-
-/** Takes what was just typed out of the part, from the end of the word on. */
-function endPart({ from, slice }: ReplaceStep, state: EditorState): Transaction | undefined {
-  const typed = slice.content.firstChild;
-  const part = partOf(typed);
-  const to = from + slice.size;
-  if (!part || !typed?.text || partOf(state.doc.resolve(to).nodeAfter) === part) return;
-  const followsFormula = state.doc.resolve(from).nodeBefore?.isText === false;
-  const wordLength = followsFormula ? 0 : typed.text.search(WORD_END);
-  if (wordLength < 0) return;
-  const change = state.tr;
-  setPart(change, { from: from + wordLength, to }, null);
-  return change;
+/** Of what was just typed at the end of a part, keeps in it only the rest of the word. */
+function finishWord(typed: Typed, { doc, tr: change }: EditorState): Transaction | undefined {
+  const { from, to, text, marks, replaced } = typed;
+  const before = doc.resolve(from).nodeBefore;
+  const own = marks.find(isHiddenMark)?.attrs.part;
+  const part = own ?? (ACCENT.test(replaced) ? partOf(before) : null);
+  if (!part || partOf(doc.resolve(to).nodeAfter) === part) return;
+  const wordLength = before?.isText === false ? 0 : text.search(WORD_END);
+  const wordEnd = wordLength < 0 ? to : from + wordLength;
+  if (own) setPart(change, { from: wordEnd, to }, null);
+  else setPart(change, { from, to: wordEnd }, part);
+  return change.docChanged ? change : undefined;
 }
 
 /** At the start of a line the editor would type in the format of what follows. */
@@ -50,8 +46,9 @@ export const typingAtEdges: Plugin<boolean> = new Plugin({
     },
   },
   appendTransaction([change], _, state) {
-    if (!change || correcting.getState(state) || cellAround(state.selection.$from)) return;
-    const edit = editOf(change);
-    return (edit && endPart(edit, state)) || stayBeforePart(state);
+    const { $from } = state.selection;
+    if (!change || correcting.getState(state) || cellAround($from) || wholePartAt($from)) return;
+    const typed = typedIn(change);
+    return (typed && finishWord(typed, state)) || stayBeforePart(state);
   },
 });

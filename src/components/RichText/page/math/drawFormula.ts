@@ -9,11 +9,15 @@ const DEFINES_MACRO = /\\([egx]?def|(re)?newcommand|providecommand)(?![a-z])/i;
 // KaTeX builds every column that `alignat` announces, used or not.
 const ENDLESS_COLUMNS = /align(ed)?at\*?\s*\}\s*\{(?!\s*\d{1,2}\s*\})/;
 
+/** To LaTeX the rest of `50% of x` is a comment. Only a `%` that ends a line, and so joins it, is one here. */
+const withPercentSigns = (latex: string): string =>
+  latex.replace(/\\.|%(?!\r?\n)/gs, sign => (sign === '%' ? '\\%' : sign));
+
 function typeset(element: HTMLElement, { latex, block }: Formula): void {
   if (latex.length > MAX_FORMULA_LENGTH || ENDLESS_COLUMNS.test(latex)) {
     throw new RangeError('The formula is too large to draw');
   }
-  katex.render(latex, element, {
+  katex.render(withPercentSigns(latex), element, {
     displayMode: block,
     strict: 'ignore',
     maxSize: 40,

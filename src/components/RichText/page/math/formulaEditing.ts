@@ -1,18 +1,15 @@
 import type { Editor } from '@tiptap/core';
 import { GapCursor } from '@tiptap/pm/gapcursor';
 import { closeHistory } from '@tiptap/pm/history';
-import type { Node } from '@tiptap/pm/model';
-import {
-  NodeSelection,
-  Selection,
-  TextSelection,
-  type EditorState,
-  type Transaction,
-} from '@tiptap/pm/state';
+import { NodeSelection, Selection, type EditorState } from '@tiptap/pm/state';
 import type { Formula, OpenFormula } from '../../protocol';
 import { send } from '../bridge';
-import { newPartId, partOf, runsIn } from '../hiding/parts';
+import { newPartId, runsIn } from '../hiding/parts';
+import { partAround, unhiding } from '../hiding/wholes';
+import { endsLine, standAfter } from '../inserting/cursor';
+import { holdTyping } from '../typedAhead';
 import { formulaOf, nodeOf } from './mathNodes';
+import { placeFormula } from './placeFormula';
 import { sourceOf } from './selectedSource';
 
 /** The state from before the open formula. Each change starts from it, so all undo as one. */
@@ -38,6 +35,7 @@ export function openFormula(editor: Editor): void {
     formula = { latex: sourceOf(selected?.children ?? []), block: false };
   }
   before = editor.state;
+  holdTyping();
   send({ type: 'formula', formula: { ...formula, hidden: partReplaced(before) !== null } });
 }
 
@@ -45,20 +43,7 @@ export function openFormula(editor: Editor): void {
 function partReplaced({ doc, selection }: EditorState): string | null {
   const { empty, $from } = selection;
   if (!empty) return runsIn(doc, selection).find(run => run.part)?.part ?? null;
-  return partOf($from.nodeBefore) === partOf($from.nodeAfter) ? partOf($from.nodeAfter) : null;
-}
-
-/** Gives a block that ended its line a new one, or typing would go on in whatever comes next. */
-function openLineAfter(change: Transaction, block: Node): void {
-  let end = 0;
-  change.doc.descendants((node, at) => {
-    if (node === block) end = at + node.nodeSize;
-  });
-  const next = change.doc.resolve(end).nodeAfter;
-  if (!next?.isTextblock || next.childCount > 0) {
-    change.insert(end, block.type.schema.node('paragraph'));
-  }
-  change.setSelection(TextSelection.create(change.doc, end + 1));
+  return partAround($from);
 }
 
 export function setFormula(editor: Editor, formula: OpenFormula): void {
@@ -68,11 +53,10 @@ export function setFormula(editor: Editor, formula: OpenFormula): void {
   if (formula.latex.trim() === '') {
     change.deleteSelection();
   } else {
-    const { $to } = before.selection;
     const part = formula.hidden ? (partReplaced(before) ?? newPartId()) : null;
-    const node = nodeOf(formula, part, editor.schema);
-    change.replaceSelectionWith(node, false);
-    if (formula.block && !$to.nodeAfter) openLineAfter(change, node);
+    if (!part) unhiding(change);
+    const end = placeFormula(change, nodeOf(formula, part, editor.schema));
+    standAfter(change, end, endsLine(before.selection));
   }
   editor.view.dispatch(change.scrollIntoView());
 }
@@ -83,14 +67,11 @@ export function closeFormula(editor: Editor, keep: boolean): void {
   before = null;
   // Left selected, the formula would be replaced by the next letter typed.
   const { state, view } = editor;
-  if (selectedFormula(state)) {
-    const { $to } = state.selection;
-    const hasLine = $to.parent.inlineContent || $to.nodeAfter?.isTextblock;
-    view.dispatch(state.tr.setSelection(hasLine ? Selection.near($to) : new GapCursor($to)));
-  }
+  if (selectedFormula(state)) view.dispatch(standAfter(state.tr, state.selection.to, false));
   send({ type: 'formula', formula: null });
 }
 
 export function forgetFormula(): void {
+  if (before) send({ type: 'formula', formula: null });
   before = null;
 }

@@ -14,7 +14,10 @@ function mathNode(block: boolean): Node {
     atom: true,
     addAttributes: () => ({
       latex: { default: '', parseHTML: element => element.dataset.latex, rendered: false },
-      ...(block && partAttribute),
+      ...(block && {
+        ...partAttribute,
+        cut: { default: null, parseHTML: () => null, rendered: false },
+      }),
     }),
     parseHTML: () => [{ tag: `[data-type="${type}"]`, priority: 60 }],
     renderHTML: ({ node, HTMLAttributes }) => [

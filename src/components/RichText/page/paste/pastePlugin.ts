@@ -2,9 +2,10 @@ import { Plugin } from '@tiptap/pm/state';
 import type { EditorView } from '@tiptap/pm/view';
 import { strings } from '../../../../shared/strings';
 import { notify, withdrawNotice } from '../bridge';
+import { pasteInTwoSteps } from '../inserting/pasting';
 import { checkText } from './bounds';
 import { Refusal, type Notices } from './notices';
-import { markdownSlice, pasteInTwoSteps, plainSlice } from './pasteText';
+import { markdownSlice, plainSlice } from './pasteText';
 import { readHtml } from './readHtml';
 
 /** The plain twin of the HTML that is being pasted. ProseMirror hands over only one of them. */
@@ -51,7 +52,7 @@ function pasteMarkdown(view: EditorView): boolean {
     checkText(plainText);
     return markdownSlice(plainText, at, notices);
   }, null);
-  if (formatted?.size) pasteInTwoSteps(view, plainText, formatted);
+  if (formatted?.size) pasteInTwoSteps(view, plainSlice(plainText, at), formatted);
   return formatted !== undefined;
 }
 

@@ -1,13 +1,7 @@
-import { closeHistory } from '@tiptap/pm/history';
 import { DOMParser, Fragment, Slice, type ResolvedPos } from '@tiptap/pm/model';
-import { Selection } from '@tiptap/pm/state';
-import type { EditorView } from '@tiptap/pm/view';
-import { bodyProblem } from '../../../../models/limits';
 import { readMarkdown } from '../../../../models/markdown/readMarkdown';
 import { strings } from '../../../../shared/strings';
-import { serializeBody } from '../content';
 import { isHiddenMark } from '../hiding/parts';
-import { joinPart } from '../hiding/pastedParts';
 import type { Notices } from './notices';
 import { readHtml } from './readHtml';
 
@@ -36,20 +30,4 @@ export function markdownSlice(text: string, at: ResolvedPos, notices: Notices): 
     Number(node?.type.name === 'paragraph'),
   );
   return new Slice(content, start ?? 0, end ?? 0);
-}
-
-/** Pastes the raw text, then formats it as a step of its own, so that one Undo gives it back. */
-export function pasteInTwoSteps(view: EditorView, text: string, formatted: Slice): void {
-  const { state } = view;
-  const final = joinPart(state.tr.replaceSelection(formatted), state);
-  // The editor's limits refuse a change by filtering it out, and tell the learner why.
-  if (state.applyTransaction(final).transactions.length === 0) return;
-
-  const raw = joinPart(state.tr.replaceSelection(plainSlice(text, state.selection.$from)), state);
-  if (!bodyProblem(serializeBody(raw.doc))) view.dispatch(closeHistory(raw));
-
-  const change = view.state.tr.replaceWith(0, view.state.doc.content.size, final.doc.content);
-  change.setSelection(Selection.fromJSON(change.doc, final.selection.toJSON()));
-  view.dispatch(closeHistory(change).scrollIntoView());
-  view.dispatch(closeHistory(view.state.tr));
 }
