@@ -40,6 +40,13 @@ function stroke(names) {
   ];
 }
 
+/** A program that ends with this worker, even if that never gets to close its browser. */
+function start(...command) {
+  const child = spawn(...command);
+  process.once('exit', () => child.kill());
+  return child;
+}
+
 async function stop(child) {
   if (child.kill()) await once(child, 'exit');
 }
@@ -47,7 +54,7 @@ async function stop(child) {
 /** An X server, and so a clipboard, that no other worker shares. */
 async function startScreen() {
   const home = await mkdtemp(join(tmpdir(), 'notes-webkit-'));
-  const server = spawn('Xvfb', ['-displayfd', '3', '-noreset', '-screen', '0', '600x1000x24'], {
+  const server = start('Xvfb', ['-displayfd', '3', '-noreset', '-screen', '0', '600x1000x24'], {
     stdio: ['ignore', 'ignore', 'ignore', 'pipe'],
   });
   const [display] = await once(server.stdio[3], 'data');
@@ -86,7 +93,7 @@ async function startScreen() {
 export async function startWebKit() {
   const screen = await startScreen();
   const port = await freePort();
-  const driver = spawn('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1'], {
+  const driver = start('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1'], {
     env: screen.env,
     stdio: 'ignore',
   });
