@@ -2,7 +2,7 @@
 import './standIns/networking';
 import { createClient } from '../src/api/remote/http/client';
 import { createExchange } from '../src/api/remote/sync/exchange';
-import { adoptJournal, countWaiting } from '../src/api/remote/sync/state';
+import { adoptJournal, countWaiting, getCursor } from '../src/api/remote/sync/state';
 import { UserError } from '../src/shared/errors';
 import { newDevice } from './journal';
 
@@ -46,13 +46,16 @@ export async function signedIn(server, session, device = newDevice()) {
 /** Syncs until no device has anything to send. */
 export async function syncAll(...devices) {
   for (let round = 0; round < 5; round++) {
+    const cursors = new Set();
     let sent = 0;
     for (const device of devices) {
       await device.pull();
       sent += await device.waiting();
       await device.push();
+      cursors.add((await device.query(getCursor)).since);
     }
-    if (sent === 0) return;
+    // A pull that finds history lost pushes too.
+    if (sent === 0 && cursors.size === 1) return;
   }
   throw new Error('The devices keep sending');
 }
