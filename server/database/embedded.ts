@@ -36,7 +36,7 @@ export async function openEmbedded(folder: string, role: Role): Promise<Database
     pragma wal_autocheckpoint = 0;
     pragma synchronous = full;
     pragma secure_delete = on;
-    pragma cache_size = -16000`);
+    pragma cache_size = -8000`);
   reading.exec('pragma query_only = on');
   const [writer, reader] = [queriesOn(writing), queriesOn(reading)];
   const sizes = reading.prepare('select * from pragma_page_count, pragma_freelist_count');

@@ -6,15 +6,17 @@ import { countValues } from './countValues';
 import { Refusal, tooLarge } from './refusal';
 import type { Shares } from './shares';
 
-/** What parsing adds, which dwarfs the text of a body full of tiny values. */
-const BYTES_PER_VALUE = 16;
+/** What parsing and storing add, which dwarfs the text of a body full of tiny values. */
+const BYTES_PER_VALUE = 64;
 
 // Synchronous, so that only one body is ever being inflated.
-function inflate(request: FastifyRequest, raw: Buffer): Buffer {
+function inflate(request: FastifyRequest, raw: Buffer, shares: Shares): Buffer {
   const encoding = request.headers['content-encoding']?.toLowerCase() ?? 'identity';
   if (encoding === 'identity') return raw;
   if (encoding !== 'gzip') throw new Refusal('unsupportedType', 'The encoding must be gzip.');
   const { bodyLimit } = request.routeOptions;
+  // Inflating is itself much of the work.
+  shares.check(request, bodyLimit);
   try {
     return gunzipSync(raw, { maxOutputLength: bodyLimit, chunkSize: 64 * 1024 });
   } catch (error) {
@@ -59,7 +61,9 @@ export function readBodies(app: FastifyInstance, shares: Shares): void {
     'application/json',
     { parseAs: 'buffer' },
     async (request: FastifyRequest, raw: Buffer) => {
-      return parse(inflate(request, raw), bytes => shares.reserve(request, bytes - raw.length));
+      return parse(inflate(request, raw, shares), bytes =>
+        shares.reserve(request, bytes - raw.length),
+      );
     },
   );
 

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Limits } from '../limits';
+import { Pacing } from './pacing';
 import { Refusal } from './refusal';
 import { whenOver } from './whenOver';
 
@@ -26,6 +27,7 @@ const busy = (): Refusal => new Refusal('unavailable', 'The server is busy. Try 
 export class Shares {
   private readonly shares = new Map<string, Share>();
   private readonly holds = new WeakMap<FastifyRequest, Hold>();
+  private readonly pacing = new Pacing();
   private bytes = 0;
 
   constructor(private readonly limits: Limits) {}
@@ -40,26 +42,38 @@ export class Shares {
     whenOver(request, reply, () => this.leave(hold));
   }
 
-  /** A request that has its account's share to itself may go past it. */
-  reserve(request: FastifyRequest, bytes: number): void {
+  /** Refuses a request that could not have these bytes. One alone may go past its account's share. */
+  check(request: FastifyRequest, bytes: number): void {
     const hold = this.holds.get(request);
     if (!hold || bytes <= SMALL_BYTES) return;
-    const { share } = hold;
+    const { accountBytesInFlight, bytesInFlight } = this.limits;
     const isPastShare =
-      share.bytes > hold.bytes && share.bytes + bytes > this.limits.accountBytesInFlight;
-    if (hold.users === 0 || isPastShare || this.bytes + bytes > this.limits.bytesInFlight)
-      throw busy();
+      hold.share.bytes > hold.bytes && hold.share.bytes + bytes > accountBytesInFlight;
+    if (hold.users === 0 || isPastShare || this.bytes + bytes > bytesInFlight) throw busy();
+  }
+
+  reserve(request: FastifyRequest, bytes: number): void {
+    this.check(request, bytes);
+    const hold = this.holds.get(request);
+    if (!hold || bytes <= SMALL_BYTES) return;
     hold.bytes += bytes;
-    share.bytes += bytes;
+    hold.share.bytes += bytes;
     this.bytes += bytes;
   }
 
-  /** Keeps what the request holds until this work is over too. */
+  /** Keeps what the request holds until this work is over too, and any rest after it. */
   async during<T>(request: FastifyRequest, work: () => Promise<T>): Promise<T> {
     const hold = this.holds.get(request)!;
+    const { share } = hold;
     if (hold.users === 0) throw busy();
+    if (request.method === 'POST') this.pacing.notePush(share.accountId);
     hold.users++;
-    return work().finally(() => this.leave(hold));
+    try {
+      return await work();
+    } finally {
+      if (hold.bytes > 0) await this.pacing.restAfter(share.accountId, share.bytes);
+      this.leave(hold);
+    }
   }
 
   private leave(hold: Hold): void {

@@ -13,8 +13,6 @@ interface Batch {
   purged: string | null;
 }
 
-const COMMA = Buffer.from(',');
-
 /** Kinds come in the order in which they refer to one another, and unknown ones last. */
 const kindOrder = (kind: string): number => (isKind(kind) ? KINDS.indexOf(kind) : KINDS.length);
 
@@ -38,7 +36,7 @@ export const batchesBetween = async (
   accountId: string,
   since: number,
   until: number,
-): Promise<Buffer[]> =>
+): Promise<string[]> =>
   asJson(
     await selectBatches(db)
       .where('accountId', '=', accountId)
@@ -48,7 +46,7 @@ export const batchesBetween = async (
   );
 
 /** The JSON of the batches that these records make. */
-export async function batchesOf(db: Queries, keys: string[]): Promise<Buffer[]> {
+export async function batchesOf(db: Queries, keys: string[]): Promise<string[]> {
   const batches = [];
   for (const chunk of chunks(keys)) {
     batches.push(...(await selectBatches(db).where('key', 'in', chunk).execute()));
@@ -56,7 +54,7 @@ export async function batchesOf(db: Queries, keys: string[]): Promise<Buffer[]> 
   return asJson(batches);
 }
 
-function asJson(batches: Batch[]): Buffer[] {
+function asJson(batches: Batch[]): string[] {
   return batches
     .sort((a, b) => a.revision - b.revision || kindOrder(a.kind) - kindOrder(b.kind))
     .map(({ kind, revision, records, purged }) => {
@@ -66,15 +64,11 @@ function asJson(batches: Batch[]): Buffer[] {
       return withJson(
         { ...fields, revision: toWire(revision) },
         'records',
-        records === null ? [] : [Buffer.from(records)],
+        records === null ? [] : [records],
       );
     });
 }
 
 /** The JSON of an object with one more field: a list whose items are JSON already. */
-export const withJson = (fields: object, name: string, items: Buffer[]): Buffer =>
-  Buffer.concat([
-    Buffer.from(`${JSON.stringify(fields).slice(0, -1)},"${name}":[`),
-    ...items.flatMap(item => [COMMA, item]).slice(1),
-    Buffer.from(']}'),
-  ]);
+export const withJson = (fields: object, name: string, items: string[]): string =>
+  `${JSON.stringify(fields).slice(0, -1)},"${name}":[${items.join()}]}`;

@@ -40,7 +40,7 @@ export async function readPage(
   account: Account,
   since: number,
   reserve: (bytes: number) => void,
-): Promise<Buffer> {
+): Promise<string> {
   const hasNews = since < account.revision;
   const end = hasNews ? await extentOfPage(db, account, since) : { ...account, bytes: 0 };
   reserve(end.bytes);

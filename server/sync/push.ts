@@ -26,7 +26,7 @@ export async function push(
   context: Context,
   accountId: string,
   { seen, changes }: PushRequest,
-): Promise<Buffer> {
+): Promise<string> {
   const { incoming, refused } = decodeChanges(accountId, changes);
 
   const { batches, ...fields } = await withAccountLocked(

@@ -55,6 +55,18 @@ onBothDatabases(test => {
     socket.destroy();
   });
 
+  test('a large push rests while another account is pushing', async ({ server }) => {
+    const [ada, bob] = [await newDevice(server), await newDevice(server)];
+    const start = performance.now();
+    let took;
+    const large = bodyOf(ada.push(largeNotions(40))).finally(
+      () => (took = performance.now() - start),
+    );
+    while (!took) await bodyOf(bob.push([notion('Small')]));
+    await large;
+    assert.ok(took >= 1000);
+  });
+
   test('an account’s open requests are bounded', async ({ start }) => {
     const server = await start({ limits: { accountRequestsInFlight: 3 } });
     const [ada, bob] = [await newDevice(server), await newDevice(server)];
