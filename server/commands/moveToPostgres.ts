@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { pagesOf } from '../database/bulk';
+import { lockFolder } from '../database/lock';
 import { migrate } from '../database/migrations';
 import { causeOf, openDatabase } from '../database/open';
 import { openPostgres } from '../database/postgres';
@@ -41,8 +42,9 @@ async function copy(source: Queries, target: Queries): Promise<void> {
 export async function moveToPostgres(settings: Settings): Promise<void> {
   if (!settings.postgres)
     throw new SetupError('Set DATABASE_URL to the empty PostgreSQL database.');
-  const file = existingFile(settings);
-  const source = await openDatabase({ ...settings, postgres: undefined }, 'owner');
+  existingFile(settings);
+  const lock = await lockFolder(settings.dataDir);
+  const source = await openDatabase({ ...settings, postgres: undefined }, 'guest');
   const target = openPostgres(settings.postgres);
   try {
     await target.transact(async transaction => {
@@ -54,6 +56,9 @@ export async function moveToPostgres(settings: Settings): Promise<void> {
     throw new SetupError(`Nothing was moved: ${causeOf(error)}`);
   } finally {
     await Promise.all([source.close(), target.close()]);
+    lock.close();
   }
-  console.log(`Moved. Start the server with this DATABASE_URL, and once it works, delete ${file}`);
+  console.log(
+    `Moved. Start the server with this DATABASE_URL, and once it works, delete ${settings.dataDir}`,
+  );
 }

@@ -9,7 +9,9 @@ import { groupCommits } from './groupCommit';
 import { connect, queriesOn } from './libsql';
 import { lockFolder } from './lock';
 import type { Database, Role, Transact } from './types';
-import { PAGE_SIZE, WriteAheadLog } from './writeAheadLog';
+import { WriteAheadLog } from './writeAheadLog';
+
+type Sizes = Record<'page_size' | 'page_count' | 'freelist_count', number>;
 
 const PAGES_PER_STEP = 64;
 
@@ -30,7 +32,7 @@ export async function openEmbedded(folder: string, role: Role): Promise<Database
 
   const [writing, reading] = [await connect(path), await connect(path)];
   writing.exec(`
-    pragma page_size = ${PAGE_SIZE};
+    pragma page_size = 16384;
     pragma max_page_count = ${MAX_PAGES};
     pragma journal_mode = wal;
     pragma wal_autocheckpoint = 0;
@@ -39,10 +41,13 @@ export async function openEmbedded(folder: string, role: Role): Promise<Database
     pragma cache_size = -8000`);
   reading.exec('pragma query_only = on');
   const [writer, reader] = [queriesOn(writing), queriesOn(reading)];
-  const sizes = reading.prepare('select * from pragma_page_count, pragma_freelist_count');
-  const countPages = (): { page_count: number; freelist_count: number } => sizes.all()[0] as never;
+  const sizes = reading.prepare(
+    'select * from pragma_page_size, pragma_page_count, pragma_freelist_count',
+  );
+  const readSizes = (): Sizes => sizes.all()[0] as Sizes;
+  const { page_size: pageSize, page_count: pageCount } = readSizes();
   // No longer than the ballast, which then has room for a checkpoint.
-  const log = new WriteAheadLog(writing, `${path}-wal`, ballast.bytes);
+  const log = new WriteAheadLog(writing, `${path}-wal`, pageSize, ballast.bytes);
 
   /** Commands leave it to the server, which has to see every page that was written. */
   const checkpoint = (mode: 'passive' | 'truncate'): Promise<void> =>
@@ -70,7 +75,7 @@ export async function openEmbedded(folder: string, role: Role): Promise<Database
 
   if (role === 'owner') ballast.keep();
   // Nothing is known of what earlier runs left.
-  for (let page = countPages().page_count; page > 1; page--) log.writtenPages.add(page);
+  for (let page = pageCount; page > 1; page--) log.writtenPages.add(page);
 
   return {
     reader,
@@ -80,7 +85,7 @@ export async function openEmbedded(folder: string, role: Role): Promise<Database
     lockLayout: async () => {},
     space() {
       const { free, size } = spaceAt(folder);
-      return { free: ballast.keep() ? free + countPages().freelist_count * PAGE_SIZE : 0, size };
+      return { free: ballast.keep() ? free + readSizes().freelist_count * pageSize : 0, size };
     },
     async scrub(pause) {
       log.notePages();

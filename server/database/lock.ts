@@ -1,5 +1,6 @@
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { SetupError } from '../settings';
 import { connect, type Sqlite } from './libsql';
 
 /** Holds the folder until it is closed. Node cannot lock a file, and SQLite's lock ends with a kill. */
@@ -13,6 +14,6 @@ export async function lockFolder(folder: string): Promise<Pick<Sqlite, 'close'>>
   } catch (error) {
     lock.close();
     const isTaken = (error as NodeJS.ErrnoException).code === 'SQLITE_BUSY';
-    throw isTaken ? new Error('a server is running on it. Stop that first.') : error;
+    throw isTaken ? new SetupError(`A server is running on ${folder}. Stop it first.`) : error;
   }
 }

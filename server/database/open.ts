@@ -17,6 +17,7 @@ export async function openDatabase({ postgres, dataDir }: Settings, role: Role):
     return opened;
   } catch (error) {
     await database?.close();
+    if (error instanceof SetupError) throw error;
     const place = postgres ? 'at DATABASE_URL' : `in ${dataDir}`;
     throw new SetupError(`Cannot open the database ${place}: ${causeOf(error)}`);
   }

@@ -3,7 +3,6 @@ import type { Sqlite } from './libsql';
 
 // The layout is that of https://sqlite.org/fileformat.html#the_write_ahead_log
 
-export const PAGE_SIZE = 16_384;
 const LOG_HEADER = 32;
 const FRAME_HEADER = 24;
 
@@ -14,6 +13,7 @@ export class WriteAheadLog {
   constructor(
     private readonly sqlite: Sqlite,
     private readonly path: string,
+    private readonly pageSize: number,
     private readonly maxBytes: number,
   ) {
     sqlite.exec(`pragma journal_size_limit = ${maxBytes}`);
@@ -29,7 +29,7 @@ export class WriteAheadLog {
     for (
       let at = LOG_HEADER;
       readSync(file, page, 0, 4, at) === 4;
-      at += FRAME_HEADER + PAGE_SIZE
+      at += FRAME_HEADER + this.pageSize
     ) {
       this.writtenPages.add(page.readUInt32BE());
     }

@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { notion } from '../../test/records.mjs';
-import { newEmail, PASSWORD } from '../../test/server.mjs';
+import { HOUR, newEmail, PASSWORD } from '../../test/server.mjs';
 import {
   assertRefused,
   bodyOf,
@@ -97,21 +97,33 @@ test('a mail server that cannot be verified gets nothing, and the log says so', 
   assert.ok(!server.output.includes(user.id));
 });
 
-test('a mail that is refused is tried again, and uses no attempt', async t => {
+/** A server whose mail server refuses all for now, and the function that asks it for a link. */
+async function withRefusedMail(t, limits) {
   const certificate = certificateFor(t);
   const { inbox, url } = await smtpFor(t, certificate);
-  const server = await serverFor(t, {
-    env: { SMTP_URL: url, MAIL_FROM, NODE_EXTRA_CA_CERTS: certificate.cert },
-    limits: { mailRetryMs: Array(1000).fill(20) },
-    mayFail: true,
-  });
+  const env = { SMTP_URL: url, MAIL_FROM, NODE_EXTRA_CA_CERTS: certificate.cert };
+  const server = await serverFor(t, { env, limits, mayFail: true });
   const { email } = await newDevice(server);
-  const ask = () => bodyOf(post(server, '/auth/password-reset', { email }));
   inbox.isRefusing = true;
-  for (let count = 0; count < 7; count++) {
-    await Promise.all([ask(), once(server.printed, 'text')]);
-  }
+  const askInVain = () =>
+    Promise.all([
+      bodyOf(post(server, '/auth/password-reset', { email })),
+      once(server.printed, 'text'),
+    ]);
+  return { server, inbox, askInVain };
+}
 
+test('a mail that is refused uses no attempt', async t => {
+  const { server, askInVain } = await withRefusedMail(t, { mailRetryMs: [HOUR] });
+  for (let count = 0; count < 7; count++) await askInVain();
+  assert.equal(await server.stop(), 0);
+});
+
+test('a mail that is refused is tried again', async t => {
+  const { server, inbox, askInVain } = await withRefusedMail(t, {
+    mailRetryMs: Array(100).fill(20),
+  });
+  await askInVain();
   inbox.isRefusing = false;
   const [{ raw }] = await once(inbox, 'mail');
   await bodyOf(confirm(server, tokenIn(raw)));

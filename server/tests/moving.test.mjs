@@ -106,5 +106,5 @@ test('a running source, or a target that is not empty, is refused and left as it
   assert.deepEqual(tables, [{ tablename: 'orders' }]);
 
   await source.start();
-  assertFailed(await move(source, await postgres.createDatabase()), /a server is running on it/);
+  assertFailed(await move(source, await postgres.createDatabase()), /^A server is running on/);
 });

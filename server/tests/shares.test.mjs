@@ -44,9 +44,13 @@ onBothDatabases(test => {
   test('replies that are not read use their account’s share, until they time out', async ({
     start,
   }) => {
-    const server = await start({ limits: { silenceMs: 1000, accountBytesInFlight: 8_000_000 } });
+    const server = await start();
     const [ada, bob] = [await newDevice(server), await newDevice(server)];
-    for (const each of [ada, bob]) await bodyOf(each.push(largeNotions(75)));
+    await bodyOf(bob.push(largeNotions(1)));
+    await bodyOf(ada.push(largeNotions(75)));
+    server.options.limits = { silenceMs: 2000, accountBytesInFlight: 8_000_000 };
+    await server.restart();
+
     const socket = openWith(server, headOfPull(ada).repeat(20));
     await once(socket, 'readable');
     await assertRefused(ada.pull(), 503, 'unavailable');

@@ -61,7 +61,7 @@ test('it refuses to move to another port, where the journal would seem gone', as
 
 test('a second server on one embedded database refuses to start', async t => {
   const server = await serverFor(t);
-  await assertWontStart(t, { DATA_DIR: server.dataDir }, /a server is running on it/);
+  await assertWontStart(t, { DATA_DIR: server.dataDir }, /^A server is running on/);
   await server.register();
 });
 
