@@ -100,7 +100,12 @@ export class App {
     await this.press('Math');
     await this.field('LaTeX').fill(latex);
     await this.choose(layout);
-    await this.press('Done');
+    await this.closeFormula('Done');
+  }
+
+  async closeFormula(button) {
+    await this.press(button);
+    await expect(this.field('LaTeX')).toBeHidden();
     await expect(this.body).toBeFocused();
   }
 

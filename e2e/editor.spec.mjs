@@ -155,7 +155,14 @@ test('a double tap on Save stores one notion', async ({ app }) => {
 test('a new table has a header, and "Next cell" walks it and adds a row', async ({ app, page }) => {
   await app.startNotion('Cells');
   await app.press('Table', 'Fewer rows', 'Fewer columns', 'Insert table');
-  for (const text of ['Noun', 'Plural', 'ox', 'oxen']) {
+  const cursorCell = () =>
+    app.body.evaluate(body =>
+      [...body.querySelectorAll('tr > *')].findIndex(cell =>
+        cell.contains(getSelection().focusNode),
+      ),
+    );
+  for (const [cell, text] of ['Noun', 'Plural', 'ox', 'oxen'].entries()) {
+    await expect.poll(cursorCell).toBe(cell);
     await expect(app.body).toBeFocused();
     await page.keyboard.type(text);
     await expect(app.body.locator('tr > *').filter({ hasText: text })).toHaveCount(1);

@@ -91,8 +91,8 @@ test('a formula is hidden where it is edited, and typing goes on outside it', as
   await edit(app, `<p>Ohm: ${inlineMath('V=IR')}</p>`);
   await app.body.locator('.formula').click();
   await expect(app.field('LaTeX')).toBeVisible();
-  await app.press('Hide', 'Done');
-  await expect(app.body).toBeFocused();
+  await app.press('Hide');
+  await app.closeFormula('Done');
   await page.keyboard.type('holds');
   await expect(app.text('1 card')).toBeVisible();
   await app.save();

@@ -20,13 +20,12 @@ test('a formula is edited by tapping it, and Cancel puts it back', async ({ app,
   await page.keyboard.type(' end');
   await app.body.locator('.formula').click();
   await app.field('LaTeX').fill('y');
-  await app.press('Cancel');
+  await app.closeFormula('Cancel');
   await app.body.locator('.formula').click();
   await expect(app.field('LaTeX')).toHaveValue('x');
   await app.field('LaTeX').fill('z');
   await app.choose('Block');
-  await app.press('Done');
-  await expect(app.body).toBeFocused();
+  await app.closeFormula('Done');
   await page.keyboard.type('The');
   await app.save();
   expect((await app.downloadBackup()).notions[0].bodyHtml).toBe(`${blockMath('z')}<p>The end</p>`);
@@ -77,7 +76,7 @@ test('Cancel restores the formula though the page takes the focus first, as on a
   await app.field('LaTeX').fill('y');
   await expect(app.body.locator('annotation')).toHaveText('y');
   await app.body.focus();
-  await app.press('Cancel');
+  await app.closeFormula('Cancel');
   await expect(app.body.locator('annotation')).toHaveText('x');
 });
 
@@ -104,8 +103,7 @@ test('Math over a selection drops nothing', async ({ app, page }) => {
   await page.keyboard.press('Shift+Home');
   await app.press('Math');
   await expect(app.field('LaTeX')).toHaveValue('\\text{50\\% of }x^2 +1');
-  await app.press('Done');
-  await expect(app.body).toBeFocused();
+  await app.closeFormula('Done');
 
   await page.keyboard.type('\nSecond line');
   await page.keyboard.press('Control+a');

@@ -52,6 +52,16 @@ test('typing after a pasted power is plain, and a space ends a power that is edi
   expect(await editor.body()).toBe('<p>10<sup>23</sup> atoms</p>');
 });
 
+test('words from a heading or a bullet do not make one of the line they go before', async ({
+  editor,
+}) => {
+  for (const html of ['<h2>New </h2>', listOf('New ')]) {
+    await editor.show('<p>line</p>');
+    await editor.paste({ html });
+    expect(await editor.body()).toMatch(/^<p>New ?line<\/p>$/);
+  }
+});
+
 test('a block pasted into an empty bullet leaves the list whole', async ({ editor }) => {
   for (const types of [{ html: copiedMath('x') }, { plain: '$$x$$' }]) {
     await editor.show(listOf(''));

@@ -5,7 +5,7 @@ import type { EditorStart } from '../../api/hooks/notions';
 import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
 import { KeyHint } from '../../components/controls/KeyHint';
-import { hasCommandKey, useKeys } from '../../components/controls/keys';
+import { hasCommandKey, hasKeyboard, useKeys } from '../../components/controls/keys';
 import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { useToast } from '../../components/feedback/Toast';
@@ -183,7 +183,9 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
         ) : (
           <Toolbar cursor={cursor} offering={offering} send={send} />
         )}
-        <KeyHint>{strings.editor.keys(hasCommandKey() ? '⌘' : 'Ctrl', isNew)}</KeyHint>
+        <View style={hasKeyboard() && styles.keys}>
+          <KeyHint>{strings.editor.keys(hasCommandKey() ? '⌘' : 'Ctrl', isNew)}</KeyHint>
+        </View>
       </View>
       {form.leaving.asking && (
         <Sheet
@@ -202,6 +204,7 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
 const styles = StyleSheet.create({
   form: { flex: 1 },
   frozen: { pointerEvents: 'none' },
+  keys: { paddingVertical: space.xs },
   another: { justifyContent: 'center', paddingHorizontal: space.xs },
   anotherText: { fontWeight: '600' },
 });

@@ -46,37 +46,40 @@ export function pasteInTwoSteps(view: EditorView, text: Slice, formatted: Slice)
   view.dispatch(closeHistory(view.state.tr).setStoredMarks(final.storedMarks));
 }
 
-function countIn({ content }: Slice, counts: (node: Node) => boolean): number {
-  let count = 0;
+function nodesIn({ content }: Slice, isWanted: (node: Node) => boolean): Node[] {
+  const found: Node[] = [];
   content.descendants(node => {
-    if (counts(node)) count++;
+    if (isWanted(node)) found.push(node);
     return !node.isTextblock;
   });
-  return count;
+  return found;
 }
 
-const isLine = (node: Node): boolean => node.isTextblock;
 const isCell = (node: Node): boolean => /cell/.test(node.type.spec.tableRole);
+
+/** The rest of the cursor's line must not become a part of a pasted heading, list or code. */
+function beforeText(slice: Slice): Slice {
+  const { content, openStart, openEnd } = slice;
+  const last = content.lastChild;
+  if (!last || openEnd === 0 || last.type.name === 'paragraph' || last.type.spec.tableRole)
+    return slice;
+  const [line, ...more] = nodesIn(slice, node => node.isTextblock || (node.isBlock && node.isAtom));
+  const isWords = line?.isTextblock && more.length === 0 && !line.textContent.includes('\n');
+  return isWords ? new Slice(line.content, 0, 0) : new Slice(content, openStart, 0);
+}
 
 /** Several cells go in from the first selected one. A table would cut them down to the selection. */
 function forCells(state: EditorState, slice: Slice): EditorState {
   const { selection, doc, tr: change } = state;
-  if (!(selection instanceof CellSelection) || countIn(slice, isCell) < 2) return state;
+  if (!(selection instanceof CellSelection) || nodesIn(slice, isCell).length < 2) return state;
   const first = Math.min(...selection.ranges.map(({ $from }) => $from.pos));
   return state.apply(change.setSelection(Selection.near(doc.resolve(first))));
 }
 
 export const placePaste: Plugin = new Plugin({
   props: {
-    // What follows the cursor in its line must not become a part of a pasted heading, list or code.
-    transformPasted(slice, { state }) {
-      const last = slice.content.lastChild?.type;
-      const swallows =
-        last?.name !== 'paragraph' && !last?.spec.tableRole && countIn(slice, isLine) > 1;
-      return swallows && state.selection.$to.nodeAfter
-        ? new Slice(slice.content, slice.openStart, 0)
-        : slice;
-    },
+    transformPasted: (slice, { state }) =>
+      state.selection.$to.nodeAfter?.isInline ? beforeText(slice) : slice,
     handlePaste(view, event, slice) {
       const dispatch = (change: Transaction): void => view.dispatch(asPaste(change));
       // A table would paste its cells without saying so.
