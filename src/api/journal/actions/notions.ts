@@ -24,7 +24,9 @@ export async function saveNotion(tx: Transaction, { base, content }: NotionEdit)
   }
 
   const { shownId } = await unitedCategories(tx.sql);
-  const changes = changesFrom(contentOf(base, shownId), content);
+  // Its category may have been deleted or united since the editor opened, which is no move.
+  const shown = { ...content, categoryId: shownId(content.categoryId) };
+  const changes = changesFrom(contentOf(base, shownId), shown);
   if (base.bodyFormat > BODY_FORMAT && (changes.title ?? changes.bodyHtml) !== undefined) {
     throw new UserError(strings.failure.newerBody, { kind: 'newer' });
   }

@@ -219,6 +219,18 @@ test('A deletes a category whose sheet is open on B', async () => {
   expect(await b.query(listCategories)).toHaveLength(1);
 });
 
+test('A saves an editor whose category has gone, and B moves that notion', async () => {
+  const [history, art] = [await createCategory(a, 'History'), await createCategory(a, 'Art')];
+  await a.change(moveNotion, { id: rome, to: history });
+  await syncAll(a, b);
+  const { base, saved } = await a.query(getEditorStart, rome);
+  await b.change(moveNotion, { id: rome, to: art }, on(1));
+  await a.change(deleteCategory, { id: history, notions: 'move' });
+  await a.change(saveNotion, { base, content: { ...saved, bodyHtml: 'second' } }, on(2));
+  await expectEverywhere(['Rome: second']);
+  expect(await a.titles({ categoryId: art })).toEqual(['Rome']);
+});
+
 test('A and B stop different cards of one notion, and then A resumes its own', async () => {
   const stop = (device, part, isStopped, at) =>
     device.change(stopCard, { notionId: rome, part, isStopped }, at);
