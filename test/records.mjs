@@ -29,6 +29,17 @@ export const notion = (title, { localDate = TODAY, ...fields } = {}) => ({
   ...fields,
 });
 
+/** The notions "w0", "w1"…, as an import of 20 a day writes them. */
+export const imported = (count, { localDate = TODAY, ...fields } = {}) =>
+  Array.from({ length: count }, (_, place) => {
+    const start = Date.parse(morningOf(localDate));
+    const createdAt = new Date(start - place).toISOString();
+    const firstDue = new Date(start + Math.floor(place / 20) * 86_400_000)
+      .toISOString()
+      .slice(0, 10);
+    return notion(`w${place}`, { localDate, createdAt, firstDue, ...fields });
+  });
+
 /** One finished quiz on `day`, from pairs of a notion and its result. */
 export function quizOn(day, ...results) {
   const id = nextId();

@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../shared/days';
-import { recallOn, type Card } from './cards/replay';
+import { percentOf, rememberedOn, type CardMemory } from './cards/strength';
 
 /** How many live notions each day has. Days with none are absent. */
 export type Activity = Record<Day, number>;
@@ -24,7 +24,7 @@ function runFrom(ages: Set<number>, youngest: number): number {
   return length;
 }
 
-/** A streak lasts through today, even before today has a notion. */
+/** A streak lasts through today, even before today has a notion. Days of study run alike. */
 export const currentStreak = (activity: Activity, today: Day): number =>
   runFrom(agesOf(activity, today), activity[today] ? 0 : 1);
 
@@ -36,7 +36,7 @@ export function bestStreak(activity: Activity, today: Day): number {
 }
 
 /** Some cards that were last answered alike. */
-export interface CardGroup extends Pick<Card, 'stability' | 'answeredOn' | 'fadesOn'> {
+export interface CardGroup extends CardMemory {
   count: number;
 }
 
@@ -53,14 +53,45 @@ export function retentionOf(groups: CardGroup[], today: Day): Retention | null {
   let quizzed = 0;
   let remembered = 0;
   for (const group of groups) {
-    const recall = recallOn(group, today);
+    const recall = rememberedOn(group, today);
     cards += group.count;
     if (recall === null) continue;
     quizzed += group.count;
-    // The curve starts at 100% after any answer, which is no estimate for a card just forgotten.
-    const isForgottenToday = group.answeredOn === today && group.fadesOn === today;
-    if (!isForgottenToday) remembered += recall * group.count;
+    remembered += recall * group.count;
   }
   if (quizzed === 0) return null;
-  return { percent: Math.min(99, Math.round((remembered * 100) / quizzed)), quizzed, cards };
+  return { percent: percentOf(remembered / quizzed), quizzed, cards };
+}
+
+/** Of each day that has cards. Null where none of them has an answer. */
+export type Retentions = Record<Day, Retention | null>;
+
+/** The percents from which a day gets each stronger ink. The last is where cards begin to fade. */
+const INK_STEPS = [70, 80, 90];
+
+export type InkLevel = 0 | 1 | 2 | 3;
+
+export const inkLevel = ({ percent }: Retention): InkLevel =>
+  INK_STEPS.filter(step => percent >= step).length as InkLevel;
+
+export interface MapSummary {
+  /** Over all the quizzed cards of the days. */
+  percent: number;
+  /** The day of which least is remembered, unless all have the strongest ink. */
+  palest: { day: Day; percent: number } | null;
+}
+
+/** Null until one of the days has an answer. */
+export function summaryOf(retentions: Retentions): MapSummary | null {
+  const days = Object.entries(retentions)
+    .flatMap(([day, retention]) => (retention ? { day, ...retention } : []))
+    .sort((a, b) => a.percent - b.percent);
+  const [palest] = days;
+  if (!palest) return null;
+  const quizzed = days.reduce((sum, day) => sum + day.quizzed, 0);
+  const percents = days.reduce((sum, day) => sum + day.percent * day.quizzed, 0);
+  return {
+    percent: Math.round(percents / quizzed),
+    palest: inkLevel(palest) < INK_STEPS.length ? palest : null,
+  };
 }

@@ -38,8 +38,6 @@ export interface ChosenSetup extends QuizSetup {
 
 export const FIRST_SETUP: ChosenSetup = { categoryIds: [], source: 'due', size: 10 };
 
-export const EVERYTHING_DUE: QuizSetup = { categoryIds: [], source: 'due', size: 'allDue' };
-
 /** Numbers of cards, by the id of their category. Categories with none are absent. */
 export type CardCounts = Record<string, number>;
 

@@ -24,6 +24,8 @@ export const dayLabels = {
   full: labeller({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
   date: labeller({ day: 'numeric', month: 'short', year: 'numeric' }),
   monthAndYear: labeller({ month: 'long', year: 'numeric' }),
+  dayAndMonth: labeller({ day: 'numeric', month: 'long' }),
+  monthName: labeller({ month: 'long' }),
   month: labeller({ month: 'short' }),
   weekday: labeller({ weekday: 'short' }),
 };

@@ -6,6 +6,9 @@ export interface Colors {
   pencil: string;
   accent: string;
   onAccent: string;
+  /** Between `accent` and `wash`: the ink of a day that is being forgotten. */
+  fading: string;
+  faded: string;
   wash: string;
   danger: string;
   scrim: string;
@@ -22,6 +25,8 @@ export const palettes: Record<Scheme, Colors> = {
     pencil: '#675F52',
     accent: '#27488F',
     onAccent: '#FFFDF8',
+    fading: '#5872AC',
+    faded: '#AFBCD8',
     wash: '#E3E6EE',
     danger: '#AB2B20',
     scrim: 'rgba(36, 33, 28, 0.45)',
@@ -34,6 +39,8 @@ export const palettes: Record<Scheme, Colors> = {
     pencil: '#ABA394',
     accent: '#9FB8F2',
     onAccent: '#14203B',
+    fading: '#7389BB',
+    faded: '#414F72',
     wash: '#272E3F',
     danger: '#F59A8E',
     scrim: 'rgba(0, 0, 0, 0.65)',

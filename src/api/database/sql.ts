@@ -33,10 +33,16 @@ export function sqlOver(execute: Execute): Sql {
 /** Matches a column against a list of any length, which is bound as one JSON parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** A piece of SQL. */
+export type Clause = [text: string, ...params: Param[]];
+
+export const joined = (clauses: Clause[], separator: string): Clause => [
+  clauses.map(([text]) => text).join(separator),
+  ...clauses.flatMap(([, ...params]) => params),
+];
+
 /** A condition that columns lie within bounds, and its parameters. */
-export function within(
-  range: Partial<Record<string, { after?: Param; upTo?: Param }>>,
-): [condition: string, ...params: Param[]] {
+export function within(range: Partial<Record<string, { after?: Param; upTo?: Param }>>): Clause {
   const bounds = Object.entries(range)
     .flatMap(([column, { after, upTo } = {}]) => [
       { condition: `${column} > ?`, value: after },

@@ -1,8 +1,10 @@
 import type { Words } from '../../models/import/plan';
+import type { WaitingLine } from '../../models/import/records';
 import type { Day } from '../../shared/days';
 import type { OnProgress } from '../../shared/progress';
 import { files } from '../device/files/files';
 import {
+  getWaitingLine,
   importEntries,
   lastImport,
   listNamesakes,
@@ -24,6 +26,7 @@ async function pickSource(): Promise<Source | null> {
 export const {
   useReadListMutation,
   useNamesakesQuery,
+  useWaitingLineQuery,
   useImportMutation,
   useLastImportQuery,
   useUndoImportMutation,
@@ -39,6 +42,10 @@ export const {
     namesakes: build.query<Words[], string[]>({
       queryFn: reading(listNamesakes),
       keepUnusedDataFor: 0,
+    }),
+    waitingLine: build.query<WaitingLine, void>({
+      queryFn: reading(getWaitingLine),
+      providesTags: ['cards'],
     }),
     import: build.mutation<Imported, ImportJob>({ queryFn: writing(importEntries) }),
     lastImport: build.query<{ day: Day; count: number } | null, void>({

@@ -1,6 +1,12 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { NotionSummary } from '../../models/notion';
-import type { CardCounts, ChosenSetup, Quiz, QuizSetup } from '../../models/quiz';
+import {
+  MAX_DECK,
+  type CardCounts,
+  type ChosenSetup,
+  type Quiz,
+  type QuizSetup,
+} from '../../models/quiz';
 import type { Day } from '../../shared/days';
 import {
   abandonQuiz,
@@ -9,10 +15,13 @@ import {
   resumeQuiz,
   retryForgotten,
   startQuiz,
+  startQuizOf,
+  startReview,
   stopCardInQuiz,
   undoLastCard,
 } from '../journal/actions/quizzes';
 import { countCards, countDue } from '../journal/queries/decks';
+import { listNotionIds, type NotionFilter } from '../journal/queries/notionLists';
 import {
   forgottenNotions,
   getOpenQuiz,
@@ -21,7 +30,8 @@ import {
   lastSetup,
   type OpenQuiz,
 } from '../journal/queries/quizzes';
-import { journalApi, reading, writing } from './store';
+import type { Transaction } from '../journal/transaction';
+import { journalApi, reading, using, writing, type Services } from './store';
 
 export type { OpenQuiz };
 
@@ -31,6 +41,21 @@ export interface QuizChoices {
   cards: CardCounts;
   unfinished: Quiz | null;
   lastSetup: ChosenSetup;
+}
+
+/** The day's review, a set-up, or the cards of one notion or of a list. */
+export type QuizRequest = 'review' | QuizSetup | { notionId: string } | { filter: NotionFilter };
+
+async function start({ journal }: Services, request: QuizRequest): Promise<OpenQuiz | null> {
+  const open = (begin: (tx: Transaction) => Promise<string>): Promise<OpenQuiz | null> =>
+    journal.write(async tx => getOpenQuiz(tx.sql, await begin(tx)));
+  if (request === 'review') return open(startReview);
+  if ('source' in request) return open(tx => startQuiz(tx, request));
+  const ids =
+    'filter' in request
+      ? await listNotionIds(journal, request.filter, MAX_DECK)
+      : [request.notionId];
+  return open(tx => startQuizOf(tx, ids));
 }
 
 const quizApi = journalApi.injectEndpoints({
@@ -79,19 +104,19 @@ export const {
         unfinished: await getUnfinishedQuiz(sql),
         lastSetup: await getSetup(sql),
       })),
-      providesTags: ['cards', 'quizSessions'],
+      providesTags: ['cards', 'settings', 'quizSessions'],
     }),
     dueCounts: build.query<CardCounts, Day>({
       queryFn: reading(countDue),
-      providesTags: ['cards'],
+      providesTags: ['cards', 'settings'],
     }),
     forgottenNotions: build.query<NotionSummary[], string>({
       queryFn: reading(forgottenNotions),
       providesTags: ['notions', 'quizAnswers', 'synced'],
     }),
     rememberSetup: build.mutation<void, ChosenSetup>({ queryFn: writing(lastSetup.set) }),
-    startQuiz: build.mutation<OpenQuiz | null, QuizSetup>({
-      queryFn: writing(async (tx, setup) => getOpenQuiz(tx.sql, await startQuiz(tx, setup))),
+    startQuiz: build.mutation<OpenQuiz | null, QuizRequest>({
+      queryFn: using(start),
       onQueryStarted: showAtOnce,
     }),
     retryForgotten: build.mutation<string, string>({ queryFn: writing(retryForgotten) }),

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import type { QuizSetup } from '../../models/quiz';
-import { useStartQuizMutation } from './quiz';
+import { useStartQuizMutation, type QuizRequest } from './quiz';
+
+export type { QuizRequest };
 
 interface QuizStart {
-  start(setup: QuizSetup): Promise<void>;
+  start(request: QuizRequest): Promise<void>;
   /** True until the quiz is open. A screen that reads nothing meanwhile leaves it the journal. */
   isStarting: boolean;
   problem?: string;
@@ -15,10 +16,10 @@ export function useQuizStart(open: (quizId: string) => void): QuizStart {
   });
   const [isStarting, setStarting] = useState(false);
 
-  async function start(setup: QuizSetup): Promise<void> {
+  async function start(request: QuizRequest): Promise<void> {
     if (isStarting) return;
     setStarting(true);
-    const { data: quiz } = await startQuiz(setup);
+    const { data: quiz } = await startQuiz(request);
     if (quiz) open(quiz.id);
     setStarting(false);
   }

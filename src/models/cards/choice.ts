@@ -3,9 +3,12 @@ import { compare } from '../text/characters';
 import { cardKey, isDirection, type CardId } from './parts';
 import type { Card } from './replay';
 
-export interface Candidate extends CardId, Pick<Card, 'box' | 'datedOn' | 'lastAskedPart'> {
+export interface Candidate
+  extends CardId, Pick<Card, 'lane' | 'box' | 'datedOn' | 'lastAskedPart'> {
+  categoryId: string;
   dueDate: Day;
   isNew: 0 | 1;
+  isUnreached: 0 | 1;
 }
 
 /** The fields that cards are sorted by, each from its lowest value up. */
@@ -30,16 +33,21 @@ export const sorted = (cards: Candidate[], order: Order, random: Random): Candid
     order.reduce((result, field) => result || compare(`${a[field]}`, `${b[field]}`), 0),
   );
 
-/**
- * The cards to ask, each once. Where one direction of a notion was answered today, it stands in for
- * the other, which is put off until tomorrow.
- */
+/** A deck holds one card in each slot. The two directions of a notion share theirs. */
+export const slotOf = (card: CardId): string =>
+  isDirection(card.part) ? card.notionId : cardKey(card);
+
+/** Its other direction was answered today, so it waits until tomorrow. */
+export const isPutOff = ({ part, datedOn, lastAskedPart }: Candidate, today: Day): boolean =>
+  datedOn === today && lastAskedPart !== null && lastAskedPart !== part;
+
+/** The cards to ask, each once. For one that is put off, its other direction stands in. */
 export function deckFrom(candidates: Candidate[], size: number, today: Day): CardId[] {
   const deck = new Map<string, CardId>();
-  for (const { notionId, part, datedOn, lastAskedPart } of candidates) {
-    const asked = { notionId, part: (datedOn === today && lastAskedPart) || part };
-    const key = isDirection(part) ? notionId : cardKey(asked);
-    if (deck.size < size && !deck.has(key)) deck.set(key, asked);
+  for (const card of candidates) {
+    const part = isPutOff(card, today) ? card.lastAskedPart! : card.part;
+    if (deck.size < size && !deck.has(slotOf(card)))
+      deck.set(slotOf(card), { notionId: card.notionId, part });
   }
   return [...deck.values()];
 }

@@ -1,4 +1,5 @@
 import { shiftDay, type Day } from '../../shared/days';
+import type { WaitingLane } from './lanes';
 import { isIn, type Range } from './ranges';
 
 type DueField = 'dueDate' | 'datedOn';
@@ -12,6 +13,18 @@ export function dueRanges(today: Day): Record<'reached' | 'misdated' | 'ahead', 
     ahead: { dueDate: { after: today }, datedOn: { upTo: tomorrow } },
   };
 }
+
+/**
+ * Which cards of each lane can be among a day's new ones. A waiting card's date only gives it its
+ * place. An `otherWay` card has the date of its other direction, and gives way when that is due.
+ */
+export const waitingRanges = (today: Day): Record<WaitingLane, Range<DueField>> => ({
+  otherWay: dueRanges(today).ahead,
+  waiting: { dueDate: { after: '' } },
+});
+
+/** A card seen on one of these is not drawn early. It is tomorrow already in some time zone. */
+export const restDays = (today: Day): Day[] => [today, shiftDay(today, 1)];
 
 export function dueDateOf<Schedule extends string>(
   { due, datedOn }: { due: Record<Schedule, Day>; datedOn: Day },

@@ -135,13 +135,17 @@ describe('two directions', () => {
 
   test('take turns, and an answer to one puts the other off until tomorrow', () => {
     expect(queued([])).toEqual([['whole', TODAY]]);
-    expect(queued([['forgot', 0]])).toEqual([['reverse', plusDays(TODAY, 1)]]);
+    expect(queued([['knew', 0]])).toEqual([['reverse', plusDays(TODAY, 1)]]);
     expect(
       queued([
         ['forgot', 0],
         ['knew', 1, 'reverse'],
       ]),
     ).toEqual([['whole', plusDays(TODAY, 2)]]);
+  });
+
+  test('leave the turn with one that was forgotten', () => {
+    expect(queued([['forgot', 0]])).toEqual([['whole', plusDays(TODAY, 1)]]);
   });
 
   test('leave the turn to the one that is not stopped', () => {

@@ -3,6 +3,7 @@ import { isCounted, type CountedAnswer } from '../quiz';
 import { BODY_FORMAT, type Notion, type QuizAnswer } from '../records';
 import { compare } from '../text/characters';
 import { dueDateOf } from './due';
+import type { Lane } from './lanes';
 import { FIRST_BOX, leitnerInterval, nextBox } from './leitner';
 import { daysUntilFading, nextMemory, recall, type Memory } from './memory';
 import { isDirection, partsOf } from './parts';
@@ -17,11 +18,17 @@ export interface CardPlan {
   directionStoppedOn?: Day;
   writtenOn: Day;
   firstDue: Day;
+  isImported: boolean;
+  /** Orders notions of one date, lowest first. */
+  turn: number;
 }
 
 export interface Card {
   part: string;
   isStopped: boolean;
+  lane: Lane;
+  /** Orders cards of one lane and date, lowest first. */
+  turn: number;
   box: number;
   timesReviewed: number;
   timesForgotten: number;
@@ -30,13 +37,17 @@ export interface Card {
   answeredOn: Day | null;
   fadesOn: Day | null;
   due: Record<Schedule, Day>;
-  /** Whether quizzes draw it. Of two directions they draw only the one that is due sooner. */
+  /** Whether quizzes draw it. Of two directions they draw only the one whose turn it is. */
   isQueued: Record<Schedule, boolean>;
   /** Which was answered last, of it and its other direction. */
   lastAskedPart: string | null;
   /** The day of that answer or, before it, of the notion. */
   datedOn: Day;
+  /** The day on which it or its other direction was last answered, or that one was stopped. */
+  seenOn: Day | null;
 }
+
+export const isImported = ({ firstDue }: Notion): boolean => firstDue !== null;
 
 export const planOf = (notion: Notion): CardPlan => ({
   // A body of a later format might be asked with its answer showing.
@@ -45,6 +56,9 @@ export const planOf = (notion: Notion): CardPlan => ({
   directionStoppedOn: notion.directionStoppedOn,
   writtenOn: notion.localDate,
   firstDue: notion.firstDue ?? notion.localDate,
+  isImported: isImported(notion),
+  // An import dates each row before the one above it.
+  turn: Date.parse(notion.createdAt) * (isImported(notion) ? -1 : 1),
 });
 
 /** The answers that count, oldest first. */
@@ -52,6 +66,11 @@ export const logOf = (answers: QuizAnswer[]): CountedAnswer[] =>
   answers
     .filter(isCounted)
     .sort((a, b) => compare(a.answeredAt, b.answeredAt) || compare(a.id, b.id));
+
+function laneAfter(last: QuizAnswer | null, plan: CardPlan): Lane {
+  if (last) return last.result === 'forgot' ? 'forgotten' : 'seen';
+  return plan.isImported ? 'waiting' : 'unasked';
+}
 
 function replayPart(part: string, plan: CardPlan, log: CountedAnswer[]): Card {
   let box = FIRST_BOX;
@@ -71,6 +90,8 @@ function replayPart(part: string, plan: CardPlan, log: CountedAnswer[]): Card {
   return {
     part,
     isStopped,
+    lane: laneAfter(last, plan),
+    turn: plan.turn + plan.parts.indexOf(part) / plan.parts.length,
     box,
     timesReviewed: log.length,
     timesForgotten: log.filter(({ result }) => result === 'forgot').length,
@@ -81,21 +102,38 @@ function replayPart(part: string, plan: CardPlan, log: CountedAnswer[]): Card {
     isQueued: { leitner: !isStopped, adaptive: !isStopped },
     lastAskedPart: last && part,
     datedOn: last?.localDate ?? plan.writtenOn,
+    seenOn: last?.localDate ?? null,
   };
 }
 
-/** Makes two directions take turns, as seeing one gives the other away. */
+/** Makes two directions take turns, as seeing one gives the other away. A forgotten one keeps its turn. */
 function takeTurns(forward: Card, reverse: Card, last: QuizAnswer | undefined): void {
-  const other = last?.part === forward.part ? reverse : forward;
-  for (const schedule of SCHEDULES) {
-    // As it stood at that answer, whose clock may have been the first right one.
-    if (last) other.due[schedule] = dueDateOf(other, schedule, last.localDate);
-    const waiting = forward.due[schedule] <= reverse.due[schedule] ? reverse : forward;
-    waiting.isQueued[schedule] = false;
-    const tomorrow = last && shiftDay(last.localDate, 1);
-    if (tomorrow && other.due[schedule] < tomorrow) other.due[schedule] = tomorrow;
+  if (!last) {
+    reverse.isQueued = { leitner: false, adaptive: false };
+    return;
   }
-  if (last) Object.assign(other, { lastAskedPart: last.part, datedOn: last.localDate });
+  const [asked, other] = last.part === forward.part ? [forward, reverse] : [reverse, forward];
+  if (other.lane === 'waiting') {
+    // It may wait long, and must not hold up the one that has begun.
+    Object.assign(other, { lane: 'otherWay', due: asked.due });
+  } else {
+    if (other.lane === 'unasked') other.lane = 'seen';
+    const forgotten = [asked, other].find(({ lane }) => lane === 'forgotten');
+    const tomorrow = shiftDay(last.localDate, 1);
+    for (const schedule of SCHEDULES) {
+      // As it stood at that answer, whose clock may have been the first right one.
+      other.due[schedule] = dueDateOf(other, schedule, last.localDate);
+      const next =
+        forgotten ?? (forward.due[schedule] <= reverse.due[schedule] ? forward : reverse);
+      (next === forward ? reverse : forward).isQueued[schedule] = false;
+      if (other.due[schedule] < tomorrow) other.due[schedule] = tomorrow;
+    }
+  }
+  Object.assign(other, {
+    lastAskedPart: last.part,
+    datedOn: last.localDate,
+    seenOn: last.localDate,
+  });
 }
 
 /** Whoever stops one direction has just seen it, so the other waits for the next day. */
@@ -106,7 +144,7 @@ function putOff(card: Card, stoppedOn: Day): void {
   for (const schedule of SCHEDULES) {
     if (dueDateOf(card, schedule, stoppedOn) < tomorrow) card.due[schedule] = tomorrow;
   }
-  card.datedOn = stoppedOn;
+  Object.assign(card, { datedOn: stoppedOn, seenOn: stoppedOn });
 }
 
 /** A notion's cards under both schedules, from nothing but its answers. */

@@ -1,5 +1,6 @@
 import { shiftDay, type Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
+import { partsOf } from '../cards/parts';
 import { nameKey, newLook, nextPosition } from '../category';
 import { newCategory } from '../changes/categories';
 import type { Moment } from '../changes/moment';
@@ -7,10 +8,8 @@ import { newNotion } from '../changes/notions';
 import type { Category, Notion } from '../records';
 import type { Entry } from './plan';
 
-/** How many notions may first fall due on one day. */
+/** The numbers of new cards a day that Import offers. */
 export const PACES = [10, 20, 50, Infinity] as const;
-export type Pace = (typeof PACES)[number];
-export const DEFAULT_PACE: Pace = 20;
 
 /** Where the entries go, and how they are studied. */
 export interface Placement {
@@ -18,20 +17,42 @@ export interface Placement {
   categoryId: string;
   usesDecks: boolean;
   bothWays: boolean;
-  pace: Pace;
+  /** New cards a day. Undefined leaves the setting as it is. */
+  pace?: number;
 }
 
 export const isReversible = ({ bodyHtml, hasHiddenParts }: Entry): boolean =>
   bodyHtml !== '' && !hasHiddenParts;
 
-export const firstDueAt = (place: number, pace: Pace, today: Day): Day =>
-  shiftDay(today, Math.floor(place / pace));
+const asksBothWays = (entry: Entry, bothWays: boolean): boolean =>
+  (bothWays || entry.reversed) && isReversible(entry);
 
-/** The records of an import: its notions in the list's order, and categories for new decks. */
+export const countCardsOf = (entries: Entry[], bothWays: boolean): number =>
+  entries.reduce(
+    (sum, entry) => sum + partsOf({ ...entry, bothWays: asksBothWays(entry, bothWays) }).length,
+    0,
+  );
+
+/** The day on which a place in a line is reached. */
+export const dayOfPlace = (place: number, pace: number, firstDay: Day): Day =>
+  shiftDay(firstDay, Math.floor(place / pace));
+
+/** The cards that are waiting already. */
+export interface WaitingLine {
+  count: number;
+  /** The `firstDue` of the last of them. */
+  lastDay: Day | null;
+}
+
+/**
+ * The records of an import: its notions in the list's order, and categories for new decks. A
+ * notion's `firstDue` puts it in line after those that wait, and is the day on which 0.2.0 asks it.
+ */
 export function importedRecords(
   entries: Entry[],
-  placement: Placement,
+  placement: Required<Placement>,
   live: Category[],
+  { lastDay }: WaitingLine,
   moment: Moment,
 ): { categories: Category[]; notions: Notion[] } {
   const all = [...live];
@@ -54,13 +75,15 @@ export function importedRecords(
   }
 
   const start = Date.parse(moment.now);
+  const firstDay =
+    lastDay !== null && lastDay >= moment.today ? shiftDay(lastDay, 1) : moment.today;
   const notions = entries.map((entry, place) => {
-    const { title, bodyHtml, reversed } = entry;
-    const bothWays = (placement.bothWays || reversed) && isReversible(entry);
+    const { title, bodyHtml } = entry;
+    const bothWays = asksBothWays(entry, placement.bothWays);
     // Lists show the newest first, so each row is made a millisecond before the one above it.
     const now = new Date(start - place).toISOString();
     const content = { title, bodyHtml, bothWays, categoryId: categoryIdOf(entry) };
-    const firstDue = firstDueAt(place, placement.pace, moment.today);
+    const firstDue = dayOfPlace(place, placement.pace, firstDay);
     return { ...newNotion(content, { ...moment, now }), firstDue };
   });
   return { categories: all.slice(live.length), notions };

@@ -4,24 +4,26 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAwaitsFirstSyncQuery } from '../../api/hooks/account';
-import { useHomeQuery } from '../../api/hooks/calendar';
+import { useHomeQuery, useRetentionsQuery } from '../../api/hooks/calendar';
 import { useActivityQuery } from '../../api/hooks/journal';
 import { useQuizStart } from '../../api/hooks/useQuizStart';
 import { useToday } from '../../api/hooks/useToday';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/controls/AddButton';
 import { Button, IconButton } from '../../components/controls/Button';
+import { Switch } from '../../components/controls/Switch';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/Text';
 import { useAfterPaint } from '../../components/useAfterPaint';
 import { currentStreak } from '../../models/activity';
-import { EVERYTHING_DUE } from '../../models/quiz';
 import { dayLabels } from '../../shared/dayLabels';
 import { monthOf, shiftMonth, type Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { TabProps } from '../routes';
+import { Exams } from './Exams';
+import { MapSummary } from './MapSummary';
 import { MonthGrid } from './MonthGrid';
 import { Review } from './Review';
 import { Streak } from './Streak';
@@ -39,7 +41,13 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const isFocused = useIsFocused();
   const isPainted = useAfterPaint(activity !== undefined);
   const { data: isAwaited } = useAwaitsFirstSyncQuery(undefined, { skip: !isPainted });
-  const homeQuery = useHomeQuery(today, { skip: !isPainted || !isFocused || quiz.isStarting });
+  const isIdle = !isPainted || !isFocused || quiz.isStarting;
+  const homeQuery = useHomeQuery(today, { skip: isIdle });
+  const answerCounts = homeQuery.data?.answerCounts;
+  const daysStudied = useMemo(
+    () => currentStreak(answerCounts ?? {}, today),
+    [answerCounts, today],
+  );
 
   // Counted from today, so that the calendar follows it into a new month.
   const [monthsAway, setMonthsAway] = useState(0);
@@ -47,11 +55,15 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const turn = useCallback((months: number) => setMonthsAway(away => away + months), []);
   const openDay = useCallback((day: Day) => navigation.navigate('Day', { day }), [navigation]);
 
+  const [isMap, setMap] = useState(false);
+  const mapQuery = useRetentionsQuery({ ...month, today }, { skip: isIdle || !isMap });
+  const map = isMap ? mapQuery.data : undefined;
+
   return (
     <Screen
       scrolls
       title={strings.calendar.title}
-      actions={streak !== undefined && <Streak days={streak} />}
+      actions={streak !== undefined && <Streak days={streak} daysStudied={daysStudied} />}
       floating={<AddButton onPress={() => navigation.navigate('NewNotion')} />}
     >
       <View style={styles.month}>
@@ -83,10 +95,26 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
           month={month}
           today={today}
           activity={activity}
-          answerCounts={homeQuery.data?.answerCounts}
+          answerCounts={answerCounts}
+          retentions={map?.retentions}
           onOpen={openDay}
           onTurn={turn}
         />
+        {activity && Object.keys(activity).length > 0 && (
+          <View style={styles.map}>
+            <Switch
+              label={strings.calendar.map.title}
+              value={isMap}
+              onChange={setMap}
+              style={styles.switch}
+            />
+            {isMap && (
+              <Loaded query={mapQuery}>
+                {loaded => <MapSummary {...loaded} navigation={navigation} />}
+              </Loaded>
+            )}
+          </View>
+        )}
       </View>
       <Loaded query={query}>
         {loaded => (
@@ -94,15 +122,12 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
             {home => (
               <View style={styles.below}>
                 <View>
-                  {(isAwaited ? home.due : Object.keys(loaded).length) > 0 && (
-                    <Review
-                      due={home.due}
-                      hasAnsweredToday={today in home.answerCounts}
-                      onReview={() => quiz.start(EVERYTHING_DUE)}
-                    />
+                  {(isAwaited ? home.review.due : Object.keys(loaded).length) > 0 && (
+                    <Review {...home.review} onReview={() => quiz.start('review')} />
                   )}
                   <Notice message={quiz.problem} />
                   <Unfinished home={home} navigation={navigation} />
+                  <Exams exams={home.review.exams} />
                 </View>
                 <TodayNotions
                   activity={loaded}
@@ -127,5 +152,7 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingStart: BLEED },
   name: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row' },
+  map: { paddingHorizontal: BLEED, marginTop: -space.xs, marginBottom: -space.m },
+  switch: { alignSelf: 'flex-start' },
   below: { gap: space.l, paddingBottom: ADD_BUTTON_CLEARANCE - space.l },
 });

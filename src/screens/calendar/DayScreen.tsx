@@ -28,7 +28,7 @@ export function DayScreen({ navigation, route }: StackProps<'Day'>): ReactNode {
       back={{ onPress: navigation.goBack }}
       floating={<AddButton onPress={() => navigation.navigate('NewNotion', { from: day })} />}
     >
-      {study && <DayStudyNote {...study} />}
+      {study && <DayStudyNote {...study} day={day} navigation={navigation} />}
       <NotionList
         query={notions}
         categories={categories}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Swipe } from '../../components/gestures/Swipe';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
-import type { Activity } from '../../models/activity';
+import type { Activity, Retentions } from '../../models/activity';
 import { dayLabels } from '../../shared/dayLabels';
 import { weeksCovering, type Day, type DayRange } from '../../shared/days';
 import { space } from '../../shared/theme';
@@ -15,6 +15,8 @@ interface Props {
   today: Day;
   activity: Activity | undefined;
   answerCounts: Record<Day, number> | undefined;
+  /** With them, the month is a map of memory. */
+  retentions: Retentions | undefined;
   onOpen(day: Day): void;
   onTurn(months: 1 | -1): void;
 }
@@ -24,6 +26,7 @@ export const MonthGrid = memo(function MonthGrid({
   today,
   activity,
   answerCounts,
+  retentions,
   onOpen,
   onTurn,
 }: Props): ReactNode {
@@ -40,7 +43,7 @@ export const MonthGrid = memo(function MonthGrid({
         ))}
       </View>
       {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
+        <View key={row} style={[styles.week, retentions && styles.unruled]}>
           {week.map(day =>
             day < month.first || day > month.last ? (
               <View key={day} style={styles.blank} />
@@ -51,6 +54,8 @@ export const MonthGrid = memo(function MonthGrid({
                 today={today}
                 count={activity && (activity[day] ?? 0)}
                 answers={answerCounts?.[day] ?? 0}
+                isMap={retentions !== undefined}
+                retention={retentions?.[day]}
                 onOpen={onOpen}
               />
             ),
@@ -68,6 +73,7 @@ const useStyles = themedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  unruled: { borderColor: 'transparent' },
   weekday: { flex: 1, paddingBottom: space.xs },
   blank: { flex: 1 },
 }));

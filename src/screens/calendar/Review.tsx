@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { DayReview } from '../../api/hooks/calendar';
 import { ADD_BUTTON_CLEARANCE } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/Icon';
@@ -12,23 +13,26 @@ import { space, TOUCH_TARGET } from '../../shared/theme';
 /** In a lower window, the line below the month is where the "+" floats. */
 const ROOMY_HEIGHT = 820;
 
-interface Props {
-  due: number;
-  hasAnsweredToday: boolean;
+interface Props extends DayReview {
   onReview(): void;
 }
 
 /** The day's main action, or word that there is none. */
-export function Review({ due, hasAnsweredToday, onReview }: Props): ReactNode {
+export function Review({ due, done, canKeepGoing, onReview }: Props): ReactNode {
   const { allReviewed, nothingDue, review } = strings.calendar;
   const isCrowded = useWindowDimensions().height < ROOMY_HEIGHT;
   const style = [styles.line, isCrowded && styles.besideAdd];
   if (due > 0)
     return <Button label={review(due)} glyph={Layers} onPress={onReview} style={style} />;
   return (
-    <View style={[style, styles.done]}>
-      <Icon glyph={CircleCheck} tone="accent" />
-      <Text style={styles.text}>{hasAnsweredToday ? allReviewed : nothingDue}</Text>
+    <View style={[style, styles.row, styles.wrapping]}>
+      <View style={[styles.row, styles.done]}>
+        <Icon glyph={CircleCheck} tone="accent" />
+        <Text style={styles.text}>{done > 0 ? allReviewed : nothingDue}</Text>
+      </View>
+      {canKeepGoing && (
+        <Button kind="secondary" label={strings.quiz.keepGoing} onPress={onReview} />
+      )}
     </View>
   );
 }
@@ -36,6 +40,8 @@ export function Review({ due, hasAnsweredToday, onReview }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { minHeight: TOUCH_TARGET + space.s },
   besideAdd: { marginEnd: ADD_BUTTON_CLEARANCE - space.l - space.s },
-  done: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  done: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

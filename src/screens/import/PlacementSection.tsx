@@ -2,17 +2,15 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSaveCategoryMutation } from '../../api/hooks/categories';
 import { useCategoriesQuery } from '../../api/hooks/journal';
-import { useToday } from '../../api/hooks/useToday';
 import { CategoryPicker } from '../../components/category/CategoryPicker';
-import { Segmented } from '../../components/controls/Segmented';
 import { Switch } from '../../components/controls/Switch';
 import { Text } from '../../components/Text';
 import type { Entry } from '../../models/import/plan';
-import { firstDueAt, isReversible, PACES, type Placement } from '../../models/import/records';
+import { isReversible, type Placement } from '../../models/import/records';
 import { excerptOf } from '../../models/import/rows';
-import { dayLabels } from '../../shared/dayLabels';
 import { strings } from '../../shared/strings';
 import { useLineStyles } from './lineStyles';
+import { Pace } from './Pace';
 
 const words = strings.importing;
 
@@ -24,12 +22,10 @@ interface Props {
 
 export function PlacementSection({ entries, placement, onChange }: Props): ReactNode {
   const styles = useLineStyles();
-  const today = useToday();
   const { data: categories } = useCategoriesQuery();
   const [createCategory] = useSaveCategoryMutation();
   const decks = useMemo(() => [...new Set(entries.map(({ deck }) => deck))], [entries]);
-  const { categoryId, usesDecks, bothWays, pace } = placement;
-  const lastDue = firstDueAt(entries.length - 1, pace, today);
+  const { categoryId, usesDecks, bothWays } = placement;
   const change = (changes: Partial<Placement>): void => onChange({ ...placement, ...changes });
 
   return (
@@ -63,21 +59,7 @@ export function PlacementSection({ entries, placement, onChange }: Props): React
           style={styles.line}
         />
       )}
-      {entries.length > PACES[0] && (
-        <View style={styles.pace}>
-          <Text variant="label">{words.pace}</Text>
-          <Segmented
-            label={words.pace}
-            options={PACES}
-            value={pace}
-            nameOf={words.paceName}
-            onChange={value => change({ pace: value })}
-          />
-          <Text variant="small" tone="pencil">
-            {lastDue === today ? words.allDue : words.lastDue(dayLabels.date(lastDue))}
-          </Text>
-        </View>
-      )}
+      <Pace entries={entries} placement={placement} onChange={pace => change({ pace })} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {
   type Layout,
   type Plan,
 } from '../../models/import/plan';
-import { DEFAULT_PACE, type Placement } from '../../models/import/records';
+import type { Placement } from '../../models/import/records';
 
 export interface Choices {
   source: Source;
@@ -20,7 +20,7 @@ export interface Choices {
 export const choicesFor = (source: Source): Choices => ({
   source,
   layout: defaultLayout(source.list),
-  placement: { categoryId: UNCATEGORIZED, usesDecks: true, bothWays: false, pace: DEFAULT_PACE },
+  placement: { categoryId: UNCATEGORIZED, usesDecks: true, bothWays: false },
 });
 
 export interface Review extends Plan {

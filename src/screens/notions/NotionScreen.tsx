@@ -70,7 +70,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
               ) : (
                 <>
                   <NotionBody bodyHtml={notion.bodyHtml} terms={bodyTerms} />
-                  <StrengthBar notion={notion} today={today} />
+                  <StrengthBar notion={notion} today={today} navigation={navigation} />
                 </>
               )}
             </>

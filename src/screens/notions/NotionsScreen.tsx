@@ -16,6 +16,7 @@ import { stillLive } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import { OnceArrived } from '../OnceArrived';
+import { QuizThese } from '../QuizThese';
 import type { TabProps } from '../routes';
 import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
@@ -40,6 +41,8 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   const filter = { search, categoryId, conflictsOnly };
   const subject = JSON.stringify(filter);
   const notions = useNotionsInfiniteQuery(filter);
+  const isNarrowed = search.trim() !== '' || categoryId !== undefined || conflictsOnly;
+  const hasRows = Boolean(notions.data?.pages[0]?.length);
   const open = useCallback(
     (id: string, terms?: string[]) => navigation.navigate('Notion', { id, terms }),
     [navigation],
@@ -91,10 +94,14 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
           label={strings.notions.conflicts(conflicts)}
           value={conflictsOnly}
           onChange={setConflictsOnly}
-          style={styles.conflicts}
+          style={styles.line}
         />
       )}
-      {search.trim() !== '' && <ResultCount filter={filter} subject={subject} rows={notions} />}
+      {isNarrowed && hasRows && (
+        <QuizThese of={{ filter }} navigation={navigation} style={styles.line}>
+          <ResultCount filter={filter} subject={subject} rows={notions} />
+        </QuizThese>
+      )}
       <NotionList
         dated
         query={notions}
@@ -110,6 +117,6 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  conflicts: { marginHorizontal: space.l },
+  line: { marginHorizontal: space.l },
   filter: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
 });

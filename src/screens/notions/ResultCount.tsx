@@ -1,9 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { NotionFilter } from '../../api/hooks/notionCount';
 import { Text } from '../../components/Text';
 import { strings } from '../../shared/strings';
-import { space } from '../../shared/theme';
 import { useNotionCount } from './useNotionCount';
 
 const TYPING_PAUSE_MS = 250;
@@ -26,7 +24,6 @@ export function ResultCount({ filter, subject, rows }: Props): ReactNode {
   const listed = rows.data?.pages.flat().length ?? 0;
   const counted = useNotionCount(settled === subject && rows.hasNextPage ? filter : undefined);
   const { count, isPartial } = counted ?? { count: listed, isPartial: rows.hasNextPage };
-  if (count === 0) return null;
 
   return (
     <Text
@@ -35,13 +32,8 @@ export function ResultCount({ filter, subject, rows }: Props): ReactNode {
       tone="pencil"
       aria-live="polite"
       aria-busy={isPartial}
-      style={styles.count}
     >
       {strings.notions.found(count, isPartial)}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { paddingHorizontal: space.l, paddingBottom: space.xs },
-});

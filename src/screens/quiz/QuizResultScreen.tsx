@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useDayReviewQuery } from '../../api/hooks/calendar';
 import { useCategoriesQuery } from '../../api/hooks/journal';
 import {
   useContinueQuizMutation,
@@ -10,6 +11,7 @@ import {
   useRetryForgottenMutation,
   useUndoLastCardMutation,
 } from '../../api/hooks/quiz';
+import { useQuizStart } from '../../api/hooks/useQuizStart';
 import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
 import { useKeys } from '../../components/controls/keys';
@@ -19,29 +21,34 @@ import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { NotionRow } from '../../components/notion/NotionRow';
-import { Text } from '../../components/Text';
 import { canUndo, cardsIn } from '../../models/quiz';
 import { strings } from '../../shared/strings';
-import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
+import { Remaining, type NextStep } from './Remaining';
 import { Score } from './Score';
 import { UndoButton } from './UndoButton';
+
+const words = strings.quiz;
 
 export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>): ReactNode {
   const { id } = route.params;
   const query = useQuizQuery(id);
   const quiz = query.data;
   const { data: forgotten = [] } = useForgottenNotionsQuery(id);
-  const { data: dueCounts = {} } = useDueCountsQuery(useToday());
+  const today = useToday();
+  const { data: dueCounts = {} } = useDueCountsQuery(today);
+  const reviewQuery = useDayReviewQuery(today);
+  const review = reviewQuery.data;
   const { data: categories } = useCategoriesQuery();
   const [retryForgotten, retrying] = useRetryForgottenMutation();
   const [continueQuiz, continuing] = useContinueQuizMutation();
   const [undoLastCard, undoing] = useUndoLastCardMutation();
   const steps = [retrying, continuing, undoing];
-  const isBusy = steps.some(({ isLoading }) => isLoading);
 
   const ask = (quizId: string | undefined): void =>
     void (quizId && navigation.replace('Quiz', { id: quizId }));
+  const more = useQuizStart(ask);
+  const isBusy = more.isStarting || steps.some(({ isLoading }) => isLoading);
   const open = useCallback(
     (notionId: string) => navigation.navigate('Notion', { id: notionId }),
     [navigation],
@@ -53,41 +60,33 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
   }
   useKeys(useIsFocused() ? { u: undo } : {});
 
-  const due = quiz ? cardsIn(dueCounts, quiz.categoryIds) : 0;
-  const unfinished = quiz?.next ? quiz : quiz?.unfinished;
-  const remaining = unfinished
-    ? strings.quiz.leftInQuiz(unfinished.notAsked)
-    : due > 0 && strings.quiz.stillDue(due);
+  function nextStep(): NextStep | undefined {
+    if (!quiz || !review) return;
+    const unfinished = quiz.next ? quiz : quiz.unfinished;
+    if (unfinished) {
+      const text = words.leftInQuiz(unfinished.notAsked);
+      return { text, label: words.continue, onPress: () => ask(unfinished.id) };
+    }
+    if (review.canKeepGoing) {
+      return { text: words.moreDue, label: words.keepGoing, onPress: () => more.start('review') };
+    }
+    const due = Math.min(cardsIn(dueCounts, quiz.categoryIds), review.due);
+    if (due === 0) return;
+    const onPress = async (): Promise<void> => ask((await continueQuiz(id)).data);
+    return { text: words.stillDue(due), label: words.continue, onPress };
+  }
+  const next = nextStep();
 
   return (
     <Screen
       scrolls
-      title={strings.quiz.resultTitle}
+      title={words.resultTitle}
       back={{ onPress: navigation.goBack }}
       actions={quiz && canUndo(quiz) && <UndoButton quiz={quiz} onUndo={undo} />}
       footer={
         <>
-          <Notice message={steps.find(({ error }) => error)?.error?.message} />
-          {remaining && (
-            <View style={styles.remaining}>
-              <Text style={styles.count}>{remaining}</Text>
-              <Button
-                kind="secondary"
-                label={strings.quiz.continue}
-                accessibilityHint={remaining}
-                disabled={isBusy}
-                onPress={async () => ask(unfinished?.id ?? (await continueQuiz(id)).data)}
-              />
-            </View>
-          )}
-          {forgotten.length > 0 && (
-            <Button
-              kind="secondary"
-              label={strings.quiz.retryForgotten}
-              disabled={isBusy}
-              onPress={async () => ask((await retryForgotten(id)).data)}
-            />
-          )}
+          <Notice message={steps.find(({ error }) => error)?.error?.message ?? more.problem} />
+          {next && <Remaining {...next} disabled={isBusy} />}
           <Button
             label={strings.done}
             onPress={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
@@ -96,10 +95,22 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
       }
     >
       <Loaded query={query}>
-        {loaded => (loaded ? <Score quiz={loaded} /> : <Missing title={strings.quiz.missing} />)}
+        {loaded =>
+          loaded ? (
+            <Loaded query={reviewQuery}>{day => <Score quiz={loaded} review={day} />}</Loaded>
+          ) : (
+            <Missing title={words.missing} />
+          )
+        }
       </Loaded>
       {forgotten.length > 0 && (
-        <Section title={strings.quiz.forgotten}>
+        <Section title={words.forgotten}>
+          <Button
+            kind="secondary"
+            label={words.retryForgotten}
+            disabled={isBusy}
+            onPress={async () => ask((await retryForgotten(id)).data)}
+          />
           <View>
             {forgotten.map(notion => (
               <NotionRow key={notion.id} notion={notion} categories={categories} onOpen={open} />
@@ -110,8 +121,3 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  remaining: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
-  count: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DayReview } from '../../api/hooks/calendar';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/Text';
 import { answeredIn, type Quiz } from '../../models/quiz';
@@ -11,12 +12,18 @@ function verdictOn({ forgot, notAsked }: Quiz): string {
   return notAsked > 0 ? strings.quiz.answersKept : strings.quiz.allKnown;
 }
 
-export function Score({ quiz }: { quiz: Quiz }): ReactNode {
+/** What a quiz achieved, and then how it went. */
+export function Score({ quiz, review }: { quiz: Quiz; review: DayReview }): ReactNode {
   const { knew, notAsked } = quiz;
   const answered = answeredIn(quiz);
   if (answered === 0) return <Text variant="title">{strings.quiz.noneAnswered}</Text>;
   return (
     <View style={styles.score}>
+      <Text variant="title" level={2}>
+        {review.due === 0 && review.done > 0
+          ? strings.quiz.dayDone
+          : strings.quiz.reviewed(answered)}
+      </Text>
       <Text variant="display" tone="accent">
         {strings.quiz.score(knew, answered)}
         {notAsked > 0 && (

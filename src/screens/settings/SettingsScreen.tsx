@@ -14,6 +14,7 @@ import { LeaveSection } from './account/LeaveSection';
 import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
 import { ExportRow } from './ExportRow';
+import { LimitsSection } from './LimitsSection';
 import { ReminderSection } from './ReminderSection';
 import { ScheduleSection } from './ScheduleSection';
 
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }: TabProps): ReactNode {
               </View>
             </Section>
             <BackupSection hasAccount={owner !== null} />
+            <LimitsSection />
             <ScheduleSection />
             {owner ? <LeaveSection /> : <EraseSection />}
           </>

@@ -1,8 +1,9 @@
-import { cardCount, notionCount } from './counting';
+import { cardCount, dayCount, notionCount } from './counting';
 
 export const calendar = {
   title: 'Calendar',
   streak: 'day streak',
+  studyRun: 'days studied',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   firstHint: 'A definition, a fact, a formula: anything you learned today and want to keep.',
@@ -25,4 +26,22 @@ export const calendar = {
     quizzed === cards
       ? 'An estimate for this day’s notions, from your answers.'
       : `An estimate for the ${quizzed} of this day’s ${cards} cards that you have answered.`,
+  notQuizzed: 'Not quizzed yet',
+  percent: (percent: number): string => `${percent}%`,
+  map: {
+    title: 'Remembered',
+    month: (percent: number, month: string): string => `You remember about ${percent}% of ${month}`,
+    palest: (day: string, percent: number): string => `${day} has faded most, to ${percent}%.`,
+    allSolid: 'No day that you have quizzed is fading.',
+    noAnswers: (month: string): string => `Tap a day of ${month} and quiz it, and it gets its ink.`,
+    noCards: (month: string): string => `${month} has no cards to remember.`,
+  },
+  exam: {
+    when: (name: string, days: number): string =>
+      `${name} ${days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${dayCount(days)}`}`,
+    estimate: (percent: number): string =>
+      `With no more study, you would recall about ${percent}% on the day.`,
+    tooFew: 'Your cards a day may not reach every card in time.',
+    raise: (count: number): string => `Do ${count} cards a day`,
+  },
 } as const;

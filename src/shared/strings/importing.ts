@@ -1,4 +1,4 @@
-import { counted, notionCount, number } from './counting';
+import { cardCount, counted, notionCount, number } from './counting';
 
 const rowCount = counted('row');
 
@@ -45,7 +45,8 @@ export const importing = {
   paceName: (perDay: number): string => (Number.isFinite(perDay) ? `${perDay}` : 'All'),
   reservedDeck: (name: string): string => `${name} (deck)`,
   allDue: 'All are due today.',
-  lastDue: (date: string): string => `The last ones are first due on ${date}.`,
+  lastDue: (date: string): string => `At this pace, the last ones are first asked on ${date}.`,
+  behind: (count: number): string => `They follow ${cardCount(count)} that you imported earlier.`,
   duplicates: (count: number): string => `${counted('duplicate')(count)} skipped.`,
   media: (count: number): string =>
     `Pictures and audio cannot be imported yet, and are left out of ${notionCount(count)}.`,
@@ -61,7 +62,10 @@ export const importing = {
   importing: 'Importing…',
   notImported: (cause = ''): string => `Nothing was imported. ${cause}`,
   imported: (count: number): string => `Imported ${notionCount(count)}.`,
-  dueToday: (count: number): string => `${number(count)} ${count === 1 ? 'is' : 'are'} due today.`,
+  dueToday: (count: number): string =>
+    count === 0
+      ? 'They wait their turn as new cards.'
+      : `${number(count)} ${count === 1 ? 'is' : 'are'} due today.`,
   last: 'Last import',
   aboutLast: (count: number, date: string): string => `${notionCount(count)} on ${date}.`,
   undoLast: 'Undo this import',

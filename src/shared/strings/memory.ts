@@ -16,12 +16,32 @@ export const memory = {
     switching: 'Switching the schedule…',
   },
 
+  limits: {
+    title: 'Daily review',
+    about: 'Review stops at this many cards. Leave a number empty for no limit.',
+    names: { cards: 'Cards a day', newCards: 'New cards a day' },
+    aboutNew: 'Imported cards wait their turn. What you write yourself is due on its day.',
+    none: 'No limit',
+    wrong: (most: number): string => `Enter a whole number from 1 to ${most}, or nothing.`,
+  },
+
+  exam: {
+    date: 'Exam date',
+    choose: 'Choose a date',
+    remove: 'Remove date',
+    about: (days: number): string =>
+      `For ${dayCount(days)} before it, Review also asks the cards that would be weakest on the day.`,
+    past: 'This day is past, so it has no effect.',
+  },
+
   title: 'What I remember',
   about:
     'An estimate from your answers. A card is fading once you forget it, or its chance of recall falls to about 90%.',
   standings: { solid: 'Solid', fading: 'Fading' },
   count: (count: number, standing: Standing | 'stopped'): string => `${number(count)} ${standing}`,
   quizFading: 'Quiz fading',
+  fadingPutOff: 'The fading cards wait until tomorrow, as their other direction was asked today.',
+  quizThese: 'Quiz these',
   mostForgotten: 'Most forgotten',
   timesForgotten: (count: number): string => `Forgotten ${counted('time')(count)}`,
 
@@ -35,6 +55,7 @@ export const memory = {
   estimated: (counts: string[]): string => `Estimated: ${counts.join(', ')}`,
   nextReview: (days: number): string =>
     `Next review ${days <= 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${dayCount(days)}`}`,
+  waiting: 'Waiting for its turn',
   stopped: 'Not in quizzes',
   historyKept: 'Its answers are kept',
   resume: 'Quiz this again',

@@ -41,10 +41,15 @@ export const quiz = {
   allKnown: 'You knew every card.',
   answersKept: 'Your answers so far are saved.',
   noneAnswered: 'No cards were answered.',
-  forgotCount: (count: number): string => `You forgot ${cardCount(count)}.`,
+  forgotCount: (count: number): string =>
+    `You forgot ${cardCount(count)}. Tomorrow’s review begins with ${count === 1 ? 'it' : 'them'}.`,
   forgotten: 'Forgotten',
   retryForgotten: 'Retry forgotten',
   continue: 'Continue',
+  keepGoing: 'Keep going',
+  moreDue: 'More is due, and it can wait.',
+  dayDone: 'Today’s review is done',
+  reviewed: (count: number): string => `You reviewed ${cardCount(count)}`,
   leftInQuiz: (count: number): string => `${cardCount(count)} left in this quiz`,
   stillDue: (count: number): string => `${cardCount(count)} still due`,
 } as const;

@@ -134,7 +134,7 @@ test('one direction a day is asked, however many quizzes there are', async () =>
   await answer(await start(), dog, 'forgot');
   for (const source of ['due', 'random', 'fading'])
     expect(await asked({ source })).toEqual(['whole', 1]);
-  expect(await asked({}, `${plusDays(TODAY, 1)}T12:00:00.000Z`)).toEqual(['reverse', 1]);
+  expect(await asked({}, `${plusDays(TODAY, 1)}T12:00:00.000Z`)).toEqual(['whole', 1]);
 });
 
 test('switching the schedule reports progress, is all or nothing, and loses nothing', async () => {

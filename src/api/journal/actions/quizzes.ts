@@ -8,7 +8,7 @@ import type { QuizSession } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import { applyEdits, applyOwn } from '../apply';
-import { buildDeck, countDue } from '../queries/decks';
+import { buildDeck, countDue, deckOfNotions, reviewDeck } from '../queries/decks';
 import {
   forgottenCards,
   getOpenQuiz,
@@ -75,8 +75,19 @@ async function begin(
 export async function startQuiz(tx: Transaction, setup: QuizSetup): Promise<string> {
   const mode = setup.source === 'random' && setup.size !== 'allDue' ? 'random' : 'due';
   const deck = await buildDeck(tx.sql, setup, tx.today, Math.random);
+  if (deck.length === 0 && setup.source === 'fading')
+    throw new UserError(strings.memory.fadingPutOff);
   return begin(tx, { categoryIds: setup.categoryIds, mode, retryOf: null }, deck);
 }
+
+const ACROSS_CATEGORIES = { categoryIds: [], mode: 'due', retryOf: null };
+
+/** Asks what is left of the day's review or, after that, some more. */
+export const startReview = async (tx: Transaction): Promise<string> =>
+  begin(tx, ACROSS_CATEGORIES, await reviewDeck(tx.sql, tx.today, Math.random));
+
+export const startQuizOf = async (tx: Transaction, notionIds: string[]): Promise<string> =>
+  begin(tx, ACROSS_CATEGORIES, await deckOfNotions(tx.sql, notionIds, tx.today, Math.random));
 
 export async function retryForgotten(tx: Transaction, id: string): Promise<string> {
   const quiz = await sessionOf(tx, id);

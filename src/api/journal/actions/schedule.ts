@@ -1,19 +1,36 @@
 import type { Schedule } from '../../../models/cards/replay';
 import { stampAfter } from '../../../models/changes/moment';
-import { SCHEDULE_SETTING } from '../../../models/settings';
+import {
+  LIMIT_SETTINGS,
+  limitValue,
+  SCHEDULE_SETTING,
+  type DailyLimits,
+} from '../../../models/settings';
 import type { OnProgress } from '../../../shared/progress';
 import { applyEdits } from '../apply';
 import type { Transaction } from '../transaction';
 
-export async function chooseSchedule(
+async function set(
   tx: Transaction,
-  { schedule, onProgress }: { schedule: Schedule; onProgress?: OnProgress },
+  id: string,
+  value: string,
+  onProgress?: OnProgress,
 ): Promise<void> {
   await applyEdits(
     tx,
     'settings',
-    [SCHEDULE_SETTING],
-    (current, id) => ({ ...current, id, value: schedule, updatedAt: stampAfter(tx, current) }),
+    [id],
+    current => ({ ...current, id, value, updatedAt: stampAfter(tx, current) }),
     onProgress,
   );
 }
+
+export const chooseSchedule = (
+  tx: Transaction,
+  { schedule, onProgress }: { schedule: Schedule; onProgress?: OnProgress },
+): Promise<void> => set(tx, SCHEDULE_SETTING, schedule, onProgress);
+
+export const chooseLimit = (
+  tx: Transaction,
+  { name, limit }: { name: keyof DailyLimits; limit: number },
+): Promise<void> => set(tx, LIMIT_SETTINGS[name], limitValue(limit));

@@ -1,19 +1,17 @@
 import { isCounted } from '../../../models/quiz';
 import type { QuizAnswer } from '../../../models/records';
-import type { Day } from '../../../shared/days';
-import {
-  arrayOf,
-  IN_LIST,
-  insertAll,
-  runOver,
-  type Sql,
-  type WritingSql,
-} from '../../database/sql';
-import { getSchedule } from '../queries/settings';
+import { arrayOf, IN_LIST, runOver, type Sql } from '../../database/sql';
 import { answersWith } from '../records';
 import type { Writer } from '../transaction';
-import { replaceCards, reviewCounts, type AnswersOf, type ScheduledNotion } from './cards';
+import {
+  getSurroundings,
+  replaceCards,
+  reviewCounts,
+  type AnswersOf,
+  type ScheduledNotion,
+} from './cards';
 import { type Change } from './change';
+import { tallyLogs, type Log } from './studyDays';
 
 export function byNotion(answers: QuizAnswer[]): AnswersOf {
   const groups = new Map<string, QuizAnswer[]>();
@@ -23,25 +21,6 @@ export function byNotion(answers: QuizAnswer[]): AnswersOf {
     else groups.set(answer.notionId, [answer]);
   }
   return notionId => groups.get(notionId) ?? [];
-}
-
-/** Keeps each day's count of the answers to live notions. */
-export function tallyAnswers(sql: WritingSql, removed: QuizAnswer[], added: QuizAnswer[]): void {
-  const days = new Map<Day, { localDate: Day; answers: number; knew: number }>();
-  const count = ({ localDate, result }: QuizAnswer, step: number): void => {
-    const day = days.get(localDate) ?? { localDate, answers: 0, knew: 0 };
-    day.answers += step;
-    if (result === 'knew') day.knew += step;
-    days.set(localDate, day);
-  };
-  for (const answer of removed) count(answer, -1);
-  for (const answer of added) count(answer, 1);
-  insertAll(
-    sql,
-    'studyDays',
-    [...days.values()],
-    'ON CONFLICT DO UPDATE SET answers = answers + excluded.answers, knew = knew + excluded.knew',
-  );
 }
 
 const scheduledNotions = (sql: Sql, ids: string[]): Promise<ScheduledNotion[]> =>
@@ -63,13 +42,11 @@ export async function deriveFromAnswers(
   const added = changes.map(({ after }) => after).filter(isCounted);
   const notionIds = [...new Set([...removed, ...added].map(({ notionId }) => notionId))];
   const changedKeys = changes.map(({ key }) => key);
-  const [notions, others, schedule] = await Promise.all([
+  const [notions, others, surroundings] = await Promise.all([
     scheduledNotions(sql, notionIds),
     answersWith(sql, 'notionId', notionIds, changedKeys),
-    getSchedule(sql),
+    getSurroundings(sql),
   ]);
-  const ids = new Set(notions.map(({ id }) => id));
-  const counts = ({ notionId }: QuizAnswer): boolean => ids.has(notionId);
   const answers = byNotion([...others, ...added]);
 
   runOver(
@@ -79,6 +56,8 @@ export async function deriveFromAnswers(
     notions.map(({ key, id }) => [key, ...Object.values(reviewCounts(answers(id)))]),
   );
   const keys = notions.map(({ key }) => key);
-  replaceCards(writer, keys, notions, answers, schedule);
-  tallyAnswers(sql, removed.filter(counts), added.filter(counts));
+  replaceCards(writer, keys, notions, answers, surroundings);
+  const logsIn = (answersOf: AnswersOf): Log[] =>
+    notions.map(({ id, plan }) => [answersOf(id), plan.isImported]);
+  tallyLogs(sql, logsIn(byNotion([...others, ...removed])), logsIn(answers));
 }

@@ -1,9 +1,14 @@
+import { examStandingOf } from '../../../models/cards/exam';
 import { replay, type Card, type CardPlan, type Schedule } from '../../../models/cards/replay';
 import { NEVER_ANSWERED } from '../../../models/cards/strength';
+import type { UnitedCategories } from '../../../models/merge/categories';
 import type { QuizAnswer, Setting } from '../../../models/records';
 import { SCHEDULE_SETTING, scheduleOf } from '../../../models/settings';
+import type { Day } from '../../../shared/days';
 import type { OnProgress } from '../../../shared/progress';
-import { IN_LIST, insertAll, runOver } from '../../database/sql';
+import { IN_LIST, insertAll, runOver, type Sql } from '../../database/sql';
+import { unitedCategories } from '../queries/categories';
+import { getSchedule } from '../queries/settings';
 import { STEP } from '../records';
 import type { Writer } from '../transaction';
 import type { Change } from './change';
@@ -25,12 +30,38 @@ export const reviewCounts = (
   timesForgotten: answers.filter(({ result }) => result === 'forgot').length,
 });
 
-function cardRow({ key, categoryId }: ScheduledNotion, card: Card, schedule: Schedule): object {
+/** Gives the date of a shown category's exam. */
+export type ExamOf = (categoryId: string) => Day | undefined;
+
+export function examsIn({ shown }: UnitedCategories): ExamOf {
+  const exams = new Map(shown.map(({ id, examOn }) => [id, examOn ?? undefined]));
+  return categoryId => exams.get(categoryId);
+}
+
+/** What cards follow from, besides their notions and answers. */
+export interface Surroundings {
+  shownId: UnitedCategories['shownId'];
+  examOf: ExamOf;
+  schedule: Schedule;
+}
+
+export async function getSurroundings(sql: Sql): Promise<Surroundings> {
+  const [categories, schedule] = await Promise.all([unitedCategories(sql), getSchedule(sql)]);
+  return { shownId: categories.shownId, examOf: examsIn(categories), schedule };
+}
+
+function cardRow(
+  { key, categoryId }: ScheduledNotion,
+  card: Card,
+  { examOf, schedule }: Surroundings,
+): object {
   const dueUnder = (name: Schedule): string | null => (card.isQueued[name] ? card.due[name] : null);
   return {
     notionKey: key,
     part: card.part,
     categoryId,
+    lane: card.lane,
+    turn: card.turn,
     dueDate: dueUnder(schedule),
     leitnerDue: dueUnder('leitner'),
     adaptiveDue: dueUnder('adaptive'),
@@ -42,6 +73,8 @@ function cardRow({ key, categoryId }: ScheduledNotion, card: Card, schedule: Sch
     fadesOn: card.fadesOn ?? NEVER_ANSWERED,
     datedOn: card.datedOn,
     lastAskedPart: card.lastAskedPart,
+    seenOn: card.seenOn ?? NEVER_ANSWERED,
+    ...examStandingOf(card, examOf(categoryId)),
   };
 }
 
@@ -51,13 +84,13 @@ export function replaceCards(
   oldKeys: number[],
   notions: ScheduledNotion[],
   answersOf: AnswersOf,
-  schedule: Schedule,
+  surroundings: Surroundings,
 ): void {
   runOver(sql, `DELETE FROM cards WHERE notionKey ${IN_LIST}`, oldKeys);
   const rows = notions.flatMap(notion =>
     replay(notion.plan, answersOf(notion.id))
       .filter(({ isStopped }) => !isStopped)
-      .map(card => cardRow(notion, card, schedule)),
+      .map(card => cardRow(notion, card, surroundings)),
   );
   insertAll(sql, 'cards', rows);
   changed.add('cards');

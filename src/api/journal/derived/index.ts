@@ -5,7 +5,7 @@ import { stepOfKind } from '../records';
 import type { Writer } from '../transaction';
 import { deriveFromAnswers } from './answers';
 import { deriveFromSettings } from './cards';
-import { refileNotions } from './categories';
+import { deriveFromCategories } from './categories';
 import type { Change } from './change';
 import { deriveFromNotions } from './notions';
 
@@ -19,7 +19,7 @@ type Deriver<T> = (
 
 const DERIVERS: { [K in Kind]?: Deriver<RecordOf<K>> } = {
   settings: deriveFromSettings,
-  categories: refileNotions,
+  categories: deriveFromCategories,
   notions: deriveFromNotions,
   quizAnswers: deriveFromAnswers,
 };

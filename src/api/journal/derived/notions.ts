@@ -1,19 +1,23 @@
 import { dequal } from 'dequal/lite';
-import { planOf, type CardPlan, type Schedule } from '../../../models/cards/replay';
+import { isImported, planOf, type CardPlan } from '../../../models/cards/replay';
 import { COPY_SUFFIX } from '../../../models/limits';
-import type { UnitedCategories } from '../../../models/merge/categories';
 import { sameText } from '../../../models/notion';
-import { isLive, type Notion, type QuizAnswer } from '../../../models/records';
+import { isLive, type Notion } from '../../../models/records';
 import { IN_LIST, insertAll, runOver, type Sql, type WritingSql } from '../../database/sql';
-import { unitedCategories } from '../queries/categories';
-import { getSchedule } from '../queries/settings';
 import { answersWith } from '../records';
 import { eraseStaleTexts, queueTexts, retireTexts } from '../search/searchIndex';
 import type { Writer } from '../transaction';
-import { byNotion, tallyAnswers } from './answers';
-import { replaceCards, reviewCounts, type AnswersOf } from './cards';
+import { byNotion } from './answers';
+import {
+  getSurroundings,
+  replaceCards,
+  reviewCounts,
+  type AnswersOf,
+  type Surroundings,
+} from './cards';
 import { type Change } from './change';
 import { newNotionKeys } from './notionKeys';
+import { tallyLogs, type Log } from './studyDays';
 
 type Keyed = Change<Notion> & { notionKey: number };
 
@@ -50,41 +54,31 @@ const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown 
   plan: planOf(notion),
 });
 
-/** What rows and cards follow from, besides their notions. */
-type Surroundings = [UnitedCategories, AnswersOf, Schedule];
-
-const surroundingsOf = (sql: Sql, ids: string[]): Promise<Surroundings> =>
-  Promise.all([
-    unitedCategories(sql),
-    answersWith(sql, 'notionId', ids).then(byNotion),
-    getSchedule(sql),
-  ]);
-
 function replaceRows(
   writer: Writer,
   changes: Keyed[],
-  [{ shownId }, answers, schedule]: Surroundings,
+  [surroundings, answers]: [Surroundings, AnswersOf],
 ): void {
   const { sql } = writer;
   const wereLive = changes.filter(({ before }) => isLive(before));
   const areLive = changes.filter(({ after }) => isLive(after));
-  const answersTo = ({ after }: Keyed): QuizAnswer[] => answers(after.id);
+  const logOf = (notion: Notion): Log => [answers(notion.id), isImported(notion)];
 
   const rows = areLive.map(change => ({
     key: change.notionKey,
     recordKey: change.key,
     id: change.after.id,
-    categoryId: shownId(change.after.categoryId),
+    categoryId: surroundings.shownId(change.after.categoryId),
     ...rowFields(change.after),
-    ...reviewCounts(answersTo(change)),
+    ...reviewCounts(answers(change.after.id)),
   }));
   runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(wereLive));
   insertAll(sql, 'notions', rows);
-  replaceCards(writer, keysOf(wereLive), rows, answers, schedule);
-  tallyAnswers(
+  replaceCards(writer, keysOf(wereLive), rows, answers, surroundings);
+  tallyLogs(
     sql,
-    wereLive.filter(({ after }) => !isLive(after)).flatMap(answersTo),
-    areLive.filter(({ before }) => !isLive(before)).flatMap(answersTo),
+    wereLive.map(({ before }) => logOf(before!)),
+    areLive.map(({ after }) => logOf(after)),
   );
 }
 
@@ -104,12 +98,16 @@ const keepsText = ({ before, after }: Keyed): boolean =>
 /** A live notion has a row, cards and a search text, and its answers count in statistics. */
 export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): Promise<void> {
   const ids = new Set(all.filter(change => !keepsRow(change)).map(({ after }) => after.id));
-  const [changes, surroundings] = await Promise.all([
+  const [changes, around] = await Promise.all([
     withNotionKeys(writer.sql, all),
-    ids.size > 0 && surroundingsOf(writer.sql, [...ids]),
+    ids.size > 0 &&
+      Promise.all([
+        getSurroundings(writer.sql),
+        answersWith(writer.sql, 'notionId', [...ids]).then(byNotion),
+      ]),
   ]);
   const replaced = changes.filter(({ after }) => ids.has(after.id));
-  if (surroundings && replaced.length > 0) replaceRows(writer, replaced, surroundings);
+  if (around && replaced.length > 0) replaceRows(writer, replaced, around);
   await replaceTexts(
     writer.sql,
     changes.filter(change => !keepsText(change)),

@@ -1,5 +1,7 @@
 import { counted } from './counted';
 
+const IS_DATED = `lane IN ('forgotten', 'unasked', 'seen')`;
+
 /** The records stay as they are. Cards gain what their rules read, and texts are folded anew. */
 export const version3: string[] = [
   ...['cards', 'dueCounts', 'fadingCounts'].map(table => `DROP TABLE ${table}`),
@@ -8,11 +10,15 @@ export const version3: string[] = [
 
   'ALTER TABLE notions ADD COLUMN copyOf TEXT',
   'CREATE INDEX copiesByOriginal ON notions (copyOf) WHERE copyOf IS NOT NULL',
+  'ALTER TABLE studyDays ADD COLUMN cards INTEGER NOT NULL DEFAULT 0',
+  'ALTER TABLE studyDays ADD COLUMN newCards INTEGER NOT NULL DEFAULT 0',
 
   `CREATE TABLE cards (
      notionKey INTEGER NOT NULL,
      part TEXT NOT NULL,
      categoryId TEXT NOT NULL,
+     lane TEXT NOT NULL,
+     turn REAL NOT NULL,
      dueDate TEXT,
      leitnerDue TEXT,
      adaptiveDue TEXT,
@@ -24,12 +30,17 @@ export const version3: string[] = [
      fadesOn TEXT NOT NULL,
      datedOn TEXT NOT NULL,
      lastAskedPart TEXT,
+     seenOn TEXT NOT NULL,
+     examRecall REAL,
+     isUnreached INTEGER NOT NULL,
      PRIMARY KEY (notionKey, part)
    ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX cardsByDueDate ON cards (dueDate, isNew, categoryId)',
-  'CREATE INDEX cardsByBox ON cards (box, dueDate, isNew, categoryId)',
+  'CREATE INDEX cardsByLane ON cards (lane, dueDate, turn, categoryId)',
+  `CREATE INDEX cardsByBox ON cards (box, dueDate, isNew, categoryId) WHERE ${IS_DATED}`,
   'CREATE INDEX cardsByFading ON cards (categoryId, fadesOn) WHERE NOT isNew',
-  'CREATE INDEX cardsByDatedOn ON cards (datedOn)',
-  ...counted('dueCounts', 'cards', ['categoryId', 'dueDate']),
+  `CREATE INDEX cardsByDatedOn ON cards (datedOn) WHERE ${IS_DATED}`,
+  `CREATE INDEX cardsByExam ON cards (categoryId, examRecall, turn, isUnreached)
+   WHERE examRecall IS NOT NULL`,
+  ...counted('dueCounts', 'cards', ['categoryId', 'lane', 'dueDate']),
   ...counted('fadingCounts', 'cards', ['categoryId', 'fadesOn']),
 ];

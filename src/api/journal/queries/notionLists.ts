@@ -2,7 +2,7 @@ import { previewOf } from '../../../models/body/preview';
 import type { NotionSummary } from '../../../models/notion';
 import { searchTerms, termsBeyond } from '../../../models/text/search';
 import type { Day } from '../../../shared/days';
-import { type Param, type Sql } from '../../database/sql';
+import { joined, type Clause, type Sql } from '../../database/sql';
 import type { Journal } from '../journal';
 import { gramQuery } from '../search/grams';
 import { onceSearchable } from '../search/indexer';
@@ -37,14 +37,6 @@ export interface CountStep {
   /** The key below which to go on, if there may be more. */
   next?: number;
 }
-
-/** A piece of SQL. */
-type Clause = [text: string, ...params: Param[]];
-
-const joined = (clauses: Clause[], separator: string): Clause => [
-  clauses.map(([text]) => text).join(separator),
-  ...clauses.flatMap(([, ...params]) => params),
-];
 
 /** Where a scan takes its notions from, the column that orders them, and its own conditions. */
 type Source = [from: string, order: string, conditions: Clause[]];
@@ -132,6 +124,18 @@ export const listNotions = (
       searchTerms(filter.search ?? ''),
     ),
   );
+
+/** The ids of a list's first notions. */
+export function listNotionIds(
+  journal: Journal,
+  filter: NotionFilter,
+  limit: number,
+): Promise<string[]> {
+  const [keys, ...params] = matchingKeys(filter, FIRST_PAGE, limit);
+  return readFor(journal, filter, sql =>
+    sql.json(`SELECT json_group_array(id) FROM notions WHERE key IN (${keys})`, params),
+  );
+}
 
 /** Counts some of the matching notions, starting below the key `before`. */
 export async function countNotions(

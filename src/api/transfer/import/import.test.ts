@@ -13,6 +13,7 @@ import {
 import { category, notion, TODAY } from '../../../../test/records.mjs';
 import { startServer } from '../../../../test/server.mjs';
 import { disk } from '../../../../test/standIns/opSqlite';
+import { learnerOn } from '../../../../test/studying';
 import { readList } from '../../../models/import/list';
 import { defaultLayout, planImport } from '../../../models/import/plan';
 import { keepDraft } from '../../journal/actions/drafts';
@@ -50,6 +51,17 @@ test('a list keeps its order, and its first rows are due first', async () => {
   expect(['w0', 'w19', 'w20', 'w1499'].map(title => dueDates.get(title))).toEqual(
     [0, 0, 1, 74].map(days => plusDays(TODAY, days)),
   );
+});
+
+test('a second list waits behind the first, and its pace becomes the setting', async () => {
+  const { offered } = learnerOn({ change, query });
+  expect(await bringIn(listOf(25), { pace: undefined })).toEqual({ count: 25, dueToday: 20 });
+  expect(stored('settings')).toEqual([]);
+  expect(await bringIn('a,1\nb,2', { pace: 26 })).toEqual({ count: 2, dueToday: 1 });
+  expect(stored('settings')).toMatchObject([{ id: 'newCardsADay', value: '26' }]);
+
+  const titleOf = ({ notionId }) => stored('notions').find(({ id }) => id === notionId).title;
+  expect((await offered()).map(titleOf)).toEqual([...words(25), 'a']);
 });
 
 test('both ways adds a card only where there is a plain body to ask from', async () => {

@@ -15,6 +15,8 @@ import { strengthOf } from '../../../models/cards/strength';
 import type { Day } from '../../../shared/days';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
+import { QuizThese } from '../../QuizThese';
+import type { TabProps } from '../../routes';
 import { CardsSheet } from './CardsSheet';
 import { isQuizzed, strengthWords } from './strengthWords';
 
@@ -22,7 +24,11 @@ import { isQuizzed, strengthWords } from './strengthWords';
 const BLANK = '\u00A0';
 
 /** Below the body, and of one height before and after the cards are read, so that nothing jumps. */
-export function StrengthBar({ notion, today }: { notion: StoredNotion; today: Day }): ReactNode {
+export function StrengthBar({
+  notion,
+  today,
+  navigation,
+}: TabProps & { notion: StoredNotion; today: Day }): ReactNode {
   const styles = useStyles();
   const { data, error } = useNotionCardsQuery(notion.id, { skip: !useAfterPaint(true) });
   const [stop, resuming] = useStopCardMutation();
@@ -32,37 +38,40 @@ export function StrengthBar({ notion, today }: { notion: StoredNotion; today: Da
   const isRead = cards.length > 0;
   const [strength, review] = isRead ? strengthWords(cards) : [BLANK, BLANK];
   const [only] = cards.length === 1 ? cards : [];
+  const isAllStopped = isRead && !cards.some(isQuizzed);
   const resumable = only && !isQuizzed(only) ? only : undefined;
 
   return (
     <View style={styles.bar}>
       <Notice message={(resuming.error ?? error)?.message} />
-      <View style={styles.row}>
-        <Touchable
-          label={isRead ? null : strings.memory.strength}
-          accessibilityHint={strings.memory.strength}
-          disabled={!isRead}
-          onPress={() => setOpen(true)}
-          style={[styles.row, styles.fill]}
-        >
-          <Text variant="small" numberOfLines={2} style={styles.fill}>
-            {strength}
-            {'\n'}
-            <Text variant="small" tone="pencil">
-              {review}
+      <QuizThese of={isAllStopped ? undefined : { notionId: notion.id }} navigation={navigation}>
+        <View style={styles.row}>
+          <Touchable
+            label={isRead ? null : strings.memory.strength}
+            accessibilityHint={strings.memory.strength}
+            disabled={!isRead}
+            onPress={() => setOpen(true)}
+            style={[styles.row, styles.fill]}
+          >
+            <Text variant="small" numberOfLines={2} style={styles.fill}>
+              {strength}
+              {'\n'}
+              <Text variant="small" tone="pencil">
+                {review}
+              </Text>
             </Text>
-          </Text>
-          {isRead && !resumable && <Icon glyph={ChevronUp} size={18} tone="pencil" />}
-        </Touchable>
-        {resumable && (
-          <Button
-            kind="quiet"
-            label={strings.memory.resume}
-            onPress={() => stop({ notionId: notion.id, part: resumable.part, isStopped: false })}
-            style={styles.resume}
-          />
-        )}
-      </View>
+            {isRead && !resumable && <Icon glyph={ChevronUp} size={18} tone="pencil" />}
+          </Touchable>
+          {resumable && (
+            <Button
+              kind="quiet"
+              label={strings.memory.resume}
+              onPress={() => stop({ notionId: notion.id, part: resumable.part, isStopped: false })}
+              style={styles.resume}
+            />
+          )}
+        </View>
+      </QuizThese>
       {isOpen && <CardsSheet notion={notion} cards={cards} onClose={() => setOpen(false)} />}
     </View>
   );

@@ -27,8 +27,9 @@ export function strengthWords(cards: Strength[]): [strength: string, review: str
   const [first] = quizzed;
   if (!first) return [words.stopped, words.historyKept];
   const isAllNew = cards.every(({ standing }) => standing === 'new');
+  const days = quizzed.flatMap(({ daysToReview }) => daysToReview ?? []);
   return [
     cards.length === 1 || isAllNew ? estimateOf(first) : countsOf(cards),
-    words.nextReview(Math.min(...quizzed.map(({ daysToReview }) => daysToReview))),
+    days.length > 0 ? words.nextReview(Math.min(...days)) : words.waiting,
   ];
 }
