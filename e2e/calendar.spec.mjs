@@ -165,7 +165,7 @@ test('the test clock keeps subclasses of Date, which the day arithmetic uses', a
   expect(seen).toEqual([true, TODAY]);
 });
 
-test('home leads from what is due to a ring, and Day tells of both', async ({ app, page }) => {
+test('home leads from what is due to a tick, and Day tells of both', async ({ app, page }) => {
   await app.seed({ notions: onDays('08', '08', '10') });
   await expect(app.rows).toHaveText([/Notion 2/]);
   await app.press('Review 3 due', 'Show answer', 'Knew it');
@@ -177,7 +177,7 @@ test('home leads from what is due to a ring, and Day tells of both', async ({ ap
   await app.press('Resume quiz 2 cards left', 'Show answer', 'Knew it');
   await app.press('Show answer', 'Forgot', 'Done');
   await expect(app.text('All done for today.')).toBeVisible();
-  await expect(page.getByTestId('ring')).toHaveCount(1);
+  await expect(page.getByTestId('tick')).toHaveCount(1);
   await expect(app.day(TODAY)).toHaveAccessibleName(/, 3 cards reviewed, 1 notion$/);
 
   await setClock(page, '2027-03-20T12:00:00Z');

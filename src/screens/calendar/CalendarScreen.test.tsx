@@ -73,7 +73,7 @@ test('a failed open shows an error, and Retry shows the journal', async () => {
   await see('1 notion added today');
 });
 
-test('Review is one tap from the first card, and its answer rings the day', async () => {
+test('Review is one tap from the first card, and its answer ticks the day', async () => {
   await launch();
   await tap('Review 3 due');
   await see('Day 08');
