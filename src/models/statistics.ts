@@ -52,11 +52,13 @@ export interface Statistics extends Pick<Tallies, 'answers' | 'daysStudied' | 'h
   period: Period;
   range: DayRange;
   isPresent: boolean;
+  /** For an earlier period, as it stood at that one's end. */
   total: number;
   added: number;
   activeDays: number;
   elapsedDays: number;
-  currentStreak: number;
+  /** Null for an earlier period, whose best streak is the longest within it. */
+  currentStreak: number | null;
   bestStreak: number;
   /** A percentage, or null when nothing was answered. */
   accuracy: number | null;
@@ -109,17 +111,25 @@ export function summarize(tallies: Tallies, choice: PeriodChoice): Statistics {
         )
       : daysIn(range).map(day => [day]);
 
+  const isPresent = choice.periodsAgo === 0;
+  const since = (first: Day): Activity =>
+    isPresent
+      ? activity
+      : Object.fromEntries(
+          Object.entries(activity).filter(([day]) => day >= first && day <= range.last),
+        );
+
   return {
     period,
     range,
-    isPresent: choice.periodsAgo === 0,
+    isPresent,
     hasEarlier,
-    total: sum(Object.values(activity)),
+    total: sum(Object.values(since(''))),
     added: addedOn(elapsed),
     activeDays: elapsed.filter(day => activity[day]).length,
     elapsedDays: elapsed.length,
-    currentStreak: currentStreak(activity, today),
-    bestStreak: bestStreak(activity, today),
+    currentStreak: isPresent ? currentStreak(activity, today) : null,
+    bestStreak: bestStreak(since(range.first), today),
     daysStudied,
     answers,
     accuracy: answers === 0 ? null : percentOf(knew, answers),

@@ -13,7 +13,7 @@ export const { useStatisticsQuery, useRememberedQuery } = journalApi.injectEndpo
     }),
     remembered: build.query<Remembered, Day>({
       queryFn: reading(getRemembered),
-      providesTags: ['cards', 'categories'],
+      providesTags: ['cards', 'categories', 'notions'],
     }),
   }),
 });

@@ -10,18 +10,28 @@ import { space } from '../../shared/theme';
 
 const COLUMN = 100;
 
-function figuresOf(statistics: Statistics): [name: string, value: string][] {
+type Figure = [name: string, value: string];
+
+function streaksOf({ period, currentStreak, bestStreak }: Statistics): Figure[] {
+  const names = strings.statistics;
+  if (currentStreak === null) return [[names.bestStreakIn(period), strings.dayCount(bestStreak)]];
+  return [
+    [names.currentStreak, strings.dayCount(currentStreak)],
+    [names.bestStreak, strings.dayCount(bestStreak)],
+  ];
+}
+
+function figuresOf(statistics: Statistics): Figure[] {
   const { period, isPresent, total, added, activeDays, elapsedDays, accuracy } = statistics;
   const names = strings.statistics;
   return [
-    [names.total, number(total)],
+    [isPresent ? names.total : names.totalThen, number(total)],
     [names.added(period, isPresent), number(added)],
     [names.activeDays, names.activeOf(activeDays, elapsedDays)],
     [names.daysStudied, names.activeOf(statistics.daysStudied, elapsedDays)],
     [names.answers, number(statistics.answers)],
     [names.accuracy, accuracy === null ? names.noAnswers : strings.percent(accuracy)],
-    [names.currentStreak, strings.dayCount(statistics.currentStreak)],
-    [names.bestStreak, strings.dayCount(statistics.bestStreak)],
+    ...streaksOf(statistics),
   ];
 }
 

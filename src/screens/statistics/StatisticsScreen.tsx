@@ -43,7 +43,7 @@ export function StatisticsScreen({ navigation }: TabProps): ReactNode {
     <Screen scrolls title={strings.statistics.title}>
       <Loaded query={query}>
         {statistics =>
-          statistics.total === 0 ? (
+          statistics.isPresent && statistics.total === 0 ? (
             <OnceArrived>
               <EmptyState
                 glyph={ChartColumn}

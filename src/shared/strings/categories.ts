@@ -1,4 +1,4 @@
-import { notionCount } from './counting';
+import { notionCount, number } from './counting';
 
 export const categories = {
   title: 'Categories',
@@ -17,7 +17,7 @@ export const categories = {
   emptyHint: 'Group notions by subject, then filter or be quizzed by it.',
   more: 'Find…',
   find: 'Find a category',
-  notShown: (count: number): string => `${count} more. Type a name to find one.`,
+  notShown: (count: number): string => `${number(count)} more. Type a name to find one.`,
   noMatch: 'No category has that name.',
   actions: (name: string): string => `Actions for ${name}`,
   moveToTop: 'Move to top',

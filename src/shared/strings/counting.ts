@@ -6,7 +6,7 @@ export const number = (value: number): string =>
 export const counted =
   (one: string, many = `${one}s`) =>
   (count: number): string =>
-    `${count} ${count === 1 ? one : many}`;
+    `${number(count)} ${count === 1 ? one : many}`;
 
 export const notionCount = counted('notion');
 export const dayCount = counted('day');

@@ -11,7 +11,7 @@ export const notions = {
   noMatchHint: 'Try fewer words or another category.',
   found: (count: number, isPartial: boolean): string =>
     `${number(count)}${isPartial ? '+' : ''} ${count === 1 ? 'notion' : 'notions'}`,
-  conflicts: (count: number): string => `Only conflict copies (${count})`,
+  conflicts: (count: number): string => `Only conflict copies (${number(count)})`,
   syncState: { pending: 'Pending', synced: 'Synced', conflict: 'Conflict' },
   noBody: 'This notion has no body.',
   hasCopy: 'This notion was changed in two places, and a copy keeps the other text.',

@@ -33,7 +33,9 @@ async function expectRecount(live, answers, { first, elapsedDays, barCount, ...c
   });
 
   expect(figures).toMatchObject({
-    total: live.length,
+    total: live.filter(
+      ({ localDate }) => !choice.periodsAgo || localDate < plusDays(first, elapsedDays),
+    ).length,
     added: added.length,
     activeDays: new Set(added.map(({ localDate }) => localDate)).size,
     elapsedDays,
