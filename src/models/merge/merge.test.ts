@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { category, notion, quizOn, TODAY } from '../../../test/records.mjs';
-import { withLook, withPosition } from '../changes/categories';
+import { withLook, withPosition, withSettings } from '../changes/categories';
 import { deletedWithCategory, tombstoneOf } from '../changes/deletion';
 import { editedNotion, withCardStopped } from '../changes/notions';
 import { endedQuiz } from '../changes/quizzes';
@@ -339,4 +339,12 @@ test('categories of one name are one, in any order, and a dead one is Uncategori
       ...Array(3).fill('uncategorized'),
     ]);
   }
+});
+
+test('a category’s settings come back after 0.2.0 has dropped them with a delete that lost', () => {
+  const [french] = withSettings([BASES.categories], { language: 'fr-FR' }, at(1000));
+  const [renamed] = withLook([french], { name: 'Français' }, at(3000));
+  const fromOldApp = { ...renamed };
+  for (const name of ['language', 'languageAt']) delete fromOldApp[name];
+  expect(merge('categories', renamed, fromOldApp, renamed).record).toEqual(renamed);
 });

@@ -1,6 +1,15 @@
 import { dequal } from 'dequal/lite';
 import { statusRank } from '../quiz';
-import { FIELDS, isKind, type AnyRecord, type Kind, type Notion, type RecordOf } from '../records';
+import {
+  FIELDS,
+  isField,
+  isKind,
+  isTombstone,
+  type AnyRecord,
+  type Kind,
+  type Notion,
+  type RecordOf,
+} from '../records';
 import { mergeCategories } from './categories';
 import { mergeFields } from './fields';
 import { mergeNotions } from './notions';
@@ -37,6 +46,12 @@ const ruleOf = (kind: string): Rule<AnyRecord> =>
     ? (RULES[kind] as unknown as Rule<AnyRecord>)
     : byRank(kind, ({ updatedAt, deletedAt }) => [updatedAt, deletedAt]);
 
+/** 0.2.0 drops a category's settings with its delete, and does not put them back if that loses. */
+const hasLostSettings = (kind: string, local: AnyRecord, incoming: AnyRecord): boolean =>
+  kind === 'categories' &&
+  !isTombstone(incoming) &&
+  Object.keys(local).some(name => isField(kind, `${name}At`) && !(name in incoming));
+
 /**
  * The one result of two versions of a record, whichever is local. `base` is the version that both
  * were made from, where that is known. docs/data.md has the rules.
@@ -47,7 +62,8 @@ export function merge(
   incoming: AnyRecord,
   base?: AnyRecord,
 ): Merged {
-  if (local === undefined || dequal(local, base)) return { record: incoming };
+  if (local === undefined) return { record: incoming };
+  if (dequal(local, base) && !hasLostSettings(kind, local, incoming)) return { record: incoming };
   if (dequal(incoming, base) || dequal(incoming, local)) return { record: local };
   return ruleOf(kind)(local, incoming, base);
 }
