@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { notionsWithParts } from '../test/hiddenParts.mjs';
 import { notion, NOW, quizOn, tableOf } from '../test/records.mjs';
 import { newEmail } from '../test/server.mjs';
 import { setClock } from './clock.mjs';
@@ -137,4 +139,99 @@ test('their histories reach a second device, and so does an Undo', async ({ newD
   await first.press('Show answer', country === 'Peru' ? 'Forgot' : 'Knew it');
   await expect(second.text('All done for today.')).toBeVisible();
   await expectHistories(second);
+});
+
+/** All that a screen reader can reach. */
+const spoken = async app =>
+  (await app.page.getByRole('main').ariaSnapshot()) + (await app.article.ariaSnapshot());
+
+test('a screen reader meets no answer on a front, in the title or the body', async ({ app }) => {
+  const seed = Number(process.env.SEED ?? 1);
+  const inWords = notionsWithParts.filter(({ bodyHtml }) => !bodyHtml.includes('data-latex'));
+  const samples = fc.sample(inWords, { numRuns: 8, seed });
+  await app.seed({
+    notions: samples.map(({ title, bodyHtml, parts }, at) =>
+      notion(title, {
+        ...{ bodyHtml, localDate: `2027-03-0${at + 1}` },
+        stopped: parts.slice(1).map(({ part }) => part),
+      }),
+    ),
+  });
+  await app.press(/^Review/);
+  for (const [at, { parts }] of samples.entries()) {
+    await expect(app.text(`Card ${at + 1} of 8`)).toBeVisible();
+    await expect(app.article.getByRole('img', { name: 'The part to recall' })).toBeVisible();
+    expect((await spoken(app)).toLowerCase()).not.toContain(parts[0].word);
+    await app.page.keyboard.press('Space');
+    await expect.poll(() => spoken(app)).toContain(parts[0].word);
+    await app.page.keyboard.press('2');
+  }
+});
+
+test('an answer line asks without the title, and keeps the card’s history as it comes and goes', async ({
+  app,
+}) => {
+  const valves = notion('Valves', { localDate: '2027-03-01', bodyHtml: '<p>Two cusps?</p>' });
+  await app.seed({ notions: [valves], quizzes: [quizOn('2027-03-01', [valves, 'knew'])] });
+  await app.press(/^Review/, 'Edit');
+  await app.body.getByText('Two cusps?').click();
+  await app.page.keyboard.press('End');
+  await app.press('Answer line');
+  await expect(app.button('Answer line')).toHaveAttribute('aria-pressed', 'true');
+  await app.page.keyboard.type('Mitral');
+  await app.save();
+
+  await expect(app.article).toHaveText('Two cusps?');
+  expect(await spoken(app)).not.toMatch(/Valves|Mitral/);
+  await app.press('Show answer');
+  await expect(app.article).toHaveText('Two cusps?Mitral');
+  await expect(app.page.getByRole('heading', { name: 'Valves' })).toBeVisible();
+  await app.press('Knew it', 'Done');
+  const bodyHtml = '<p>Two cusps?</p><hr data-type="answer-line"><p>Mitral</p>';
+  expect((await app.downloadBackup()).notions).toMatchObject([{ bodyHtml, bodyFormat: 3 }]);
+
+  await app.open('/notions');
+  await expect(app.rows).toContainText('Two cusps? · Mitral');
+  await app.rows.click();
+  await app.press('Edit');
+  await expect(app.body.getByRole('separator')).toBeVisible();
+  await app.press('Answer line');
+  await expect(app.body.getByRole('separator')).toBeHidden();
+  await app.save();
+  await expect(app.text(/Reviewed 2 times/)).toBeVisible();
+  expect((await app.downloadBackup()).notions).toMatchObject([{ bodyFormat: 2 }]);
+});
+
+test('at 320 points a far cell is asked beside its row’s name, under its header', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const rows = Array.from({ length: 10 }, (_, row) =>
+    Array.from({ length: 10 }, (__, column) => `Electroencephalography ${row}-${column}`),
+  );
+  rows[8][7] = '<span data-hidden="aaaaaaaa">Far</span>';
+  await app.seed({ notions: [notion('Wide', { bodyHtml: tableOf(rows) })] });
+  await app.press(/^Review/);
+  for (const seen of [
+    app.article.getByRole('img'),
+    ...['8-0', '0-7'].map(at => app.article.getByText(at)),
+  ]) {
+    await expect(seen).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('Import previews the cards that a quiz will ask', async ({ app, page }) => {
+  await app.open('/import');
+  await app.field('Rows').fill('piano\tthe piano\n{{c1::Canberra}} is in {{c2::Australia}}\t');
+  await app.press('Preview', 'Next notion');
+  await expect(app.article.locator('p')).toHaveText([
+    '? is in Australia',
+    'Canberra is in Australia',
+  ]);
+  await app.press(/^Its next card/);
+  await expect(app.article.locator('p').first()).toHaveText('Canberra is in ?');
+  await page.getByRole('switch', { name: 'Both ways' }).click();
+  await app.press('Next notion', /^Its next card/);
+  await expect(app.article).toHaveText('the piano');
 });

@@ -1,4 +1,5 @@
 import { inlineMath, tableOf } from '../../test/records.mjs';
+import { showSide } from './sides.mjs';
 import { expect, test } from './test.mjs';
 import { A, B, compose, hidden, idsIn, listOf, partsIn, writeFormula } from './writing.mjs';
 
@@ -21,7 +22,7 @@ const FILLINGS = {
 
 /** What the front of the card shows. */
 async function front(editor, html) {
-  await editor.show(html, { editable: false, asked: { part: A, revealed: false } });
+  await showSide(editor, { bodyHtml: html }, A, 'front');
   return (await editor.texts('.tiptap'))[0].replace(/\?+/, '?');
 }
 

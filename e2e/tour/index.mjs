@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { account, profile } from './account.mjs';
 import { browsing, empty } from './browsing.mjs';
+import { cards } from './cards.mjs';
 import { failures } from './failures.mjs';
 import { importing, settings } from './settings.mjs';
 import { studying } from './studying.mjs';
@@ -13,6 +14,7 @@ const WALKS = {
   browsing,
   writing,
   studying,
+  cards,
   importing,
   settings,
   account,

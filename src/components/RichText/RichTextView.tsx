@@ -4,16 +4,14 @@ import { linkAddress } from '../../models/body/links';
 import { strings } from '../../shared/strings';
 import { useToast } from '../feedback/Toast';
 import { Frame } from './frame/Frame';
-import type { Asked, FromPage, Ground, PageDocument } from './protocol';
+import type { CardSide, FromPage, Ground, PageDocument } from './protocol';
 import { usePage } from './usePage';
 
 export interface RichTextViewProps {
   html: string;
   ground?: Ground;
-  /** Shows the body as the card of one hidden part. */
-  asked?: Asked;
-  /** Sets a short body large and in the middle, as on a flashcard. */
-  centered?: boolean;
+  /** Shows the body as a side of a card, with its covers. */
+  card?: CardSide;
   /** Search terms to mark. The body starts at their best match. */
   terms?: string[];
   /** A tap that is no scroll, selection or link. */
@@ -21,26 +19,18 @@ export interface RichTextViewProps {
 }
 
 /** Shows a body. Changing any prop reuses the running page. */
-export function RichTextView({
-  html,
-  ground,
-  asked,
-  centered,
-  terms,
-  onTap,
-}: RichTextViewProps): ReactNode {
+export function RichTextView({ html, ground, card, terms, onTap }: RichTextViewProps): ReactNode {
   const { frame, post, load } = usePage(ground);
   const toast = useToast();
-  const { part, revealed = false } = asked ?? {};
+  const { isShort = false, isBack } = card ?? {};
   const document = useMemo<PageDocument>(
     () => ({
       html,
       editable: false,
-      centered,
       terms,
-      asked: part ? { part, revealed } : undefined,
+      card: isBack === undefined ? undefined : { isShort, isBack },
     }),
-    [html, centered, terms, part, revealed],
+    [html, terms, isShort, isBack],
   );
 
   useLayoutEffect(() => post({ type: 'show', ...document }), [post, document]);

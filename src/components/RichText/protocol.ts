@@ -62,6 +62,8 @@ export const isPlainChoice = ([narrowest, ...wider]: HideChoice[]): boolean =>
 export interface Cursor {
   formats: Format[];
   inTable: boolean;
+  /** Anywhere in the body. */
+  hasAnswerLine: boolean;
   /** Narrowest first. */
   hideChoices: HideChoice[];
   canUndo: boolean;
@@ -76,6 +78,8 @@ export type Command =
   /** Takes the narrowest choice. If it `asks`, it does so only where there is no other. */
   | { type: 'hideAtCursor'; asks: boolean }
   | { type: 'format'; format: Format }
+  /** Adds the answer line at the cursor, or takes out the one that there is. */
+  | { type: 'answerLine' }
   | { type: 'insertTable'; rows: number; columns: number }
   | { type: 'editTable'; edit: TableEdit }
   /** Opens the selected formula, or a new one. */
@@ -93,17 +97,18 @@ export interface Look {
   textScale: number;
 }
 
-/** A card of one hidden part. All parts are covered, but for that one once it is revealed. */
-export interface Asked {
-  part: string;
-  revealed: boolean;
+/** The body is a side of a card, as `sidesOf` gives it. */
+export interface CardSide {
+  /** It is set large and centred. */
+  isShort: boolean;
+  /** It follows its front, and stays where that was scrolled to. */
+  isBack: boolean;
 }
 
 export interface PageDocument {
   html: string;
   editable: boolean;
-  asked?: Asked;
-  centered?: boolean;
+  card?: CardSide;
   /** Search terms to mark and to start at, in a page that is not editable. */
   terms?: string[];
 }
@@ -149,6 +154,7 @@ const TAKES_FOCUS: Record<Command['type'], boolean> = {
   hide: true,
   hideAtCursor: true,
   format: true,
+  answerLine: true,
   insertTable: true,
   editTable: true,
   openFormula: false,

@@ -8,11 +8,13 @@ export const hasCommandKey: typeof Twin.hasCommandKey = () => /Mac|iP/.test(navi
 
 export const useKeys: typeof Twin.useKeys = actions => {
   const press = useEffectEvent((event: KeyboardEvent) => {
-    const { key, target, repeat } = event;
-    const action = actions[keyName(event)];
-    const pressesButton = key === ' ' && target instanceof HTMLButtonElement;
+    const { target, repeat } = event;
+    const name = keyName(event);
+    const action = actions[name];
+    const pressesButton = [' ', 'enter'].includes(name) && target instanceof HTMLButtonElement;
+    const isTyped = !name.startsWith('mod+') && target instanceof HTMLInputElement;
     const inSheet = target instanceof Element && target.closest('[aria-modal]');
-    if (!action || pressesButton || inSheet) return;
+    if (!action || pressesButton || isTyped || inSheet) return;
     event.preventDefault();
     event.stopPropagation();
     if (!repeat) action();

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { bodyText } from '../../models/body/bodyText';
 import { hiddenParts } from '../../models/body/hiddenParts';
+import { isBlank } from '../../models/body/isBlank';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import { RichTextView, type RichTextViewProps } from '../RichText/RichTextView';
@@ -12,23 +12,23 @@ interface Props extends Omit<RichTextViewProps, 'html'> {
   bodyHtml: string | undefined;
 }
 
-function captionOf(bodyHtml: string): string | undefined {
-  const { length } = hiddenParts(bodyHtml);
+function captionOf(bodyHtml: string, isCard: boolean): string | undefined {
+  const { length } = isCard ? [] : hiddenParts(bodyHtml);
   if (length > 0) return strings.editor.makesCards(length);
-  if (!/<table/i.test(bodyHtml) && bodyText(bodyHtml) === '') return strings.notions.noBody;
+  if (!/<table/i.test(bodyHtml) && isBlank(bodyHtml)) return strings.notions.noBody;
 }
 
 /** A notion's body, under word of how many cards it makes or that it is empty. */
 export function NotionBody({ bodyHtml, ...props }: Props): ReactNode {
-  const isAsked = props.asked !== undefined;
+  const isCard = props.card !== undefined;
   const caption = useMemo(
-    () => (bodyHtml === undefined || isAsked ? undefined : captionOf(bodyHtml)),
-    [bodyHtml, isAsked],
+    () => (bodyHtml === undefined ? undefined : captionOf(bodyHtml, isCard)),
+    [bodyHtml, isCard],
   );
   return (
     <View style={styles.body}>
       {caption && (
-        <Text variant="small" tone="pencil" centered={props.centered} style={styles.caption}>
+        <Text variant="small" tone="pencil" centered={isCard} style={styles.caption}>
           {caption}
         </Text>
       )}

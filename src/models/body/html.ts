@@ -22,3 +22,6 @@ export const MATH_TYPES = { inline: 'inline-math', block: 'block-math' } as cons
 export const HIDDEN_ATTRIBUTE = 'data-hidden';
 export const PART_ID_LENGTH = 8;
 export const PART_ID = new RegExp(`^[a-z\\d]{${PART_ID_LENGTH}}$`);
+
+/** On a side of a card, these ids stand for the part that is asked, and for one covered with it. */
+export const COVERS = { asked: 'theasked', other: 'acovered' } as const;

@@ -1,7 +1,9 @@
+import { halvesOf } from '../body/answerLine';
 import { hiddenParts } from '../body/hiddenParts';
+import { isBlank } from '../body/isBlank';
 import { WHOLE, type Notion } from '../records';
 
-/** The card that asks a notion's title from its body. */
+/** The card that asks a notion's title from its body, or one half of that from the other. */
 export const REVERSE = 'reverse';
 
 /** A card is a part of a notion: `WHOLE`, `REVERSE`, or the id of a hidden part. */
@@ -19,5 +21,7 @@ export const isDirection = (part: string): part is typeof WHOLE | typeof REVERSE
 export function partsOf({ bodyHtml, bothWays }: Pick<Notion, 'bodyHtml' | 'bothWays'>): string[] {
   const hidden = hiddenParts(bodyHtml);
   if (hidden.length > 0) return hidden;
-  return bothWays && bodyHtml !== '' ? [WHOLE, REVERSE] : [WHOLE];
+  if (!bothWays) return [WHOLE];
+  const [above, below = above] = halvesOf(bodyHtml);
+  return isBlank(below) ? [WHOLE] : [WHOLE, REVERSE];
 }

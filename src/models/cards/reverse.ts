@@ -6,7 +6,7 @@ import { HIDDEN_ATTRIBUTE } from '../body/html';
 export const TITLE_PART = 'thetitle';
 
 /** A letter or digit of a script that puts spaces between its words. */
-const IN_WORD = '[\\p{Lu}\\p{Ll}\\p{Mn}\\p{Nd}\\u0590-\\u0dff]';
+export const IN_WORD = '[\\p{Lu}\\p{Ll}\\p{Mn}\\p{Nd}\\u0590-\\u0dff]';
 
 const TAG_END = `[^>"']*(?:(?:"[^"]*"|'[^']*')[^>"']*)*>`;
 const TAG = `</?[a-z]${TAG_END}`;
@@ -37,14 +37,30 @@ const hidden = (html: string): string =>
     text ? `<span ${HIDDEN_ATTRIBUTE}="${TITLE_PART}">${text}</span>` : tag,
   );
 
+/** Fewer letters than these, such as "the" or "to, a", are not enough to ask from. */
+const ENOUGH_LETTERS = 6;
+/** Whoever has this much to read has enough. */
+const LONG_BODY = 2000;
+
+/** A word counts once, and a sign of a script without spaces as two letters. */
+function isEnough(html: string): boolean {
+  const words = new Set(
+    bodyText(html)
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu),
+  );
+  const letters = [...words].join('').replace(new RegExp(`(?!${IN_WORD}).`, 'gu'), '..');
+  return letters.length >= ENOUGH_LETTERS;
+}
+
 /**
  * The body for the card that asks the title. "Osmosis is how water…" would give it away, so the
- * title becomes a hidden part wherever it stands, unless that leaves nothing to ask it from.
+ * title becomes a hidden part wherever it stands, unless that leaves too little to ask it from.
  */
 export function withTitleHidden(bodyHtml: string, title: string): string {
-  const [body, asked] = [bodyText(bodyHtml), title].map(text => unshifted(text).toLowerCase());
-  if (body === asked) return bodyHtml;
-  return bodyHtml.replace(patternOf(title), (match, found?: string) =>
-    found ? hidden(found) : match,
-  );
+  const pattern = patternOf(title);
+  const withTitleAs = (change: (html: string) => string, html: string): string =>
+    html.replace(pattern, (match, found?: string) => (found ? change(found) : match));
+  const rest = withTitleAs(() => ' ', bodyHtml.slice(0, LONG_BODY));
+  return bodyHtml.length > LONG_BODY || isEnough(rest) ? withTitleAs(hidden, bodyHtml) : bodyHtml;
 }

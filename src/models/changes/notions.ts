@@ -1,9 +1,10 @@
+import { formatOf } from '../body/answerLine';
 import { isDirection } from '../cards/parts';
 import { UNCATEGORIZED } from '../category';
 import { lineage, stopStampsOf, versionOf } from '../merge/notions';
 import { restamped } from '../merge/pieces';
 import { sameText, type NotionContent } from '../notion';
-import { BODY_FORMAT, isTombstone, type Notion } from '../records';
+import { isTombstone, type Notion } from '../records';
 import { stampAfter, withStamps, type Moment } from './moment';
 
 // What each of the learner's actions makes of a notion. `merge` relies on their stamps.
@@ -17,7 +18,7 @@ export const newNotion = (content: NotionContent, moment: Moment): Notion => ({
   categoryId: storedCategoryId(content.categoryId),
   title: content.title.trim(),
   bodyHtml: content.bodyHtml,
-  bodyFormat: BODY_FORMAT,
+  bodyFormat: formatOf(content.bodyHtml),
   createdAt: moment.now,
   localDate: moment.today,
   updatedAt: moment.now,
@@ -54,7 +55,7 @@ export function editedNotion(
     ...base,
     ...(isWritten && {
       ...text,
-      bodyFormat: BODY_FORMAT,
+      bodyFormat: formatOf(bodyHtml),
       updatedAt: stamp,
       editId: newEditId(moment),
       replaced: lineage([...base.replaced, versionOf(base)]),

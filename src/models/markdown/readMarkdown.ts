@@ -1,5 +1,6 @@
 import { escapeUTF8 } from 'entities';
 import { Marked, Tokenizer, type Token, type Tokens } from 'marked';
+import { ANSWER_LINE } from '../body/answerLine';
 import { isRun, pairRuns, runToken } from './emphasisTokens';
 import { formulaTokens } from './formulaTokens';
 import { linesThatAreNoList, list, nestLists } from './listTokens';
@@ -36,7 +37,7 @@ const marked: Marked = new Marked({
     url: () => undefined,
     // A definition that nothing refers to, such as a footnote, would vanish.
     def: () => undefined,
-    html: text => (/^<table[\s>]/.test(text) ? false : undefined),
+    html: text => (/^<table[\s>]/.test(text) || text.startsWith(ANSWER_LINE) ? false : undefined),
     tag(text) {
       const raw = text.startsWith(NOTHING) ? NOTHING : KNOWN_TAG.exec(text)?.[0];
       if (!raw) return;
@@ -71,6 +72,8 @@ function isDeliberate(token: Token, mayBeProgram: boolean): boolean {
       return token.codeBlockStyle !== 'indented';
     case 'link':
       return token.raw.startsWith('[');
+    case 'html':
+      return token.raw.startsWith(ANSWER_LINE);
     case 'formula':
     case 'table':
     case 'codespan':

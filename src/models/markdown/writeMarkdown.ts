@@ -1,3 +1,4 @@
+import { ANSWER_LINE, ANSWER_LINE_TYPE } from '../body/answerLine';
 import { MATH_TYPES } from '../body/html';
 import { bodyTree, isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
 import { COMPARISON } from './syntax';
@@ -65,7 +66,7 @@ function block(node: BodyElement, previous: string): string {
     case 'pre':
       return codeBlock(node);
     case 'hr':
-      return '---';
+      return node.attributes['data-type'] === ANSWER_LINE_TYPE ? ANSWER_LINE : '---';
     case 'table':
       return writeTable(node);
     case MATH_TYPES.block:

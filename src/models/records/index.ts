@@ -16,8 +16,8 @@ import {
 // Each record, described once. A field with a default may be absent, as in a version 1 backup.
 // docs/data.md explains the fields. One that is `stamped` needs no more than its line here.
 
-/** The body format that this version writes. A later one opens read-only. */
-export const BODY_FORMAT = 2;
+/** The latest body format that this version knows. A later one opens read-only. */
+export const BODY_FORMAT = 3;
 
 /** How many of the texts that it replaced a notion remembers. */
 export const MAX_REPLACED = 20;

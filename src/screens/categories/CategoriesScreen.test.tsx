@@ -70,3 +70,25 @@ describe('while a category’s sheet is open', () => {
     expect(stored('categories')).toMatchObject([{ name: '' }]);
   });
 });
+
+test('a language and typing are chosen, and a setting that arrives meanwhile stays', async () => {
+  const french = category('French');
+  await seed({ categories: [french] });
+  await launch();
+  await tap('Settings', 'tab');
+  await tap('Categories');
+  await tap(/^French/);
+  await tap('Language: None');
+  await tap('French', 'radio');
+  await act(() => change(saveCategory, { id: french.id, settings: { typesAnswer: true } }));
+  await tap('Save');
+  expect(stored('categories')).toMatchObject([{ language: 'fr-FR', typesAnswer: true }]);
+
+  await tap(/^French/);
+  await tap('Type the answer', 'switch');
+  await tap('Save');
+  const { updatedAt } = french;
+  expect(stored('categories')).toMatchObject([
+    { language: 'fr-FR', typesAnswer: false, updatedAt },
+  ]);
+});

@@ -12,6 +12,7 @@ import { useSaveCategoryMutation } from '../../api/hooks/categories';
 import { CATEGORY_ICONS } from '../../components/category/categoryIcons';
 import { Button, IconButton } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
+import { Switch } from '../../components/controls/Switch';
 import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { Icon } from '../../components/Icon';
@@ -23,10 +24,14 @@ import {
   newLook,
   type Category,
   type CategoryLook,
+  type CategorySettings,
 } from '../../models/category';
 import { changesFrom } from '../../models/changes/changesFrom';
+import type { Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
+import { ExamDateField } from './exam/ExamDateField';
+import { LanguageField } from './LanguageField';
 
 const Choices = ({ label, children }: PropsWithChildren<{ label: string }>): ReactNode => (
   <View style={styles.group}>
@@ -39,6 +44,16 @@ const Choices = ({ label, children }: PropsWithChildren<{ label: string }>): Rea
   </View>
 );
 
+interface Values {
+  look: CategoryLook;
+  settings: { language: string | null; typesAnswer: boolean; examOn: Day | null };
+}
+
+function valuesOf(category: CategoryLook & CategorySettings): Values {
+  const { name, color, icon, language = null, typesAnswer = false, examOn = null } = category;
+  return { look: { name, color, icon }, settings: { language, typesAnswer, examOn } };
+}
+
 interface Props {
   /** Undefined for a new category. */
   category: Category | undefined;
@@ -48,22 +63,24 @@ interface Props {
 
 export function CategoryForm({ category, all, onClose }: Props): ReactNode {
   const [save, { error }] = useSaveCategoryMutation();
-  const { name, color, icon } = category ?? newLook(all);
-  const form = useFormik<CategoryLook>({
-    initialValues: { name, color, icon },
-    validate(look) {
+  const form = useFormik<Values>({
+    initialValues: valuesOf(category ?? newLook(all)),
+    validate({ look }) {
       const problem = categoryNameProblem(look.name, all, category?.id);
-      return problem ? { name: problem } : {};
+      return problem ? { look: { name: problem } } : {};
     },
-    async onSubmit(look) {
-      const changes = changesFrom({ name, color, icon }, look);
-      if (!(await save(category ? { id: category.id, look: changes } : { look })).error) onClose();
+    async onSubmit({ look, settings: chosen }) {
+      const before: Values = form.initialValues;
+      const settings = changesFrom(before.settings, chosen);
+      const edit = category ? { id: category.id, look: changesFrom(before.look, look) } : { look };
+      if (!(await save({ ...edit, settings })).error) onClose();
     },
   });
+  const { look, settings } = form.values;
 
   // On a small phone, the name has scrolled away by the time that Save is in view.
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const nameError = form.submitCount > 0 ? form.errors.name : undefined;
+  const nameError = form.submitCount > 0 ? form.errors.look?.name : undefined;
   useEffect(() => {
     if (nameError) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [nameError, form.submitCount]);
@@ -77,8 +94,8 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
     >
       <Field
         label={strings.categories.name}
-        value={form.values.name}
-        onChangeText={form.handleChange('name')}
+        value={look.name}
+        onChangeText={form.handleChange('look.name')}
         onSubmitEditing={form.submitForm}
         error={nameError}
         autoFocus={!category}
@@ -88,11 +105,11 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
           <Touchable
             key={hex}
             label={label}
-            choice={{ role: 'radio', chosen: hex === form.values.color }}
-            onPress={() => form.setFieldValue('color', hex)}
+            choice={{ role: 'radio', chosen: hex === look.color }}
+            onPress={() => form.setFieldValue('look.color', hex)}
             style={[styles.swatch, { backgroundColor: hex }]}
           >
-            {hex === form.values.color && <Icon glyph={Check} color="white" />}
+            {hex === look.color && <Icon glyph={Check} color="white" />}
           </Touchable>
         ))}
       </Choices>
@@ -102,11 +119,25 @@ export function CategoryForm({ category, all, onClose }: Props): ReactNode {
             key={label}
             label={label}
             glyph={glyph}
-            choice={{ role: 'radio', chosen: label === form.values.icon }}
-            onPress={() => form.setFieldValue('icon', label)}
+            choice={{ role: 'radio', chosen: label === look.icon }}
+            onPress={() => form.setFieldValue('look.icon', label)}
           />
         ))}
       </Choices>
+      <ExamDateField
+        value={settings.examOn}
+        onChange={day => form.setFieldValue('settings.examOn', day)}
+      />
+      <LanguageField
+        value={settings.language}
+        onChange={tag => form.setFieldValue('settings.language', tag)}
+      />
+      <Switch
+        label={strings.cards.typesAnswer}
+        hint={strings.cards.typesAnswerHint}
+        value={settings.typesAnswer}
+        onChange={isOn => form.setFieldValue('settings.typesAnswer', isOn)}
+      />
       <Notice message={error?.message} />
       <Button label={strings.save} disabled={form.isSubmitting} onPress={form.submitForm} />
     </Sheet>

@@ -36,6 +36,7 @@ import { useNotionForm } from './useNotionForm';
 const NO_CURSOR: Cursor = {
   formats: [],
   inTable: false,
+  hasAnswerLine: false,
   hideChoices: [],
   canUndo: false,
   canRedo: false,

@@ -7,6 +7,7 @@ import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Quote from 'lucide-react-native/icons/quote';
 import Redo from 'lucide-react-native/icons/redo-2';
+import SeparatorHorizontal from 'lucide-react-native/icons/separator-horizontal';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Table from 'lucide-react-native/icons/table';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -117,6 +118,12 @@ export function Toolbar({ cursor, offering, send }: Props): ReactNode {
           glyph={Table}
           disabled={cursor.inTable}
           onPress={() => setSizingTable(true)}
+        />
+        <IconButton
+          label={strings.cards.answerLine}
+          glyph={SeparatorHorizontal}
+          choice={{ role: 'toggle', chosen: cursor.hasAnswerLine }}
+          onPress={() => send({ type: 'answerLine' })}
         />
         {formatButton('italic')}
         {formatButton('orderedList')}

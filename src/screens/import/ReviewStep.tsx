@@ -57,7 +57,11 @@ export function ReviewStep({ choices, onChange, onBack, onImported }: Props): Re
         {data => (
           <>
             {entries.length > 0 ? (
-              <CardPreview name={source.name ?? words.pastedRows} entries={entries} />
+              <CardPreview
+                name={source.name ?? words.pastedRows}
+                entries={entries}
+                bothWays={placement.bothWays}
+              />
             ) : (
               <EmptyState glyph={ListX} title={words.nothingNew} hint={words.nothingNewHint} />
             )}

@@ -18,6 +18,7 @@ import { termsBeyond } from '../../models/text/search';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 import { Details } from './view/Details';
+import { ListenButton } from './view/ListenButton';
 import { Remarks } from './view/Remarks';
 import { StrengthBar } from './view/StrengthBar';
 
@@ -51,6 +52,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
       actions={
         data && (
           <>
+            <ListenButton notion={data} />
             <IconButton label={strings.delete} glyph={Trash} onPress={() => setConfirming(true)} />
             <Button label={strings.edit} onPress={edit} />
           </>

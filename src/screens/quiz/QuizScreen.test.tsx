@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { reviewStates, seed, stored } from '../../../test/journal';
 import { launch, see, tap, wait } from '../../../test/phone';
@@ -72,20 +72,4 @@ test('the system’s Back shows the result, from where Undo restores the schedul
   await tap('Undo');
   await see('Card 1 of 2');
   expect(reviewStates()).toEqual(before);
-});
-
-test('a reverse card keeps its title back, and a tap on its page waits out a double tap', async () => {
-  const bodyHtml = '<p>Osmosis moves water</p>';
-  await seed({ notions: [notion('Osmosis', { bodyHtml, bothWays: true, stopped: ['whole'] })] });
-  await launch();
-  await tap('Review 1 due');
-  await see('Show answer');
-  await act(() => page.send({ type: 'tap' }));
-  expect(screen.queryByText('Osmosis')).toBeNull();
-  expect(page.html).toBe('<p><span data-hidden="thetitle">Osmosis</span> moves water</p>');
-
-  await wait(500);
-  await act(() => page.send({ type: 'tap' }));
-  await see('Osmosis');
-  expect(page.received.at(-1).asked).toEqual({ part: 'thetitle', revealed: true });
 });

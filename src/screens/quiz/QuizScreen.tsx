@@ -16,15 +16,13 @@ import { Notice } from '../../components/feedback/Notice';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { useToast } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
-import { cardKey, isDirection, partsOf } from '../../models/cards/parts';
+import { isDirection, partsOf } from '../../models/cards/parts';
 import { answeredIn, type AnswerResult } from '../../models/quiz';
 import type { Notion } from '../../models/records';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { StackProps } from '../routes';
-import { Answers } from './card/Answers';
-import { CardTools } from './card/CardTools';
-import { Flashcard } from './card/Flashcard';
+import { Question } from './card/Question';
 import { UndoButton } from './UndoButton';
 import { useQuizEnd } from './useQuizEnd';
 
@@ -44,13 +42,6 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
   const isFocused = useIsFocused();
   useQuizEnd(navigation, quiz, isFocused);
 
-  // Every card comes up on its front, also one that Undo brings back.
-  const key = card && cardKey(card);
-  const [revealedKey, setRevealedKey] = useState<typeof key>();
-  if (revealedKey && revealedKey !== key) setRevealedKey(undefined);
-  const revealed = Boolean(key) && revealedKey === key;
-  const reveal = (): void => setRevealedKey(key);
-
   const toast = useToast();
   const [problem, setProblem] = useState<string>();
   const [answerCard] = useAnswerCardMutation();
@@ -64,16 +55,14 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
   }
   const undo = (): void => void commit(undoLastCard(sessionId));
   function answer(result: AnswerResult): void {
-    if (card && revealed) commit(answerCard({ sessionId, ...card, result }));
+    if (card) commit(answerCard({ sessionId, ...card, result }));
   }
   async function stop(): Promise<void> {
     if (!card || !notion || !(await commit(stopCard({ sessionId, ...card })))) return;
     toast(stoppedMessage(notion, card.part));
   }
 
-  useKeys(
-    isFocused ? { ' ': reveal, 1: () => answer('forgot'), 2: () => answer('knew'), u: undo } : {},
-  );
+  useKeys(isFocused ? { u: undo } : {});
 
   // Quit has to know the quiz, so it comes with the first card.
   if (query.isLoading) return null;
@@ -83,20 +72,16 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
   const question = card && notion && (
     <View style={styles.question}>
       <ProgressBar label={strings.quiz.progress} fraction={answered / total} />
-      <Flashcard
+      <Question
         notion={notion}
         part={card.part}
         category={categories?.find(({ id }) => id === notion.categoryId)}
-        revealed={revealed}
-        onReveal={reveal}
+        onAnswer={answer}
+        onEdit={() => navigation.navigate('EditNotion', { id: notion.id })}
+        onStop={stop}
       >
-        <CardTools
-          onEdit={() => navigation.navigate('EditNotion', { id: notion.id })}
-          onStop={stop}
-        />
-      </Flashcard>
-      <Notice message={problem} />
-      <Answers revealed={revealed} onReveal={reveal} onAnswer={answer} />
+        <Notice message={problem} />
+      </Question>
     </View>
   );
 

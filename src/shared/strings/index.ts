@@ -1,6 +1,7 @@
 import { account } from './account';
 import { backup } from './backup';
 import { calendar } from './calendar';
+import { cards } from './cards';
 import { categories } from './categories';
 import { common } from './common';
 import { credentials } from './credentials';
@@ -23,6 +24,7 @@ export const strings = {
   account,
   backup,
   calendar,
+  cards,
   categories,
   credentials,
   editor,

@@ -72,7 +72,7 @@ test('Save brings back a notion that was deleted while its editor was open', asy
 
 test('a body of a later format can be moved, and not rewritten', async () => {
   const later = notion('Later', {
-    bodyFormat: 3,
+    bodyFormat: 99,
     bodyHtml: '<x-picture></x-picture>',
     tags: ['a'],
   });

@@ -9,7 +9,6 @@ import { DAY, PASSWORD, startServer } from '../../../../test/server.mjs';
 import { network } from '../../../../test/standIns/networking';
 import { disk } from '../../../../test/standIns/opSqlite';
 import { editedNotion } from '../../../models/changes/notions';
-import { BODY_FORMAT } from '../../../models/records';
 import { deleteCategory, saveCategory } from '../../journal/actions/categories';
 import { keepDraft } from '../../journal/actions/drafts';
 import { deleteNotions, moveNotion, saveNotion, stopCard } from '../../journal/actions/notions';
@@ -570,7 +569,7 @@ test('An old draft is saved over a later version’s body', async () => {
   await b.change(saveNotion, { base, content: { ...saved, bodyHtml: 'draft' } }, on(2));
   await expectEverywhere(['Rome: draft', 'Rome (conflict copy): later']);
   const [original, copy] = (await a.exportFile()).notions;
-  expect(original).toMatchObject({ bodyFormat: BODY_FORMAT, stars: 3, updatedAt: on(2) });
+  expect(original).toMatchObject({ bodyFormat: 2, stars: 3, updatedAt: on(2) });
   expect(original).not.toHaveProperty('layout');
   expect(copy).toMatchObject(later);
 });
@@ -719,3 +718,20 @@ test.each([0, 30])(
     expect(await b.titles()).toHaveLength(26);
   },
 );
+
+test('an answer line and two devices’ settings of one category reach both', async () => {
+  const id = await createCategory(a, 'Latin');
+  await syncAll(a, b);
+  const bodyHtml = '<p>Founded?</p><hr data-type="answer-line"><p>753 BC</p>';
+  await write(a, bodyHtml, on(1));
+  await a.change(saveCategory, { id, settings: { language: 'it' } }, on(1));
+  await b.change(saveCategory, { id, settings: { typesAnswer: true } }, on(2));
+
+  await expectEverywhere(['Rome: Founded? · 753 BC']);
+  expect(await b.exportFile()).toMatchObject({
+    notions: [{ bodyHtml, bodyFormat: 3 }],
+    categories: [{ language: 'it', typesAnswer: true }],
+  });
+  expect(await b.titles({ search: '753 founded' })).toEqual(['Rome']);
+  expect(await b.titles({ search: 'answer' })).toEqual([]);
+});

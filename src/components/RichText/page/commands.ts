@@ -3,6 +3,7 @@ import { createTable } from '@tiptap/extension-table';
 import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
 import { Selection } from '@tiptap/pm/state';
 import { FORMATS, type Command, type Cursor, type Format, type TableEdit } from '../protocol';
+import { answerLinesIn, toggleAnswerLine } from './answerLine';
 import { hideAtCursor, hideChoices, toggleHidden } from './hiding/hide';
 import { insertBlock } from './inserting/blocks';
 import { standAfter } from './inserting/cursor';
@@ -48,6 +49,7 @@ const isActive = (editor: Editor, format: Format): boolean =>
 export const cursorOf = (editor: Editor): Cursor => ({
   formats: FORMATS.filter(format => isActive(editor, format)),
   inTable: editor.isActive('table'),
+  hasAnswerLine: answerLinesIn(editor.state.doc).length > 0,
   hideChoices: hideChoices(editor.state),
   canUndo: undoDepth(editor.state) > 0,
   canRedo: redoDepth(editor.state) > 0,
@@ -89,6 +91,9 @@ export function runCommand(editor: Editor, command: Command): void {
       break;
     case 'editTable':
       CHANGES[command.edit](step(editor), editor).run();
+      break;
+    case 'answerLine':
+      toggleAnswerLine(editor);
       break;
     case 'insertTable':
       insertTable(editor, command.rows, command.columns);

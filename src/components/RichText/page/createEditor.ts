@@ -5,6 +5,7 @@ import { EditorState, Plugin } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import { StarterKit } from '@tiptap/starter-kit';
 import { strings } from '../../../shared/strings';
+import { answerLineNodes } from './answerLine';
 import { codeNodes } from './codeNodes';
 import { Cover } from './hiding/covers';
 import { Hidden } from './hiding/parts';
@@ -72,7 +73,7 @@ export function createEditor(element: HTMLElement): Editor {
     element,
     editable: false,
     extensions: [
-      StarterKit.configure({ link: false, code: false, codeBlock: false }),
+      StarterKit.configure({ document: false, link: false, code: false, codeBlock: false }),
       Placeholder.configure({
         placeholder: ({ editor: { isEmpty } }) => (isEmpty ? strings.editor.bodyPlaceholder : ''),
       }),
@@ -81,6 +82,7 @@ export function createEditor(element: HTMLElement): Editor {
       HiddenWholes,
       Cover,
       ...raisedText,
+      ...answerLineNodes,
       ...codeNodes,
       ...tableNodes,
       ...mathNodes,

@@ -28,17 +28,16 @@ function applyLook({ scheme, ground, textScale }: Look): void {
 }
 
 function show(next: PageDocument): void {
-  const { html, editable, asked } = next;
+  const { html, editable, card } = next;
   if (!editable && JSON.stringify(next) === JSON.stringify(shown)) return;
-  const isSameCard = asked && shown?.html === html && shown.asked?.part === asked.part;
   shown = next;
   reporter?.stop();
   reporter = undefined;
   forgetFormula();
   const doc = parseBody(html, editor.schema);
-  layOut(doc, next);
-  showDocument(editor, asked ? covered(doc, asked) : doc, editable);
-  if (!isSameCard) scrollTo(0, 0);
+  layOut(next);
+  showDocument(editor, card ? covered(doc) : doc, editable);
+  if (!card?.isBack) scrollTo(0, 0);
   scrollToAsked();
   showMatches(next.terms);
   if (editable) reporter = createReporter(editor, html);
@@ -85,7 +84,7 @@ function prepend(blocks: string): void {
 }
 
 listenForKeys(editor, run);
-relayInput(() => !editor.isEditable);
+relayInput(editor);
 keepFocusInText(editor.view);
 editor.on('transaction', () => reporter?.report());
 

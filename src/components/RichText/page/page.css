@@ -1,4 +1,5 @@
 @import 'katex/dist/katex.css';
+@import './cards.css';
 @import './hiding/hiding.css';
 @import './matches.css';
 @import './paste/paste.css';

@@ -8,26 +8,32 @@ import { space, TOUCH_TARGET } from '../../../shared/theme';
 
 interface Props {
   revealed: boolean;
+  /** The result that fits what was typed. It comes first. */
+  fitting: AnswerResult | undefined;
+  keys: string;
   onReveal(): void;
   onAnswer(result: AnswerResult): void;
 }
 
 /** Below the card, so that a whole quiz is within reach of one thumb. */
-export function Answers({ revealed, onReveal, onAnswer }: Props): ReactNode {
-  const { forgot, keys, knew, showAnswer } = strings.quiz;
+export function Answers({ revealed, fitting, keys, onReveal, onAnswer }: Props): ReactNode {
+  const results: AnswerResult[] = fitting === 'knew' ? ['knew', 'forgot'] : ['forgot', 'knew'];
   return (
     <View style={styles.box}>
       <View style={styles.buttons}>
-        {revealed && (
-          <Button
-            kind="secondary"
-            label={forgot}
-            onPress={() => onAnswer('forgot')}
-            style={styles.button}
-          />
+        {revealed ? (
+          results.map(result => (
+            <Button
+              key={result}
+              kind={result === (fitting ?? 'knew') ? 'primary' : 'secondary'}
+              label={strings.quiz[result]}
+              onPress={() => onAnswer(result)}
+              style={styles.button}
+            />
+          ))
+        ) : (
+          <Button label={strings.quiz.showAnswer} onPress={onReveal} style={styles.button} />
         )}
-        {revealed && <Button label={knew} onPress={() => onAnswer('knew')} style={styles.button} />}
-        {!revealed && <Button label={showAnswer} onPress={onReveal} style={styles.button} />}
       </View>
       <KeyHint>{keys}</KeyHint>
     </View>

@@ -1,6 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { keepsFocus } from '../../../components/accessibility';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -22,12 +22,18 @@ function Tool({ glyph, ...props }: { label: string; glyph: Glyph; onPress(): voi
   );
 }
 
+interface Props extends PropsWithChildren {
+  onEdit(): void;
+  onStop(): void;
+}
+
 /** At the head of the card, far from the answers, so that no slip of the thumb reaches them. */
-export function CardTools({ onEdit, onStop }: { onEdit(): void; onStop(): void }): ReactNode {
+export function CardTools({ onEdit, onStop, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.tools}>
       <Tool label={strings.edit} glyph={Pencil} onPress={onEdit} />
+      {children}
       <View style={styles.text}>
         <Tool label={strings.quiz.stop} glyph={CirclePause} onPress={onStop} />
       </View>

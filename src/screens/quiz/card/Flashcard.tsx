@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -8,56 +8,46 @@ import Animated, {
 } from 'react-native-reanimated';
 import { CategoryChip } from '../../../components/category/CategoryChip';
 import { BodyHeader } from '../../../components/layout/BodyHeader';
+import { CardTitle } from '../../../components/notion/CardTitle';
 import { NotionBody } from '../../../components/notion/NotionBody';
-import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../components/theme';
-import { REVERSE } from '../../../models/cards/parts';
-import { TITLE_PART, withTitleHidden } from '../../../models/cards/reverse';
+import type { ShownTitle } from '../../../models/cards/coveredTitle';
+import type { Sides } from '../../../models/cards/sides';
 import type { Category } from '../../../models/category';
-import { WHOLE, type Notion } from '../../../models/records';
 import { RADIUS, space } from '../../../shared/theme';
 import { TapArea, usePageTap } from './taps';
 
 const FLIP = { duration: 180, easing: Easing.out(Easing.cubic) };
 const EDGE_ON_DEGREES = -80;
 const SHORT_TITLE = 24;
+const SCROLLS = { tabIndex: 0, keyboardShouldPersistTaps: 'handled' } as const;
 
 interface Props extends PropsWithChildren {
-  notion: Pick<Notion, 'title' | 'bodyHtml'>;
-  part: string;
+  sides: Sides;
   category: Category | undefined;
   revealed: boolean;
   onReveal(): void;
 }
 
-const LargeTitle = ({ title }: { title: string }): ReactNode => (
-  <Text variant={title.length > SHORT_TITLE ? 'title' : 'display'} level={2} centered>
-    {title}
-  </Text>
+const LargeTitle = ({ title }: { title: ShownTitle }): ReactNode => (
+  <CardTitle
+    title={title}
+    variant={title.join('').length > SHORT_TITLE ? 'title' : 'display'}
+    centered
+  />
 );
 
 /**
- * All three kinds of card share one running page, and no answer is drawn before it is revealed.
- * A whole notion's title lies over the blank page, and the card turns. A hidden part and a title
- * are asked from the body, which holds still while they are uncovered. Children head the card.
+ * Every card shares one running page. A title that asks lies over the blank page, and one that is
+ * asked stands below it. A card turns for a body, and holds still while a gap is uncovered.
+ * Children head the card.
  */
-export function Flashcard({
-  notion,
-  part,
-  category,
-  revealed,
-  onReveal,
-  children,
-}: Props): ReactNode {
+export function Flashcard({ sides, category, revealed, onReveal, children }: Props): ReactNode {
   const styles = useStyles();
-  const { title, bodyHtml } = notion;
-  const isReverse = part === REVERSE;
-  const isTurned = part === WHOLE && revealed;
-  const showsOnlyTitle = part === WHOLE && !revealed;
-  const html = useMemo(
-    () => (isReverse ? withTitleHidden(bodyHtml, title) : bodyHtml),
-    [isReverse, bodyHtml, title],
-  );
+  const { title, bodyHtml } = revealed ? sides.back : sides.front;
+  const asksTitle = sides.answer.of === 'title';
+  const isTurned = sides.answer.of === 'body' && revealed;
+  const showsOnlyTitle = bodyHtml === null;
   const onPageTap = usePageTap(onReveal);
 
   const angle = useSharedValue(0);
@@ -75,12 +65,10 @@ export function Flashcard({
     <Animated.View style={[styles.card, turning]}>
       {children}
       <View style={styles.face}>
-        {!showsOnlyTitle && !isReverse && (
+        {!showsOnlyTitle && !asksTitle && (
           <BodyHeader>
             <TapArea onTap={onReveal} style={styles.heading}>
-              <Text variant="heading" level={2}>
-                {title}
-              </Text>
+              {title && <CardTitle title={title} variant="heading" />}
               {chip}
             </TapArea>
           </BodyHeader>
@@ -88,23 +76,22 @@ export function Flashcard({
         <View aria-hidden={showsOnlyTitle} style={styles.face}>
           <NotionBody
             ground="surface"
-            centered
-            bodyHtml={showsOnlyTitle ? undefined : html}
-            asked={part === WHOLE ? undefined : { part: isReverse ? TITLE_PART : part, revealed }}
+            bodyHtml={bodyHtml ?? undefined}
+            card={{ isShort: sides.isShort, isBack: revealed }}
             onTap={onPageTap}
           />
         </View>
-        {isReverse && (
-          <ScrollView tabIndex={0} style={styles.answer} contentContainerStyle={styles.fill}>
+        {asksTitle && (
+          <ScrollView {...SCROLLS} style={styles.answer} contentContainerStyle={styles.fill}>
             <TapArea onTap={onReveal} style={styles.middle}>
-              {revealed && <LargeTitle title={title} />}
+              {title && <LargeTitle title={title} />}
               <View style={styles.chip}>{chip}</View>
             </TapArea>
           </ScrollView>
         )}
-        {showsOnlyTitle && (
+        {showsOnlyTitle && title && (
           <ScrollView
-            tabIndex={0}
+            {...SCROLLS}
             style={[StyleSheet.absoluteFill, styles.cover]}
             contentContainerStyle={styles.fill}
           >
@@ -134,6 +121,12 @@ const useStyles = themedStyles(colors => ({
   answer: { flexGrow: 0, height: '34%', borderTopWidth: 1, borderColor: colors.rule },
   cover: { backgroundColor: colors.surface },
   fill: { flexGrow: 1 },
-  middle: { flexGrow: 1, justifyContent: 'center', gap: space.m, padding: space.l },
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
   chip: { flexDirection: 'row', justifyContent: 'center' },
 }));

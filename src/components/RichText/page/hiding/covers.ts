@@ -1,8 +1,8 @@
 import { Mark } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { Transform } from '@tiptap/pm/transform';
+import { COVERS } from '../../../../models/body/html';
 import { strings } from '../../../../shared/strings';
-import type { Asked } from '../../protocol';
 import { runsIn } from './parts';
 
 /** Stands in for a hidden part on a card. It is never parsed, so no stored body can hold one. */
@@ -20,13 +20,13 @@ export const Cover: Mark = Mark.create({
   ],
 });
 
-/** The document of a card. What is covered is not in it, so nothing can give it away. */
-export function covered(doc: Node, { part, revealed }: Asked): Node {
+/** Draws the gaps in a side of a card. Which parts those are, `sidesOf` has decided. */
+export function covered(doc: Node): Node {
   const { schema } = doc.type;
   const change = new Transform(doc);
   for (const run of runsIn(doc).reverse()) {
-    const asked = run.part === part;
-    if (!run.part || (asked && revealed)) continue;
+    const asked = run.part === COVERS.asked;
+    if (!asked && run.part !== COVERS.other) continue;
     const cover = schema.text(asked ? '?' : '\u00a0', [schema.mark('cover', { asked })]);
     const inLine = doc.resolve(run.from).parent.inlineContent;
     change.replaceWith(run.from, run.to, inLine ? cover : schema.node('paragraph', null, cover));

@@ -17,7 +17,7 @@ body:not(.card) [data-hides] > p:first-child:not(:has([data-hidden])) {
   padding-block: 0.3em;
 }
 
-/* On the back of a card, the only part that is not covered is the answer. */
+/* On the back of a card, the only part that is left is the answer. */
 .card [data-hidden] {
   border-bottom-style: solid;
   color: var(--accent);
