@@ -61,6 +61,16 @@ test('the key for Save leads to a missing title, and adds no line', async ({ app
   expect(await savedTexts(app)).toEqual({ Named: '<p>Text</p>' });
 });
 
+test('typing goes on in the body after a refused Save', async ({ app, page }) => {
+  await app.startNotion('Long');
+  await app.paste({ plain: 'a'.repeat(102_393) });
+  await page.keyboard.type('bc');
+  await page.keyboard.press(SAVE);
+  await expect(app.alert).toHaveText(/at most 100 KB/);
+  await page.keyboard.type('d');
+  await expect(app.body).toHaveText(/abcd$/);
+});
+
 test('AltGr and a sheet keep their keys', async ({ app, page }) => {
   await app.seed({ notions: [notion('Kept', { bodyHtml: '<p>word</p>' })] });
   await app.openNotion('Kept');

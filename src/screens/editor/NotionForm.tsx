@@ -117,7 +117,11 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
   }
 
   function saveAndAddAnother(): void {
-    if (!isNew) return void save();
+    if (!isNew) {
+      // No next title follows, for which the page would hold back what is typed.
+      send({ type: 'focus' });
+      return void save();
+    }
     if (form.saveAndStartAnother()) {
       // Not through a render, as the next key may come before one.
       titleInput.current?.clear();

@@ -6,9 +6,12 @@ import type { EditorView } from '@tiptap/pm/view';
  */
 export function keepFocusInText(view: EditorView): void {
   if (parent === window) return;
-  addEventListener('focus', () => {
-    if (view.editable && document.activeElement === document.body) view.focus();
-  });
+  // A key comes to the bare frame after a Save that was refused, as a snapshot leaves the text.
+  for (const event of ['focus', 'keydown']) {
+    addEventListener(event, () => {
+      if (view.editable && document.activeElement === document.body) view.focus();
+    });
+  }
 }
 
 /** A browser tells of a moved cursor in a task of its own, which a command can overtake. */
