@@ -4,7 +4,7 @@ import { browsing, empty } from './browsing.mjs';
 import { cards } from './cards.mjs';
 import { failures } from './failures.mjs';
 import { importing, settings } from './settings.mjs';
-import { studying } from './studying.mjs';
+import { planning, studying } from './studying.mjs';
 import { progress, syncing } from './waiting.mjs';
 import { writing } from './writing.mjs';
 
@@ -15,6 +15,7 @@ const WALKS = {
   writing,
   studying,
   cards,
+  planning,
   importing,
   settings,
   account,

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
+import { category, imported } from '../../test/records.mjs';
 import { journal, only } from './journal.mjs';
+import { monthsOfStudy } from './months.mjs';
 
 export async function studying(app, stop) {
   async function turnCard(name, answer) {
@@ -41,4 +43,40 @@ export async function studying(app, stop) {
   await expect(app.button('Show answer')).toBeVisible();
   await app.open('/');
   await stop('calendar-resume', app.button(/^Resume quiz/));
+}
+
+export async function planning(app, stop) {
+  await app.seed(monthsOfStudy(40));
+  await stop('calendar-studied', app.page.getByTestId('study-run'));
+  await app.page.getByRole('switch', { name: 'Remembered' }).click();
+  await app.press('Previous month');
+  await stop('calendar-remembered', app.text(/% of February$/));
+  await app.page
+    .getByRole('button', { name: /still remembered/ })
+    .first()
+    .click();
+  await stop('day-remembered', app.text(/still remembered$/));
+
+  const anatomy = category('Anatomy', { examOn: '2027-03-22' });
+  await app.seed({ categories: [anatomy], notions: imported(40, { categoryId: anatomy.id }) });
+  await app.tab('Settings');
+  await app.field('New cards a day').fill('0');
+  await app.field('Cards a day').fill('1');
+  await stop('settings-limits', app.alert);
+  await app.tab('Calendar');
+  await stop('calendar-exam', app.button(/cards a day$/));
+  await app.press('Review 1 due', 'Show answer', 'Forgot');
+  await expect(app.button('Done')).toBeEnabled();
+  await stop('quiz-result-day-done', app.button('Keep going'));
+  await app.press('Done');
+  await stop('calendar-keep-going', app.text('All done for today.'));
+
+  await app.open('/categories');
+  await app.press(/^Anatomy/);
+  await app.button('Remove date').scrollIntoViewIfNeeded();
+  await stop('category-exam', app.button('Remove date'));
+  await app.open('/import');
+  await app.field('Rows').fill('la tibia,shinbone\nla rótula,kneecap');
+  await app.press('Preview');
+  await stop('import-behind', app.text(/^They follow/));
 }

@@ -77,6 +77,7 @@ export const inkLevel = ({ percent }: Retention): InkLevel =>
 export interface MapSummary {
   /** Over all the quizzed cards of the days. */
   percent: number;
+  quizzed: number;
   /** The day of which least is remembered, unless all have the strongest ink. */
   palest: { day: Day; percent: number } | null;
 }
@@ -92,6 +93,7 @@ export function summaryOf(retentions: Retentions): MapSummary | null {
   const percents = days.reduce((sum, day) => sum + day.percent * day.quizzed, 0);
   return {
     percent: Math.round(percents / quizzed),
+    quizzed,
     palest: inkLevel(palest) < INK_STEPS.length ? palest : null,
   };
 }

@@ -5,18 +5,16 @@ import { NativeModules } from 'react-native';
 /** `choose` stands for the learner: it maps the dialog's options to an instant, or to null. */
 const dialog = { choose: () => null };
 
-const timePicker = {
+const pickerWith = action => ({
   async open(options) {
     const timestamp = dialog.choose(options);
-    return timestamp === null
-      ? { action: 'dismissedAction' }
-      : { action: 'timeSetAction', timestamp, utcOffset: 0 };
+    return timestamp === null ? { action: 'dismissedAction' } : { action, timestamp, utcOffset: 0 };
   },
-};
+});
 
 Object.assign(NativeModules, {
-  RNCTimePicker: timePicker,
-  RNCDatePicker: {},
+  RNCTimePicker: pickerWith('timeSetAction'),
+  RNCDatePicker: pickerWith('dateSetAction'),
   RNCMaterialTimePicker: {},
   RNCMaterialDatePicker: {},
 });

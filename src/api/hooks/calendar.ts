@@ -7,6 +7,12 @@ import { journalApi, reading } from './store';
 
 export type { DayReview, DayStudy, Home };
 
+/** It names its month, as it stays on screen until the next one is read. */
+export interface MonthMemory {
+  month: Day;
+  retentions: Retentions;
+}
+
 const REVIEW_TOPICS = ['cards', 'settings', 'categories'] as const;
 
 export const { useHomeQuery, useDayReviewQuery, useDayStudyQuery, useRetentionsQuery } =
@@ -20,8 +26,7 @@ export const { useHomeQuery, useDayReviewQuery, useDayStudyQuery, useRetentionsQ
         queryFn: reading(getDayReview),
         providesTags: REVIEW_TOPICS,
       }),
-      // It names its month, as the last one stays on screen until the next is read.
-      retentions: build.query<{ month: Day; retentions: Retentions }, DayRange & { today: Day }>({
+      retentions: build.query<MonthMemory, DayRange & { today: Day }>({
         queryFn: reading(async (sql, days) => ({
           month: days.first,
           retentions: await getRetentions(sql, days),

@@ -50,6 +50,8 @@ export interface ExamTotals {
   recalled: number;
   /** Those that today's review leaves unreached. */
   unreached: number;
+  /** The cards of other categories that it leaves too, and that come before any exam's. */
+  backlog: number;
 }
 
 export interface ExamOutlook extends Exam {
@@ -68,11 +70,11 @@ export function examOutlooks(
   const withCards = exams.filter(({ cards }) => cards > 0);
   // Exams take turns, so each that has cards to reach gets an equal share of a day.
   const sharing = withCards.filter(({ unreached }) => unreached > 0).length;
-  return withCards.map(({ cards, recalled, unreached, ...exam }) => {
+  return withCards.map(({ cards, recalled, unreached, backlog, ...exam }) => {
     const days = Math.max(1, exam.daysLeft);
-    const lacking = unreached * ANSWERS_PER_CARD * sharing - (days - 1) * cardsADay;
+    const lacking = backlog + unreached * ANSWERS_PER_CARD * sharing - (days - 1) * cardsADay;
     const needed = Math.min(MOST_A_DAY, Math.ceil((cardsADay + lacking / days) / 10) * 10);
-    const isNeeded = isCutShort && lacking > 0 && needed > cardsADay;
+    const isNeeded = isCutShort && unreached > 0 && lacking > 0 && needed > cardsADay;
     return { ...exam, percent: percentOf(recalled / cards), neededADay: isNeeded ? needed : null };
   });
 }

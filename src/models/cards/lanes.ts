@@ -1,5 +1,8 @@
+/** Review takes the due cards of these lanes before any other. */
+export const FIRST_LANES = ['forgotten', 'unasked'] as const;
+
 /** Cards that fall due on their dates, in the order in which Review takes them. */
-export const DATED_LANES = ['forgotten', 'unasked', 'seen'] as const;
+export const DATED_LANES = [...FIRST_LANES, 'seen'] as const;
 
 /**
  * Imported cards with no answer, in the order in which they become a day's new ones. An `otherWay`

@@ -3,8 +3,8 @@ import { AppState, I18nManager } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getCountry } from 'react-native-localize';
 import { change, seed, stored } from '../../../test/journal';
-import { launch, see, tap } from '../../../test/phone';
-import { notion } from '../../../test/records.mjs';
+import { launch, see, tap, type } from '../../../test/phone';
+import { notion, quizOn } from '../../../test/records.mjs';
 import { disk } from '../../../test/standIns/opSqlite';
 import { keepDraft } from '../../api/journal/actions/drafts';
 import { applyEdits } from '../../api/journal/apply';
@@ -87,6 +87,29 @@ test('Review is one tap from the first card, and its answer ticks the day', asyn
   await see('Resume quiz');
   await tap(/10.*, 1 card reviewed, 1 notion$/);
   await see('You knew 1.');
+});
+
+test('the day ends at the number that Settings has, and Keep going goes on', async () => {
+  await launch();
+  await tap('Settings', 'tab');
+  await type('Cards a day', '1');
+  await tap('Calendar', 'tab');
+  for (const name of ['Review 1 due', 'Show answer', 'Knew it']) await tap(name);
+  await see('Today’s review is done');
+  await tap('Done');
+  await tap('Keep going');
+  await see('Card 1 of 2');
+});
+
+test('Remembered tells each day’s level, and the palest day is one tap from its quiz', async () => {
+  const faded = notion('Faded', { localDate: '2027-03-01' });
+  await seed({ notions: [faded], quizzes: [quizOn('2027-03-01', [faded, 'knew'])] });
+  await launch();
+  await tap('Remembered', 'switch');
+  expect(screen.getByTestId('day-2027-03-01')).toHaveAccessibleName(/About 78% still remembered/);
+  await tap('Quiz these');
+  await see('Card 1 of 1');
+  await see('Faded');
 });
 
 test('waiting drafts open from the calendar, also one whose notion was deleted elsewhere', async () => {

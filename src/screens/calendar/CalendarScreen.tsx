@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAwaitsFirstSyncQuery } from '../../api/hooks/account';
 import { useHomeQuery, useRetentionsQuery } from '../../api/hooks/calendar';
 import { useActivityQuery } from '../../api/hooks/journal';
@@ -10,7 +10,6 @@ import { useQuizStart } from '../../api/hooks/useQuizStart';
 import { useToday } from '../../api/hooks/useToday';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../../components/controls/AddButton';
 import { Button, IconButton } from '../../components/controls/Button';
-import { Switch } from '../../components/controls/Switch';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
@@ -23,12 +22,15 @@ import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import type { TabProps } from '../routes';
 import { Exams } from './Exams';
-import { MapSummary } from './MapSummary';
+import { MemoryMap } from './MemoryMap';
 import { MonthGrid } from './MonthGrid';
 import { Review } from './Review';
 import { Streak } from './Streak';
 import { TodayNotions } from './TodayNotions';
 import { Unfinished } from './Unfinished';
+
+/** In a lower window, only one line fits below the month, and the "+" floats at its end. */
+const ROOMY_HEIGHT = 820;
 
 export function CalendarScreen({ navigation }: TabProps): ReactNode {
   const today = useToday();
@@ -57,7 +59,10 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
 
   const [isMap, setMap] = useState(false);
   const mapQuery = useRetentionsQuery({ ...month, today }, { skip: isIdle || !isMap });
-  const map = isMap ? mapQuery.data : undefined;
+  const mapSwitch = activity && Object.keys(activity).length > 0 && (
+    <MemoryMap isOn={isMap} query={mapQuery} onSwitch={setMap} navigation={navigation} />
+  );
+  const isCrowded = useWindowDimensions().height < ROOMY_HEIGHT;
 
   return (
     <Screen
@@ -96,25 +101,10 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
           today={today}
           activity={activity}
           answerCounts={answerCounts}
-          retentions={map?.retentions}
+          retentions={isMap ? mapQuery.data?.retentions : undefined}
           onOpen={openDay}
           onTurn={turn}
         />
-        {activity && Object.keys(activity).length > 0 && (
-          <View style={styles.map}>
-            <Switch
-              label={strings.calendar.map.title}
-              value={isMap}
-              onChange={setMap}
-              style={styles.switch}
-            />
-            {isMap && (
-              <Loaded query={mapQuery}>
-                {loaded => <MapSummary {...loaded} navigation={navigation} />}
-              </Loaded>
-            )}
-          </View>
-        )}
       </View>
       <Loaded query={query}>
         {loaded => (
@@ -122,10 +112,16 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
             {home => (
               <View style={styles.below}>
                 <View>
+                  {!isCrowded && mapSwitch}
                   {(isAwaited ? home.review.due : Object.keys(loaded).length) > 0 && (
-                    <Review {...home.review} onReview={() => quiz.start('review')} />
+                    <Review
+                      {...home.review}
+                      isCrowded={isCrowded}
+                      onReview={() => quiz.start('review')}
+                    />
                   )}
                   <Notice message={quiz.problem} />
+                  {isCrowded && mapSwitch}
                   <Unfinished home={home} navigation={navigation} />
                   <Exams exams={home.review.exams} />
                 </View>
@@ -148,11 +144,9 @@ export function CalendarScreen({ navigation }: TabProps): ReactNode {
 const BLEED = 14;
 
 const styles = StyleSheet.create({
-  month: { gap: space.s, marginHorizontal: -BLEED },
+  month: { gap: space.s, marginHorizontal: -BLEED, marginBottom: -space.s },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingStart: BLEED },
   name: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row' },
-  map: { paddingHorizontal: BLEED, marginTop: -space.xs, marginBottom: -space.m },
-  switch: { alignSelf: 'flex-start' },
   below: { gap: space.l, paddingBottom: ADD_BUTTON_CLEARANCE - space.l },
 });

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DayReview } from '../../api/hooks/calendar';
 import { ADD_BUTTON_CLEARANCE } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
@@ -10,17 +10,15 @@ import { Text } from '../../components/Text';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 
-/** In a lower window, the line below the month is where the "+" floats. */
-const ROOMY_HEIGHT = 820;
-
 interface Props extends DayReview {
+  /** The "+" floats at the end of its line. */
+  isCrowded: boolean;
   onReview(): void;
 }
 
 /** The day's main action, or word that there is none. */
-export function Review({ due, done, canKeepGoing, onReview }: Props): ReactNode {
+export function Review({ due, done, canKeepGoing, isCrowded, onReview }: Props): ReactNode {
   const { allReviewed, nothingDue, review } = strings.calendar;
-  const isCrowded = useWindowDimensions().height < ROOMY_HEIGHT;
   const style = [styles.line, isCrowded && styles.besideAdd];
   if (due > 0)
     return <Button label={review(due)} glyph={Layers} onPress={onReview} style={style} />;

@@ -3,7 +3,7 @@ import { cardCount, dayCount, notionCount } from './counting';
 export const calendar = {
   title: 'Calendar',
   streak: 'day streak',
-  studyRun: 'days studied',
+  studyRun: 'day study run',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   firstHint: 'A definition, a fact, a formula: anything you learned today and want to keep.',
@@ -31,17 +31,17 @@ export const calendar = {
   map: {
     title: 'Remembered',
     month: (percent: number, month: string): string => `You remember about ${percent}% of ${month}`,
-    palest: (day: string, percent: number): string => `${day} has faded most, to ${percent}%.`,
+    basis: (cards: number): string => `An estimate from the ${cardCount(cards)} you have answered.`,
+    palest: (day: string, percent: number): string => `Palest: ${day}, at ${percent}%`,
     allSolid: 'No day that you have quizzed is fading.',
-    noAnswers: (month: string): string => `Tap a day of ${month} and quiz it, and it gets its ink.`,
+    noAnswers: 'Tap a day and quiz it, and it gets its ink.',
     noCards: (month: string): string => `${month} has no cards to remember.`,
   },
   exam: {
     when: (name: string, days: number): string =>
       `${name} ${days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${dayCount(days)}`}`,
-    estimate: (percent: number): string =>
-      `With no more study, you would recall about ${percent}% on the day.`,
-    tooFew: 'Your cards a day may not reach every card in time.',
+    estimate: (percent: number): string => `Estimated recall with no more study: ${percent}%`,
+    tooFew: 'At your pace, some cards may not come up in time.',
     raise: (count: number): string => `Do ${count} cards a day`,
   },
 } as const;

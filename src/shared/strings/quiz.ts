@@ -42,7 +42,7 @@ export const quiz = {
   answersKept: 'Your answers so far are saved.',
   noneAnswered: 'No cards were answered.',
   forgotCount: (count: number): string =>
-    `You forgot ${cardCount(count)}. Tomorrow’s review begins with ${count === 1 ? 'it' : 'them'}.`,
+    `You forgot ${cardCount(count)}. ${count === 1 ? 'It comes' : 'They come'} first tomorrow.`,
   forgotten: 'Forgotten',
   retryForgotten: 'Retry forgotten',
   continue: 'Continue',

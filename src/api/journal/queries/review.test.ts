@@ -248,6 +248,14 @@ describe('an exam', () => {
     ]);
   });
 
+  test('counts the forgotten and unasked cards that come before its own', async () => {
+    const unasked = Array.from({ length: 60 }, (_, at) => notion(`n${at}`));
+    await seed({ categories: [anatomy], notions: [...unasked, ...imported(5, inAnatomy)] });
+    await limit({ cards: 10 });
+    await examIn(3);
+    expect((await home()).exams).toMatchObject([{ neededADay: 30 }]);
+  });
+
   test('offers a day’s number that reaches every card, and only if this one cannot', async () => {
     await seed({ categories: [anatomy], notions: imported(90, inAnatomy) });
     await examIn(1);

@@ -1,4 +1,5 @@
 import type { Candidate } from '../../../models/cards/choice';
+import { dueRanges } from '../../../models/cards/due';
 import {
   examOutlooks,
   examsAhead,
@@ -7,10 +8,11 @@ import {
   type ExamOutlook,
   type ExamTotals,
 } from '../../../models/cards/exam';
+import { FIRST_LANES } from '../../../models/cards/lanes';
 import { leftOf, reviewOrder, reviewSize, type DaySpent } from '../../../models/cards/review';
 import type { DailyLimits } from '../../../models/settings';
 import type { Day } from '../../../shared/days';
-import { within, type Sql } from '../../database/sql';
+import { IN_LIST, within, type Sql } from '../../database/sql';
 import { candidates, dueCards, firstCards, isRested, waitingCards } from './candidates';
 import { unitedCategories } from './categories';
 import { getLimits } from './settings';
@@ -67,14 +69,32 @@ export async function getPlan(sql: Sql, today: Day): Promise<Plan> {
   return { ...allowance, exams, cards: cards.slice(0, size), hasMore: cards.length > size };
 }
 
-async function totalsOf(sql: Sql, exam: Exam, planned: Candidate[]): Promise<Exam & ExamTotals> {
-  const [cards, recalled, unreached] = await sql.json<[number, number, number]>(
-    `SELECT json_array(count(*), total(examRecall), total(isUnreached))
+async function totalsOf(
+  sql: Sql,
+  exam: Exam,
+  today: Day,
+  planned: Candidate[],
+): Promise<Exam & ExamTotals> {
+  const { categoryId } = exam;
+  const [isReached, ...reached] = within(dueRanges(today).reached);
+  const [cards, recalled, unreached, backlog] = await sql.json<[number, number, number, number]>(
+    `SELECT json_array(count(*), total(examRecall), total(isUnreached), (
+       SELECT count(*) FROM cards INDEXED BY cardsByLane
+       WHERE lane ${IN_LIST} AND ${isReached} AND categoryId <> ?))
      FROM cards INDEXED BY cardsByExam WHERE categoryId = ? AND examRecall IS NOT NULL`,
-    [exam.categoryId],
+    [JSON.stringify(FIRST_LANES), ...reached, categoryId, categoryId],
   );
-  const reached = planned.filter(card => card.categoryId === exam.categoryId && card.isUnreached);
-  return { ...exam, cards, recalled, unreached: unreached - reached.length };
+  const own = planned.filter(card => card.categoryId === categoryId && card.isUnreached);
+  const before = planned.filter(
+    card => card.categoryId !== categoryId && FIRST_LANES.some(lane => lane === card.lane),
+  );
+  return {
+    ...exam,
+    cards,
+    recalled,
+    unreached: unreached - own.length,
+    backlog: backlog - before.length,
+  };
 }
 
 /** Where today's review stands. */
@@ -92,7 +112,7 @@ export async function getDayReview(sql: Sql, today: Day): Promise<DayReview> {
   const { limits, spent, left, exams, cards, hasMore } = await getPlan(sql, today);
   const planned = left.cards > 0 ? cards : [];
   const canKeepGoing = cards.length > planned.length;
-  const totals = await Promise.all(exams.map(exam => totalsOf(sql, exam, planned)));
+  const totals = await Promise.all(exams.map(exam => totalsOf(sql, exam, today, planned)));
   return {
     due: planned.length,
     done: spent.cards,
