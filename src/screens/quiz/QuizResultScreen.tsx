@@ -67,10 +67,10 @@ export function QuizResultScreen({ navigation, route }: StackProps<'QuizResult'>
       const text = words.leftInQuiz(unfinished.notAsked);
       return { text, label: words.continue, onPress: () => ask(unfinished.id) };
     }
-    if (review.canKeepGoing) {
+    if (review.canKeepGoing && quiz.categoryIds.length === 0) {
       return { text: words.moreDue, label: words.keepGoing, onPress: () => more.start('review') };
     }
-    const due = Math.min(cardsIn(dueCounts, quiz.categoryIds), review.due);
+    const due = cardsIn(dueCounts, quiz.categoryIds);
     if (due === 0) return;
     const onPress = async (): Promise<void> => ask((await continueQuiz(id)).data);
     return { text: words.stillDue(due), label: words.continue, onPress };
