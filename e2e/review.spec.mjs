@@ -120,7 +120,7 @@ test('Remembered inks the days, and a quiz of the palest brings its ink back', a
   await expect(app.day(TODAY)).toHaveAccessibleName(/Not quizzed yet/);
   await expect(page.getByTestId('dot-1')).toHaveCount(0);
 
-  await expect(app.text('Palest: March 1, at 78%')).toBeVisible();
+  await expect(app.text('Faintest: March 1, at 78%')).toBeVisible();
   await app.press('Quiz these', ...KNOW, 'Done');
   await expect(app.day('2027-03-01')).toHaveText('199%');
   await expect(app.button('Quiz these')).toBeHidden();

@@ -32,7 +32,7 @@ export const calendar = {
     title: 'Remembered',
     month: (percent: number, month: string): string => `You remember about ${percent}% of ${month}`,
     basis: (cards: number): string => `An estimate from the ${cardCount(cards)} you have answered.`,
-    palest: (day: string, percent: number): string => `Palest: ${day}, at ${percent}%`,
+    palest: (day: string, percent: number): string => `Faintest: ${day}, at ${percent}%`,
     allSolid: 'No day that you have quizzed is fading.',
     noAnswers: 'Tap a day and quiz it, and it gets its ink.',
     noCards: (month: string): string => `${month} has no cards to remember.`,
@@ -41,7 +41,7 @@ export const calendar = {
     when: (name: string, days: number): string =>
       `${name} ${days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${dayCount(days)}`}`,
     estimate: (percent: number): string => `Estimated recall with no more study: ${percent}%`,
-    tooFew: 'At your pace, some cards may not come up in time.',
+    tooFew: 'Some cards may not come up in time.',
     raise: (count: number): string => `Do ${count} cards a day`,
   },
 } as const;
