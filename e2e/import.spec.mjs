@@ -63,7 +63,7 @@ test('an Anki export keeps its decks, clozes and math, and can be undone later',
     '#separator:tab\n#html:true\n#deck column:1\nPhysics::Waves\t{{c1::Light}} has \\(E=h\\nu\\)\t<img src=x>',
   );
   await expect(app.page.getByRole('heading', { name: '[…] has E=hν' })).toBeVisible();
-  await expect(app.article.locator('.katex')).toBeVisible();
+  await expect(app.article.locator('.katex')).toHaveCount(2);
   await expect(app.text(/^Pictures and audio .* left out of 1 notion/)).toBeVisible();
   await app.press('Import 1 notion', 'Done');
   await expect(app.rows).toContainText('Physics / Waves');

@@ -1,4 +1,4 @@
-import { cardCount, dayCount, notionCount } from './counting';
+import { cardCount, dayCount, notionCount, number } from './counting';
 
 export const calendar = {
   title: 'Calendar',
@@ -13,19 +13,19 @@ export const calendar = {
   dayHint: 'A new notion is always dated today.',
   todayCount: (count: number): string => `${notionCount(count)} added today`,
   today: 'Today',
-  showAll: (count: number): string => `Show all ${count}`,
-  review: (count: number): string => `Review ${count} due`,
+  showAll: (count: number): string => `Show all ${number(count)}`,
+  review: (count: number): string => `Review ${number(count)} due`,
   nothingDue: 'Nothing is due today.',
   allReviewed: 'All done for today.',
   draft: (title: string): string => `Draft: ${title.trim() || 'no title yet'}`,
   notSaved: 'Not saved',
   reviewed: (count: number): string => `${cardCount(count)} reviewed`,
-  known: (count: number): string => `You knew ${count}.`,
+  known: (count: number): string => `You knew ${number(count)}.`,
   remembered: (percent: number): string => `About ${percent}% still remembered`,
   estimate: (quizzed: number, cards: number): string =>
     quizzed === cards
       ? 'An estimate for this day’s notions, from your answers.'
-      : `An estimate for the ${quizzed} of this day’s ${cards} cards that you have answered.`,
+      : `An estimate for the ${number(quizzed)} of this day’s ${number(cards)} cards that you have answered.`,
   notQuizzed: 'Not quizzed yet',
   percent: (percent: number): string => `${percent}%`,
   map: {
@@ -42,6 +42,6 @@ export const calendar = {
       `${name} ${days === 0 ? 'today' : days === 1 ? 'tomorrow' : `in ${dayCount(days)}`}`,
     estimate: (percent: number): string => `Estimated recall with no more study: ${percent}%`,
     tooFew: 'Some cards may not come up in time.',
-    raise: (count: number): string => `Do ${count} cards a day`,
+    raise: (count: number): string => `Do ${number(count)} cards a day`,
   },
 } as const;

@@ -1,9 +1,9 @@
-import { cardCount, notionCount } from './counting';
+import { cardCount, notionCount, number } from './counting';
 
 export const quiz = {
   title: 'Quiz',
   due: (count: number): string => `${cardCount(count)} due`,
-  dueInCategory: (count: number): string => `${count} due`,
+  dueInCategory: (count: number): string => `${number(count)} due`,
   outOf: (count: number): string => `of ${notionCount(count)}`,
   size: 'Cards',
   allDue: 'All due',
@@ -25,7 +25,7 @@ export const quiz = {
   missing: 'This quiz no longer exists.',
   quit: 'Quit quiz',
   progress: 'Progress',
-  position: (card: number, total: number): string => `Card ${card} of ${total}`,
+  position: (card: number, total: number): string => `Card ${number(card)} of ${number(total)}`,
   showAnswer: 'Show answer',
   knew: 'Knew it',
   forgot: 'Forgot',
@@ -36,8 +36,8 @@ export const quiz = {
     `“${direction}” is stopped. The other way is not asked before tomorrow.`,
   keys: 'Space turns the card · 1 and 2 answer · U undoes',
   resultTitle: 'Quiz result',
-  score: (knew: number, total: number): string => `${knew} of ${total}`,
-  notAsked: (count: number): string => `, ${count} not asked`,
+  score: (knew: number, total: number): string => `${number(knew)} of ${number(total)}`,
+  notAsked: (count: number): string => `, ${number(count)} not asked`,
   allKnown: 'You knew every card.',
   answersKept: 'Your answers so far are saved.',
   noneAnswered: 'No cards were answered.',
