@@ -12,20 +12,29 @@ import { eraseJournal } from '../../journal/erase';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 100);
 
-let server;
+let server, usual;
+
+/** With a session for each device, and a snapshot of it while it is empty. */
+async function newAccount() {
+  const first = await server.register();
+  const { id, email } = first.user;
+  const sessions = [first, await server.signIn(email), await server.signIn(email)];
+  return { id, sessions, empty: await server.snapshotAccount(id) };
+}
+
 beforeAll(async () => {
   server = await startServer();
+  await server.setClock(NOW);
+  usual = await newAccount();
 });
 afterAll(() => server.dispose());
 
-/** The devices join a new account, each with a session of its own. */
-async function joinNewAccount(world) {
-  const { user } = await server.register();
-  const devices = world.devices.map(async each =>
-    signedIn(server, await server.signIn(user.email), each),
-  );
-  Object.assign(world, { accountId: user.id, snapshots: [], devices: await Promise.all(devices) });
+async function join(world, { id, sessions }) {
+  const devices = world.devices.map((each, at) => signedIn(server, sessions[at], each));
+  Object.assign(world, { accountId: id, snapshots: [], devices: await Promise.all(devices) });
 }
+
+const joinNewAccount = async world => join(world, await newAccount());
 
 /** Each device learns of it and empties, and nothing that was open on it can write afterwards. */
 async function deleteAccount(world, device) {
@@ -83,7 +92,9 @@ async function runHistory(history, skews) {
   await server.setClock(NOW);
   const devices = [0, 1, 2].map(() => ({ ...newDevice(':memory:'), editor: {} }));
   const world = { ledger: new Ledger(), backups: [], devices };
-  await joinNewAccount(world);
+  // Quicker than hashing three passwords.
+  await server.restoreAccount(usual.empty);
+  await join(world, usual);
   await LEARNER.createCategory(world.ledger, world.devices[0], 0);
   await LEARNER.create(world.ledger, world.devices[0], 0);
   await syncAll(...world.devices);
@@ -101,7 +112,6 @@ async function runHistory(history, skews) {
   const [first, ...others] = await Promise.all(world.devices.map(stateOf));
   for (const other of others) expect(other).toEqual(first);
   expect(world.ledger.lossesIn(first.records.map(([, record]) => record))).toEqual([]);
-  await world.devices[0].deleteAccount();
 }
 
 test(
