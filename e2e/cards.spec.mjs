@@ -229,9 +229,9 @@ test('Import previews the cards that a quiz will ask', async ({ app, page }) => 
     '? is in Australia',
     'Canberra is in Australia',
   ]);
-  await app.press(/^Its next card/);
+  await app.press('Show its card 2 of 2');
   await expect(app.article.locator('p').first()).toHaveText('Canberra is in ?');
   await page.getByRole('switch', { name: 'Both ways' }).click();
-  await app.press('Next notion', /^Its next card/);
+  await app.press('Next notion', 'Show its card 2 of 2');
   await expect(app.article).toHaveText('the piano');
 });

@@ -133,3 +133,16 @@ test('an exported answer line is read back from its Markdown', async ({ editor }
   await editor.paste({ plain: `Q\n\n${LINE}\n\nA` });
   expect(await editor.body()).toBe(`<p>Q</p>${LINE}<p>A</p>`);
 });
+
+test('a header too tall to stay in view does not lie over the gap', async ({ editor }) => {
+  const bodyHtml = tableOf([
+    ['Name', 'A long header. '.repeat(120)],
+    ['Row', hidden('x')],
+  ]);
+  await showSide(editor, { bodyHtml }, 'aaaaaaaa', 'front');
+  const onTop = await editor.evaluate(() => {
+    const { x, y } = document.querySelector('.asked').getBoundingClientRect();
+    return document.elementFromPoint(x + 5, y + 5).textContent;
+  });
+  expect(onTop).toBe('?');
+});

@@ -51,8 +51,8 @@ export async function cards(app, stop) {
   await app.press(/^French/);
   await app.button('Save').scrollIntoViewIfNeeded();
   await expect(app.button('Save')).toBeEnabled();
-  await stop('category-settings', app.button('Language: French'));
-  await app.press('Language: French');
+  await stop('category-settings', app.button('Language French'));
+  await app.press('Language French');
   await stop('category-languages', app.page.getByRole('radio', { name: 'Arabic' }));
 
   await app.open('/import');

@@ -78,7 +78,7 @@ test('a language and typing are chosen, and a setting that arrives meanwhile sta
   await tap('Settings', 'tab');
   await tap('Categories');
   await tap(/^French/);
-  await tap('Language: None');
+  await tap(/^Language.*None/);
   await tap('French', 'radio');
   await act(() => change(saveCategory, { id: french.id, settings: { typesAnswer: true } }));
   await tap('Save');

@@ -32,13 +32,13 @@ export function LanguageField({ value, onChange }: Props): ReactNode {
 
   return (
     <View style={styles.field}>
-      <Touchable
-        label={`${words.language}: ${nameOf(value)}`}
-        accessibilityHint={words.languageHint}
-        aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
-      >
-        <View style={styles.row}>
+      <View>
+        <Touchable
+          label={null}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+          style={styles.row}
+        >
           <Text variant="label" style={styles.words}>
             {words.language}
           </Text>
@@ -46,11 +46,11 @@ export function LanguageField({ value, onChange }: Props): ReactNode {
             {nameOf(value)}
           </Text>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={16} tone="pencil" />
-        </View>
+        </Touchable>
         <Text variant="small" tone="pencil">
           {words.languageHint}
         </Text>
-      </Touchable>
+      </View>
       {isOpen && (
         <View role="radiogroup" aria-label={words.language} style={styles.choices}>
           {[null, ...Object.keys(LANGUAGES)].map(tag => (
@@ -72,7 +72,13 @@ export function LanguageField({ value, onChange }: Props): ReactNode {
 
 const useStyles = themedStyles(colors => ({
   field: { gap: space.s },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.s,
+  },
   words: { flexGrow: 1 },
   value: { flexShrink: 1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -79,7 +79,7 @@ export function CardPreview({ name, entries, bothWays }: Props): ReactNode {
       {parts.length > 1 && (
         <Button
           kind="quiet"
-          label={strings.cards.nextCard(card + 1, parts.length)}
+          label={strings.cards.nextCard(inCycle(card + 1, parts.length) + 1, parts.length)}
           onPress={() => setSteps({ ...steps, cards: card + 1 })}
         />
       )}
@@ -98,7 +98,7 @@ const useStyles = themedStyles(colors => ({
   title: { paddingHorizontal: space.l, paddingVertical: space.m, borderColor: colors.rule },
   above: { borderBottomWidth: 1 },
   below: { borderTopWidth: 1 },
-  page: { height: 150 },
+  page: { height: 180 },
   pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   name: { flexGrow: 1, flexBasis: 100 },
 }));

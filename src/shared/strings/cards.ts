@@ -21,6 +21,5 @@ export const cards = {
   languageHint: 'The language of its titles, which cards then speak.',
   typesAnswer: 'Type the answer',
   typesAnswerHint: 'A card with a short answer checks its spelling.',
-  nextCard: (place: number, count: number): string =>
-    `Its next card (this is ${place} of ${count})`,
+  nextCard: (place: number, count: number): string => `Show its card ${place} of ${count}`,
 } as const;

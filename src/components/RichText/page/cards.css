@@ -20,45 +20,43 @@
 }
 
 /* A table that is asked scrolls both ways in its own box, under its first row and first column. */
-.card .table:has(.asked, [data-hidden]) {
+.table.asks {
   max-height: calc(100vh - 24px);
   overflow: auto;
   align-items: flex-start;
 }
 
-.card .table:has(.asked, [data-hidden])::after {
+.table.asks::after {
   top: 0;
   z-index: 3;
   align-self: stretch;
 }
 
-.card .table:has(.asked, [data-hidden]) :is(td, th) > * {
-  /* Two columns then fit side by side, however long their words. */
-  max-width: calc(50vw - 36px - 1.2em);
+/* Two columns then fit side by side, however long their words. */
+.narrowed :is(td, th) > * {
+  max-width: max(5em, 50vw - 36px - 1.2em);
   overflow-wrap: break-word;
 }
 
-.card .table:has(.asked, [data-hidden]) > table > tbody > tr > :first-child,
-.card .table:has(.asked, [data-hidden]) > table > tbody > :first-child > * {
+.pins-column tr > :first-child {
   position: sticky;
-  z-index: 1;
-}
-
-.card .table:has(.asked, [data-hidden]) > table > tbody > tr > td:first-child,
-.card .table:has(.asked, [data-hidden]) > table > tbody > :first-child > td {
-  background: var(--ground);
-}
-
-.card .table:has(.asked, [data-hidden]) > table > tbody > tr > :first-child {
   inset-inline-start: 0;
+  z-index: 1;
   /* Heavier, as a column may be passing under it. */
   border-inline-end: 2px solid var(--pencil);
 }
 
-.card .table:has(.asked, [data-hidden]) > table > tbody > :first-child > * {
+.pins-row tr:first-child > * {
+  position: sticky;
   top: 0;
+  z-index: 1;
 }
 
-.card .table:has(.asked, [data-hidden]) > table > tbody > :first-child > :first-child {
+.pins-row tr:first-child > :first-child {
   z-index: 2;
+}
+
+.pins-column td:first-child,
+.pins-row tr:first-child > td {
+  background: var(--ground);
 }

@@ -10,8 +10,9 @@ import { covered } from './hiding/covers';
 import { createMatchMarker } from './matches';
 import { listenForKeys } from './keys';
 import { forgetFormula } from './math/formulaEditing';
-import { layOut, relayInput, scrollToAsked } from './reading';
+import { layOut, relayInput } from './reading';
 import { createReporter, endComposition, type Reporter } from './reporter';
+import { scrollToAsked } from './scrolling';
 import { releaseTyping } from './typedAhead';
 
 const editor = createEditor(document.body);

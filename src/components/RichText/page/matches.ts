@@ -5,7 +5,7 @@ import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import { lowered, raised } from '../../../models/text/raisedAndLowered';
 import { readableFormula } from '../../../models/text/readableFormula';
 import { matchRanges, termsIn } from '../../../models/text/search';
-import { scrollToElement } from './reading';
+import { scrollToElement } from './scrolling';
 
 // A notion that is opened from a search marks its matches, and starts at the best one.
 

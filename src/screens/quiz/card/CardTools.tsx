@@ -10,14 +10,26 @@ import { themedStyles } from '../../../components/theme';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
 
-function Tool({ glyph, ...props }: { label: string; glyph: Glyph; onPress(): void }): ReactNode {
+interface ToolProps {
+  label: string;
+  glyph: Glyph;
+  /** Leaves the label to screen readers, where there is no room for it. */
+  isBare?: boolean;
+  onPress(): void;
+}
+
+function Tool({ glyph, isBare, ...props }: ToolProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable once {...props} {...keepsFocus} style={styles.tool}>
-      <Icon glyph={glyph} size={16} tone="pencil" />
-      <Text variant="aside" tone="pencil" style={styles.text}>
-        {props.label}
-      </Text>
+      <View>
+        <Icon glyph={glyph} size={16} tone="pencil" />
+      </View>
+      {!isBare && (
+        <Text variant="aside" tone="pencil" style={styles.text}>
+          {props.label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -32,7 +44,7 @@ export function CardTools({ onEdit, onStop, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.tools}>
-      <Tool label={strings.edit} glyph={Pencil} onPress={onEdit} />
+      <Tool label={strings.edit} glyph={Pencil} isBare={Boolean(children)} onPress={onEdit} />
       {children}
       <View style={styles.text}>
         <Tool label={strings.quiz.stop} glyph={CirclePause} onPress={onStop} />
@@ -46,7 +58,8 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: space.m,
+    paddingStart: space.m,
+    paddingEnd: space.s,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
