@@ -115,13 +115,13 @@ test('Remembered inks the days, and a quiz of the palest brings its ink back', a
   });
   await expect(page.getByTestId('dot-1')).toHaveCount(3);
   await page.getByRole('switch', { name: 'Remembered' }).click();
-  await expect(app.day('2027-03-01')).toHaveText('178%');
+  await expect(page.getByTestId('percent-2027-03-01')).toHaveText('78%');
   await expect(app.day('2027-03-01')).toHaveAccessibleName(/About 78% still remembered/);
   await expect(app.day(TODAY)).toHaveAccessibleName(/Not quizzed yet/);
   await expect(page.getByTestId('dot-1')).toHaveCount(0);
 
   await expect(app.text('Faintest: March 1, at 78%')).toBeVisible();
   await app.press('Quiz these', ...KNOW, 'Done');
-  await expect(app.day('2027-03-01')).toHaveText('199%');
+  await expect(page.getByTestId('percent-2027-03-01')).toHaveText('99%');
   await expect(app.button('Quiz these')).toBeHidden();
 });

@@ -56,7 +56,7 @@ export const DayCell = memo(function DayCell({
     count !== undefined && strings.notionCount(count),
   ];
 
-  return (
+  const cell = (
     <Touchable
       testID={`day-${day}`}
       label={facts.filter(Boolean).join(', ')}
@@ -76,13 +76,25 @@ export const DayCell = memo(function DayCell({
       <View style={styles.marks}>
         {level > 0 && <View testID={`dot-${level}`} style={[styles.dot, DOTS[level]]} />}
         {answers > 0 && !isMap && <View testID="tick" style={styles.tick} />}
-        {retention && (
-          <Text variant="fixed" tone={tone}>
-            {words.percent(retention.percent)}
-          </Text>
-        )}
       </View>
     </Touchable>
+  );
+  if (!retention) return cell;
+  // The label tells the figure in words, so it lies over the button and is no part of its name.
+  return (
+    <View style={styles.inked}>
+      {cell}
+      <Text
+        aria-hidden
+        testID={`percent-${day}`}
+        variant="fixed"
+        tone={tone}
+        centered
+        style={styles.percent}
+      >
+        {words.percent(retention.percent)}
+      </Text>
+    </View>
   );
 });
 
@@ -96,6 +108,8 @@ const useStyles = themedStyles(colors => ({
   },
   today: { backgroundColor: colors.wash, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
   todayOnMap: { textDecorationLine: 'underline' },
+  inked: { flex: 1, flexDirection: 'row' },
+  percent: { position: 'absolute', left: 0, right: 0, bottom: space.xs + 2, pointerEvents: 'none' },
   tile: { position: 'absolute', top: 0, bottom: 0, left: 2, right: 2, borderRadius: RADIUS },
   marks: { height: 18, flexDirection: 'row', alignItems: 'center', gap: space.xs + 1 },
   dot: { borderRadius: 6, backgroundColor: colors.accent },
