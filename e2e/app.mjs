@@ -89,6 +89,8 @@ export class App {
   async save() {
     await this.press('Save');
     await expect(this.button('Save')).toBeHidden();
+    // A browser goes back in its history a moment after the screen has.
+    await expect(this.page).not.toHaveURL(/\/(new|edit)(\?|$)/);
   }
 
   async openNotion(title) {

@@ -14,11 +14,21 @@ export function findChromium() {
   );
 }
 
+const UNWANTED_FEATURES = [
+  // Each window would load two pages for its address bar, in nearly a second of a core.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // From Playwright's own list, which this one replaces.
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'PaintHolding'],
+  ...['ThirdPartyStoragePartitioning', 'HttpsUpgrades', 'MediaRouter', 'OptimizationHints'],
+  ...['NetworkTimeServiceQuerying', 'PreconnectToSearch', 'AimEnabled', 'LensOverlay'],
+];
+
 export const launchOptions = () => ({
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
     '--disable-quic',
+    `--disable-features=${UNWANTED_FEATURES}`,
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],
 });
