@@ -1,4 +1,4 @@
-import { isField, isTombstone, type AnyRecord } from '../records';
+import { isField, isLive, isTombstone, type AnyRecord } from '../records';
 import { later } from './order';
 
 // The rule for every field that has none of its own, known to this version or not.
@@ -41,7 +41,9 @@ export const defined = <T extends object>(record: T): T =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined)) as T;
 
 /** A field goes to its later stamp or, with none, to the side whose text has won. */
-export function mergeFields<T extends AnyRecord>(kind: string, winner: T, loser: T, base?: T): T {
+export function mergeFields<T extends AnyRecord>(kind: string, winner: T, loser: T, from?: T): T {
+  // A tombstone has dropped the fields that it would tell of.
+  const base = isLive(from) ? from : undefined;
   const names = new Set([winner, loser].flatMap(Object.keys));
   const stampOf = stampsAmong(kind, names);
   const hasLostText = !haveSameTextVersion(loser, winner) && !haveSameTextVersion(loser, base);

@@ -285,6 +285,14 @@ test('a tombstone takes no field away from the edit that survives it', () => {
   });
 });
 
+test('a restored text leaves none of its fields on the edit that outlived its delete', () => {
+  const laidOut = { ...edit(rome, { bodyHtml: 'wide' }), layout: 'wide' };
+  const deleted = tombstoneOf('notions', laidOut, at(2000));
+  const { record: edited } = merge('notions', deleted, edit(rome, { bodyHtml: 'new' }, 3000));
+  const restored = asRestored('notions', laidOut, deleted, at(4000));
+  expect(merge('notions', restored, edited, deleted).record).not.toHaveProperty('layout');
+});
+
 test('a later version’s date to come does not stamp an edit', () => {
   const withExam = { ...rome, examAt: at(YEAR_MS).now };
   expect(edit(withExam, { bodyHtml: 'new' }, 1000).updatedAt).toBe(at(1000).now);
