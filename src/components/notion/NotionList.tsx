@@ -20,12 +20,14 @@ interface Props {
   subject?: string;
   categories: Category[] | undefined;
   dated?: boolean;
+  /** It scrolls away with the rows, which large text would otherwise leave no room. */
+  header?: ReactElement;
   empty: ReactElement;
   onOpen(id: string, terms?: string[]): void;
 }
 
 /** A virtualised list that asks for more pages as it is scrolled. */
-export function NotionList({ query, subject, empty, ...row }: Props): ReactNode {
+export function NotionList({ query, subject, header, empty, ...row }: Props): ReactNode {
   const list = useRef<FlatList>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
@@ -40,6 +42,7 @@ export function NotionList({ query, subject, empty, ...row }: Props): ReactNode 
           renderItem={({ item }) => <NotionRow notion={item} {...row} />}
           // By place, so that each keystroke of a search refills the rows and builds none.
           keyExtractor={(_, place) => String(place)}
+          ListHeaderComponent={header}
           ListEmptyComponent={empty}
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
           // A first page that has not been scrolled needs no second.

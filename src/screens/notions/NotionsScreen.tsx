@@ -48,6 +48,11 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
     [navigation],
   );
 
+  const found = (
+    <QuizThese of={{ filter }} navigation={navigation}>
+      <ResultCount filter={filter} subject={subject} rows={notions} />
+    </QuizThese>
+  );
   const noNotions = (
     <EmptyState glyph={NotebookPen} title={strings.notions.empty} hint={strings.notions.emptyHint}>
       <Button
@@ -97,16 +102,12 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
           style={styles.line}
         />
       )}
-      {isNarrowed && hasRows && (
-        <QuizThese of={{ filter }} navigation={navigation} style={styles.line}>
-          <ResultCount filter={filter} subject={subject} rows={notions} />
-        </QuizThese>
-      )}
       <NotionList
         dated
         query={notions}
         subject={subject}
         categories={categories}
+        header={isNarrowed && hasRows ? found : undefined}
         empty={
           <OnceArrived>{search || categoryId || conflictsOnly ? NO_MATCH : noNotions}</OnceArrived>
         }
