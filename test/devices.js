@@ -43,19 +43,14 @@ export async function signedIn(server, session, device = newDevice()) {
   };
 }
 
-/** Syncs until no device has anything to send. */
+/** Syncs until a whole round moves no device's cursor. */
 export async function syncAll(...devices) {
-  for (let round = 0; round < 5; round++) {
-    const cursors = new Set();
-    let sent = 0;
-    for (const device of devices) {
-      await device.pull();
-      sent += await device.waiting();
-      await device.push();
-      cursors.add((await device.query(getCursor)).since);
-    }
-    // A pull that finds history lost pushes too.
-    if (sent === 0 && cursors.size === 1) return;
+  const cursors = async () =>
+    JSON.stringify(await Promise.all(devices.map(({ query }) => query(getCursor))));
+  for (let round = 0; round < 6; round++) {
+    const before = await cursors();
+    for (const device of devices) await device.sync();
+    if ((await cursors()) === before) return;
   }
   throw new Error('The devices keep sending');
 }
