@@ -7,6 +7,7 @@ import { Screen } from '../components/layout/Screen';
 import { useColors, useScheme } from '../components/theme';
 import { Reminders } from '../screens/reminder/Reminders';
 import type { StackParams, StackProps, TabParams } from '../screens/routes';
+import { screenLayout } from '../screens/screenLayout';
 import { FirstScreen } from '../screens/startup/FirstScreen';
 import { SyncStrip } from '../screens/startup/SyncStrip';
 import { strings } from '../shared/strings';
@@ -29,7 +30,12 @@ const tabBar = (props: BottomTabBarProps): ReactNode => (
 
 const Tabs = (props: StackProps<'Tabs'>): ReactNode => (
   <FirstScreen {...props}>
-    <Tab.Navigator screenOptions={NO_HEADER} detachInactiveScreens tabBar={tabBar}>
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={screenLayout}
+      detachInactiveScreens
+      tabBar={tabBar}
+    >
       <Tab.Screen name="Calendar" component={screens.CalendarScreen} />
       <Tab.Screen name="Notions" component={screens.NotionsScreen} />
       <Tab.Screen name="QuizSetup" component={screens.QuizSetupScreen} />
