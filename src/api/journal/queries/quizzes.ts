@@ -51,8 +51,12 @@ async function lastSteps(
   id: string,
   given: CountedAnswer[],
 ): Promise<Pick<Quiz, 'lastAnswer' | 'lastStopped'>> {
-  const stops = ((await quizStops.get(sql)) ?? []).filter(({ sessionId }) => sessionId === id);
-  const lastAnswer = (await cardsWhere(sql, given, ASKABLE)).at(-1) ?? null;
+  const [allStops, undoable] = await Promise.all([
+    quizStops.get(sql),
+    cardsWhere(sql, given, ASKABLE),
+  ]);
+  const stops = (allStops ?? []).filter(({ sessionId }) => sessionId === id);
+  const lastAnswer = undoable.at(-1) ?? null;
   const stop = (await cardsWhere(sql, stops, STOPPED)).at(-1);
   const isLast = stop && (!lastAnswer || stop.answered > given.indexOf(lastAnswer));
   return { lastAnswer, lastStopped: isLast ? { notionId: stop.notionId, part: stop.part } : null };
