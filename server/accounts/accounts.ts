@@ -1,4 +1,5 @@
 import type { User } from '../../src/models/protocol/account';
+import { compiledOnce } from '../database/compiled';
 import type { Account, Database, Queries } from '../database/types';
 import { Refusal } from '../http/refusal';
 import { createTurns } from '../turns';
@@ -55,14 +56,17 @@ export const updateAccount = (
     .returningAll()
     .executeTakeFirstOrThrow();
 
-/** Until the transaction ends, in any number of processes. SQLite has no FOR UPDATE. */
-export const lockAccount = (db: Queries, id: string): Promise<Account> =>
+const rewriteAccount = compiledOnce((db, id: string) =>
   db
     .updateTable('accounts')
     .set(({ ref }) => ({ revision: ref('revision') }))
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .returningAll(),
+);
+
+/** Until the transaction ends, in any number of processes. SQLite has no FOR UPDATE. */
+export const lockAccount = async (db: Queries, id: string): Promise<Account> =>
+  (await rewriteAccount(db, id))[0]!;
 
 /** Changes wait here, where one account's cannot take up all connections to the database. */
 const inTurn = createTurns();

@@ -1,12 +1,13 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ID } from '../../src/models/records/fields';
 import type { Context } from '../context';
+import { compiledOnce } from '../database/compiled';
 import type { Account, Queries, Token } from '../database/types';
 import { SIGNED_IN } from '../http/openapi';
 import { Refusal } from '../http/refusal';
 import { MINUTE } from '../limits';
 import { accountDeleted, withAccountLocked } from './accounts';
-import { isValid } from './tokens';
+import { isValid, validityOf, type Validity } from './tokens';
 
 /** The account that makes a request, with its session. */
 export type Caller = Account & Pick<Token, 'sessionId' | 'usedAt'>;
@@ -38,18 +39,21 @@ export async function tokenRefusal(db: Queries, accountId: string): Promise<Refu
   return deleted ? accountDeleted() : new Refusal('unauthorized', 'Sign in again.');
 }
 
+const selectCaller = compiledOnce((db, validity: Validity) =>
+  db
+    .selectFrom('tokens')
+    .where(isValid(validity))
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .selectAll('accounts')
+    .select(['sessionId', 'usedAt']),
+);
+
 export async function authenticate(
   { reader, now }: Context,
   request: FastifyRequest,
 ): Promise<Caller> {
   const token = bearerToken(request);
-  const caller = await reader
-    .selectFrom('tokens')
-    .where(isValid('access', token, now()))
-    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
-    .selectAll('accounts')
-    .select(['sessionId', 'usedAt'])
-    .executeTakeFirst();
+  const [caller] = await selectCaller(reader, validityOf('access', token, now()));
   if (!caller) throw await tokenRefusal(reader, claimedAccount(token));
   return caller;
 }

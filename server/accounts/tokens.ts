@@ -52,15 +52,27 @@ export async function issueToken(
 export const latestExpiry = (purpose: Purpose, now: number): number =>
   now + LIFETIMES[purpose] + CLOCK_SLACK;
 
+export interface Validity extends Pick<Token, 'hash' | 'purpose'> {
+  now: number;
+  latest: number;
+}
+
 /** So that a corrected clock signs no one out, the upkeep shortens a refresh token instead. */
+export const validityOf = (purpose: Purpose, token: string, now: number): Validity => ({
+  hash: digest(token),
+  purpose,
+  now,
+  latest: purpose === 'refresh' ? Number.MAX_SAFE_INTEGER : latestExpiry(purpose, now),
+});
+
 export const isValid =
-  (purpose: Purpose, token: string, now: number) =>
+  ({ hash, purpose, now, latest }: Validity) =>
   (where: ExpressionBuilder<Tables, 'tokens'>): ExpressionWrapper<Tables, 'tokens', SqlBool> =>
     where.and([
-      where('hash', '=', digest(token)),
+      where('hash', '=', hash),
       where('purpose', '=', purpose),
       where('expiresAt', '>', now),
-      ...(purpose === 'refresh' ? [] : [where('expiresAt', '<=', latestExpiry(purpose, now))]),
+      where('expiresAt', '<=', latest),
     ]);
 
 export const findToken = (
@@ -72,7 +84,7 @@ export const findToken = (
   db
     .selectFrom('tokens')
     .selectAll()
-    .where(isValid(purpose, token, now))
+    .where(isValid(validityOf(purpose, token, now)))
     .executeTakeFirst();
 
 /** Ends all of an account's sessions and links, or those that `which` picks by their session. */

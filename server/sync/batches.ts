@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { isKind, KINDS } from '../../src/models/records';
 import { chunks } from '../database/bulk';
+import { compiledOnce } from '../database/compiled';
 import type { Queries, StoredRecord } from '../database/types';
 import { partsOf } from './keys';
 import { REVIVED } from './purgedNotions';
@@ -30,20 +31,20 @@ const selectBatches = (
     ])
     .groupBy(['revision', 'kind']);
 
+const selectBetween = compiledOnce((db, accountId: string, since: number, until: number) =>
+  selectBatches(db)
+    .where('accountId', '=', accountId)
+    .where('revision', '>', since)
+    .where('revision', '<=', until),
+);
+
 /** The JSON of each batch that an account has after `since`, up to `until`. */
 export const batchesBetween = async (
   db: Queries,
   accountId: string,
   since: number,
   until: number,
-): Promise<string[]> =>
-  asJson(
-    await selectBatches(db)
-      .where('accountId', '=', accountId)
-      .where('revision', '>', since)
-      .where('revision', '<=', until)
-      .execute(),
-  );
+): Promise<string[]> => asJson(await selectBetween(db, accountId, since, until));
 
 /** The JSON of the batches that these records make. */
 export async function batchesOf(db: Queries, keys: string[]): Promise<string[]> {

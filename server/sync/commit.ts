@@ -1,9 +1,26 @@
 import type { Context } from '../context';
 import { chunks } from '../database/bulk';
+import { compiledOnce } from '../database/compiled';
 import type { Account, Queries, StoredRecord } from '../database/types';
 import type { Write } from './held';
 import { nextRevision } from './revisions';
 import { book, checkRoom } from './usage';
+
+const storeRecords = compiledOnce((db, records: StoredRecord[]) =>
+  db
+    .insertInto('records')
+    .values(records)
+    .onConflict(conflict =>
+      conflict.column('key').doUpdateSet(({ ref }) => ({
+        revision: ref('excluded.revision'),
+        bytes: ref('excluded.bytes'),
+        deleted: ref('excluded.deleted'),
+        deletedAt: ref('excluded.deletedAt'),
+        notionKey: ref('excluded.notionKey'),
+        json: ref('excluded.json'),
+      })),
+    ),
+);
 
 /** Stores records under the account's next revision, which it returns. The account is locked. */
 export async function commit(
@@ -33,22 +50,7 @@ export async function commit(
   const turnover = { added, removed: writes.flatMap(({ replaced }) => replaced ?? []) };
   checkRoom(context, account, turnover);
 
-  for (const chunk of chunks(added)) {
-    await db
-      .insertInto('records')
-      .values(chunk)
-      .onConflict(conflict =>
-        conflict.column('key').doUpdateSet(({ ref }) => ({
-          revision: ref('excluded.revision'),
-          bytes: ref('excluded.bytes'),
-          deleted: ref('excluded.deleted'),
-          deletedAt: ref('excluded.deletedAt'),
-          notionKey: ref('excluded.notionKey'),
-          json: ref('excluded.json'),
-        })),
-      )
-      .execute();
-  }
+  for (const chunk of chunks(added)) await storeRecords(db, chunk);
   await book(db, { ...account, revision, writes: account.writes + writes.length }, turnover);
   return revision;
 }

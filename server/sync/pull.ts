@@ -1,4 +1,5 @@
 import { PAGE_BYTES } from '../../src/models/protocol/sync';
+import { compiledOnce } from '../database/compiled';
 import type { Account, Commit, Queries } from '../database/types';
 import { batchesBetween, withJson } from './batches';
 import { toWire } from './revisions';
@@ -10,17 +11,20 @@ const ENVELOPE_BYTES = 200;
 /** A page's last commit, and its whole size. */
 type Extent = Pick<Commit, 'revision' | 'writes' | 'bytes'>;
 
-async function extentOfPage(db: Queries, account: Account, since: number): Promise<Extent> {
-  const commits = await db
+const selectCommits = compiledOnce((db, accountId: string, since: number, until: number) =>
+  db
     .selectFrom('commits')
     .select(['revision', 'writes', 'bytes'])
-    .where('accountId', '=', account.id)
+    .where('accountId', '=', accountId)
     .where('revision', '>', since)
-    .where('revision', '<=', account.revision)
+    .where('revision', '<=', until)
     .where('bytes', '>', 0)
     .orderBy('revision')
-    .limit(MAX_PAGE_COMMITS + 1)
-    .execute();
+    .limit(MAX_PAGE_COMMITS + 1),
+);
+
+async function extentOfPage(db: Queries, account: Account, since: number): Promise<Extent> {
+  const commits = await selectCommits(db, account.id, since, account.revision);
 
   let page: Extent = { ...account, bytes: 0 };
   for (const [index, commit] of commits.entries()) {

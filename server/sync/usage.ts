@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { chunks } from '../database/bulk';
 import { diskFull } from '../database/disk';
-import type { Account, Queries, StoredRecord } from '../database/types';
+import { compiledOnce } from '../database/compiled';
+import type { Account, Commit, Queries, StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
 
 /** What of a record counts toward the size of its account and its commit. */
@@ -61,6 +62,22 @@ export function checkRoom(context: Context, before: Usage, turnover: Turnover): 
   if (growth > allowed && !hasDiskRoom(context, growth)) throw diskFull();
 }
 
+const resizeCommits = compiledOnce((db, commits: Commit[]) =>
+  db
+    .insertInto('commits')
+    .values(commits)
+    .onConflict(conflict =>
+      conflict
+        .columns(['accountId', 'revision'])
+        .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
+    ),
+);
+
+const setUsage = compiledOnce(
+  (db, id: string, usage: Usage & Pick<Account, 'revision' | 'writes'>) =>
+    db.updateTable('accounts').set(usage).where('id', '=', id),
+);
+
 /** Books the change in the account's row and in its commits. The account is locked. */
 export async function book(db: Queries, account: Account, turnover: Turnover): Promise<void> {
   const { id: accountId, revision, writes } = account;
@@ -70,20 +87,7 @@ export async function book(db: Queries, account: Account, turnover: Turnover): P
   for (const record of turnover.added) add(record.revision, record.bytes);
   for (const record of turnover.removed) add(record.revision, -record.bytes);
 
-  for (const chunk of chunks([...changes])) {
-    await db
-      .insertInto('commits')
-      .values(chunk.map(([at, bytes]) => ({ accountId, revision: at, writes, bytes })))
-      .onConflict(conflict =>
-        conflict
-          .columns(['accountId', 'revision'])
-          .doUpdateSet({ bytes: sql`commits.bytes + excluded.bytes` }),
-      )
-      .execute();
-  }
-  await db
-    .updateTable('accounts')
-    .set({ ...usageAfter(account, turnover), revision, writes })
-    .where('id', '=', accountId)
-    .execute();
+  const commits = [...changes].map(([at, bytes]) => ({ accountId, revision: at, writes, bytes }));
+  for (const chunk of chunks(commits)) await resizeCommits(db, chunk);
+  await setUsage(db, accountId, { ...usageAfter(account, turnover), revision, writes });
 }

@@ -8,7 +8,7 @@ import { build } from 'esbuild';
 import { CompiledQuery } from 'kysely';
 
 await build({
-  entryPoints: ['server/database/embedded.ts'],
+  entryPoints: ['server/database/embedded.ts', 'server/database/compiled.ts'],
   outdir: 'build/test-database',
   outExtension: { '.js': '.mjs' },
   bundle: true,
@@ -17,6 +17,7 @@ await build({
   format: 'esm',
 });
 const { openEmbedded } = await import('../../build/test-database/embedded.mjs');
+const { compiledOnce } = await import('../../build/test-database/compiled.mjs');
 
 const run = (db, text) => db.executeQuery(CompiledQuery.raw(text));
 const add = (db, word, after = null) => db.insertInto('words').values({ word, after }).execute();
@@ -113,4 +114,22 @@ test('a transaction that arrives during a group joins the next one', async t => 
   await assert.rejects(failing, /FOREIGN KEY/);
   await late;
   assert.deepEqual(await wordsIn(reader), ['b']);
+});
+
+test('a query is compiled once for each length of its list, and takes new values', async t => {
+  const { transact } = await databaseFor(t);
+  const lengths = [];
+  const insert = compiledOnce((queries, after, items) => {
+    lengths.push(items.length);
+    const rows = items.map(({ word }) => ({ word, after }));
+    return queries.insertInto('words').values(rows).returningAll();
+  });
+  const addAll = (...args) => transact(db => insert(db, ...args));
+  await addAll(null, [{ word: 'a' }]);
+  await addAll(null, [{ word: 'b' }, { word: 'c' }]);
+  assert.deepEqual(await addAll('a', [{ word: 'd' }, { word: 'e' }]), [
+    { word: 'd', after: 'a' },
+    { word: 'e', after: 'a' },
+  ]);
+  assert.deepEqual(lengths, [1, 2]);
 });
