@@ -49,6 +49,7 @@ interface Open {
 }
 
 const INLINE = /^(a|b|strong|i|em|u|s|su[bp]|code|span|mark)$/;
+const AFTER_PARAGRAPH = /(?<=<\/p>)/;
 const MAX_SPAN = 50;
 
 const spanOf = (value?: string): number => Math.min(parseInt(value ?? '', 10) || 1, MAX_SPAN);
@@ -68,6 +69,8 @@ export function hiddenIn(bodyHtml: string): Hidden {
   const pieces: Piece[] = [];
   const peers = new Set<Set<string>>();
   const open: Open[] = [{ wholes: [] }];
+  /** The length of what the parser was spared, which its offsets lack. */
+  let skipped = 0;
   let before = '';
   let justClosed: Piece | undefined;
 
@@ -104,7 +107,7 @@ export function hiddenIn(bodyHtml: string): Hidden {
       const element: Open = { ...around, own: undefined, ...structure(tag, attributes, around) };
       const part = attributes[HIDDEN_ATTRIBUTE] ?? '';
       if (PART_ID.test(part)) {
-        const [start, end] = [parser.startIndex, parser.endIndex + 1];
+        const [start, end] = [skipped + parser.startIndex, skipped + parser.endIndex + 1];
         const place = { start, contentStart: end, end, shift: around.shift, before, after: '' };
         element.piece = { part, tag, attributes, ...place };
         pieces.push(element.piece);
@@ -120,7 +123,8 @@ export function hiddenIn(bodyHtml: string): Hidden {
     onclosetag(tag, isImplied) {
       const { piece, own } = open.pop()!;
       if (piece && piece !== open.at(-1)!.piece) {
-        piece.end = Math.max(piece.end, isImplied ? parser.startIndex : parser.endIndex + 1);
+        const end = isImplied ? parser.startIndex : parser.endIndex + 1;
+        piece.end = Math.max(piece.end, skipped + end);
         justClosed = piece;
       }
       const [part, ...others] = own?.content ?? [];
@@ -128,6 +132,13 @@ export function hiddenIn(bodyHtml: string): Hidden {
       endWord(tag);
     },
   });
-  parser.end(bodyHtml);
+  // Most of a long body is paragraphs that stand alone and hide nothing.
+  for (const block of bodyHtml.split(AFTER_PARAGRAPH)) {
+    const isPlain =
+      open.length === 1 && block.startsWith('<p>') && !block.includes(HIDDEN_ATTRIBUTE);
+    if (isPlain) skipped += block.length;
+    else parser.write(block);
+  }
+  parser.end();
   return { pieces, peers: [...peers] };
 }

@@ -27,8 +27,11 @@ const TABLE_STATES = ['asks', 'narrowed', 'pins-row', 'pins-column'];
 
 /** Pins the first row and column of a table, and brings a cell into what they leave of its box. */
 function scrollToCell(asked: Element, cell: Element, row: Element, box: Element): void {
-  const isWide = box.scrollWidth > box.clientWidth;
+  const overflows = (): boolean => box.scrollWidth > box.clientWidth;
   box.classList.add('asks');
+  // Each change of class lays the table out again, so one that is still too wide is left as it is.
+  if (!overflows()) box.classList.remove('narrowed');
+  const isWide = overflows();
   box.classList.toggle('narrowed', isWide);
   const view = box.getBoundingClientRect();
   const corner = box.querySelector('td, th')!.getBoundingClientRect();
@@ -53,11 +56,11 @@ function scrollToCell(asked: Element, cell: Element, row: Element, box: Element)
 
 /** On a card: to its gap, to what was in that or, with neither, to what is below its answer line. */
 export function scrollToAsked(): void {
-  // The editor keeps a table's box from one body to the next.
-  document.querySelector('.asks')?.classList.remove(...TABLE_STATES);
-  if (!document.body.classList.contains('card')) return;
-  const asked = document.querySelector(`.asked, [${HIDDEN_ATTRIBUTE}]`);
+  const asked = document.querySelector(`.card :is(.asked, [${HIDDEN_ATTRIBUTE}])`);
   const [cell, row, box] = ['td, th', 'tr', '.table'].map(around => asked?.closest(around));
+  // The editor keeps a table's box from one body to the next.
+  const last = document.querySelector('.asks');
+  if (last !== box) last?.classList.remove(...TABLE_STATES);
   if (asked && cell && row && box) scrollToCell(asked, cell, row, box);
-  else scrollToElement(asked ?? document.querySelector('.answer-line + *'));
+  else scrollToElement(asked ?? document.querySelector('.card .answer-line + *'));
 }
