@@ -10,6 +10,11 @@ import type { OwnedJournal } from './owned';
 import type { Remote } from './remote';
 import { cursor, type Cursor } from './state';
 
+/** Each commit rewrites much of the indexes, so a journal that nobody else wants commits seldom. */
+const STEPS_PER_COMMIT = 16;
+/** With one, and so a commit for each page, 10,000 notions arrive in 3.6 s and not 2.9. */
+const PAGES_AHEAD = 2;
+
 export type PulledPage = PullReply & { from: Cursor };
 
 export async function fetchPage(remote: Remote, from: Cursor, wait?: number): Promise<PulledPage> {
@@ -34,7 +39,7 @@ async function takeTime(tx: Transaction, page: PulledPage): Promise<void> {
 }
 
 /** `since` moves with the last of them, so a kill before that only repeats the page. */
-function stepsOf(page: PulledPage): Step[] {
+function stepsOf(page: PulledPage, onLast: () => void): Step[] {
   const end = endOf(page);
   const steps = stepsToTake(page.batches);
   const last = steps.pop();
@@ -45,6 +50,7 @@ function stepsOf(page: PulledPage): Step[] {
       return step(tx);
     }),
     async tx => {
+      onLast();
       cursor.set(tx, end);
       await Promise.all([last?.(tx), takeTime(tx, page)]);
     },
@@ -54,11 +60,12 @@ function stepsOf(page: PulledPage): Step[] {
 /** One transaction, which takes steps off the list until another job is waiting. */
 const takeSome = (journal: OwnedJournal, steps: Step[]): Promise<void> =>
   journal.write(async tx => {
+    let room = STEPS_PER_COMMIT;
     do await steps.shift()?.(tx);
-    while (steps.length > 0 && journal.jobs().open === 1);
+    while (steps.length > 0 && --room > 0 && journal.jobs().open === 1);
   });
 
-/** Takes in a page and all that follow it. While one is being stored, the next one travels. */
+/** Takes in a page and all that follow it. While one is being stored, the next ones travel. */
 export async function pullFrom(
   journal: OwnedJournal,
   remote: Remote,
@@ -68,16 +75,30 @@ export async function pullFrom(
   const isEmpty = endOf(first).since === first.from.since;
   if (isEmpty && !(await journal.read(sql => hasNewTime(sql, first)))) return;
 
-  for (let page: PulledPage | null = first; page;) {
-    const next: Promise<PulledPage> | null =
-      page.remaining > 0 ? awaitedLater(fetchPage(remote, endOf(page))) : null;
-    const steps = stepsOf(page);
-    while (steps.length > 0) {
-      await takeSome(journal, steps);
-      // The screens that the commit refreshes go first, or they would cut the next one short.
-      if (steps.length > 0) await new Promise(resolve => setTimeout(resolve));
-    }
-    if (next) onProgress?.(Math.max(0, 1 - page.remaining / first.remaining));
-    page = await next;
+  const steps: Step[] = [];
+  /** Each gives null once there are no more. */
+  const pages: Promise<PulledPage | null>[] = [];
+
+  function queue(page: PulledPage): PulledPage {
+    const onLast = (): void => {
+      pages.shift();
+      fetchAhead();
+      if (page.remaining > 0) onProgress?.(Math.max(0, 1 - page.remaining / first.remaining));
+    };
+    steps.push(...stepsOf(page, onLast));
+    return page;
+  }
+  function fetchAhead(): void {
+    const after = (page: PulledPage | null): Promise<PulledPage> | null =>
+      page?.remaining ? fetchPage(remote, endOf(page)).then(queue) : null;
+    while (pages.length <= PAGES_AHEAD) pages.push(awaitedLater(pages.at(-1)!.then(after)));
+  }
+
+  pages.push(Promise.resolve(queue(first)));
+  fetchAhead();
+  while (await pages[0]) {
+    await takeSome(journal, steps);
+    // The screens that the commit refreshes go first, or they would cut the next one short.
+    if (steps.length > 0) await new Promise(resolve => setTimeout(resolve));
   }
 }
