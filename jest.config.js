@@ -21,6 +21,8 @@ const ESM_PACKAGES = [
   'fflate',
   'axios',
   'mathml-to-latex',
+  'pbf',
+  'yaml',
 ];
 
 const bareName = name => name.replace(/^@.*\/|^react-native-|\.js$|-/g, '').toLowerCase();

@@ -8,6 +8,3 @@ export function halvesOf(bodyHtml: string): [above: string, below?: string] {
   const at = bodyHtml.indexOf(ANSWER_LINE);
   return at < 0 ? [bodyHtml] : [bodyHtml.slice(0, at), bodyHtml.slice(at + ANSWER_LINE.length)];
 }
-
-/** The oldest format that can hold a body, so that 0.2.0 can edit all that uses nothing new. */
-export const formatOf = (bodyHtml: string): number => (bodyHtml.includes(ANSWER_LINE) ? 3 : 2);

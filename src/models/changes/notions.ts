@@ -1,4 +1,4 @@
-import { formatOf } from '../body/answerLine';
+import { formatOf } from '../body/format';
 import { isDirection } from '../cards/parts';
 import { UNCATEGORIZED } from '../category';
 import { lineage, stopStampsOf, versionOf } from '../merge/notions';
