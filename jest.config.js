@@ -21,6 +21,7 @@ const ESM_PACKAGES = [
   'fflate',
   'axios',
   'mathml-to-latex',
+  'image-meta',
   'pbf',
   'yaml',
 ];

@@ -12,6 +12,7 @@ import { importing } from './importing';
 import { memory } from './memory';
 import { notions } from './notions';
 import { paste } from './paste';
+import { pictures } from './pictures';
 import { profile } from './profile';
 import { quiz } from './quiz';
 import { reminder } from './reminder';
@@ -34,6 +35,7 @@ export const strings = {
   memory,
   notions,
   paste,
+  pictures,
   profile,
   quiz,
   reminder,
