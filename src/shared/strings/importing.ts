@@ -55,6 +55,8 @@ export const importing = {
     `${counted('other column is', 'other columns are')(count)} left out.`,
   leftOut: (count: number): string => `${rowCount(count)} will be left out.`,
   line: (line: number, cause: string): string => `Line ${line}: ${cause}`,
+  missing: (name: string): string => `[missing: ${name}]`,
+  noFile: 'it is not among the files.',
   showMore: 'Show more',
   nothingNew: 'Nothing new to import.',
   nothingNewHint: 'Check the columns below, or choose another list.',
