@@ -19,6 +19,7 @@ import { reminder } from './reminder';
 import { settings } from './settings';
 import { statistics } from './statistics';
 import { sync } from './sync';
+import { zip } from './zip';
 
 export const strings = {
   ...common,
@@ -42,4 +43,5 @@ export const strings = {
   settings,
   statistics,
   sync,
+  zip,
 } as const;
