@@ -1,9 +1,11 @@
 // The document picker and the file library, over files in memory, with their native code's quirks.
+import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 
 const fresh = () => ({
   /** Bytes by path or content URI. */
   files: new Map(),
+  folders: new Set(),
   /** What the learner picks next: { text or bytes, name, size }, or null to cancel. */
   picked: null,
   /** What the learner last saved: { name, mimeType, bytes, text }. */
@@ -21,7 +23,8 @@ const PIPE_BYTES = 65_536;
 const onIos = () => Platform.OS === 'ios';
 const isContent = path => path.startsWith('content://');
 const toPath = uri => (uri.startsWith('file://') ? decodeURIComponent(new URL(uri).pathname) : uri);
-const within = path => [...device.files.keys()].filter(file => `${file}/`.startsWith(`${path}/`));
+const within = (path, all) => [...all.keys()].filter(each => `${each}/`.startsWith(`${path}/`));
+const exists = path => device.files.has(path) || device.folders.has(path);
 
 function bytesOf(uri) {
   const bytes = device.files.get(toPath(uri));
@@ -65,12 +68,33 @@ export async function saveDocuments({ sourceUris: [uri], fileName, mimeType }) {
   return [{ uri: 'content://documents/2', name, error: null }];
 }
 
-export const Dirs = { CacheDir: '/cache' };
+export const Dirs = {
+  CacheDir: '/cache',
+  DocumentDir: '/documents',
+  get LibraryDir() {
+    return onIos() ? '/library' : undefined;
+  },
+};
 
 export const FileSystem = {
-  mkdir: async path => path,
-  exists: async path => within(path).length > 0,
-  unlink: async path => within(path).forEach(file => device.files.delete(file)),
+  async mkdir(path) {
+    if (exists(path) && !onIos()) throw new Error(`'${path}' already exists.`);
+    for (let each = path; each; each = each.replace(/\/[^/]*$/, '')) device.folders.add(each);
+    return path;
+  },
+
+  async unlink(path) {
+    if (!exists(path)) throw new Error(`Failed to unlink '${path}'.`);
+    if (device.files.delete(path)) return;
+    for (const all of [device.files, device.folders]) {
+      for (const each of within(path, all)) all.delete(each);
+    }
+  },
+
+  exists: async path => exists(path),
+  ls: async path => within(path, device.files).map(file => file.slice(path.length + 1)),
+  hash: async path => createHash('sha256').update(bytesOf(path)).digest('hex'),
+  readFile: async (path, encoding) => bytesOf(path).toString(encoding),
   stat: async path => ({ size: bytesOf(path).length }),
 
   async writeFile(path, data, encoding) {

@@ -5,7 +5,7 @@ import type { Transaction } from './transaction';
 // prettier-ignore
 const TABLES = [
   'records', 'revisions', 'outbox', 'setAside', 'device', 'drafts',
-  'notions', 'cards', 'studyDays', 'searchTexts',
+  'notions', 'cards', 'studyDays', 'searchTexts', 'notionFiles',
 ];
 
 /** Leaves the journal as a new install has it. `secure_delete` overwrites what is removed. */

@@ -6,6 +6,7 @@ import { strings } from '../../shared/strings';
 import type { Execute } from '../database/inOrder';
 import { inTransaction, sqlOver, type Sql } from '../database/sql';
 import { checkStorage, resetDriver } from '../database/storage';
+import { createFiles, type JournalFiles } from './files/files';
 import { openDatabase } from './open';
 import type { Topic, Transaction } from './transaction';
 import { createTurns, type JobCount } from './turns';
@@ -20,6 +21,8 @@ export interface Journal {
   readAlone<T>(job: (sql: Sql) => Promise<T>): Promise<T>;
   /** Resolves only once the job's changes are committed, all or none. */
   write<T>(job: (tx: Transaction) => T | Promise<T>): Promise<T>;
+  /** The bytes of its pictures and sounds. */
+  files: JournalFiles;
   /** Gives the file's free space back to the system. */
   compact(): Promise<void>;
   /**
@@ -46,6 +49,7 @@ export function createJournal({
   let reportUpgrade: OnProgress | undefined;
   let opening: Promise<Execute> | undefined;
   const turns = createTurns();
+  const files = createFiles(`${file}.files`);
   let erasures = 0;
 
   const connect = (): Promise<Execute> =>
@@ -64,7 +68,10 @@ export function createJournal({
         await checkStorage();
         return outcome;
       });
-      if (changed.has('erased')) erasures++;
+      if (changed.has('erased')) {
+        erasures++;
+        files.releaseAll();
+      }
       return committed;
     });
     const isIdle = turns.count().open === 0;
@@ -77,6 +84,7 @@ export function createJournal({
     read: job => turns.shared(() => reading(job)),
     readAlone: job => turns.alone(() => reading(job)),
     write,
+    files,
     compact: () => turns.alone(async () => void (await (await connect())('VACUUM'))),
     async open(onUpgrade) {
       reportUpgrade = onUpgrade;

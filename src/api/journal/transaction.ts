@@ -8,6 +8,8 @@ export const TOPICS = [
   /** Their schedules, which follow from notions, answers and the setting. */
   'cards',
   'drafts',
+  /** Which pictures and sounds the notions refer to, and which of them the server has. */
+  'files',
   /** What this device remembers for itself. */
   'device',
   /** A change now waits to be sent. */

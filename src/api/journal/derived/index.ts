@@ -7,6 +7,7 @@ import { deriveFromAnswers } from './answers';
 import { deriveFromSettings } from './cards';
 import { deriveFromCategories } from './categories';
 import type { Change } from './change';
+import { deriveFiles } from './files';
 import { deriveFromNotions } from './notions';
 
 export type { Change };
@@ -17,10 +18,15 @@ type Deriver<T> = (
   onProgress?: OnProgress,
 ) => Promise<string[] | void>;
 
+async function deriveWithFiles(writer: Writer, changes: Change<Notion>[]): Promise<void> {
+  await deriveFromNotions(writer, changes);
+  deriveFiles(writer, changes);
+}
+
 const DERIVERS: { [K in Kind]?: Deriver<RecordOf<K>> } = {
   settings: deriveFromSettings,
   categories: deriveFromCategories,
-  notions: deriveFromNotions,
+  notions: deriveWithFiles,
   quizAnswers: deriveFromAnswers,
 };
 
@@ -48,7 +54,7 @@ export async function deriveAll(sql: WritingSql, onProgress: OnProgress): Promis
        FROM records WHERE key ${IN_LIST}`,
       [JSON.stringify(keys)],
     );
-    await deriveFromNotions({ sql, changed: new Set() }, changes);
+    await deriveWithFiles({ sql, changed: new Set() }, changes);
     done += keys.length;
     last = Math.max(...keys);
   }

@@ -13,6 +13,13 @@ export const version3: string[] = [
   'ALTER TABLE studyDays ADD COLUMN cards INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE studyDays ADD COLUMN newCards INTEGER NOT NULL DEFAULT 0',
 
+  `CREATE TABLE notionFiles (
+     recordKey INTEGER NOT NULL,
+     hash TEXT NOT NULL,
+     PRIMARY KEY (recordKey, hash)
+   ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX notionFilesByHash ON notionFiles (hash)',
+
   `CREATE TABLE cards (
      notionKey INTEGER NOT NULL,
      part TEXT NOT NULL,
