@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { toFailure, type Failure } from '../../shared/failure';
 import { files } from '../device/files/files';
-import { startIndexer } from '../journal/search/indexer';
+import { startCatchingUp } from '../journal/catchUp';
 import { useServices } from './ServicesProvider';
 import { journalApi } from './store';
 
@@ -29,7 +29,10 @@ export function useJournalOpening(): Opening & { retry(): void } {
       );
   }, [journal, pending]);
 
-  useEffect(() => (opening.isOpen ? startIndexer(journal) : undefined), [journal, opening.isOpen]);
+  useEffect(
+    () => (opening.isOpen ? startCatchingUp(journal) : undefined),
+    [journal, opening.isOpen],
+  );
 
   // A kill can leave the copy of a backup behind, which would outlive an erased journal.
   useEffect(() => void files.discardCopies().catch(toFailure), []);

@@ -1,5 +1,5 @@
 import type { AnyRecord, Kind, QuizAnswer, RecordOf } from '../../models/records';
-import { arrayOf, IN_LIST, type Param, type Sql } from '../database/sql';
+import { arrayOf, IN_LIST, type Clause, type Param, type Sql } from '../database/sql';
 
 // Reading the table of records. Only `apply` writes it.
 
@@ -54,18 +54,24 @@ export const allRecords = <K extends Kind>(sql: Sql, kind: K): Promise<RecordOf<
 
 const ANSWER_INDEXES = { notionId: 'answersByNotion', sessionId: 'answersByQuiz' };
 
-/** The answers to some notions, or in some quizzes. Tombstones are among them. */
-export const answersWith = (
+type AnswerField = keyof typeof ANSWER_INDEXES;
+
+/** The answers whose field is among the ids that a query selects. Tombstones are among them. */
+export const answersAmong = (
   sql: Sql,
-  field: keyof typeof ANSWER_INDEXES,
-  ids: string[],
+  field: AnswerField,
+  [ids, ...params]: Clause,
   exceptKeys: number[] = [],
 ): Promise<QuizAnswer[]> =>
   sql.json(
     `SELECT ${arrayOf('json')} FROM records INDEXED BY ${ANSWER_INDEXES[field]}
-     WHERE kind = 'quizAnswers' AND json ->> '${field}' ${IN_LIST} AND key NOT ${IN_LIST}`,
-    [JSON.stringify(ids), JSON.stringify(exceptKeys)],
+     WHERE kind = 'quizAnswers' AND json ->> '${field}' IN (${ids}) AND key NOT ${IN_LIST}`,
+    [...params, JSON.stringify(exceptKeys)],
   );
+
+/** The answers to some notions, or in some quizzes. */
+export const answersWith = (sql: Sql, field: AnswerField, ids: string[]): Promise<QuizAnswer[]> =>
+  answersAmong(sql, field, ['SELECT value FROM json_each(?)', JSON.stringify(ids)]);
 
 /** One step of bulk work: large enough to be quick, and small enough not to hold the screen. */
 export const STEP = { records: 4000, bytes: 1_000_000 };

@@ -29,6 +29,8 @@ export interface Writer {
   sql: WritingSql;
   /** Whatever writes adds its topics. They are reported once the transaction commits. */
   changed: Set<Topic>;
+  /** New notions get no cards yet, as their answers may still come. See `bulk.ts`. */
+  putsOffCards?: boolean;
 }
 
 /** A write in progress, with one reading of the clock. */

@@ -2,15 +2,18 @@ import fc from 'fast-check';
 import { journal, plusDays, result } from '../../../../test/arbitraries';
 import { change, query, reinstall, save, seed, stored } from '../../../../test/journal';
 import { seededRandom } from '../../../../test/random.mjs';
-import { TODAY } from '../../../../test/records.mjs';
+import { backupOf, TODAY } from '../../../../test/records.mjs';
 import { disk } from '../../../../test/standIns/opSqlite';
 import { dueDateOf } from '../../../models/cards/due';
 import { planOf, replay } from '../../../models/cards/replay';
 import { uniteCategories } from '../../../models/merge/categories';
+import { KINDS } from '../../../models/records';
 import { deleteCategory } from '../actions/categories';
 import { deleteNotions, moveNotion, stopCard } from '../actions/notions';
 import { answerCard, undoAnswer } from '../actions/quizzes';
 import { chooseSchedule } from '../actions/schedule';
+import { applyOwn } from '../apply';
+import { makePutOffCards, puttingOffCards } from '../bulk';
 import { getActivity } from '../queries/activity';
 import { listCategories } from '../queries/categories';
 import { buildDeck, countDue } from '../queries/decks';
@@ -160,6 +163,13 @@ async function expectDecksToMatch({ schedule, queued, due }, categoryIds, size) 
   );
 }
 
+/** As a first download that was cut off leaves them. */
+const seedWithoutCards = records =>
+  change(async tx => {
+    for (const kind of KINDS)
+      await applyOwn(puttingOffCards(tx), kind, backupOf(records)[kind] ?? []);
+  });
+
 test('after any changes, what is stored equals a replay, and counts and decks equal a recount', async () => {
   const steps = fc.array(fc.tuple(step, fc.nat(99)), { maxLength: 25, size: 'max' });
   const choice = fc.subarray(['uncategorized', 0, 1, 2]);
@@ -169,13 +179,15 @@ test('after any changes, what is stored equals a replay, and counts and decks eq
       steps,
       choice,
       fc.constantFrom(5, 20),
-      async (records, plan, chosen, size) => {
+      fc.constantFrom(seed, seedWithoutCards),
+      async (records, plan, chosen, size, fill) => {
         reinstall();
-        await seed(records);
+        await fill(records);
         for (const [act, n] of plan) {
           const target = pick(liveNotions().slice(0, 4), n);
           if (target) await act(target, n, records);
         }
+        await change(tx => makePutOffCards(tx, () => true));
         const expected = recount();
         await expectTablesToMatch(expected);
         await expectDecksToMatch(

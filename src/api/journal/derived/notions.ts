@@ -19,14 +19,15 @@ import { type Change } from './change';
 import { newNotionKeys } from './notionKeys';
 import { tallyLogs, type Log } from './studyDays';
 
-type Keyed = Change<Notion> & { notionKey: number };
+type Keyed = Change<Notion> & { notionKey: number; hadCards: boolean };
 
 /** Adds each notion's row key: the one it has, or a new one. A tombstone that had no row is left out. */
 async function withNotionKeys(sql: Sql, changes: Change<Notion>[]): Promise<Keyed[]> {
   const added = changes.filter(({ before, after }) => !isLive(before) && isLive(after));
   const [held, fresh] = await Promise.all([
-    sql.json<[number, number][]>(
-      `SELECT json_group_array(json_array(recordKey, key)) FROM notions WHERE recordKey ${IN_LIST}`,
+    sql.json<[recordKey: number, key: number, hasCards: number][]>(
+      `SELECT json_group_array(json_array(recordKey, key, hasCards))
+       FROM notions WHERE recordKey ${IN_LIST}`,
       [JSON.stringify(changes.filter(({ before }) => isLive(before)).map(({ key }) => key))],
     ),
     newNotionKeys(
@@ -34,12 +35,14 @@ async function withNotionKeys(sql: Sql, changes: Change<Notion>[]): Promise<Keye
       added.map(({ after }) => after.createdAt),
     ),
   ]);
-  const keys = new Map(held);
-  fresh.forEach((key, at) => keys.set(added[at]!.key, key));
+  const rows = new Map(
+    held.map(([key, notionKey, hasCards]) => [key, { notionKey, hadCards: hasCards === 1 }]),
+  );
+  fresh.forEach((notionKey, at) => rows.set(added[at]!.key, { notionKey, hadCards: false }));
 
   return changes.flatMap(change => {
-    const notionKey = keys.get(change.key);
-    return notionKey === undefined ? [] : { ...change, notionKey };
+    const row = rows.get(change.key);
+    return row ? { ...change, ...row } : [];
   });
 }
 
@@ -62,6 +65,8 @@ function replaceRows(
   const { sql } = writer;
   const wereLive = changes.filter(({ before }) => isLive(before));
   const areLive = changes.filter(({ after }) => isLive(after));
+  const hadCards = changes.filter(change => change.hadCards);
+  const getsCards = (change: Keyed): boolean => change.hadCards || !writer.putsOffCards;
   const logOf = (notion: Notion): Log => [answers(notion.id), isImported(notion)];
 
   const rows = areLive.map(change => ({
@@ -71,14 +76,16 @@ function replaceRows(
     categoryId: surroundings.shownId(change.after.categoryId),
     ...rowFields(change.after),
     ...reviewCounts(answers(change.after.id)),
+    hasCards: getsCards(change),
   }));
   runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(wereLive));
   insertAll(sql, 'notions', rows);
-  replaceCards(writer, keysOf(wereLive), rows, answers, surroundings);
+  const withCards = rows.filter(({ hasCards }) => hasCards);
+  replaceCards(writer, keysOf(hadCards), withCards, answers, surroundings);
   tallyLogs(
     sql,
-    wereLive.map(({ before }) => logOf(before!)),
-    areLive.map(({ after }) => logOf(after)),
+    hadCards.map(({ before }) => logOf(before!)),
+    areLive.filter(getsCards).map(({ after }) => logOf(after)),
   );
 }
 

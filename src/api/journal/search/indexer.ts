@@ -1,4 +1,3 @@
-import { toFailure } from '../../../shared/failure';
 import type { Sql } from '../../database/sql';
 import type { Journal } from '../journal';
 import type { Transaction } from '../transaction';
@@ -10,9 +9,6 @@ import {
   indexSomeTexts,
   QUEUED,
 } from './searchIndex';
-
-/** How long the journal must have had no other job. */
-const QUIET_MS = 400;
 
 /** Runs a search when it is right: every text is folded, though perhaps not yet indexed. */
 export async function onceSearchable<T>(
@@ -37,40 +33,4 @@ export async function indexOneStep({ sql }: Transaction): Promise<boolean> {
   else if (await hasTextsAt(sql, FOLDED)) await indexSomeTexts(sql);
   else return false;
   return true;
-}
-
-/** Builds the search index while the journal is otherwise idle. Gives the function that stops it. */
-export function startIndexer(journal: Journal): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
-
-  function hasBeenWanted(givenBefore: number): boolean {
-    const { given, open } = journal.jobs();
-    return given > givenBefore || open > 0;
-  }
-
-  function stepAfter(pause: number): void {
-    if (isStopped) return;
-    const { given } = journal.jobs();
-    clearTimeout(timer);
-    timer = setTimeout(() => (hasBeenWanted(given) ? stepAfter(QUIET_MS) : step()), pause);
-  }
-
-  function step(): void {
-    const stepping = journal.write(indexOneStep);
-    const { given } = journal.jobs();
-    stepping.then(
-      didWork => didWork && stepAfter(hasBeenWanted(given) ? QUIET_MS : 0),
-      // The next change tries again, and search is right meanwhile.
-      toFailure,
-    );
-  }
-
-  const stopListening = journal.onChange(changed => changed.has('notions') && stepAfter(QUIET_MS));
-  stepAfter(QUIET_MS);
-  return () => {
-    isStopped = true;
-    clearTimeout(timer);
-    stopListening();
-  };
 }

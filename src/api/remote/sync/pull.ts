@@ -3,6 +3,7 @@ import type { PullReply } from '../../../models/protocol/sync';
 import { awaitedLater } from '../../../shared/awaitedLater';
 import type { OnProgress } from '../../../shared/progress';
 import type { Sql } from '../../database/sql';
+import { makePutOffCards, puttingOffCards } from '../../journal/bulk';
 import { reminderChoice } from '../../journal/device';
 import type { Transaction } from '../../journal/transaction';
 import { stepsToTake, type Step } from './incoming';
@@ -57,13 +58,24 @@ function stepsOf(page: PulledPage, onLast: () => void): Step[] {
   ];
 }
 
+const isAlone = (journal: OwnedJournal): boolean => journal.jobs().open === 1;
+
+/** The screens that a commit refreshes go first, or they would cut the next one short. */
+const afterScreens = (): Promise<void> => new Promise(resolve => setTimeout(resolve));
+
 /** One transaction, which takes steps off the list until another job is waiting. */
-const takeSome = (journal: OwnedJournal, steps: Step[]): Promise<void> =>
+const takeSome = (journal: OwnedJournal, steps: Step[], isBulk: boolean): Promise<void> =>
   journal.write(async tx => {
     let room = STEPS_PER_COMMIT;
-    do await steps.shift()?.(tx);
-    while (steps.length > 0 && --room > 0 && journal.jobs().open === 1);
+    do await steps.shift()?.(isBulk ? puttingOffCards(tx) : tx);
+    while (steps.length > 0 && --room > 0 && isAlone(journal));
   });
+
+async function makeCards(journal: OwnedJournal): Promise<void> {
+  while (await journal.write(tx => makePutOffCards(tx, () => isAlone(journal)))) {
+    await afterScreens();
+  }
+}
 
 /** Takes in a page and all that follow it. While one is being stored, the next ones travel. */
 export async function pullFrom(
@@ -96,9 +108,10 @@ export async function pullFrom(
 
   pages.push(Promise.resolve(queue(first)));
   fetchAhead();
+  const isBulk = first.remaining > 0;
   while (await pages[0]) {
-    await takeSome(journal, steps);
-    // The screens that the commit refreshes go first, or they would cut the next one short.
-    if (steps.length > 0) await new Promise(resolve => setTimeout(resolve));
+    await takeSome(journal, steps, isBulk);
+    if (steps.length > 0) await afterScreens();
   }
+  if (isBulk) await makeCards(journal);
 }

@@ -7,6 +7,7 @@ import { awaitedLater } from '../../../shared/awaitedLater';
 import type { PickedFile } from '../../../shared/fileContents';
 import type { OnProgress } from '../../../shared/progress';
 import { apply } from '../../journal/apply';
+import { inBulk } from '../../journal/bulk';
 import { unitedCategories } from '../../journal/queries/categories';
 import { STEP } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
@@ -39,8 +40,7 @@ function categoriesRestored(
   return { categories: changed.length, united: united.map(({ name }) => name) };
 }
 
-/** Adds what a backup holds to the journal. A fault anywhere in the file undoes the transaction. */
-export async function restoreBackup(
+async function restoreRecords(
   tx: Transaction,
   file: Pick<PickedFile, 'size' | 'read'>,
   onProgress: OnProgress,
@@ -83,3 +83,7 @@ export async function restoreBackup(
   const categories = categoriesRestored(before, await unitedCategories(tx.sql));
   return { notions: notionIds.size, ...restored, ...categories };
 }
+
+/** Adds what a backup holds to the journal. A fault anywhere in the file undoes the transaction. */
+export const restoreBackup: typeof restoreRecords = (tx, file, onProgress) =>
+  inBulk(tx, onProgress, (bulk, report) => restoreRecords(bulk, file, report));
