@@ -11,6 +11,8 @@ export interface SourceFile {
   size: number;
   /** Rejects with a `UserError` if the file is damaged. */
   read(): Promise<Uint8Array>;
+  /** Inside a zip: gives the function that reads its next piece, and null at its end. */
+  chunks?(): () => Promise<Uint8Array | null>;
 }
 
 /** One notion to be. Its title and body are within a notion's limits. */
@@ -34,7 +36,7 @@ export interface Entry {
 }
 
 export interface PastAnswer {
-  /** Tells it from the entry's other answers, in every export. */
+  /** Tells it from the entry's other answers, in every export. Up to 30 letters and digits. */
   key: string;
   part: string;
   result: AnswerResult;
