@@ -6,7 +6,9 @@ import { IN_WORD } from './reverse';
 /** A title as a card shows it: its text, with null for each gap. */
 export type ShownTitle = (string | null)[];
 
-type Asked = Omit<Stretch, 'html'>;
+export type Asked = Omit<Stretch, 'html'>;
+
+export const standingAlone = (text: string): Asked => ({ text, before: '', after: '' });
 
 const WORD_END = new RegExp(`${IN_WORD}*$`, 'u');
 const WORD_START = new RegExp(`^${IN_WORD}*`, 'u');
@@ -37,9 +39,7 @@ function placesOf(title: string, { text, before, after }: Asked): Range[] {
 function wordsOfName({ text }: Asked): Asked[] {
   const words = text.trim().split(/\s+/, NAME.words + 1);
   if (words.length > NAME.words) return [];
-  return words
-    .filter(word => word.length >= NAME.shortestWord)
-    .map(word => ({ text: word, before: '', after: '' }));
+  return words.filter(word => word.length >= NAME.shortestWord).map(standingAlone);
 }
 
 /** A title with a gap wherever it has the asked words, whatever their case and accents. */

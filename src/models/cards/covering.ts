@@ -1,5 +1,6 @@
 import { escapeAttribute } from 'entities/escape';
 import { COVERS, HIDDEN_ATTRIBUTE, MATH_TYPES } from '../body/html';
+import { boxPeersIn, withBoxesCovered } from './pictures';
 import type { Hidden, Piece } from './pieces';
 
 /** `marked` is the answer on a back, and `plain` reads as if it had never been hidden. */
@@ -42,10 +43,14 @@ export function askingPart(
   { pieces, peers }: Hidden,
   asked: string,
 ): [front: string, back: string] {
-  const covered = new Set(peers.flatMap(group => (group.has(asked) ? [...group] : [])));
+  const groups = [...peers, ...boxPeersIn(bodyHtml)];
+  const covered = new Set(groups.flatMap(group => (group.has(asked) ? [...group] : [])));
   const sideWith = (showing: Showing): string =>
     withParts(bodyHtml, pieces, part =>
       part === asked ? showing : covered.has(part) ? 'other' : 'plain',
     );
-  return [sideWith('asked'), sideWith('marked')];
+  return [
+    withBoxesCovered(sideWith('asked'), asked, COVERS.asked),
+    withBoxesCovered(sideWith('marked'), asked, asked),
+  ];
 }

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { FILE_ATTRIBUTE } from '../body/files';
 import { HIDDEN_ATTRIBUTE, PART_ID } from '../body/html';
 
 /** One element of a hidden part. A part has several if it spans lines or formats. */
@@ -113,7 +114,7 @@ export function hiddenIn(bodyHtml: string): Hidden {
         pieces.push(element.piece);
       }
       open.push(element);
-      if ('data-latex' in attributes) addContent();
+      if ('data-latex' in attributes || FILE_ATTRIBUTE in attributes) addContent();
     },
     ontext(text) {
       if (justClosed) justClosed.after = text;

@@ -1,5 +1,6 @@
 import { escapeText } from 'entities';
 import { bodyText } from '../body/bodyText';
+import { filesIn } from '../body/files';
 import { HIDDEN_ATTRIBUTE } from '../body/html';
 
 /** The hidden part that stands for the title, where a body repeats it. */
@@ -42,8 +43,9 @@ const ENOUGH_LETTERS = 6;
 /** Whoever has this much to read has enough. */
 const LONG_BODY = 2000;
 
-/** A word counts once, and a sign of a script without spaces as two letters. */
+/** A picture or a sound is. A word counts once, and a sign of a script without spaces as two letters. */
 function isEnough(html: string): boolean {
+  if (filesIn(html).length > 0) return true;
   const words = new Set(
     bodyText(html)
       .toLowerCase()

@@ -2,11 +2,12 @@ import { ANSWER_LINE, halvesOf } from '../body/answerLine';
 import { HIDDEN_ATTRIBUTE } from '../body/html';
 import { isBlank } from '../body/isBlank';
 import { WHOLE, type Notion } from '../records';
-import { coveredTitle, type ShownTitle } from './coveredTitle';
+import { coveredTitle, standingAlone, type Asked, type ShownTitle } from './coveredTitle';
 import { askingPart, withParts } from './covering';
 import { stretchesOf } from './hiddenTexts';
 import { isShort } from './isShort';
 import { REVERSE } from './parts';
+import { withBoxesShared, withPictures } from './pictures';
 import { hiddenIn } from './pieces';
 import { TITLE_PART, withTitleHidden } from './reverse';
 
@@ -29,7 +30,18 @@ type Text = Pick<Notion, 'title' | 'bodyHtml'>;
 
 /** Parts below the answer line are never asked. */
 const unhidden = (html: string): string =>
-  html.includes(HIDDEN_ATTRIBUTE) ? withParts(html, hiddenIn(html).pieces, () => 'plain') : html;
+  withPictures(
+    html.includes(HIDDEN_ATTRIBUTE) ? withParts(html, hiddenIn(html).pieces, () => 'plain') : html,
+    () => ({ boxes: [] }),
+  );
+
+/** A picture's description has a gap wherever a title would. */
+const describedWithout = (asked: Asked[], front: string): string =>
+  withPictures(front, ({ description }) => ({
+    description: coveredTitle(description, asked)
+      .map(piece => piece ?? '…')
+      .join(''),
+  }));
 
 const bodyFromTitle = (title: string, bodyHtml: string): Sides => ({
   front: { title: [title], bodyHtml: null },
@@ -43,7 +55,7 @@ function titleFromBody(title: string, bodyHtml: string): Sides {
   const [front, back] =
     html === bodyHtml ? [html, html] : askingPart(html, hiddenIn(html), TITLE_PART);
   return {
-    front: { title: [null], bodyHtml: front },
+    front: { title: [null], bodyHtml: describedWithout([standingAlone(title)], front) },
     back: { title: [title], bodyHtml: back },
     answer: { of: 'title' },
     isShort: isShort(bodyHtml),
@@ -63,7 +75,10 @@ function partFromBody(title: string, body: string, extra: string | undefined, pa
   const pieces = hidden.pieces.filter(piece => piece.part === part);
   const stretches = stretchesOf(body, pieces);
   return {
-    front: { title: extra === undefined ? coveredTitle(title, stretches) : null, bodyHtml: front },
+    front: {
+      title: extra === undefined ? coveredTitle(title, stretches) : null,
+      bodyHtml: describedWithout(stretches, front),
+    },
     back: {
       title: [title],
       bodyHtml: extra && !isBlank(extra) ? back + ANSWER_LINE + extra : back,
@@ -77,7 +92,8 @@ function partFromBody(title: string, body: string, extra: string | undefined, pa
 export function sidesOf({ title, bodyHtml }: Text, part: string): Sides {
   const [above, rawBelow] = halvesOf(bodyHtml);
   const below = rawBelow && unhidden(rawBelow);
-  if (part !== WHOLE && part !== REVERSE) return partFromBody(title, above, below, part);
+  if (part !== WHOLE && part !== REVERSE)
+    return partFromBody(title, withBoxesShared(above), below, part);
   if (below !== undefined && !isBlank(above)) {
     return part === WHOLE ? halfFromHalf(title, above, below) : halfFromHalf(title, below, above);
   }
