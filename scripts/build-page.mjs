@@ -34,6 +34,8 @@ const policy = [
   `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
   "style-src 'unsafe-inline'",
   'font-src data:',
+  'img-src blob:',
+  'media-src blob:',
   "base-uri 'none'",
   "form-action 'none'",
 ].join('; ');

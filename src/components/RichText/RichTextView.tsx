@@ -5,10 +5,12 @@ import { strings } from '../../shared/strings';
 import { useToast } from '../feedback/Toast';
 import { Frame } from './frame/Frame';
 import type { CardSide, FromPage, Ground, PageDocument } from './protocol';
+import { useFileSupply, type FileSource } from './useFileSupply';
 import { usePage } from './usePage';
 
 export interface RichTextViewProps {
   html: string;
+  files?: FileSource;
   ground?: Ground;
   /** Shows the body as a side of a card, with its covers. */
   card?: CardSide;
@@ -19,8 +21,16 @@ export interface RichTextViewProps {
 }
 
 /** Shows a body. Changing any prop reuses the running page. */
-export function RichTextView({ html, ground, card, terms, onTap }: RichTextViewProps): ReactNode {
+export function RichTextView({
+  html,
+  files,
+  ground,
+  card,
+  terms,
+  onTap,
+}: RichTextViewProps): ReactNode {
   const { frame, post, load } = usePage(ground);
+  const supply = useFileSupply(files, post);
   const toast = useToast();
   const { isShort = false, isBack } = card ?? {};
   const document = useMemo<PageDocument>(
@@ -37,6 +47,7 @@ export function RichTextView({ html, ground, card, terms, onTap }: RichTextViewP
 
   function receive(message: FromPage): void {
     if (message.type === 'ready') load(document);
+    if (message.type === 'needFile') supply(message.file);
     if (message.type === 'tap') onTap?.();
     if (message.type === 'link' && linkAddress(message.url)) {
       Linking.openURL(message.url).catch(() => toast(strings.editor.linkNotOpened));

@@ -111,6 +111,8 @@ export interface PageDocument {
   card?: CardSide;
   /** Search terms to mark and to start at, in a page that is not editable. */
   terms?: string[];
+  /** Files to have ready for the document that comes next. */
+  ahead?: string[];
 }
 
 export type ToPage =
@@ -123,6 +125,10 @@ export type ToPage =
   | { type: 'prepend'; html: string }
   /** Changes the content, unless it is no longer `from`. The answer is a snapshot from before. */
   | { type: 'follow'; from: string; to: string }
+  /** Answers `needFile`. After a null, it comes again if the file reaches this device. */
+  | { type: 'file'; file: string; base64: string | null }
+  /** Plays sounds in order, in place of any that are playing. */
+  | { type: 'play'; files: string[] }
   | { type: 'ping' };
 
 export type FromPage =
@@ -141,6 +147,7 @@ export type FromPage =
   | { type: 'save'; another: boolean }
   /** Was typed while the cursor was on its way to the open formula's field, or else to the title. */
   | { type: 'typedAhead'; text: string }
+  | { type: 'needFile'; file: string }
   // The next three come only from a page that is not editable.
   | { type: 'tap' }
   | { type: 'link'; url: string }

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { fileOf } from './files';
 import { MATH_TYPES, UNREAD_ELEMENTS } from './html';
 import { lowered, raised } from '../text/raisedAndLowered';
 
@@ -17,8 +18,13 @@ function shiftOf(tag: string, style = ''): Shift | undefined {
 /**
  * A body as plain text: a line for each block, a tab between cells, and formulas as their source
  * unless `writeFormula` is given. Ruby readings follow their block, so that they split no word.
+ * A picture has no text, unless `writePicture` makes some of its description.
  */
-export function bodyText(bodyHtml: string, writeFormula = (latex: string) => ` ${latex} `): string {
+export function bodyText(
+  bodyHtml: string,
+  writeFormula = (latex: string) => ` ${latex} `,
+  writePicture?: (description: string) => string,
+): string {
   const pieces: string[] = [];
   const open: { tag: string; start: number; shift?: Shift }[] = [];
   let cellDepth = 0;
@@ -45,6 +51,9 @@ export function bodyText(bodyHtml: string, writeFormula = (latex: string) => ` $
       open.push({ tag, start: pieces.length, shift: shiftOf(tag, attributes.style) });
       if (FORMULAS.has(attributes['data-type'])) {
         pieces.push(writeFormula(attributes['data-latex']?.replace(/\s+/g, ' ') ?? ''));
+      }
+      if (tag === 'img' && writePicture && fileOf(attributes)) {
+        pieces.push(writePicture(attributes.alt?.replace(/\s+/g, ' ') ?? ''));
       }
     },
     ontext(text) {

@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import { parseDocument } from 'htmlparser2';
-import { filesIn, pictureHtml, pictureOf, readBoxes, soundHtml } from './files';
+import { bodyText } from './bodyText';
+import {
+  filesIn,
+  hasPicture,
+  pictureHtml,
+  pictureOf,
+  readBoxes,
+  soundHtml,
+  soundsIn,
+} from './files';
 import { formatOf } from './format';
+import { isBlank } from './isBlank';
+import { rowText, searchTextOf } from './rowText';
 
 const [HEART, BEAT] = ['a', 'b'].map(digit => digit.repeat(64));
 const heart = { file: HEART, width: 800, height: 600, description: '', boxes: [] };
@@ -31,4 +42,22 @@ test('a box with no id, no size or a place outside the picture is passed over', 
   expect(readBoxes(boxes)).toEqual([
     { part: 'dddddddd', left: 0, top: 0.5, width: 1, height: 0.25 },
   ]);
+});
+
+test('a picture or a sound alone is a body, and only a picture marks a row', () => {
+  const [picture, sound] = [`<p>${pictureHtml(heart)}</p>`, `<p>${soundHtml(BEAT)}</p>`];
+  expect([picture, sound].map(isBlank)).toEqual([false, false]);
+  expect([picture, sound, '<p>&lt;img data-file=</p>'].map(hasPicture)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  expect(soundsIn(sound + picture + sound)).toEqual([BEAT, BEAT]);
+});
+
+test('a description is listed and searched, and is no part of the text', () => {
+  const body = `<p>See${pictureHtml({ ...heart, description: 'Left\tventricle' })}here</p>`;
+  expect(rowText(body)).toBe('See Left ventricle here');
+  expect(searchTextOf('Heart', body)).toContain('left ventricle');
+  expect(bodyText(body)).toBe('Seehere');
 });

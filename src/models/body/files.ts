@@ -85,14 +85,28 @@ export const pictureHtml = (picture: Picture): string =>
 export const soundHtml = (file: string): string =>
   `<span data-type="${SOUND_TYPE}" ${FILE_ATTRIBUTE}="${file}"></span>`;
 
-/** The files that a body of any format refers to, each once, in reading order. */
-export function filesIn(bodyHtml: string): string[] {
+function filesWhere(bodyHtml: string, isWanted: (attributes: Attributes) => boolean): string[] {
   if (!bodyHtml.includes(FILE_ATTRIBUTE)) return [];
-  const files = new Set<string>();
+  const files: string[] = [];
   new Parser({
-    onattribute(name, value) {
-      if (name === FILE_ATTRIBUTE && FILE_HASH.test(value)) files.add(value);
+    onopentag(_, attributes) {
+      const file = fileOf(attributes);
+      if (file && isWanted(attributes)) files.push(file);
     },
   }).end(bodyHtml);
-  return [...files];
+  return files;
 }
+
+/** The files that a body of any format refers to, each once, in reading order. */
+export const filesIn = (bodyHtml: string): string[] => [
+  ...new Set(filesWhere(bodyHtml, () => true)),
+];
+
+/** A body's sounds, in the order in which they play. */
+export const soundsIn = (bodyHtml: string): string[] =>
+  filesWhere(bodyHtml, attributes => attributes['data-type'] === SOUND_TYPE);
+
+/** Text is escaped, so it cannot spell this. */
+const PICTURE_TAG = new RegExp(`<img\\s[^>]*${FILE_ATTRIBUTE}=`);
+
+export const hasPicture = (bodyHtml: string): boolean => PICTURE_TAG.test(bodyHtml);

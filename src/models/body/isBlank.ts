@@ -1,10 +1,11 @@
 import { hasVisibleCharacter } from '../text/characters';
 
-/** Whether a body, or a piece of one, has neither text nor a formula. It reads only up to the first. */
+const SHOWS_SOMETHING = /data-(latex|file)/;
+
+/** Whether a body, or a piece of one, has no text, formula or file. It reads only up to the first. */
 export function isBlank(html: string): boolean {
-  for (const [, tag, text = ''] of html.matchAll(/(<[^<>]*>)|([^<]+)/g)) {
-    if (tag?.includes('data-latex') || hasVisibleCharacter(text.replace(/&nbsp;/g, '')))
-      return false;
+  for (const [, tag = '', text = ''] of html.matchAll(/(<[^<>]*>)|([^<]+)/g)) {
+    if (SHOWS_SOMETHING.test(tag) || hasVisibleCharacter(text.replace(/&nbsp;/g, ''))) return false;
   }
   return true;
 }

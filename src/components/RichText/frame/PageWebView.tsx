@@ -42,6 +42,7 @@ export function PageWebView({ ref, onMessage }: FrameProps): ReactNode {
       hideKeyboardAccessoryView
       // The screen shrinks above the keyboard, so WKWebView must not make room for it as well.
       removeIosKeyboardObserver
+      mediaPlaybackRequiresUserAction={false}
       textZoom={100}
     />
   );

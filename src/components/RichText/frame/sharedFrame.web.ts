@@ -52,6 +52,8 @@ function startIn(parent: HTMLElement): HTMLIFrameElement {
   // Left unset, a closing dialog would set it to -1, out of the keyboard's reach.
   iframe.tabIndex = 0;
   iframe.sandbox.add('allow-scripts');
+  // A sandboxed frame has no origin that could be named.
+  iframe.allow = 'autoplay *';
   iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; border: 0';
   iframe.srcdoc = pageHtml;
   missedPings = null;

@@ -7,6 +7,7 @@ import { StarterKit } from '@tiptap/starter-kit';
 import { strings } from '../../../shared/strings';
 import { answerLineNodes } from './answerLine';
 import { codeNodes } from './codeNodes';
+import { fileNodes } from './files/fileNodes';
 import { Cover } from './hiding/covers';
 import { Hidden } from './hiding/parts';
 import { pastedParts } from './hiding/pastedParts';
@@ -86,6 +87,7 @@ export function createEditor(element: HTMLElement): Editor {
       ...codeNodes,
       ...tableNodes,
       ...mathNodes,
+      ...fileNodes,
       ...pasteExtensions,
       NotionBehaviour,
       LastOfAll,

@@ -5,6 +5,8 @@ import { listen, send } from './bridge';
 import { runCommand } from './commands';
 import { parseBody } from './content';
 import { createEditor, showDocument } from './createEditor';
+import { keepFiles, receiveFile } from './files/loaded';
+import { play } from './files/player';
 import { catchUpWithCursor, keepFocusInText } from './focus';
 import { covered } from './hiding/covers';
 import { createMatchMarker } from './matches';
@@ -35,9 +37,11 @@ function show(next: PageDocument): void {
   reporter?.stop();
   reporter = undefined;
   forgetFormula();
+  play([]);
   const doc = parseBody(html, editor.schema);
   layOut(next);
   showDocument(editor, card ? covered(doc) : doc, editable);
+  keepFiles(next.ahead);
   if (!card?.isBack) scrollTo(0, 0);
   scrollToAsked();
   showMatches(next.terms);
@@ -108,6 +112,10 @@ listen(message => {
       return follow(message.from, message.to);
     case 'prepend':
       return prepend(message.html);
+    case 'file':
+      return receiveFile(message.file, message.base64);
+    case 'play':
+      return play(message.files);
     case 'ping':
       return send({ type: 'pong' });
     default:

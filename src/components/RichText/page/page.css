@@ -1,5 +1,6 @@
 @import 'katex/dist/katex.css';
 @import './cards.css';
+@import './files/files.css';
 @import './hiding/hiding.css';
 @import './matches.css';
 @import './paste/paste.css';

@@ -13,6 +13,8 @@ export function layOut({ card }: PageDocument): void {
 const linkAt = ({ target }: Event): HTMLAnchorElement | null =>
   target instanceof Element ? target.closest('a[href]') : null;
 
+const isOnButton = ({ target }: Event): boolean => target instanceof HTMLButtonElement;
+
 /** Hands the app the taps, links and keys that it cannot hear from outside the page. */
 export function relayInput(editor: Editor): void {
   const isRead = (): boolean => !editor.isEditable;
@@ -23,7 +25,7 @@ export function relayInput(editor: Editor): void {
   addEventListener('click', event => {
     const link = linkAt(event);
     if (link) event.preventDefault();
-    if (!isRead()) return;
+    if (!isRead() || isOnButton(event)) return;
     if (link) send({ type: 'link', url: link.href });
     else if (!hasSelectedText()) send({ type: 'tap' });
   });
@@ -31,6 +33,7 @@ export function relayInput(editor: Editor): void {
   addEventListener('keydown', event => {
     const { key, code, repeat, altKey, ctrlKey, metaKey, shiftKey } = event;
     if (!isRead() || key === 'Tab' || (key === 'Enter' && linkAt(event))) return;
+    if (isOnButton(event) && (key === 'Enter' || key === ' ')) return;
     // On a card, Space belongs to the quiz and must not scroll as well.
     if (key === ' ' && document.body.classList.contains('card')) event.preventDefault();
     send({ type: 'key', key: { key, code, repeat, altKey, ctrlKey, metaKey, shiftKey } });
