@@ -6,40 +6,50 @@ import { strings } from '../../shared/strings';
 import { keepStorage } from '../database/storage';
 import { files } from '../device/files/files';
 import { eraseJournal } from '../journal/erase';
-import { restoreBackup, type Restored } from '../transfer/backup/restoreBackup';
-import { writeBackup } from '../transfer/backup/writeBackup';
+import { listUsedFiles } from '../journal/files/references';
+import { restoreFile, type RestoredFile } from '../transfer/backup/restoreFile';
+import { AS_JSON, AS_ZIP, type Written } from '../transfer/backup/writeFile';
+import { fetchMissingFiles } from './files';
 import { journalApi, using, type Services } from './store';
 
-interface BackedUp {
-  notions: number;
+/** Of the progress bar. */
+const FETCHING_SHARE = 0.1;
+
+interface BackedUp extends Written {
   /** False in a browser, which cannot know that the download arrived. */
   confirmed: boolean;
 }
 
+/** A backup or a restore that lacks files must not look like a whole one. */
+export const kindOf = ({ missingFiles }: BackedUp | RestoredFile): 'problem' | 'info' =>
+  missingFiles > 0 ? 'problem' : 'info';
+
 /** Gives null if the learner cancels. */
-async function backUp({ journal }: Services, onProgress: OnProgress): Promise<BackedUp | null> {
-  const now = new Date();
-  const name = `notes-quiz-backup-${localDay(now)}.json`;
-  let notions = 0;
+async function backUp(services: Services, onProgress: OnProgress): Promise<BackedUp | null> {
+  const { journal } = services;
   onProgress(0);
-  const saved = await files.save(name, 'application/json', async append => {
-    notions = await journal.read(sql => writeBackup(sql, append, now, onProgress));
+  const hasFiles = (await journal.read(listUsedFiles)).length > 0;
+  const begun = hasFiles ? FETCHING_SHARE : 0;
+  if (hasFiles) await fetchMissingFiles(services, done => onProgress(done * begun));
+
+  const { extension, mimeType, write } = hasFiles ? AS_ZIP : AS_JSON;
+  const now = new Date();
+  const name = `notes-quiz-backup-${localDay(now)}.${extension}`;
+  let written!: Written;
+  const saved = await files.save(name, mimeType, async append => {
+    written = await write(journal, append, now, done => onProgress(begun + done * (1 - begun)));
   });
-  if (saved && saved.size > MAX_BACKUP_BYTES) {
+  if (saved && (written.recordBytes ?? saved.size) > MAX_BACKUP_BYTES) {
     throw new UserError(strings.backup.savedTooLarge(MAX_BACKUP_MEGABYTES));
   }
-  return saved && { notions, confirmed: saved.confirmed };
+  return saved && { ...written, confirmed: saved.confirmed };
 }
 
-async function restore({ journal }: Services, onProgress: OnProgress): Promise<Restored | null> {
+async function restore({ journal }: Services, onProgress: OnProgress): Promise<RestoredFile | null> {
   const file = await files.pick();
   if (!file) return null;
   try {
-    if (file.size > MAX_BACKUP_BYTES) {
-      throw new UserError(strings.backup.tooLarge(MAX_BACKUP_MEGABYTES));
-    }
-    onProgress(0);
-    return await journal.write(tx => restoreBackup(tx, file, onProgress));
+    return await restoreFile(journal, file, onProgress);
   } finally {
     await file.release();
   }
@@ -49,7 +59,7 @@ export const { useBackUpMutation, useRestoreMutation, useEraseMutation, useKeepS
   journalApi.injectEndpoints({
     endpoints: build => ({
       backUp: build.mutation<BackedUp | null, OnProgress>({ queryFn: using(backUp) }),
-      restore: build.mutation<Restored | null, OnProgress>({ queryFn: using(restore) }),
+      restore: build.mutation<RestoredFile | null, OnProgress>({ queryFn: using(restore) }),
       erase: build.mutation<void, void>({ queryFn: using(({ journal }) => eraseJournal(journal)) }),
       keepStorage: build.mutation<boolean, void>({ queryFn: using(keepStorage) }),
     }),

@@ -1,5 +1,5 @@
 import { strings } from '../../shared/strings';
-import { useBackUpMutation } from './backup';
+import { kindOf, useBackUpMutation } from './backup';
 
 interface SafetyBackup {
   backUp(): void;
@@ -12,10 +12,12 @@ const ignoreProgress = (): void => undefined;
 /** The backup that is offered before a journal is removed from the device. */
 export function useSafetyBackup(): SafetyBackup {
   const [backUp, { data, error, isLoading }] = useBackUpMutation();
-  const done = data ? strings.settings.backedUp(data) : undefined;
+  const done: SafetyBackup['outcome'] = data
+    ? { kind: kindOf(data), message: strings.backup.backedUp(data) }
+    : { kind: 'info', message: undefined };
   return {
     backUp: () => void backUp(ignoreProgress),
     isBackingUp: isLoading,
-    outcome: error ? { kind: 'problem', message: error.message } : { kind: 'info', message: done },
+    outcome: error ? { kind: 'problem', message: error.message } : done,
   };
 }

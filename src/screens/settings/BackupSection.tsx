@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBackUpMutation, useRestoreMutation } from '../../api/hooks/backup';
+import { kindOf, useBackUpMutation, useRestoreMutation } from '../../api/hooks/backup';
 import { Row } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressSheet } from '../../components/feedback/ProgressSheet';
@@ -26,13 +26,13 @@ export function BackupSection({ hasAccount }: { hasAccount: boolean }): ReactNod
   async function runBackUp(): Promise<void> {
     const { data, error } = await backUp(reportAs(words.backingUp));
     if (error) setOutcome({ kind: 'problem', message: error.message });
-    else if (data) setOutcome({ kind: 'info', message: words.backedUp(data) });
+    else if (data) setOutcome({ kind: kindOf(data), message: strings.backup.backedUp(data) });
   }
 
   async function runRestore(): Promise<void> {
     const { data, error } = await restore(reportAs(words.restoring));
     if (error) setOutcome({ kind: 'problem', message: strings.backup.notRestored(error.message) });
-    else if (data) setOutcome({ kind: 'info', message: words.restored(data) });
+    else if (data) setOutcome({ kind: kindOf(data), message: strings.backup.restored(data) });
   }
 
   async function run(job: () => Promise<void>): Promise<void> {

@@ -1,4 +1,5 @@
 import type { PickedFile } from '../../../shared/fileContents';
+import { createSpool } from './spool.web';
 import type { Files } from './types';
 
 const DOWNLOAD_GRACE_MS = 60_000;
@@ -28,9 +29,9 @@ export const files: Files = {
     }),
 
   async save(name, mimeType, produce) {
-    const parts: Blob[] = [];
-    await produce(async data => void parts.push(new Blob([data as BlobPart])));
-    const file = new Blob(parts, { type: mimeType });
+    const spool = createSpool();
+    await produce(spool.append);
+    const file = spool.asBlob(mimeType);
     const href = URL.createObjectURL(file);
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);

@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 import { createBackupReader } from '../../../models/backup/reader';
 import { asRestored } from '../../../models/changes/restoring';
 import type { UnitedCategories } from '../../../models/merge/categories';
-import type { AnyRecord, Category } from '../../../models/records';
+import type { AnyRecord, Category, Notion } from '../../../models/records';
 import { awaitedLater } from '../../../shared/awaitedLater';
 import type { PickedFile } from '../../../shared/fileContents';
 import type { OnProgress } from '../../../shared/progress';
@@ -44,6 +44,7 @@ async function restoreRecords(
   tx: Transaction,
   file: Pick<PickedFile, 'size' | 'read'>,
   onProgress: OnProgress,
+  onNotions?: (notions: Notion[]) => void,
 ): Promise<Restored> {
   const reader = createBackupReader();
   const notionIds = new Set<string>();
@@ -72,6 +73,7 @@ async function restoreRecords(
       const { changes, copies, refiled } = await apply(tx, kind, records, (record, stored) => ({
         record: asRestored(kind, record, stored?.record, tx),
       }));
+      if (kind === 'notions') onNotions?.(records as Notion[]);
       const notions = kind === 'notions' ? changes : [];
       for (const { after } of [...notions, ...copies]) notionIds.add(after.id);
       for (const id of refiled) notionIds.add(id);
@@ -84,6 +86,9 @@ async function restoreRecords(
   return { notions: notionIds.size, ...restored, ...categories };
 }
 
-/** Adds what a backup holds to the journal. A fault anywhere in the file undoes the transaction. */
-export const restoreBackup: typeof restoreRecords = (tx, file, onProgress) =>
-  inBulk(tx, onProgress, (bulk, report) => restoreRecords(bulk, file, report));
+/**
+ * Adds the records of a backup's JSON, which it reads once and in order. A fault anywhere in it undoes
+ * the transaction. `onNotions` hears of all its notions, whether or not they change anything.
+ */
+export const restoreBackup: typeof restoreRecords = (tx, file, onProgress, onNotions) =>
+  inBulk(tx, onProgress, (bulk, report) => restoreRecords(bulk, file, report, onNotions));

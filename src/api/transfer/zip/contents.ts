@@ -39,7 +39,7 @@ function unpackerOf({ method, size, packedSize }: ZipEntry): Unpack {
   return (packed, isLast) => (stream.push(packed, isLast), unpacked);
 }
 
-/** Reads an entry. Its size and checksum are checked before the last chunk is given. */
+/** Reads an entry. Its checksum is checked before its last bytes are given. */
 export function chunksOf(file: Bytes, entry: ZipEntry): NextChunk {
   const damaged = (): BadEntry => new BadEntry('damaged', causes.damaged(entry.path));
   const unpack = unpackerOf(entry);
@@ -66,7 +66,7 @@ export function chunksOf(file: Bytes, entry: ZipEntry): NextChunk {
       throw new BadEntry('wrongSize', causes.wrongSize(entry.path));
     }
     checksum = checksumOf(chunk, checksum);
-    if (isDone && checksum !== entry.checksum) throw damaged();
+    if (given === entry.size && checksum !== entry.checksum) throw damaged();
     return chunk;
   }
 

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
 import { strFromU8, unzipSync } from 'fflate';
 import { pickedFile, zipOf } from '../../../../test/zips';
+import * as format from './format';
 import { createZip, openZip } from './zip';
 
 const DAY = new Date(2027, 2, 10);
@@ -59,4 +60,26 @@ test('more than 65,535 files are all listed, and read back in a few reads', asyn
   for (const entry of archive.entries) texts.push(strFromU8(await archive.bytes(entry, 10)));
   expect(texts.join()).toBe(paths.join());
   expect(file.reads.length).toBeLessThan(25);
+});
+
+test('a file past 4 GB is found', async () => {
+  // Nothing of the filling is kept, and its checksum is not computed 41 times.
+  const filling = new Uint8Array(105_000_000);
+  const checksum = jest.spyOn(format, 'checksumOf').mockReturnValue(0);
+  let [size, last] = [0, []];
+  const zip = createZip(async chunk => {
+    size += chunk.length;
+    last = chunk.length < filling.length ? [...last, chunk] : [];
+  });
+  for (let count = 0; count < 41; count++) await zip.add(`${count}`, filling, DAY);
+  checksum.mockRestore();
+  await zip.add('last', 'text', DAY);
+  await zip.end();
+
+  const tail = Buffer.concat([Buffer.alloc(70_000), ...last]);
+  const { read } = pickedFile(tail);
+  const file = { size, read: (at, length) => read(at - (size - tail.length), length) };
+  const archive = await openZip(file, Infinity);
+  expect(archive.find('last').offset).toBeGreaterThan(2 ** 32);
+  expect(strFromU8(await archive.bytes(archive.find('last'), 4))).toBe('text');
 });

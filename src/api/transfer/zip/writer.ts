@@ -113,14 +113,19 @@ class Chunks {
 
   add(...pieces: Uint8Array[]): void {
     for (const piece of pieces) {
-      this.pieces.push(piece);
-      this.waiting += piece.length;
       this.size += piece.length;
+      if (piece.length >= CHUNK_BYTES) {
+        this.seal();
+        this.full.push(piece);
+      } else {
+        this.pieces.push(piece);
+        if ((this.waiting += piece.length) >= CHUNK_BYTES) this.seal();
+      }
     }
-    if (this.waiting >= CHUNK_BYTES) this.seal();
   }
 
   seal(): void {
+    if (this.waiting === 0) return;
     const chunk = new Uint8Array(this.waiting);
     this.pieces.reduce((at, piece) => (chunk.set(piece, at), at + piece.length), 0);
     this.full.push(chunk);
@@ -135,8 +140,11 @@ const asBytes = (data: string | Uint8Array): Uint8Array =>
 export interface Zip {
   /** Text is compressed. Bytes are stored as they are, as pictures and sounds gain nothing. */
   add(path: string, content: string | Uint8Array, modified: Date): Promise<void>;
-  /** Adds a file that is never whole in memory. It is not compressed, which is slow on a phone. */
-  stream(path: string, produce: (append: Append) => Promise<void>, modified: Date): Promise<void>;
+  /**
+   * Adds a file that is never whole in memory, and gives its size. It is not compressed, which would
+   * be slow on a phone.
+   */
+  stream(path: string, produce: (append: Append) => Promise<void>, modified: Date): Promise<number>;
   end(): Promise<void>;
 }
 
@@ -200,6 +208,7 @@ export function createZip(append: Append): Zip {
       blocks.push(new Uint8Array(), true);
       files.add(record([4, SIGNATURE.descriptor], ...contentFields(file)));
       await list(file);
+      return file.size;
     },
 
     async end() {

@@ -1,4 +1,4 @@
-export { BadEntry } from './contents';
+export { BadEntry, type NextChunk } from './contents';
 export type { ZipEntry } from './directory';
 export { isZip, openZip, type Archive } from './reader';
 export { createZip, type Zip } from './writer';
