@@ -45,7 +45,10 @@ async function backUp(services: Services, onProgress: OnProgress): Promise<Backe
   return saved && { ...written, confirmed: saved.confirmed };
 }
 
-async function restore({ journal }: Services, onProgress: OnProgress): Promise<RestoredFile | null> {
+async function restore(
+  { journal }: Services,
+  onProgress: OnProgress,
+): Promise<RestoredFile | null> {
   const file = await files.pick();
   if (!file) return null;
   try {

@@ -28,7 +28,15 @@ export const backup = {
     return `A backup of ${held} went to the browser. Check that it is in your downloads. ${lack}`.trim();
   },
   filesLeftOut,
-  restored({ notions, conflicts, categories, answers, united, files, missingFiles }: Restored): string {
+  restored({
+    notions,
+    conflicts,
+    categories,
+    answers,
+    united,
+    files,
+    missingFiles,
+  }: Restored): string {
     const copies = conflicts > 0 ? `, including ${copyCount(conflicts)}` : '';
     const others = listed([
       ...(categories > 0 ? [counted('category', 'categories')(categories)] : []),

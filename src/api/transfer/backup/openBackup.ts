@@ -35,7 +35,7 @@ function inOrder(next: NextChunk, size: number): Source {
     size,
     async read(offset, length) {
       const piece = new Uint8Array(Math.min(length, size - offset));
-      for (let filled = 0; rest && filled < piece.length; ) {
+      for (let filled = 0; rest && filled < piece.length;) {
         const taken: Uint8Array = rest.subarray(0, piece.length - filled);
         piece.set(taken, filled);
         filled += taken.length;

@@ -85,7 +85,11 @@ test('a zip that is cut off after a zip within it is not taken for that one', as
 test('names come out alike from every system', async () => {
   const dos = Buffer.from('\x90l\x8ave.md', 'latin1');
   const russian = Buffer.from([0x9f, 0x2e, 0x6d, 0x64]);
-  const unicode = [Buffer.from('75700a0001', 'hex'), number(crc32(russian), 4), Buffer.from('Я.md')];
+  const unicode = [
+    Buffer.from('75700a0001', 'hex'),
+    number(crc32(russian), 4),
+    Buffer.from('Я.md'),
+  ];
   const bytes = forged(
     ...['a\\b.md', './c//d.md', 'Café.md'.normalize('NFD'), 'x..y.md', dos].map(name => ({ name })),
     { name: russian, extra: Buffer.concat(unicode) },
@@ -125,7 +129,9 @@ test('an archive that unpacks past the cap is refused by its directory alone', a
 });
 
 test.each([[{ offset: 0 }], [{ packedSize: 1000 }]])('files that overlap are refused: %j', lie =>
-  expect(open(forged({ name: 'a' }, { name: 'b', ...lie }))).rejects.toThrow('sizes that it states'),
+  expect(open(forged({ name: 'a' }, { name: 'b', ...lie }))).rejects.toThrow(
+    'sizes that it states',
+  ),
 );
 
 const large = Buffer.from(randomBytes(1_000_000).toString('hex'));
@@ -164,7 +170,7 @@ test('a large file comes in bounded chunks, and reads', async () => {
     const file = pickedFile(bytes);
     const archive = await openZip(file, CAP);
     const [next, chunks] = [archive.chunks(archive.find('a')), []];
-    for (let chunk; (chunk = await next()); ) chunks.push(chunk);
+    for (let chunk; (chunk = await next());) chunks.push(chunk);
     expect(Buffer.concat(chunks).equals(content)).toBe(true);
     expect(Math.max(...file.reads, ...chunks.map(({ length }) => length))).toBeLessThan(1_100_000);
     expect(file.reads.length).toBeLessThan(20);
@@ -188,7 +194,10 @@ test('whatever is done to an archive, it gives its files or a message', async ()
     fc.uint8Array({ minLength: 1, maxLength: 8 }),
     fc.constantFrom('\xff\xff\xff\xff', '\0\0\0\0', 'PK\x05\x06', 'PK\x06\x07', '/../', '\\'),
   );
-  const edits = fc.array(fc.tuple(fc.nat(700), field, fc.boolean()), { minLength: 1, maxLength: 4 });
+  const edits = fc.array(fc.tuple(fc.nat(700), field, fc.boolean()), {
+    minLength: 1,
+    maxLength: 4,
+  });
   const orMessage = error => expect(error).toBeInstanceOf(UserError);
 
   await fc.assert(
