@@ -87,6 +87,7 @@ class TestServer {
       env: { PORT: this.port, SIGN_UP: 'open', ...this.dataSettings, ...env },
       execArgv: nodeOptions,
       silent: true,
+      serialization: 'advanced',
     });
     this.exited = once(this.process, 'close');
     for (const stream of [this.process.stdout, this.process.stderr]) {
@@ -214,10 +215,11 @@ class TestServer {
     const [response] = await once(request.on('error', () => {}).end(bytes), 'response');
     const raw = await buffer(response);
     const { 'content-type': type = '', 'content-encoding': encoding } = response.headers;
+    const isBytes = encoding || type === 'application/octet-stream';
     return {
       status: response.statusCode,
       headers: response.headers,
-      body: encoding ? raw : type.includes('/json') ? JSON.parse(raw) : String(raw),
+      body: isBytes ? raw : type.includes('/json') ? JSON.parse(raw) : String(raw),
     };
   }
 

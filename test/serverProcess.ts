@@ -1,7 +1,9 @@
 // The server as test/server.mjs runs it: the real one, with a clock and data that a test can put back.
-import { chunks } from '../server/database/bulk';
+import { sql } from 'kysely';
+import { asBuffer, chunks } from '../server/database/bulk';
 import { openDatabase } from '../server/database/open';
 import type { Database } from '../server/database/types';
+import { isOfAccount } from '../server/files/rows';
 import { readSettings } from '../server/settings';
 import { startServer } from '../server/start';
 
@@ -14,8 +16,12 @@ const server = await startServer(settings, {
   now: () => clock.frozenAt ?? Date.now() + clock.offset,
 });
 
-const TABLES = ['accounts', 'tokens', 'commits', 'records'] as const;
-const ownerIn = (table: string): 'id' | 'accountId' => (table === 'accounts' ? 'id' : 'accountId');
+const FILE_TABLES = ['fileLists', 'files', 'fileBytes'] as const;
+const TABLES = ['accounts', 'tokens', 'commits', 'records', ...FILE_TABLES] as const;
+const isOwn = (table: string, id: string) =>
+  FILE_TABLES.includes(table as never)
+    ? isOfAccount(id)
+    : sql<boolean>`${sql.ref(table === 'accounts' ? 'id' : 'accountId')} = ${id}`;
 
 /** A connection beside the server's, as whoever restores a database has. */
 let beside: Promise<Database> | undefined;
@@ -31,18 +37,15 @@ const actions = {
     transact(async db => {
       const rows: Record<string, object[]> = {};
       for (const table of TABLES) {
-        rows[table] = await db
-          .selectFrom(table)
-          .selectAll()
-          .where(ownerIn(table), '=', id)
-          .execute();
+        rows[table] = await db.selectFrom(table).selectAll().where(isOwn(table, id)).execute();
       }
+      for (const row of rows.fileBytes as { bytes: Buffer }[]) row.bytes = asBuffer(row.bytes);
       return { id, rows };
     }),
   restoreAccount: ({ id, rows }: { id: string; rows: Record<string, never[]> }) =>
     transact(async db => {
       for (const table of TABLES) {
-        await db.deleteFrom(table).where(ownerIn(table), '=', id).execute();
+        await db.deleteFrom(table).where(isOwn(table, id)).execute();
         for (const chunk of chunks(rows[table]!))
           await db.insertInto(table).values(chunk).execute();
       }

@@ -5,7 +5,16 @@ import { Refusal } from '../http/refusal';
 import { createTurns } from '../turns';
 import { endTokens, randomId } from './tokens';
 
-export const UNUSED = { revision: 0, writes: 0, liveRecords: 0, bytes: 0 };
+export const UNUSED = {
+  revision: 0,
+  writes: 0,
+  liveRecords: 0,
+  bytes: 0,
+  filesRevision: 0,
+  fileCount: 0,
+  fileBytes: 0,
+  unusedFileBytes: 0,
+};
 
 export const accountDeleted = (): Refusal =>
   new Refusal('accountDeleted', 'This account was deleted.');
@@ -24,6 +33,9 @@ export const asUser = ({ id, email, createdAt, reminderTime, timezone }: Account
 
 export const findByEmail = (db: Queries, email: string): Promise<Account | undefined> =>
   db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const getAccount = (db: Queries, id: string): Promise<Account> =>
+  db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 export async function hasAccounts(db: Queries): Promise<boolean> {
   const some = db.selectFrom('accounts').select('id').where('email', 'is not', null).limit(1);
@@ -85,7 +97,7 @@ export const withAccountLocked = <T>(
     }),
   );
 
-/** Its records go at the next upkeep. */
+/** Its records and files go at the next upkeep. */
 export const deleteAccount = (
   database: Pick<Database, 'transact'>,
   id: string,

@@ -74,13 +74,13 @@ export function listAccounts(settings: Settings): Promise<void> {
   return withDatabase(settings, async ({ reader }) => {
     const accounts = await reader
       .selectFrom('accounts')
-      .select(['email', 'bytes', 'syncedAt'])
+      .select(['email', 'bytes', 'fileBytes', 'syncedAt'])
       .where('email', 'is not', null)
       .orderBy('email')
       .execute();
-    const rows = accounts.map(({ email, bytes, syncedAt }) => [
+    const rows = accounts.map(({ email, bytes, fileBytes, syncedAt }) => [
       email!,
-      `${(bytes / 1e6).toFixed(2)} MB`,
+      `${((bytes + fileBytes) / 1e6).toFixed(2)} MB`,
       syncedAt === null ? 'never' : `${new Date(syncedAt).toISOString().slice(0, 16)}Z`,
     ]);
     const width = rows.reduce((widest, [email]) => Math.max(widest, email!.length), 0);

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
-import { pagesOf } from '../database/bulk';
+import { asBuffer, pagesOf } from '../database/bulk';
 import { lockFolder } from '../database/lock';
 import { migrate } from '../database/migrations';
 import { causeOf, openDatabase } from '../database/open';
@@ -8,6 +8,9 @@ import { openPostgres } from '../database/postgres';
 import { TABLE_KEYS, type Queries, type Tables } from '../database/types';
 import { SetupError, type Settings } from '../settings';
 import { existingFile } from './existingFile';
+
+/** Each may have 10 MB. */
+const FILES_PER_STEP = 8;
 
 const notEmpty = (): Error => new Error('the database at DATABASE_URL is not empty.');
 
@@ -30,11 +33,19 @@ async function copy(source: Queries, target: Queries): Promise<void> {
     if (isDeepStrictEqual(accounts, await accountsIn(source))) return;
     throw notEmpty();
   }
-  for (const [table, key] of Object.entries(TABLE_KEYS) as [keyof Tables, never[]][]) {
+  const { fileBytes: fileKey, ...keys } = TABLE_KEYS;
+  for (const [table, key] of Object.entries(keys) as [keyof Tables, never[]][]) {
     await target.deleteFrom(table).execute();
     for await (const rows of pagesOf(source.selectFrom(table).selectAll(), key)) {
       await target.insertInto(table).values(rows).execute();
     }
+  }
+  const files = source.selectFrom('fileBytes').selectAll();
+  for await (const rows of pagesOf(files, fileKey, FILES_PER_STEP)) {
+    await target
+      .insertInto('fileBytes')
+      .values(rows.map(({ key, bytes }) => ({ key, bytes: asBuffer(bytes) })))
+      .execute();
   }
 }
 

@@ -3,8 +3,16 @@ import type { DeviceKind } from '../../src/models/protocol/account';
 
 // Instants are milliseconds since 1970, and revisions have their form.
 
+export interface FileUsage {
+  /** Its rows in `files`. */
+  fileCount: number;
+  fileBytes: number;
+  /** The part of them that no notion refers to. */
+  unusedFileBytes: number;
+}
+
 /** After a deletion only the id and the dates are left, to tell the account's other devices. */
-export interface Account {
+export interface Account extends FileUsage {
   id: string;
   email: string | null;
   /** Null until an added account's link is used. */
@@ -17,9 +25,12 @@ export interface Account {
   syncedAt: number | null;
   /** That of the latest commit, or 0. */
   revision: number;
-  /** How many times a record was stored, over all commits. */
+  /** That of the latest commit of files, or 0. */
+  filesRevision: number;
+  /** How many times a record or a pack of files was stored, over all commits. */
   writes: number;
   liveRecords: number;
+  /** Of its records. */
   bytes: number;
 }
 
@@ -64,6 +75,17 @@ export interface StoredRecord {
   json: string | null;
 }
 
+/** A file that a notion of the account refers to, or did within 30 days. */
+export interface StoredFile {
+  /** Its account and hash. */
+  key: string;
+  /** How many live notions refer to it. */
+  uses: number;
+  /** Null until it is uploaded. */
+  size: number | null;
+  unusedSince: number | null;
+}
+
 export interface Tables {
   layout: { version: number };
   /** The public address, as of the server's last start. */
@@ -73,6 +95,11 @@ export interface Tables {
   attempts: { key: string; emailHash: string | null; count: number; expiresAt: number };
   commits: Commit;
   records: StoredRecord;
+  /** Of each live notion that has any, under its record's key. Spaces divide them. */
+  fileLists: { key: string; hashes: string };
+  files: StoredFile;
+  /** Apart from `files`, as SQLite writes a whole row to change a column. It gives an ArrayBuffer. */
+  fileBytes: { key: string; bytes: Buffer | ArrayBuffer };
 }
 
 /** The primary key of each table that holds data. */
@@ -83,6 +110,9 @@ export const TABLE_KEYS: { [Table in Exclude<keyof Tables, 'layout'>]: (keyof Ta
   attempts: ['key'],
   commits: ['accountId', 'revision'],
   records: ['key'],
+  fileLists: ['key'],
+  files: ['key'],
+  fileBytes: ['key'],
 };
 
 /** The database, or a transaction in it. */

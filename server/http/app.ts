@@ -10,6 +10,7 @@ import { profileRoutes } from '../accounts/profileRoutes';
 import { resetRoutes } from '../accounts/resetRoutes';
 import { sessionRoutes } from '../accounts/sessionRoutes';
 import type { Context } from '../context';
+import { fileRoutes } from '../files/routes';
 import { MINUTE } from '../limits';
 import type { Settings } from '../settings';
 import { syncRoutes } from '../sync/routes';
@@ -52,7 +53,7 @@ async function api(app: FastifyInstance, { context }: { context: Context }): Pro
   resetRoutes(app, context);
   await app.register(async scope => {
     requireSignIn(scope, context);
-    for (const routes of [profileRoutes, credentialRoutes, deviceRoutes, syncRoutes])
+    for (const routes of [profileRoutes, credentialRoutes, deviceRoutes, syncRoutes, fileRoutes])
       routes(scope, context);
   });
 }

@@ -3,14 +3,19 @@ import { toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { errorReply } from '../../src/models/protocol/account';
+import { PACK_TYPE } from '../../src/models/protocol/files';
 
 /** For the schema of a route that needs an access token. */
 export const SIGNED_IN = [{ accessToken: [] }];
 export const NO_CONTENT = { 204: v.null() };
 
+export const BYTES = v.instance(Uint8Array);
+
 // Checks that JSON Schema cannot express are left out.
 const convert = (schema: unknown): object =>
-  toJsonSchema(schema as v.GenericSchema, { target: 'draft-2020-12', errorMode: 'ignore' });
+  schema === BYTES
+    ? { content: { [PACK_TYPE]: { schema: { type: 'string', format: 'binary' } } } }
+    : toJsonSchema(schema as v.GenericSchema, { target: 'draft-2020-12', errorMode: 'ignore' });
 
 /** Describes the routes that are added after it, from the schemas that check them. */
 export async function describeRoutes(api: FastifyInstance): Promise<void> {

@@ -23,7 +23,11 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
   if (status === 413) return tooLarge(request.routeOptions.bodyLimit);
-  if (status === 415) return new Refusal('unsupportedType', 'The body must be application/json.');
+  if (status === 415)
+    return new Refusal(
+      'unsupportedType',
+      'The body must be application/json, or for files application/octet-stream.',
+    );
   if (status < 500) return new Refusal('invalid', 'The address or a header is malformed.');
   // The route's pattern: the address itself may hold anything.
   logFailure(`${request.method} ${request.routeOptions.url}`, error);

@@ -1,13 +1,15 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { FILE_ROUTES } from '../../src/models/protocol/routes';
 import type { Limits } from '../limits';
 import { Pacing } from './pacing';
 import { Refusal } from './refusal';
 import { whenOver } from './whenOver';
 
-/** The limit of every body but a push. Up to this size, a body or a reply needs no share. */
+/** The limit of most bodies. Up to this size, a body or a reply needs no share. */
 export const SMALL_BYTES = 16_000;
 
 interface Share {
+  name: string;
   accountId: string;
   requests: number;
   bytes: number;
@@ -23,7 +25,12 @@ interface Hold {
 
 const busy = (): Refusal => new Refusal('unavailable', 'The server is busy. Try again.', 1);
 
-/** Divides the memory for requests and replies among the accounts. */
+const FILE_PATHS = Object.values(FILE_ROUTES);
+
+/**
+ * Divides the memory for requests and replies among the accounts. Files have a share of their own, so
+ * that records never wait for them.
+ */
 export class Shares {
   private readonly shares = new Map<string, Share>();
   private readonly holds = new WeakMap<FastifyRequest, Hold>();
@@ -33,11 +40,12 @@ export class Shares {
   constructor(private readonly limits: Limits) {}
 
   admit(accountId: string, request: FastifyRequest, reply: FastifyReply): void {
-    const share = this.shares.get(accountId) ?? { accountId, requests: 0, bytes: 0 };
+    const name = FILE_PATHS.includes(request.routeOptions.url!) ? `${accountId} files` : accountId;
+    const share = this.shares.get(name) ?? { name, accountId, requests: 0, bytes: 0 };
     if (share.requests >= this.limits.accountRequestsInFlight) throw busy();
     const hold = { share, bytes: 0, users: 1 };
     share.requests++;
-    this.shares.set(accountId, share);
+    this.shares.set(name, share);
     this.holds.set(request, hold);
     whenOver(request, reply, () => this.leave(hold));
   }
@@ -81,6 +89,6 @@ export class Shares {
     const { share, bytes } = hold;
     this.bytes -= bytes;
     share.bytes -= bytes;
-    if (--share.requests === 0) this.shares.delete(share.accountId);
+    if (--share.requests === 0) this.shares.delete(share.name);
   }
 }

@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import { chunks } from '../database/bulk';
 import { compiledOnce } from '../database/compiled';
 import type { Account, Queries, StoredRecord } from '../database/types';
+import { countFileUses } from '../files/uses';
 import type { Write } from './held';
 import { nextRevision } from './revisions';
 import { book, checkRoom } from './usage';
@@ -50,6 +51,7 @@ export async function commit(
   const turnover = { added, removed: writes.flatMap(({ replaced }) => replaced ?? []) };
   checkRoom(context, account, turnover);
 
+  await countFileUses(context, db, account, added);
   for (const chunk of chunks(added)) await storeRecords(db, chunk);
   await book(db, { ...account, revision, writes: account.writes + writes.length }, turnover);
   return revision;

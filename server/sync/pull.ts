@@ -55,6 +55,7 @@ export async function readPage(
     remaining: account.writes - end.writes,
     reminderTime: account.reminderTime,
     email: account.email,
+    filesRevision: toWire(account.filesRevision),
   };
   return withJson(fields, 'batches', batches);
 }

@@ -5,6 +5,7 @@ import { diskFull } from '../database/disk';
 import { compiledOnce } from '../database/compiled';
 import type { Account, Commit, Queries, StoredRecord } from '../database/types';
 import { Refusal } from '../http/refusal';
+import { FILES_PART, KEPT_PART } from '../limits';
 
 /** What of a record counts toward the size of its account and its commit. */
 export type Counted = Pick<StoredRecord, 'revision' | 'bytes' | 'deleted'>;
@@ -35,20 +36,34 @@ function usageAfter({ liveRecords, bytes }: Usage, turnover: Turnover): Usage {
   };
 }
 
-export function hasDiskRoom({ space, limits }: Context, bytes = 0): boolean {
+/** The disk's free bytes, and how many of them pushes leave alone. */
+export function diskRoom({ space, limits }: Context): { free: number; reserve: number } {
   const disk = space();
-  if (!disk) return true;
+  if (!disk) return { free: Infinity, reserve: 0 };
   const reserve = Math.min(limits.diskReserveBytes, disk.size * limits.diskReservePart);
-  return disk.free >= Math.max(reserve, bytes * DISK_BYTES_PER_BYTE);
+  return { free: disk.free, reserve };
 }
 
-export function checkRoom(context: Context, before: Usage, turnover: Turnover): void {
+export function hasDiskRoom(context: Context, bytes = 0): boolean {
+  const { free, reserve } = diskRoom(context);
+  return free >= Math.max(reserve, bytes * DISK_BYTES_PER_BYTE);
+}
+
+/** The size that the account's records may reach beside its files. */
+function limitOfRecords(limit: number, account: Account, onlyDeletes: boolean): number {
+  const withDeleted = limit * KEPT_PART - account.fileBytes;
+  // A tombstone can be larger than its record, and deleting must stay possible.
+  if (onlyDeletes) return withDeleted;
+  const usedByFiles = Math.min(account.fileBytes - account.unusedFileBytes, limit * FILES_PART);
+  return Math.min(withDeleted, limit - usedByFiles);
+}
+
+export function checkRoom(context: Context, before: Account, turnover: Turnover): void {
   const { accountBytes, accountRecords } = context.limits;
   const after = usageAfter(before, turnover);
-  // A tombstone can be larger than its record, and deleting must stay possible.
   const onlyDeletes = turnover.added.every(({ deleted }) => deleted);
   if (
-    after.bytes > Math.max(before.bytes, accountBytes * (onlyDeletes ? 2 : 1)) ||
+    after.bytes > Math.max(before.bytes, limitOfRecords(accountBytes, before, onlyDeletes)) ||
     after.liveRecords > Math.max(before.liveRecords, accountRecords)
   ) {
     throw new Refusal(

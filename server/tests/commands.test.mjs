@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { notion } from '../../test/records.mjs';
 import { DAY, HOUR, newEmail } from '../../test/server.mjs';
+import { newFile, showing } from '../../test/storedFiles.mjs';
 import {
   assertFailed,
   assertRefused,
@@ -96,10 +97,12 @@ onBothDatabases(test => {
     const file = join(folder, "it’s a 'copy'.db");
     if (postgres) return assertFailed(await server.command('backup', file), /pg_dump/);
 
-    await bodyOf((await newDevice(server)).push([notion('Xylophone')]));
+    const [ada, picture] = [await newDevice(server), newFile(1000)];
+    await bodyOf(ada.push([notion('Xylophone', showing(picture))]));
+    await bodyOf(ada.upload([picture]));
     assert.equal((await server.command('backup', file)).code, 0);
     const copy = readFileSync(file);
-    assert.ok(copy.includes('Xylophone'));
+    assert.ok(copy.includes('Xylophone') && copy.includes(picture.bytes));
     assert.equal(statSync(file).mode & 0o077, 0);
     assertFailed(await server.command('backup', file), /exists already/);
     assertFailed(

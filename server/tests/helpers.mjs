@@ -8,6 +8,7 @@ import { startPostgres } from '../../scripts/postgres.mjs';
 import { certificateIn } from '../../test/certificate.mjs';
 import { notion, NOW } from '../../test/records.mjs';
 import { PASSWORD, startServer } from '../../test/server.mjs';
+import { packOf } from '../../test/storedFiles.mjs';
 
 const TIMEOUT = { timeout: 120_000 };
 
@@ -69,7 +70,7 @@ export function assertFailed({ code, errors }, message) {
 
 export async function bodyOf(reply) {
   const { status, body } = await reply;
-  assert.ok(status < 300, JSON.stringify(body));
+  if (status >= 300) assert.fail(JSON.stringify(body));
   return body;
 }
 
@@ -102,7 +103,16 @@ export async function storedText(server) {
     const files = readdirSync(server.dataDir).filter(name => name.startsWith('server.'));
     return files.map(name => readFileSync(join(server.dataDir, name), 'latin1')).join();
   }
-  const tables = ['accounts', 'tokens', 'attempts', 'commits', 'records'];
+  const tables = [
+    'accounts',
+    'tokens',
+    'attempts',
+    'commits',
+    'records',
+    '"fileLists"',
+    'files',
+    '"fileBytes"',
+  ];
   return JSON.stringify(
     await rowsOf(
       server,
@@ -127,8 +137,9 @@ export const titlesIn = batches => recordsIn(batches).map(({ title }) => title);
 
 /** One signed-in device. Its methods resolve to whole replies. */
 export function device(server, session, options) {
-  const send = (method, path, body) =>
-    server.request(method, path, { body, token: session.accessToken, ...options });
+  const send = (method, path, body, more) =>
+    server.request(method, path, { body, token: session.accessToken, ...options, ...more });
+  const hashesOf = files => files.map(({ hash }) => hash);
   const pull = (query = {}) => send('GET', `/sync/pull?${new URLSearchParams(query)}`);
   return {
     ...session,
@@ -137,6 +148,15 @@ export function device(server, session, options) {
     pull,
     push: (records, { kind = 'notions', base = null, seen } = {}) =>
       send('POST', '/sync/push', { seen, changes: [{ kind, base, records }] }),
+    lacking: (files, { seen } = {}) =>
+      send('POST', '/sync/files/lacking', { seen, hashes: hashesOf(files) }),
+    upload: (files, { seen, ...more } = {}) =>
+      send('POST', `/sync/files/upload${seen ? `?seen=${seen}` : ''}`, packOf(...files), {
+        headers: { 'content-type': 'application/octet-stream' },
+        ...more,
+      }),
+    download: (files, more) =>
+      send('POST', '/sync/files/download', { hashes: hashesOf(files) }, more),
     refresh: () => post(server, '/auth/refresh', { refreshToken: session.refreshToken }),
     /** Starts a pull that waits, and gives it time to arrive. `reply` is its promise. */
     async startWaiting(since) {

@@ -5,11 +5,20 @@ import { after, before, test } from 'node:test';
 import { startPostgres } from '../../scripts/postgres.mjs';
 import { notion } from '../../test/records.mjs';
 import { launch, outcomeOf } from '../../test/server.mjs';
+import { newFile, showing } from '../../test/storedFiles.mjs';
 import { assertFailed, bodyOf, device, newDevice, rowsOf, serverFor } from './helpers.mjs';
 
 /** How many of a move's messages to PostgreSQL it is killed at. */
 const KILLS = Number(process.env.KILLS ?? 5);
-const KEYS = { accounts: 'id', tokens: 'hash', commits: '"accountId", revision', records: 'key' };
+const KEYS = {
+  accounts: 'id',
+  tokens: 'hash',
+  commits: '"accountId", revision',
+  records: 'key',
+  '"fileLists"': 'key',
+  files: 'key',
+  '"fileBytes"': 'key',
+};
 
 let postgres;
 before(async () => (postgres = await startPostgres()));
@@ -33,6 +42,9 @@ async function stoppedSource(t) {
   const source = await serverFor(t);
   const [ada, bob] = [await newDevice(source), await newDevice(source)];
   await bodyOf(bob.push([notion('Bob’s', { later: '\0\ud800' })]));
+  const files = Array.from({ length: 20 }, () => newFile(100, '\0é'));
+  await bodyOf(bob.push([notion('Pictures', showing(newFile(), ...files))]));
+  await bodyOf(bob.upload(files));
   const { revision } = await bodyOf(ada.push(Array.from({ length: 600 }, () => notion('Zoë 😀'))));
   await source.stop();
   return { source, ada, revision };

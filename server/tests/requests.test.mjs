@@ -129,8 +129,18 @@ test('the OpenAPI description has every route, with its shapes', async t => {
     'post /auth/register',
     'post /me/email',
     'post /me/password',
+    'post /sync/files/download',
+    'post /sync/files/lacking',
+    'post /sync/files/upload',
     'post /sync/push',
   ]);
+  for (const { content } of [
+    paths['/sync/files/upload'].post.requestBody,
+    paths['/sync/files/download'].post.responses[200],
+  ]) {
+    assert.deepEqual(Object.keys(content), ['application/octet-stream']);
+  }
+  assert.ok(paths['/sync/files/download'].post.responses.default.content['application/json']);
   const { requestBody, responses } = paths['/auth/login'].post;
   assert.deepEqual(requestBody.content['application/json'].schema.required, ['email', 'password']);
   assert.deepEqual(responses.default.content['application/json'].schema.required, [

@@ -5,12 +5,14 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { DAY, launch, outcomeOf } from '../../test/server.mjs';
+import { newFile, showing } from '../../test/storedFiles.mjs';
 import {
   assertFailed,
   assertRefused,
   bodyOf,
   device,
   onBothDatabases,
+  rowsOf,
   temporaryFolder,
 } from './helpers.mjs';
 
@@ -57,6 +59,14 @@ onBothDatabases(test => {
     copyFileSync('test/fixtures/0.2.0/server.db', join(dataDir, 'server.db'));
     const sqlite = new Sqlite(join(dataDir, 'server.db'));
     const [spent, refreshToken] = [addToken(sqlite, 1), addToken(sqlite, 2)];
+    // A newer app's notions, which 0.2.0 stored without their pictures.
+    const picture = newFile();
+    sqlite
+      .prepare(
+        `update records set json = json_patch(json, ?)
+         where key in (select key from records where kind = 'notions' and deleted = 0 limit 2)`,
+      )
+      .run(JSON.stringify(showing(picture)));
     const stored = sqlite
       .prepare('select json from records')
       .pluck()
@@ -85,6 +95,12 @@ onBothDatabases(test => {
     assert.deepEqual((await bodyOf(learner.pull({ since: seen, seen }))).batches, []);
     assert.equal((await bodyOf(learner.send('GET', '/me/devices'))).devices.length, 1);
     await server.signIn(user.email);
+    assert.deepEqual((await bodyOf(learner.lacking([picture]))).lacking, [picture.hash]);
+    const counts = await rowsOf(server, 'select uses, "fileCount" from files, accounts');
+    assert.deepEqual(
+      counts.map(row => Object.values(row).map(Number)),
+      [[2, 1]],
+    );
 
     await server.advanceClock(31 * DAY);
     const deleted = stored.filter(({ deletedAt }) => deletedAt).map(({ id }) => id);

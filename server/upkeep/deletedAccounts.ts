@@ -1,6 +1,8 @@
 import { lockAccount, UNUSED, updateAccount } from '../accounts/accounts';
 import type { Context } from '../context';
+import { fitting } from '../database/bulk';
 import type { Queries } from '../database/types';
+import { purgeSomeFilesOf } from './files';
 
 const ROWS_PER_STEP = 256;
 /** Each byte is overwritten, so large records go a few at a time. */
@@ -16,13 +18,11 @@ async function purgeSome(db: Queries, accountId: string, now: number): Promise<b
     .limit(ROWS_PER_STEP)
     .execute();
   if (records.length > 0) {
-    let room = BYTES_PER_STEP;
-    const keys = records
-      .filter(({ bytes }, at) => (room -= bytes) > 0 || at === 0)
-      .map(({ key }) => key);
+    const keys = fitting(records, BYTES_PER_STEP, ({ bytes }) => bytes).map(({ key }) => key);
     await db.deleteFrom('records').where('key', 'in', keys).execute();
     return true;
   }
+  if (await purgeSomeFilesOf(db, accountId)) return true;
 
   const commits = db.selectFrom('commits').select('revision').where('accountId', '=', accountId);
   const { numDeletedRows } = await db

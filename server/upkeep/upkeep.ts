@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Queries } from '../database/types';
 import { CLOCK_SLACK } from '../limits';
 import { purgeDeletedAccounts } from './deletedAccounts';
+import { purgeUnusedFiles } from './files';
 import { purgeTombstones } from './tombstones';
 
 /** Drops what has expired, and mends the dates that a clock set while it was ahead. */
@@ -27,6 +28,11 @@ async function expire(db: Queries, now: number): Promise<void> {
     .set({ deletedAt: now })
     .where('deletedAt', '>', now + CLOCK_SLACK)
     .execute();
+  await db
+    .updateTable('files')
+    .set({ unusedSince: now })
+    .where('unusedSince', '>', now + CLOCK_SLACK)
+    .execute();
 }
 
 /** Removes what may no longer be kept, in short steps. Any number of processes may run it at once. */
@@ -34,5 +40,6 @@ export async function upkeep(context: Context): Promise<void> {
   await context.transact(db => expire(db, context.now()));
   await purgeDeletedAccounts(context);
   await purgeTombstones(context);
+  await purgeUnusedFiles(context);
   await context.scrub(() => context.background.pause());
 }

@@ -6,7 +6,7 @@ const fresh = () => ({
   /** Bytes by path or content URI. */
   files: new Map(),
   folders: new Set(),
-  /** What the learner picks next: { text or bytes, name, size }, or null to cancel. */
+  /** What the learner picks next: { text or bytes, name, size }, a list of those, or null to cancel. */
   picked: null,
   /** What the learner last saved: { name, mimeType, bytes, text }. */
   saved: null,
@@ -51,13 +51,18 @@ export const isErrorWithCode = error => 'code' in error;
 const cancelled = () =>
   Object.assign(new Error('cancelled'), { code: errorCodes.OPERATION_CANCELED });
 
-export async function pick() {
+export async function pick({ allowMultiSelection } = {}) {
   if (!device.picked) throw cancelled();
-  const bytes = Buffer.from(device.picked.bytes ?? device.picked.text);
-  const { name = 'my backup.json', size = bytes.length } = device.picked;
-  const uri = onIos() ? `file:///inbox/${encodeURIComponent(name)}` : 'content://documents/1';
-  device.files.set(toPath(uri), bytes);
-  return [{ uri, name, size }];
+  const chosen = [device.picked].flat().slice(0, allowMultiSelection ? undefined : 1);
+  return chosen.map((picked, place) => {
+    const bytes = Buffer.from(picked.bytes ?? picked.text);
+    const { name = 'my backup.json', size = bytes.length } = picked;
+    const uri = onIos()
+      ? `file:///inbox/${place}/${encodeURIComponent(name)}`
+      : `content://documents/${place + 1}`;
+    device.files.set(toPath(uri), bytes);
+    return { uri, name, size };
+  });
 }
 
 export async function saveDocuments({ sourceUris: [uri], fileName, mimeType }) {
@@ -65,7 +70,7 @@ export async function saveDocuments({ sourceUris: [uri], fileName, mimeType }) {
   const bytes = bytesOf(uri);
   const name = onIos() ? toPath(uri).split('/').at(-1) : fileName;
   device.saved = { name, mimeType, bytes, text: bytes.toString() };
-  return [{ uri: 'content://documents/2', name, error: null }];
+  return [{ uri: 'content://documents/saved', name, error: null }];
 }
 
 export const Dirs = {

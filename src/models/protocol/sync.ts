@@ -60,6 +60,8 @@ export const pullReply = v.object({
   remaining: v.number(),
   reminderTime: v.nullable(v.string()),
   email: v.optional(v.string()),
+  /** That of the latest upload of files. A server that keeps no files leaves it out. */
+  filesRevision: v.optional(v.nullable(revision)),
 });
 
 export type Batch = v.InferOutput<typeof batch>;
