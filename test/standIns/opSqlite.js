@@ -3,6 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
+import { device } from './files';
 
 // better-sqlite3 and sqlite-wasm have optional functions that op-sqlite's build leaves out, as it
 // sets none of SQLITE_ENABLE_MATH_FUNCTIONS, SQLITE_ENABLE_PERCENTILE and SQLITE_SOUNDEX.
@@ -44,9 +45,24 @@ export const disk = {
   },
 };
 
-export async function openAsync({ name }) {
-  if (disk.openFails) throw new Error('unable to open database file');
-  const db = new Database(name === ':memory:' ? name : join(disk.folder, name));
+/** The library gives a blob as an ArrayBuffer, and Hermes ends a text where it is not UTF-8. */
+function foreignValue(value) {
+  if (Buffer.isBuffer(value)) return new Uint8Array(value).buffer;
+  return typeof value === 'string' ? value.split('\ufffd')[0] : value;
+}
+
+const foreignRow = row =>
+  Object.fromEntries(Object.entries(row).map(([name, value]) => [name, foreignValue(value)]));
+
+/** `location` is a folder, here one of the file library's stand-in. */
+export async function openAsync({ name, location, readOnly = false }) {
+  const path = location && `${location}/${name}`;
+  if (disk.openFails || (readOnly && !device.files.has(path)))
+    throw new Error('unable to open database file');
+  const own = name === ':memory:' ? name : join(disk.folder, name);
+  const db = new Database(path ? Buffer.from(device.files.get(path) ?? []) : own, {
+    readonly: readOnly,
+  });
   connections.push(db);
   // The library's SQLite leaves these off, and better-sqlite3 turns them on.
   db.pragma('foreign_keys = OFF');
@@ -59,8 +75,10 @@ export async function openAsync({ name }) {
       const statement = db.prepare(query);
       // The library binds only what fits 32 bits as an integer.
       const bound = params.map(value => (value === (value | 0) ? BigInt(value) : value));
-      if (statement.reader) return { rows: statement.all(bound).map(row => ({ ...row })) };
+      if (statement.reader)
+        return { rows: statement.all(bound).map(path ? foreignRow : row => ({ ...row })) };
       statement.run(bound);
+      if (path && !statement.readonly) device.files.set(path, db.serialize());
       return { rows: [] };
     },
     closeAsync: async () => db.close(),

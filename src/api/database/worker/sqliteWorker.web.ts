@@ -2,10 +2,12 @@ import type { PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { awaitedLater } from '../../../shared/awaitedLater';
 import type { Reply } from '../../../shared/workerCalls.web';
 import { inOrder, type Execute } from '../inOrder';
+import { openBytes } from './openBytes.web';
 import { openFile } from './openFile.web';
 
 // The worker's name is the file's, as a first message would wait for a page that is busy starting.
-const opening = awaitedLater(openFile(self.name));
+// One without a name is sent a database's bytes first.
+let opening = self.name ? awaitedLater(openFile(self.name)) : undefined;
 
 /** Preparing takes longer than most statements run. Values are parameters, so the texts are few. */
 const prepared = new Map<string, PreparedStatement>();
@@ -25,7 +27,7 @@ function bindText(
 }
 
 const execute = inOrder(async (text, params = []) => {
-  const [sqlite, db] = await opening;
+  const [sqlite, db] = await opening!;
   const statement = prepared.get(text) ?? db.prepare(text);
   prepared.set(text, statement);
   try {
@@ -44,8 +46,8 @@ const execute = inOrder(async (text, params = []) => {
 
 const reply = (message: Reply<object[]>): void => postMessage(message);
 
-addEventListener('message', ({ data }: MessageEvent<Parameters<Execute>>) =>
-  execute(...data).then(
+addEventListener('message', ({ data }: MessageEvent<Parameters<Execute> | Blob>) =>
+  (data instanceof Blob ? (opening = openBytes(data)).then(() => []) : execute(...data)).then(
     result => reply({ result }),
     ({ message }: Error) => reply({ error: message }),
   ),

@@ -5,55 +5,15 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
-import { Dirs, FileSystem } from 'react-native-file-access';
-import { UserError } from '../../../shared/errors';
-import type { Append } from '../../../shared/fileContents';
-import { strings } from '../../../shared/strings';
+import { FileSystem } from 'react-native-file-access';
+import { newFile, newFolder, remove, sizeOf, WORK_FOLDER } from '../../database/workFolder';
 import type { Files } from './types';
-
-const WORK_FOLDER = `${Dirs.CacheDir}/files`;
-let foldersMade = 0;
 
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
   throw error;
-}
-
-/** iOS words its errors in the phone's language, so a full disk cannot be told from their text. */
-function storageFailed(cause?: unknown): never {
-  throw new UserError(strings.failure.storage, { cause });
-}
-
-const sizeOf = async (path: string): Promise<number> => (await FileSystem.stat(path)).size;
-
-async function remove(path: string): Promise<void> {
-  if (await FileSystem.exists(path)) await FileSystem.unlink(path);
-}
-
-async function newFolder(): Promise<string> {
-  const folder = `${WORK_FOLDER}/${Date.now()}-${foldersMade++}`;
-  await FileSystem.mkdir(folder).catch(storageFailed);
-  return folder;
-}
-
-/**
- * On a full iPhone `appendFile` raises an exception that ends the app. `writeFile` rejects, and
- * `concatFiles` drops what does not fit, which the size then shows.
- */
-function appendTo(path: string): Append {
-  const part = `${path}.part`;
-  return async data => {
-    const written =
-      typeof data === 'string'
-        ? FileSystem.writeFile(part, data)
-        : FileSystem.writeFile(part, fromByteArray(data), 'base64');
-    await written.catch(storageFailed);
-    const expected = (await sizeOf(path)) + (await sizeOf(part));
-    await FileSystem.concatFiles(part, path).catch(storageFailed);
-    if ((await sizeOf(path)) !== expected) storageFailed();
-  };
 }
 
 export const files: Files = {
@@ -98,8 +58,7 @@ export const files: Files = {
     // iOS names the saved file after its source.
     const path = `${folder}/${name}`;
     try {
-      await FileSystem.writeFile(path, '').catch(storageFailed);
-      await produce(appendTo(path));
+      await produce(await newFile(path));
       const size = await sizeOf(path);
       const saved = await saveDocuments({
         sourceUris: [`file://${encodeURI(folder)}/${encodeURIComponent(name)}`],
