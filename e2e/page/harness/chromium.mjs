@@ -24,6 +24,12 @@ export async function startChromium() {
     type: text => page.keyboard.type(text),
     press: keys => page.keyboard.press(keys),
     click: (x, y, clickCount) => page.mouse.click(x, y, { clickCount }),
+    async drag(from, to) {
+      await page.mouse.move(...from);
+      await page.mouse.down();
+      await page.mouse.move(...to, { steps: 2 });
+      await page.mouse.up();
+    },
     fillClipboard: types => evaluate(copyAs, types),
     screenshot: () => page.screenshot(),
     close: () => browser.close(),

@@ -37,6 +37,7 @@ export class EditorPage {
   evaluate = (run, argument) => this.browser.evaluate(run, argument);
   type = text => this.browser.type(text);
   clickAt = (x, y, count = 1) => this.browser.click(x, y, count);
+  drag = (from, to) => this.browser.drag(from, to);
   screenshot = () => this.browser.screenshot();
 
   /** Loads the page anew, and ends in an empty editor. */

@@ -31,6 +31,9 @@ const KEYS = {
 const WINDOW = { x: 0, y: 0, width: 500, height: PHONE.height + 100 };
 const SOON = { intervals: [10, 20, 50], timeout: 60_000 };
 
+const [DOWN, UP] = ['pointerDown', 'pointerUp'].map(type => ({ type, button: 0 }));
+const moveTo = (x, y) => ({ type: 'pointerMove', x: Math.round(x), y: Math.round(y) });
+
 /** Holds the keys down in their order, and lets go in reverse. */
 function stroke(names) {
   const values = names.map(name => KEYS[name] ?? name);
@@ -127,10 +130,9 @@ export async function startWebKit() {
       ),
     press: keys => act('key', stroke(keys.split(/\+(?!$)/))),
     click(x, y, clickCount) {
-      const tap = ['pointerDown', 'pointerUp'].map(type => ({ type, button: 0 }));
-      const move = { type: 'pointerMove', x: Math.round(x), y: Math.round(y) };
-      return act('pointer', [move, ...Array(clickCount).fill(tap).flat()]);
+      return act('pointer', [moveTo(x, y), ...Array(clickCount).fill([DOWN, UP]).flat()]);
     },
+    drag: (from, to) => act('pointer', [moveTo(...from), DOWN, moveTo(...to), UP]),
     fillClipboard: screen.fillClipboard,
     screenshot: async () => Buffer.from(await request('GET', `${session}/screenshot`), 'base64'),
     async close() {

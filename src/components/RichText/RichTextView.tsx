@@ -33,14 +33,16 @@ export function RichTextView({
   const supply = useFileSupply(files, post);
   const toast = useToast();
   const { isShort = false, isBack } = card ?? {};
+  const hearsTaps = onTap !== undefined;
   const document = useMemo<PageDocument>(
     () => ({
       html,
       editable: false,
+      hearsTaps,
       terms,
       card: isBack === undefined ? undefined : { isShort, isBack },
     }),
-    [html, terms, isShort, isBack],
+    [html, hearsTaps, terms, isShort, isBack],
   );
 
   useLayoutEffect(() => post({ type: 'show', ...document }), [post, document]);

@@ -44,9 +44,9 @@ export const KEYS = {
 
 /**
  * `here` is the selection or, without one, the hidden part or the word at the cursor. `below` is a
- * column without its first row.
+ * column without its first row. `picture` opens the one at the cursor, to draw boxes on it.
  */
-export type HideScope = 'here' | 'cell' | 'below' | 'column' | 'item' | 'items';
+export type HideScope = 'here' | 'picture' | 'cell' | 'below' | 'column' | 'item' | 'items';
 
 export interface HideChoice {
   scope: HideScope;
@@ -56,7 +56,7 @@ export interface HideChoice {
 
 /** Whether Hide can mean only one thing, and so need not ask. */
 export const isPlainChoice = ([narrowest, ...wider]: HideChoice[]): boolean =>
-  narrowest?.scope === 'here' && wider.length === 0;
+  (narrowest?.scope === 'here' || narrowest?.scope === 'picture') && wider.length === 0;
 
 /** What is at the cursor. */
 export interface Cursor {
@@ -109,6 +109,8 @@ export interface PageDocument {
   html: string;
   editable: boolean;
   card?: CardSide;
+  /** A `tap` does something: it shows a card's answer. */
+  hearsTaps?: boolean;
   /** Search terms to mark and to start at, in a page that is not editable. */
   terms?: string[];
   /** Files to have ready for the document that comes next. */
@@ -129,6 +131,7 @@ export type ToPage =
   | { type: 'file'; file: string; base64: string | null }
   /** Plays sounds in order, in place of any that are playing. */
   | { type: 'play'; files: string[] }
+  | { type: 'leaveFullScreen' }
   | { type: 'ping' };
 
 export type FromPage =
@@ -148,6 +151,8 @@ export type FromPage =
   /** Was typed while the cursor was on its way to the open formula's field, or else to the title. */
   | { type: 'typedAhead'; text: string }
   | { type: 'needFile'; file: string }
+  /** The page is to fill the screen, or no longer. `tap` is where on it that was asked for. */
+  | { type: 'fullScreen'; isOpen: boolean; tap?: { x: number; y: number } }
   // The next three come only from a page that is not editable.
   | { type: 'tap' }
   | { type: 'link'; url: string }

@@ -18,13 +18,13 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <SafeAreaProvider>
           <KeyboardRoot>
-            <View style={styles.column}>
-              <SharedWebViewRoot>
+            <SharedWebViewRoot>
+              <View style={styles.column}>
                 <SheetHost>
                   <ToastProvider>{children}</ToastProvider>
                 </SheetHost>
-              </SharedWebViewRoot>
-            </View>
+              </View>
+            </SharedWebViewRoot>
           </KeyboardRoot>
         </SafeAreaProvider>
       </GestureRoot>

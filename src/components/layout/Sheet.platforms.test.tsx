@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { presenter } from '../../../test/standIns/modal';
 import { AppFrame } from './AppFrame';
 import { Sheet } from './Sheet';
@@ -65,9 +65,8 @@ test('a sheet’s views go into the one Modal, whose back button closes the top 
   );
   await wait(5 * MOVE_MS);
   const modal = screen.getByTestId('modal');
-  expect(modal).toContainElement(screen.getByTestId('portal-host'));
   expect(screen.getByLabelText('Upper').parent.props.hostName).toBe(
-    screen.getByTestId('portal-host').props.name,
+    within(modal).getByTestId('portal-host').props.name,
   );
   await fireEvent(modal, 'requestClose');
   expect([lower.mock.calls.length, upper.mock.calls.length]).toEqual([0, 1]);

@@ -13,6 +13,11 @@ interface Props {
   onChoose(scope: HideScope): void;
 }
 
+const labelOf = ({ scope, hidden }: HideChoice): string =>
+  scope === 'picture'
+    ? strings.boxes.onPicture
+    : (hidden ? strings.editor.unhideScopes : strings.editor.hideScopes)[scope];
+
 /** Asks what Hide is to take. It is no dialog, so that the keyboard and the cursor stay. */
 export function HideOffer({ choices, onChoose }: Props): ReactNode {
   const styles = useStyles();
@@ -27,7 +32,7 @@ export function HideOffer({ choices, onChoose }: Props): ReactNode {
         <Button
           key={scope}
           kind={index === choices.length - 1 && !hidden ? 'primary' : 'quiet'}
-          label={(hidden ? strings.editor.unhideScopes : strings.editor.hideScopes)[scope]}
+          label={labelOf({ scope, hidden })}
           onPress={() => onChoose(scope)}
           style={styles.choice}
         />

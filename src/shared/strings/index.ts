@@ -1,5 +1,6 @@
 import { account } from './account';
 import { backup } from './backup';
+import { boxes } from './boxes';
 import { calendar } from './calendar';
 import { cards } from './cards';
 import { categories } from './categories';
@@ -25,6 +26,7 @@ export const strings = {
   ...common,
   account,
   backup,
+  boxes,
   calendar,
   cards,
   categories,

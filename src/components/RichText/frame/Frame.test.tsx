@@ -5,7 +5,7 @@ import { launch, see, tap, wait } from '../../../../test/phone';
 import { notion } from '../../../../test/records.mjs';
 import { page, pages } from '../../../../test/standIns/webView';
 
-const find = testID => screen.getByTestId(testID, { includeHiddenElements: true });
+const find = testID => screen.getAllByTestId(testID, { includeHiddenElements: true })[0];
 
 async function open(title) {
   await fireEvent.press(await screen.findByText(title));

@@ -13,6 +13,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal, PortalHost, PortalProvider } from 'react-native-teleport';
 import type { FrameProps } from './frameTypes';
+import { FullScreenHost } from './FullScreen';
 import { createLending, type Lending } from './lending';
 import { PageWebView } from './PageWebView';
 
@@ -37,12 +38,14 @@ export function SharedWebViewRoot({ children }: PropsWithChildren): ReactNode {
 
   return (
     <PortalProvider>
-      <View aria-hidden style={styles.parking}>
-        <Portal hostName={host} style={styles.fill}>
-          {started && <PageWebView ref={attach} onMessage={receive} />}
-        </Portal>
-      </View>
-      <LendingContext value={lending}>{children}</LendingContext>
+      <FullScreenHost>
+        <View aria-hidden style={styles.parking}>
+          <Portal hostName={host} style={styles.fill}>
+            {started && <PageWebView ref={attach} onMessage={receive} />}
+          </Portal>
+        </View>
+        <LendingContext value={lending}>{children}</LendingContext>
+      </FullScreenHost>
     </PortalProvider>
   );
 }

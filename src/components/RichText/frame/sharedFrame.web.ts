@@ -1,6 +1,8 @@
 import { strings } from '../../../shared/strings';
+import { countTap } from '../../controls/tapGuard/useTapGuard';
 import { pageHtml } from '../page.generated';
 import { takesFocus, type FromPage, type ToPage } from '../protocol';
+import { fillScreen } from './fillScreen.web';
 import { createLending, type Lending } from './lending';
 
 // The page takes some 200 ms to start, so one iframe is started early and lent to each screen.
@@ -15,6 +17,14 @@ let missedPingsLimit = MISSED_PINGS_LIMIT;
 /** The page hands it over as it starts. */
 let port: MessagePort | undefined;
 
+/** Set while the frame fills the screen. */
+let putBack: (() => void) | undefined;
+
+function setFullScreen(isOpen: boolean): void {
+  putBack?.();
+  putBack = isOpen ? fillScreen(frame, () => post({ type: 'leaveFullScreen' })) : undefined;
+}
+
 const parking = document.body.appendChild(document.createElement('div'));
 parking.inert = true;
 parking.ariaHidden = 'true';
@@ -23,6 +33,7 @@ parking.style.cssText = 'position: fixed; inset: 0; z-index: -1; opacity: 0';
 
 function moveTo(slot: HTMLElement = parking): void {
   missedPingsLimit = MISSED_PINGS_LIMIT;
+  setFullScreen(false);
   // Only moveBefore keeps a moved frame running.
   if ('moveBefore' in Element.prototype && frame.isConnected && slot.isConnected) {
     slot.moveBefore(frame, null);
@@ -54,7 +65,7 @@ function startIn(parent: HTMLElement): HTMLIFrameElement {
   iframe.sandbox.add('allow-scripts');
   // A sandboxed frame has no origin that could be named.
   iframe.allow = 'autoplay *';
-  iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; border: 0';
+  iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; padding: 0; border: 0';
   iframe.srcdoc = pageHtml;
   missedPings = null;
   sharedFrame.attach({ post });
@@ -62,6 +73,7 @@ function startIn(parent: HTMLElement): HTMLIFrameElement {
 }
 
 function restartIn(parent: HTMLElement): void {
+  setFullScreen(false);
   port?.close();
   frame.remove();
   frame = startIn(parent);
@@ -70,6 +82,10 @@ function restartIn(parent: HTMLElement): void {
 function receive({ data }: MessageEvent<string>): void {
   const message: FromPage = JSON.parse(data);
   missedPings = 0;
+  if (message.type === 'fullScreen') {
+    setFullScreen(message.isOpen);
+    return message.tap && countTap(message.tap);
+  }
   if (message.type !== 'key') return sharedFrame.receive(message);
   // Keys stay inside a frame, where the app's shortcuts would not hear them.
   const key = { ...message.key, bubbles: true, cancelable: true };

@@ -8,6 +8,7 @@ import { strings } from '../../../shared/strings';
 import { answerLineNodes } from './answerLine';
 import { codeNodes } from './codeNodes';
 import { fileNodes } from './files/fileNodes';
+import { OpensPictures } from './fullScreen/opening';
 import { Cover } from './hiding/covers';
 import { Hidden } from './hiding/parts';
 import { pastedParts } from './hiding/pastedParts';
@@ -88,6 +89,7 @@ export function createEditor(element: HTMLElement): Editor {
       ...tableNodes,
       ...mathNodes,
       ...fileNodes,
+      OpensPictures,
       ...pasteExtensions,
       NotionBehaviour,
       LastOfAll,

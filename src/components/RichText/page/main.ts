@@ -8,6 +8,7 @@ import { createEditor, showDocument } from './createEditor';
 import { keepFiles, receiveFile } from './files/loaded';
 import { play } from './files/player';
 import { catchUpWithCursor, keepFocusInText } from './focus';
+import { closeFullScreen, followDocument } from './fullScreen/fullScreen';
 import { covered } from './hiding/covers';
 import { createMatchMarker } from './matches';
 import { listenForKeys } from './keys';
@@ -28,6 +29,8 @@ function applyLook({ scheme, ground, textScale }: Look): void {
   style.font = `${textScale * 100}% ${CSS_SERIF}`;
   for (const [name, color] of Object.entries(palettes[scheme]))
     style.setProperty(`--${name}`, color);
+  for (const [name, color] of Object.entries(palettes.light))
+    style.setProperty(`--light-${name}`, color);
 }
 
 function show(next: PageDocument): void {
@@ -41,6 +44,7 @@ function show(next: PageDocument): void {
   const doc = parseBody(html, editor.schema);
   layOut(next);
   showDocument(editor, card ? covered(doc) : doc, editable);
+  followDocument(next);
   keepFiles(next.ahead);
   if (!card?.isBack) scrollTo(0, 0);
   scrollToAsked();
@@ -51,6 +55,7 @@ function show(next: PageDocument): void {
 
 function run(command: Command): void {
   if (takesFocus(command)) releaseTyping();
+  closeFullScreen();
   catchUpWithCursor();
   runCommand(editor, command);
   reporter?.report();
@@ -70,6 +75,7 @@ function replaceContent(html: string): void {
 const takeContent = (): string => reporter?.take() ?? '';
 
 async function snapshot(empties: boolean): Promise<void> {
+  closeFullScreen();
   await endComposition(editor);
   send({ type: 'snapshot', html: takeContent() });
   if (empties) show({ html: '', editable: true });
@@ -116,6 +122,8 @@ listen(message => {
       return receiveFile(message.file, message.base64);
     case 'play':
       return play(message.files);
+    case 'leaveFullScreen':
+      return closeFullScreen();
     case 'ping':
       return send({ type: 'pong' });
     default:

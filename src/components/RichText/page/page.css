@@ -1,6 +1,8 @@
 @import 'katex/dist/katex.css';
+@import './boxes/boxes.css';
 @import './cards.css';
 @import './files/files.css';
+@import './fullScreen/fullScreen.css';
 @import './hiding/hiding.css';
 @import './matches.css';
 @import './paste/paste.css';

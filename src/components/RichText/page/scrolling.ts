@@ -56,7 +56,7 @@ function scrollToCell(asked: Element, cell: Element, row: Element, box: Element)
 
 /** On a card: to its gap, to what was in that or, with neither, to what is below its answer line. */
 export function scrollToAsked(): void {
-  const asked = document.querySelector(`.card :is(.asked, [${HIDDEN_ATTRIBUTE}])`);
+  const asked = document.querySelector(`.card :is(.asked, .marked, [${HIDDEN_ATTRIBUTE}])`);
   const [cell, row, box] = ['td, th', 'tr', '.table'].map(around => asked?.closest(around));
   // The editor keeps a table's box from one body to the next.
   const last = document.querySelector('.asks');

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { announceWait, tapOf, wasScrolledTo } from './pointer';
-import { isDoubleTap, type Tap } from './tap';
+import { isDoubleTap, type Point, type Tap } from './tap';
 
 let last: { tap: Tap; id: string } | undefined;
 
@@ -13,6 +13,12 @@ function admit(event: GestureResponderEvent, id: string, once: boolean): boolean
   last = { tap, id };
   announceWait(tap, once ? null : id);
   return true;
+}
+
+/** For a tap that has just been made in the editor page, where no control of the app heard it. */
+export function countTap(place: Point): void {
+  last = { tap: { ...place, at: performance.now() }, id: 'page' };
+  announceWait(last.tap, null);
 }
 
 interface TapGuard {

@@ -6,8 +6,10 @@ import { Switch } from '../../../components/controls/Switch';
 import { Notice } from '../../../components/feedback/Notice';
 import { Sheet } from '../../../components/layout/Sheet';
 import { themedStyles } from '../../../components/theme';
+import { boxNumbers } from '../../../models/cards/boxNumbers';
 import { hiddenTexts } from '../../../models/cards/hiddenTexts';
 import { REVERSE } from '../../../models/cards/parts';
+import { picturesIn } from '../../../models/cards/pictures';
 import type { Strength } from '../../../models/cards/strength';
 import { WHOLE } from '../../../models/records';
 import { strings } from '../../../shared/strings';
@@ -29,11 +31,14 @@ export function CardsSheet({ notion, cards, onClose }: Props): ReactNode {
   const styles = useStyles();
   const [stop, { error, originalArgs }] = useStopCardMutation();
   const texts = useMemo(() => hiddenTexts(notion.bodyHtml), [notion.bodyHtml]);
+  const boxes = useMemo(() => boxNumbers(picturesIn(notion.bodyHtml)), [notion.bodyHtml]);
 
   function nameOf(part: string, index: number): string {
     if (part === WHOLE) return words.directions.whole;
     if (part === REVERSE) return words.directions.reverse;
-    return texts.get(part)?.trim().replace(NAME, '$1…') || words.hiddenPart(index + 1);
+    const box = boxes.get(part);
+    const unworded = box ? strings.boxes.box(box) : words.hiddenPart(index + 1);
+    return texts.get(part)?.trim().replace(NAME, '$1…') || unworded;
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { Picture } from '../../../../models/body/files';
 import { strings } from '../../../../shared/strings';
+import { boxLayer } from '../boxes/boxLayer';
 import { watchFile, type LoadedFile } from './loaded';
 
 export interface FileView {
@@ -10,7 +11,7 @@ export interface FileView {
 }
 
 /** A `span.picture` that is exactly the picture's rectangle, whether or not its file is here. */
-export function pictureView({ file, width, height, description }: Picture): FileView {
+export function pictureView({ file, width, height, description, boxes }: Picture): FileView {
   const dom = Object.assign(document.createElement('span'), { className: 'picture' });
   dom.style.setProperty('--width', `${width}`);
   dom.style.setProperty('--height', `${height}`);
@@ -20,7 +21,7 @@ export function pictureView({ file, width, height, description }: Picture): File
     draggable: false,
   });
   const note = Object.assign(document.createElement('span'), { className: 'note' });
-  dom.append(image, note);
+  dom.append(image, note, boxLayer(boxes));
 
   function draw({ state, address }: LoadedFile): void {
     dom.dataset.state = state;

@@ -4,6 +4,7 @@ import type { Node } from '@tiptap/pm/model';
 import { Selection, type EditorState } from '@tiptap/pm/state';
 import { isPlainChoice, type HideChoice, type HideScope } from '../../protocol';
 import { send } from '../bridge';
+import { openToDraw } from '../fullScreen/fullScreen';
 import { isHiddenMark, newPartId, runsIn, setPart, trimmed, type Span } from './parts';
 import { scopesAt } from './scopes';
 import { unhiding } from './wholes';
@@ -21,9 +22,11 @@ export const hideChoices = (state: EditorState): HideChoice[] =>
   }));
 
 /** Makes a card of each span in the scope or, if all are hidden already, shows them again. */
-export function toggleHidden({ state, view }: Editor, scope: HideScope): void {
+export function toggleHidden(editor: Editor, scope: HideScope): void {
+  const { state, view } = editor;
   const spans = scopesAt(state).get(scope);
   if (!spans) return;
+  if (scope === 'picture') return openToDraw(editor, spans[0]!.from);
   const change = closeHistory(state.tr);
   const unhide = isHidden(state.doc, spans);
   if (unhide) unhiding(change, spans);

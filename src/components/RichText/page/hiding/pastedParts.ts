@@ -1,6 +1,7 @@
 import { combineTransactionSteps, getChangedRanges } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
+import { picturesOf } from '../boxes/pictures';
 import { isPaste } from '../inserting/pasting';
 import { newPartId, partOf, runsIn, setPart, type Run, type Span } from './parts';
 
@@ -15,6 +16,21 @@ function copiesIn(doc: Node, pasted: Span[]): Run[] {
     .filter(span => !staying.some(({ from, to }) => from < span.from && span.to < to))
     .flatMap(span => runsIn(doc, span))
     .filter(run => originals.has(run.part));
+}
+
+/** Gives new ids to the boxes of pasted pictures that another picture has too. */
+function renewBoxes(change: Transaction, pasted: Span[], renew: (part: string) => string): void {
+  const pictures = picturesOf(change.doc);
+  const copies = pictures.filter(({ at }) => pasted.some(({ from, to }) => from <= at && at < to));
+  const staying = pictures.filter(picture => !copies.includes(picture));
+  const originals = new Set(staying.flatMap(({ boxes }) => boxes.map(box => box.part)));
+  for (const { at, boxes } of copies) {
+    if (!boxes.some(box => originals.has(box.part))) continue;
+    const renewed = boxes.map(box =>
+      originals.has(box.part) ? { ...box, part: renew(box.part) } : box,
+    );
+    change.setNodeAttribute(at, 'boxes', renewed);
+  }
 }
 
 /** The hidden part that holds all of the selection, or has the cursor between its ends. */
@@ -37,16 +53,14 @@ function joinPart(change: Transaction, before: EditorState): void {
 export const pastedParts: Plugin = new Plugin({
   appendTransaction(changes, before, { doc, tr: change }) {
     if (!changes.some(made => isPaste(made) || made.getMeta('uiEvent') === 'drop')) return;
-    const pasted = getChangedRanges(combineTransactionSteps(before.doc, [...changes]));
+    const pasted = getChangedRanges(combineTransactionSteps(before.doc, [...changes])).map(
+      ({ newRange }) => newRange,
+    );
     const renewed = new Map<string | null, string>();
-    for (const copy of copiesIn(
-      doc,
-      pasted.map(({ newRange }) => newRange),
-    )) {
-      const part = renewed.get(copy.part) ?? newPartId();
-      renewed.set(copy.part, part);
-      setPart(change, copy, part);
-    }
+    const renew = (part: string | null): string =>
+      renewed.get(part) ?? renewed.set(part, newPartId()).get(part)!;
+    for (const copy of copiesIn(doc, pasted)) setPart(change, copy, renew(copy.part));
+    renewBoxes(change, pasted, renew);
 
     if (changes.some(isPaste)) joinPart(change, before);
     return change.docChanged ? change : null;

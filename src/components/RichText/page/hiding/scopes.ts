@@ -1,8 +1,9 @@
 import { findParentNodeClosestToPos } from '@tiptap/core';
 import type { Node, ResolvedPos } from '@tiptap/pm/model';
-import type { EditorState } from '@tiptap/pm/state';
+import { Selection, type EditorState } from '@tiptap/pm/state';
 import { cellAround, TableMap } from '@tiptap/pm/tables';
 import type { HideScope } from '../../protocol';
+import { pictureIn } from '../files/fileNodes';
 import { partOf, runsIn, textOf, trimmed, type Span } from './parts';
 import { isHiddenWhole, ownContent } from './wholes';
 
@@ -29,6 +30,25 @@ function here($cursor: ResolvedPos): Span[] {
   if (!$cursor.parent.isTextblock) return [];
   const part = partOf($cursor.nodeAfter) ?? partOf($cursor.nodeBefore);
   return part ? runsIn($cursor.doc).filter(run => run.part === part) : wordAt($cursor);
+}
+
+/** The picture that is selected, that the cursor touches, or that ends the line above an empty one. */
+function pictureAt({ empty, $from, from, to }: Selection): Span[] {
+  const isEmptyLine = empty && $from.parent.isTextblock && $from.parent.childCount === 0;
+  const above = isEmptyLine && Selection.findFrom($from.doc.resolve(from - 1), -1, true);
+  const places = above
+    ? [above.from - 1]
+    : empty
+      ? [from, from - 1]
+      : to === from + 1
+        ? [from]
+        : [];
+  const at = places.find(place => {
+    const node = place >= 0 ? $from.doc.nodeAt(place) : null;
+    // In hidden text it is a piece of that, which Hide shows again.
+    return pictureIn(node) && !partOf(node);
+  });
+  return at === undefined ? [] : [{ from: at, to: at + 1 }];
 }
 
 function isBold(cell: Node): boolean {
@@ -86,9 +106,13 @@ const isSame = (a?: Span[], b?: Span[]): boolean => JSON.stringify(a) === JSON.s
 
 /** The scopes that hold something, narrowest first. Only `most` spans of each are worked out. */
 export function scopesAt({ doc, selection }: EditorState, most = Infinity): Map<HideScope, Span[]> {
+  const picture = pictureAt(selection);
   const scopes: Scopes = selection.empty
-    ? { here: here(selection.$from), ...widerScopes(selection.$from) }
-    : { here: selection.ranges.map(({ $from, $to }) => ({ from: $from.pos, to: $to.pos })) };
+    ? { here: here(selection.$from), picture, ...widerScopes(selection.$from) }
+    : {
+        here: selection.ranges.map(({ $from, $to }) => ({ from: $from.pos, to: $to.pos })),
+        picture,
+      };
   const found = new Map<HideScope, Span[]>();
   for (const [scope, spans] of Object.entries(scopes) as [HideScope, Span[]][]) {
     const filled = spans.slice(0, most).flatMap(span => hideable(doc, span));
@@ -96,7 +120,7 @@ export function scopesAt({ doc, selection }: EditorState, most = Infinity): Map<
   }
   // In a cell or an item of one word, the word is no choice of its own.
   const whole = found.get('item') ?? found.get('cell');
-  if (isSame(found.get('here'), whole)) found.delete('here');
+  if (isSame(found.get('here'), whole) || isSame(found.get('here'), picture)) found.delete('here');
   if (isSame(found.get('below'), found.get('column'))) found.delete('below');
   return found;
 }

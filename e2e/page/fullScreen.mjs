@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+import { DIAGRAM, labelsInPage } from '../diagram.mjs';
+import { drawnSizes, supply } from './files.mjs';
+
+export const rectangleOf = (editor, selector) =>
+  editor.evaluate(
+    wanted => document.querySelector(wanted)?.getBoundingClientRect().toJSON(),
+    selector,
+  );
+
+/** Where the open picture is drawn, once it has been fitted and is at rest. */
+export async function stageOf(editor) {
+  await editor.evaluate(async () => {
+    await new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+    await Promise.all(document.getAnimations().map(({ finished }) => finished));
+  });
+  return rectangleOf(editor, '.stage');
+}
+
+export const isOpen = async editor => (await editor.messages('fullScreen')).at(-1)?.isOpen ?? false;
+
+export const pressButton = (editor, label) => editor.click(`.full-screen [aria-label="${label}"]`);
+
+export async function loadDiagram(editor) {
+  await supply(editor, DIAGRAM);
+  expect(await drawnSizes(editor)).not.toEqual([]);
+}
+
+/** The corners around all labels that can be seen, or null if none can. */
+export const labelsSeen = async editor =>
+  editor.evaluate(labelsInPage, (await editor.screenshot()).toString('base64'));
