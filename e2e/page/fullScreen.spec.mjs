@@ -11,6 +11,8 @@ import {
 import { showSide } from './sides.mjs';
 import { expect, test } from './test.mjs';
 
+test.use({ takesScreenshots: true });
+
 const notion = { bodyHtml: `<p>${diagramHtml(LABELS, ' alt="Nucleus"')}</p>` };
 
 async function open(editor) {

@@ -11,11 +11,12 @@ const START = { chromium: startChromium, webkit: startWebKit };
 /** Each test runs once in each engine, on a newly loaded page. PAGE_ROOT names another checkout. */
 export const test = base.extend({
   engine: ['chromium', { scope: 'worker', option: true }],
+  takesScreenshots: [false, { scope: 'worker', option: true }],
 
   workerEditor: [
-    async ({ engine }, provide) => {
+    async ({ engine, takesScreenshots }, provide) => {
       const [browser, site] = await Promise.all([
-        START[engine](),
+        START[engine]({ takesScreenshots }),
         startSite(process.env.PAGE_ROOT),
       ]);
       await provide(new EditorPage(browser, site));

@@ -55,7 +55,7 @@ async function stop(child) {
 }
 
 /** An X server, and so a clipboard, that no other worker shares. */
-async function startScreen() {
+async function startScreen(takesScreenshots) {
   const home = await mkdtemp(join(tmpdir(), 'notes-webkit-'));
   const server = start('Xvfb', ['-displayfd', '3', '-noreset', '-screen', '0', '600x1000x24'], {
     stdio: ['ignore', 'ignore', 'ignore', 'pipe'],
@@ -66,8 +66,8 @@ async function startScreen() {
     HOME: home,
     DISPLAY: `:${parseInt(display, 10)}`,
     LANG: 'C.UTF-8',
-    // Without a graphics card, plain drawing is several times as quick.
-    WEBKIT_DISABLE_COMPOSITING_MODE: '1',
+    // Without a graphics card, plain drawing is several times as quick. But a screenshot then hangs.
+    ...(!takesScreenshots && { WEBKIT_DISABLE_COMPOSITING_MODE: '1' }),
   };
   return {
     env,
@@ -93,8 +93,8 @@ async function startScreen() {
 }
 
 /** A browser as `EditorPage` needs it: WebKitGTK, through the WebDriver protocol. */
-export async function startWebKit() {
-  const screen = await startScreen();
+export async function startWebKit({ takesScreenshots } = {}) {
+  const screen = await startScreen(takesScreenshots);
   const port = await freePort();
   const driver = start('WebKitWebDriver', [`--port=${port}`, '--host=127.0.0.1'], {
     env: screen.env,
