@@ -1,27 +1,30 @@
 import { localDay } from '../../shared/localDay';
 import type { OnProgress } from '../../shared/progress';
 import { files } from '../device/files/files';
-import { writeExport } from '../transfer/export/writeExport';
+import { writeExport, type Written } from '../transfer/export/writeExport';
+import { fetchMissingFiles } from './files';
 import { journalApi, using, type Services } from './store';
 
-interface Exported {
-  notions: number;
+/** Of the progress bar. */
+const FETCHING_SHARE = 0.1;
+
+interface Exported extends Written {
   /** False in a browser, which cannot know that the download arrived. */
   confirmed: boolean;
 }
 
 /** Gives null if the learner cancels. */
-async function exportNotions(
-  { journal }: Services,
-  onProgress: OnProgress,
-): Promise<Exported | null> {
+async function exportNotions(services: Services, onProgress: OnProgress): Promise<Exported | null> {
   const name = `notes-quiz-export-${localDay(new Date())}.zip`;
-  let notions = 0;
+  const { journal } = services;
   onProgress(0);
+  await fetchMissingFiles(services, done => onProgress(done * FETCHING_SHARE));
+  const onWritten: OnProgress = done => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE));
+  let written!: Written;
   const saved = await files.save(name, 'application/zip', async append => {
-    notions = await journal.read(sql => writeExport(sql, append, onProgress));
+    written = await journal.read(sql => writeExport(sql, journal.files, append, onWritten));
   });
-  return saved && { notions, confirmed: saved.confirmed };
+  return saved && { ...written, confirmed: saved.confirmed };
 }
 
 export const { useExportNotionsMutation } = journalApi.injectEndpoints({

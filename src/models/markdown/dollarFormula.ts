@@ -3,6 +3,9 @@
 /** No digit follows the closing sign, as it does in `$5-$10`. */
 const BETWEEN_DOLLARS = /^\$((?:\\.|[^\\$\n`])+)\$(?!\d)/;
 
+/** As Obsidian reads it. It is all that an export needs, as that escapes every other sign. */
+export const EXPORTED_FORMULA = /^\$((?:\\.|[^\\$\n])+)\$(?!\d)/;
+
 const COMMAND = /\\([a-z]{2}|[{}|,;])/i;
 /** A word with no operator before it, as in `$5 or 6$` but not in `$2 + xy$`. */
 const PROSE = /(^|[\p{L}\d,.;:!?)%]\s)\s*\(?\p{L}{2}/u;

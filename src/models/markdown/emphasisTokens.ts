@@ -9,7 +9,7 @@ const CONTEXT = 4;
 /** How many open runs a closing one tries, as the `*` in `**use *args**` is never closed. */
 const REACH = 8;
 
-/** The tag for so many signs. A body has no highlight, so `<mark>` becomes plain text. */
+/** The tag for so many signs. */
 const TAGS: Record<string, string | undefined> = {
   '*': 'em',
   _: 'em',

@@ -1,9 +1,11 @@
 import { strings } from '../../shared/strings';
+import type { Identity } from '../files/identify';
 import { foldCase, hasVisibleCharacter } from '../text/characters';
 
 /** Short enough for Windows' 260 characters in a path, and for the 255 bytes of a name elsewhere. */
 const MAX_CHARACTERS = 80;
 const MAX_BYTES = 200;
+const HASH_DIGITS = 16;
 
 const SEPARATORS = /[/\\|]|:(?! )/g;
 /** What Windows forbids, what breaks an Obsidian link, and what cannot be seen, except joiners. */
@@ -50,3 +52,11 @@ export function createNamer(): (title: string) => string {
     return name;
   };
 }
+
+/** The folder of all pictures and sounds. A category of this name shares it, as no note can clash. */
+export const ATTACHMENTS = 'Attachments';
+
+/** The same in every export. Obsidian shows a file by its extension. */
+export const attachmentName = (hash: string, identity?: Identity): string =>
+  hash.slice(0, HASH_DIGITS) +
+  (identity && identity.kind !== 'refused' ? `.${identity.extension}` : '');

@@ -1,11 +1,14 @@
 import { escapeUTF8 } from 'entities';
 import type { Token, TokenizerAndRendererExtension, Tokens } from 'marked';
 import { MATH_TYPES } from '../body/html';
-import { dollarFormula } from './dollarFormula';
+import { dollarFormula, EXPORTED_FORMULA } from './dollarFormula';
+import type { Origin } from './syntax';
 import { textToken } from './textTokens';
 
-const ON_OWN_LINES = /^ {0,3}(?:\$\$([^$]+)\$\$|\\\[((?:\\[^[\]]|[^\\$`])+)\\\])[ \t]*(?:\n|$)/;
+const ON_OWN_LINES =
+  /^ {0,3}(?:\$\$((?:[^$]|\$(?!\$))+)\$\$|\\\[((?:\\[^[\]]|[^\\$`])+)\\\])[ \t]*(?=\n|$)/;
 const DOUBLE_DOLLARS = /^\$\$((?:\\.|[^\\$`])+)\$\$/;
+const EXPORTED_BLOCK = /^\$\$((?:\\.|[^\\$\n])+)\$\$/;
 const PARENTHESES = /^\\\(((?:\\[^()]|[^\\`])+)\\\)/;
 const BRACKETS = /^\\\[((?:\\[^[\]]|[^\\$`])+)\\\]/;
 /** Those that KaTeX draws. Any other, such as `itemize`, is text. */
@@ -34,12 +37,17 @@ function formulaInLine(text: string, earlier: Token[]): Found {
   if (brackets && LATEX_SIGN.test(brackets[0])) return formula(brackets[0], brackets[1], true);
 }
 
+function exportedFormula(text: string): Found {
+  const match = EXPORTED_BLOCK.exec(text) ?? EXPORTED_FORMULA.exec(text);
+  return match ? formula(match[0], match[1], text.startsWith('$$')) : undefined;
+}
+
 function formulaOnOwnLines(text: string): Found {
   const match = ON_OWN_LINES.exec(text);
   if (match) return formula(match[0], match[1] ?? match[2], true);
   const indent = /^ {0,3}/.exec(text)?.[0] ?? '';
   const latex = ENVIRONMENT.exec(text.slice(indent.length))?.[0];
-  const lineEnd = latex && /^[ \t]*(\n|$)/.exec(text.slice(indent.length + latex.length));
+  const lineEnd = latex && /^[ \t]*(?=\n|$)/.exec(text.slice(indent.length + latex.length));
   if (lineEnd) return formula(indent + latex + lineEnd[0], latex, true);
 }
 
@@ -52,13 +60,15 @@ function endOfParagraph(text: string): number | undefined {
 }
 
 /** `$…$`, `$$…$$`, `\(…\)`, `\[…\]` and `\begin{…}`, for marked. */
-export const formulaTokens: TokenizerAndRendererExtension[] = [
+export const formulaTokens = (origin: Origin): TokenizerAndRendererExtension[] => [
   {
     name: 'formula',
     level: 'inline',
     // A token for each `$` keeps the text before the next one short.
     tokenizer: (text, earlier) =>
-      formulaInLine(text, earlier) ?? (text.startsWith('$') ? textToken('$') : undefined),
+      (origin === 'export' ? exportedFormula(text) : undefined) ??
+      formulaInLine(text, earlier) ??
+      (text.startsWith('$') ? textToken('$') : undefined),
     renderer: ({ latex, block }) =>
       `<span data-type="${MATH_TYPES[block ? 'block' : 'inline']}" data-latex="${escapeUTF8(latex)}"></span>`,
   },

@@ -9,5 +9,18 @@ export const OPERAND = /([a-zα-ω\d²³)\]]|\d[%!])$/i;
 /** `> 5 mg` and `>= 5` compare, and are no quotes. */
 export const COMPARISON = /^ {0,3}>(=(?!=)| ?\d(?!\d*[.)](\s|$)))/;
 
-/** The keys of an exported file's front matter. */
-export const PROPERTIES = ['title', 'category', 'date', 'created', 'updated'] as const;
+/** Between two paragraphs of a cell. `<br>` is a line break within one. */
+export const CELL_BREAK = '<br/>';
+
+/** A list item that begins with one of these is a task. */
+export const TICKS = { done: '☑ ', open: '☐ ' } as const;
+
+/** Follows a picture, as a comment that no viewer shows. */
+export const boxesComment = (boxes: string): string => `<!-- boxes ${boxes} -->`;
+export const BOXES_COMMENT = /^<!-- boxes ([\w:., ]+) -->/;
+
+/**
+ * Where Markdown comes from. Pasted text may be none at all, so in doubt it stays as typed. A file
+ * is Markdown as Obsidian reads it. The app's own export has escaped every sign that is text.
+ */
+export type Origin = 'paste' | 'file' | 'export';

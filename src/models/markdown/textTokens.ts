@@ -1,7 +1,7 @@
 import type { Token, TokenizerExtension, TokenizerObject, Tokens } from 'marked';
 
 /** Up to the next sign that may start something, or the spaces before a line break. */
-const TEXT = /^(?:`+|[^](?:[^\\<![`*_=~$\n]*[^\\<![`*_=~$\n ])?(?: +(?![ \n]))?)/;
+const TEXT = /^(?:`+|[^](?:[^\\<![`*_=~$%^\n]*[^\\<![`*_=~$%^\n ])?(?: +(?![ \n]))?)/;
 /** Braces, commas and quotes mean nothing to Markdown, so their backslash is LaTeX's or a program's. */
 const NO_ESCAPE = /^\\[{},;"'/?@]/;
 const BARE_BACKSLASH = /\\[\p{L}\d{}]/u;
@@ -35,3 +35,9 @@ export function keepBackslashes(tokens: Token[]): void {
   if (!tokens.some(({ type, raw }) => type === 'text' && BARE_BACKSLASH.test(raw))) return;
   for (const token of tokens) if (token.type === 'escape') token.text = token.raw;
 }
+
+/** A tag within a line, which goes into the HTML as it is. */
+export const htmlToken = (raw: string | undefined): Tokens.Tag | undefined =>
+  raw
+    ? { type: 'html', raw, text: raw, block: false, inLink: false, inRawBlock: false }
+    : undefined;

@@ -1,21 +1,39 @@
+import { BOXES_ATTRIBUTE, SOUND_TYPE } from '../body/files';
 import { MATH_TYPES } from '../body/html';
-import { isElement, type BodyElement, type BodyNode } from './bodyTree';
+import { isElement, type BodyElement, type BodyNode } from '../body/bodyTree';
 
 // What Markdown cannot say is written as HTML, on one line.
 
-const KEPT_ATTRIBUTES = ['href', 'colspan', 'rowspan', 'start'];
+const KEPT_ATTRIBUTES: Partial<Record<string, string[]>> = {
+  a: ['href'],
+  code: ['class'],
+  embed: ['src', 'alt', BOXES_ATTRIBUTE],
+  ol: ['start'],
+  td: ['colspan', 'rowspan'],
+  th: ['colspan', 'rowspan'],
+};
 
 export const entity = (char: string): string => `&#${char.charCodeAt(0)};`;
 
 /** Leaves no sign that HTML, or the Markdown around it, would read. */
-const inert = (text: string): string => text.replace(/[&<>"\\`*_~=$|[\]\n\r\t]/g, entity);
+export const inert = (text: string): string => text.replace(/[&<>"\\`*_~=$|[\]\n\r\t]/g, entity);
 
-export function inTags({ tag, attributes }: BodyElement, content: string): string {
-  const kept = KEPT_ATTRIBUTES.map(name => {
+function attributesOf({ tag, attributes }: BodyElement): string {
+  const kept = (KEPT_ATTRIBUTES[tag] ?? []).map(name => {
     const value = attributes[name];
-    return value && value !== '1' ? ` ${name}="${inert(value)}"` : '';
+    return value && (value !== '1' || name === 'alt') ? ` ${name}="${inert(value)}"` : '';
   });
-  return `<${tag}${kept.join('')}>${content}</${tag}>`;
+  return kept.join('');
+}
+
+export const inTags = (node: BodyElement, content: string): string =>
+  `<${node.tag}${attributesOf(node)}>${content}</${node.tag}>`;
+
+function fileAsHtml(node: BodyElement): string {
+  if (!node.attributes.src) return '';
+  return node.attributes['data-type'] === SOUND_TYPE
+    ? `<audio controls${attributesOf(node)}></audio>`
+    : `<img${attributesOf(node)}>`;
 }
 
 /** Other programs show the source inside. The app reads the attributes. */
@@ -28,5 +46,6 @@ export function writeHtml(node: BodyNode): string {
   if (!isElement(node)) return inert(node);
   if (node.tag === MATH_TYPES.inline || node.tag === MATH_TYPES.block) return formulaAsHtml(node);
   if (node.tag === 'br' || node.tag === 'hr') return `<${node.tag}>`;
+  if (node.tag === 'embed') return fileAsHtml(node);
   return inTags(node, node.children.map(writeHtml).join(''));
 }

@@ -1,8 +1,16 @@
+import { BOXES_ATTRIBUTE, readBoxes, writeBoxes } from '../body/files';
 import { MATH_TYPES } from '../body/html';
-import { isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
-import { dollarFormula } from './dollarFormula';
-import { NOTHING, OPERAND } from './syntax';
-import { entity, formulaAsHtml, inTags } from './writeHtml';
+import {
+  hasTag,
+  isBlock,
+  isElement,
+  textOf,
+  type BodyElement,
+  type BodyNode,
+} from '../body/bodyTree';
+import { EXPORTED_FORMULA } from './dollarFormula';
+import { boxesComment, NOTHING, OPERAND } from './syntax';
+import { entity, formulaAsHtml, inert, inTags } from './writeHtml';
 
 /** A heading and a cell must stay on one line, and a cell also ends at any bar. */
 export type Place = 'paragraph' | 'heading' | 'cell';
@@ -44,27 +52,31 @@ function emphasis(node: BodyElement, content: string, written: string, after: st
   return fits ? signs + content + signs : inTags(node, content);
 }
 
-function formula(node: BodyElement, place: Place, before: string, after: string): string {
+function formula(node: BodyElement, place: Place): string {
   const latex = (node.attributes['data-latex'] ?? '').trim();
   // A line break ends a LaTeX comment, and a cell would take the backslash of \| for its own.
   if (/%.*\n/.test(latex) || (place === 'cell' && latex.includes('\\|'))) {
     return formulaAsHtml(node);
   }
   const source = `$${latex.replace(/\s*\n\s*/g, ' ')}$`;
-  // A digit after it is parted from it later.
-  const next = after.replace(/\d/, '');
-  if (dollarFormula(source + next, before)?.[0] !== source) return formulaAsHtml(node);
+  if (EXPORTED_FORMULA.exec(source)?.[0] !== source) return formulaAsHtml(node);
   const written = node.tag === MATH_TYPES.block ? `$${source}$` : source;
   return place === 'cell' ? written.replaceAll('|', '\\|') : written;
+}
+
+function file({ attributes: { src, alt = '', [BOXES_ATTRIBUTE]: stored } }: BodyElement): string {
+  const boxes = writeBoxes(readBoxes(stored));
+  return src ? `![${inert(alt)}](${src})${boxes && boxesComment(boxes)}` : '';
 }
 
 /** `written` is the last two characters so far. */
 function element(node: BodyElement, place: Place, written: string, after: string): string {
   const before = written.slice(-1);
   if (node.tag === MATH_TYPES.inline || node.tag === MATH_TYPES.block) {
-    return (before === '$' ? NOTHING : '') + formula(node, place, written, after);
+    return (before === '$' ? NOTHING : '') + formula(node, place);
   }
   if (node.tag === 'br') return '<br>';
+  if (node.tag === 'embed') return file(node);
   if (node.tag === 'code' && !node.children.some(isElement) && before !== '`') {
     const code = textOf(node);
     if (/^(?!\s)[^`|\n\r]+(?<![\s\\])$/.test(code)) return `\`${code}\``;
@@ -108,6 +120,10 @@ function linesOf(nodes: BodyNode[]): BodyNode[][] {
   });
   return lines;
 }
+
+/** A highlight cannot span lines, so a block formula that is hidden is a line of its own. */
+export const isHiddenFormula = (node: BodyNode): boolean =>
+  isElement(node) && node.tag === 'mark' && hasTag(node.children[0], MATH_TYPES.block);
 
 /** The content of one paragraph, heading or cell as Markdown. */
 export function writeInline(nodes: BodyNode[], place: Place): string {

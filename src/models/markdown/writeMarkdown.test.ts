@@ -1,5 +1,8 @@
 import { blockMath, inlineMath, tableOf } from '../../../test/records.mjs';
+import { bodyTree } from '../body/bodyTree';
 import { writeMarkdown } from './writeMarkdown';
+
+const write = html => writeMarkdown(bodyTree(html));
 
 test.each([
   ['<p>[a](b)</p>', '\\[a]&#40;b)'],
@@ -12,7 +15,20 @@ test.each([
     '<p>In <span data-hidden="abcd1234">1066</span>, 10<sup>9</sup></p>',
     'In ==1066==, 10<sup>9</sup>',
   ],
-  [`<p>${inlineMath('a+')}b</p>`, '<span data-type="inline-math" data-latex="a+">a+</span>b'],
+  [`<p>${inlineMath('a+')}b</p>`, '$a+$b'],
+  [`<p>${['2a + 3ab', '5 kg', 'x/'].map(inlineMath).join(', ')}</p>`, '$2a + 3ab$, $5 kg$, $x/$'],
+  [blockMath('\\$5 \\text{ if $x$}'), '$$\n\\$5 \\text{ if $x$}\n$$'],
+  ['<div data-type="block-math" data-latex="x^2" data-hidden="abcd1234"></div>', '==$$x^2$$=='],
+  [
+    '<pre><code>a = <span data-hidden="abcd1234">1</span></code></pre>',
+    '<pre><code>a &#61; <mark>1</mark></code></pre>',
+  ],
+  [
+    '<ul><li><p>☑ a</p></li><li><p>☐ b</p></li><li><p>[x] c</p></li></ul>',
+    '- [x] a\n- [ ] b\n- \\[x] c',
+  ],
+  ['<ol><li><p>☑ <em>a</em></p></li></ol><p>☑ b</p>', '1. [x] _a_\n\n☑ b'],
+  ['<p>a</p><p></p><p>b</p>', 'a\n\n<br>\n\nb'],
   ['<p>1. $5 *each* #1 snake_case</p>', '1\\. \\$5 \\*each\\* \\#1 snake_case'],
   ['<ul><li><p>a</p><ol><li><p>b</p></li></ol></li><li><p>c</p></li></ul>', '- a\n  1. b\n- c'],
   ['<p><a href="https://example.org">the manual</a></p>', '[the manual](https://example.org)'],
@@ -26,9 +42,9 @@ test.each([
   ],
   ['loose<script>x()</script> <a href="javascript:x()" onclick="x()">text</a>', 'loose text'],
 ])('%s is written', (html, markdown) => {
-  expect(writeMarkdown(html)).toBe(markdown);
+  expect(write(html)).toBe(markdown);
 });
 
 test('a restored body of any depth keeps its text', () => {
-  expect(writeMarkdown('<ul><li>x'.repeat(10_000)).match(/x/g)).toHaveLength(10_000);
+  expect(write('<ul><li>x'.repeat(10_000)).match(/x/g)).toHaveLength(10_000);
 });

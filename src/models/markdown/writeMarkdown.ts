@@ -1,12 +1,22 @@
 import { ANSWER_LINE, ANSWER_LINE_TYPE } from '../body/answerLine';
 import { MATH_TYPES } from '../body/html';
-import { bodyTree, isBlock, isElement, textOf, type BodyElement, type BodyNode } from './bodyTree';
-import { COMPARISON } from './syntax';
-import { formulaAsHtml } from './writeHtml';
-import { writeInline } from './writeInline';
+import {
+  elementsIn,
+  isBlock,
+  isElement,
+  languageOf,
+  textOf,
+  type BodyElement,
+  type BodyNode,
+} from '../body/bodyTree';
+import { COMPARISON, TICKS } from './syntax';
+import { formulaAsHtml, writeHtml } from './writeHtml';
+import { isHiddenFormula, writeInline } from './writeInline';
 import { writeTable } from './writeTable';
 
 const LIST_START = /^([-*]|1[.)]) /;
+const EMPTY_LINE = '<br>';
+const TASK = new RegExp(`^(${TICKS.done}|${TICKS.open})(?=\\S)`);
 
 const indented = (text: string, first: string, others: string): string =>
   text
@@ -18,16 +28,26 @@ const indented = (text: string, first: string, others: string): string =>
     .join('\n');
 
 function codeBlock(pre: BodyElement): string {
+  // A fence can hold no highlight.
+  if (elementsIn([pre], 'mark').length > 0) return writeHtml(pre);
   const code = textOf(pre);
   const longest = (code.match(/`+/g) ?? []).reduce((most, run) => Math.max(most, run.length), 2);
   const fence = '`'.repeat(longest + 1);
-  const classes = pre.children.find(isElement)?.attributes.class ?? '';
-  return `${fence}${/language-([\w+#-]+)/.exec(classes)?.[1] ?? ''}\n${code}\n${fence}`;
+  return `${fence}${languageOf(pre) ?? ''}\n${code}\n${fence}`;
 }
 
 function blockFormula(node: BodyElement): string {
   const latex = (node.attributes['data-latex'] ?? '').trim();
-  return /^$|\$|\n\s*\n/.test(latex) ? formulaAsHtml(node) : `$$\n${latex}\n$$`;
+  return /^$|\$\$/.test(latex) ? formulaAsHtml(node) : `$$\n${latex}\n$$`;
+}
+
+function itemBlocks(nodes: BodyNode[]): string[] {
+  const [first = '', ...rest] = blocks(nodes);
+  // An item gets its first paragraph back when it is read, unless a line could take its place.
+  const isImplied =
+    first === EMPTY_LINE && !(isElement(nodes[1]) && /^(p|h\d)$/.test(nodes[1].tag));
+  if (isImplied) return rest;
+  return [first.replace(TASK, tick => (tick === TICKS.done ? '[x] ' : '[ ] ')), ...rest];
 }
 
 /** Two lists in a row stay two only if their signs differ. */
@@ -38,12 +58,12 @@ function list({ tag, attributes, children }: BodyElement, previous: string): str
   const items = children.filter(child => isElement(child) || child.trim());
   const written = items.map((item, at) => {
     const marker = tag === 'ul' ? `${bullet} ` : `${start + at}${stop} `;
-    const [first = '', ...rest] = blocks(
+    const [first = '', ...rest] = itemBlocks(
       isElement(item) && item.tag === 'li' ? item.children : [item],
     );
-    const later = rest.map(
-      (text, index) => (index === 0 && LIST_START.test(text) ? '\n' : '\n\n') + text,
-    );
+    // HTML reaches to the next blank line.
+    const isTight = LIST_START.test(rest[0] ?? '') && !first.startsWith('<');
+    const later = rest.map((text, index) => (index === 0 && isTight ? '\n' : '\n\n') + text);
     // On the marker's own line, a rule or a list of empty items would read as one long rule.
     const lead = /^[-*](\s|--|$)/.test(first) ? '\n' : '';
     return indented(lead + first + later.join(''), marker, ' '.repeat(marker.length));
@@ -63,6 +83,8 @@ function block(node: BodyElement, previous: string): string {
       return list(node, previous);
     case 'blockquote':
       return quote(node);
+    case 'p':
+      return blocks(node.children).join('\n\n') || EMPTY_LINE;
     case 'pre':
       return codeBlock(node);
     case 'hr':
@@ -90,6 +112,9 @@ function blocks(nodes: BodyNode[]): string[] {
     if (isElement(node) && isBlock(node)) {
       endParagraph();
       add(block(node, written.at(-1) ?? ''));
+    } else if (isHiddenFormula(node)) {
+      endParagraph();
+      add(writeInline([node], 'paragraph'));
     } else {
       line.push(node);
     }
@@ -98,5 +123,5 @@ function blocks(nodes: BodyNode[]): string[] {
   return written;
 }
 
-/** A stored body as Markdown that Obsidian shows, and that `readMarkdown` reads back. */
-export const writeMarkdown = (bodyHtml: string): string => blocks(bodyTree(bodyHtml)).join('\n\n');
+/** A body as Markdown that Obsidian shows, and that the reader reads back. A file needs its `src`. */
+export const writeMarkdown = (body: BodyNode[]): string => blocks(body).join('\n\n');

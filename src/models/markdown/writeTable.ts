@@ -1,11 +1,11 @@
 import { MATH_TYPES } from '../body/html';
-import { isBlock, isElement, type BodyElement, type BodyNode } from './bodyTree';
-import { NOTHING } from './syntax';
+import { hasTag, isBlock, isElement, type BodyElement, type BodyNode } from '../body/bodyTree';
+import { CELL_BREAK, NOTHING } from './syntax';
 import { writeHtml } from './writeHtml';
-import { writeInline } from './writeInline';
+import { isHiddenFormula, writeInline } from './writeInline';
 
 const fitsOnALine = (node: BodyNode): boolean =>
-  !isElement(node) || !isBlock(node) || node.tag === 'p' || node.tag === MATH_TYPES.block;
+  !isBlock(node) || hasTag(node, 'p', MATH_TYPES.block);
 
 const isPlainCell = (cell: BodyNode): cell is BodyElement =>
   isElement(cell) &&
@@ -14,13 +14,13 @@ const isPlainCell = (cell: BodyNode): cell is BodyElement =>
   cell.children.every(fitsOnALine);
 
 function cellText({ children }: BodyElement): string {
-  const isParagraph = (node?: BodyNode): node is BodyElement => isElement(node) && node.tag === 'p';
-  const lineBreak: BodyElement = { tag: 'br', attributes: {}, children: [] };
-  const line = children.flatMap((node, at) => {
-    if (!isParagraph(node)) return [node];
-    return isParagraph(children[at - 1]) ? [lineBreak, ...node.children] : node.children;
-  });
-  return writeInline(line, 'cell');
+  if (!children.some(node => isBlock(node) || isHiddenFormula(node))) {
+    return writeInline(children, 'cell');
+  }
+  const lines = children.map(node =>
+    isElement(node) && node.tag === 'p' ? node.children : [node],
+  );
+  return lines.map(line => writeInline(line, 'cell')).join(CELL_BREAK);
 }
 
 /** A pipe table, or HTML if a cell is merged or holds more than lines of text and formulas. */

@@ -14,3 +14,12 @@ export const storable = (text: string): string => text.replace(/[\0\ud800-\udfff
 
 /** Orders ids, days and instants by code unit, the same in every locale. */
 export const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Ends a text that is longer in "…". */
+export const cutTo = (limit: number, text: string): string =>
+  isLongerThan(text, limit)
+    ? `${[...text]
+        .slice(0, limit - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;

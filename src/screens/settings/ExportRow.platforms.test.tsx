@@ -4,6 +4,7 @@ import { seed } from '../../../test/journal';
 import { launch, see, tap } from '../../../test/phone';
 import { category, inlineMath, notion } from '../../../test/records.mjs';
 import { device } from '../../../test/standIns/files';
+import { soundHtml } from '../../models/body/files';
 
 beforeEach(async () => {
   const physics = category('Physics');
@@ -26,6 +27,13 @@ test('Export saves a zip of Markdown files', async () => {
   const files = unzipSync(device.saved.bytes);
   expect(Object.keys(files).sort()).toEqual(['Physics/Ohm.md', 'Uncategorized/心脏.md']);
   expect(strFromU8(files['Physics/Ohm.md'])).toMatch(/\n\$V=IR\$\n$/);
+});
+
+test('a file that this device lacks is counted', async () => {
+  const bodyHtml = `<p>${soundHtml('a'.repeat(64))}</p>`;
+  await seed({ notions: [notion('Bell', { bodyHtml })] });
+  await tap(/^Export/);
+  await see(/^Exported 3 notions as Markdown files. 1 picture or sound is left out/);
 });
 
 test('a cancelled dialog claims nothing', async () => {

@@ -25,7 +25,8 @@ export function ExportRow(): ReactNode {
       setOutcome({ kind: 'problem', message: words.notExported(error.message) });
     } else if (data) {
       const say = data.confirmed ? words.exported : words.handedToBrowser;
-      setOutcome({ kind: 'info', message: say(data.notions) });
+      const lack = data.missingFiles > 0 ? ` ${words.lacks(data.missingFiles)}` : '';
+      setOutcome({ kind: lack ? 'problem' : 'info', message: say(data.notions) + lack });
     }
   }
 

@@ -10,6 +10,7 @@ import { editor } from './editor';
 import { exporting } from './exporting';
 import { failure } from './failure';
 import { importing } from './importing';
+import { markdown } from './markdown';
 import { memory } from './memory';
 import { notions } from './notions';
 import { paste } from './paste';
@@ -35,6 +36,7 @@ export const strings = {
   exporting,
   failure,
   importing,
+  markdown,
   memory,
   notions,
   paste,

@@ -1,0 +1,97 @@
+import { UserError } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
+import {
+  bodyTree,
+  element,
+  elementsIn,
+  hasTag,
+  isElement,
+  textOf,
+  type BodyElement,
+  type BodyNode,
+} from '../../body/bodyTree';
+import { editorBlocks } from '../../body/editorBody/editorBody';
+import { FILE_ATTRIBUTE } from '../../body/files';
+import { HIDDEN_ATTRIBUTE, PART_ID, PART_ID_LENGTH } from '../../body/html';
+import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES } from '../../limits';
+import { markdownToHtml } from '../../markdown/markdownToHtml';
+import type { Origin } from '../../markdown/syntax';
+
+const causes = strings.markdown.causes;
+
+const BARE_ADDRESS =
+  /(\bhttps?:\/\/(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s<>().,;:!?'"’”\]]|\([^\s<>()]*\)))/;
+/** A picture's real width and height have up to so many digits more than its stand-in's. */
+const BYTES_FOR_SIZE = 8;
+
+function refuseAsTooDeep(): never {
+  throw new UserError(causes.tooDeep);
+}
+
+export const markdownTree = (markdown: string, origin: Origin): BodyNode[] =>
+  bodyTree(markdownToHtml(markdown, origin) ?? refuseAsTooDeep(), refuseAsTooDeep);
+
+/** Many notes repeat their title as a heading, and a card would show it twice. */
+export function withoutTitle(nodes: BodyNode[], title: string): BodyNode[] {
+  const first = nodes.find(node => isElement(node) || node.trim());
+  const isTitle =
+    isElement(first) &&
+    first.tag === 'h1' &&
+    first.children.every(node => !isElement(node)) &&
+    textOf(first).normalize('NFC').trim() === title.normalize('NFC');
+  return isTitle ? nodes.filter(node => node !== first) : nodes;
+}
+
+export const withAddressesLinked = (nodes: BodyNode[]): BodyNode[] =>
+  nodes.flatMap((node): BodyNode[] => {
+    if (hasTag(node, 'a', 'code', 'pre')) return [node];
+    if (isElement(node)) return [{ ...node, children: withAddressesLinked(node.children) }];
+    return node
+      .split(BARE_ADDRESS)
+      .map((text, at) => (at % 2 ? { ...element('a', text), attributes: { href: text } } : text));
+  });
+
+export const withEmbeds = (
+  nodes: BodyNode[],
+  embedded: (node: BodyElement) => BodyNode[],
+): BodyNode[] =>
+  nodes.flatMap(node => {
+    if (!isElement(node)) return node;
+    return node.tag === 'embed'
+      ? embedded(node)
+      : { ...node, children: withEmbeds(node.children, embedded) };
+  });
+
+/**
+ * Makes each highlight a hidden part. An export lists their ids, which hold unless highlights were
+ * added or removed since. Gives whether they did.
+ */
+export function hideHighlights(nodes: BodyNode[], listed: string[]): boolean {
+  const marks = elementsIn(nodes, 'mark');
+  const holds = listed.length === marks.length && listed.every(part => PART_ID.test(part));
+  marks.forEach((mark, at) => {
+    const part = holds ? listed[at] : `h${`${at + 1}`.padStart(PART_ID_LENGTH - 1, '0')}`;
+    mark.attributes = { [HIDDEN_ATTRIBUTE]: part };
+  });
+  return holds;
+}
+
+const bytesOf = (html: string): number =>
+  new TextEncoder().encode(html).length + BYTES_FOR_SIZE * (html.split(FILE_ATTRIBUTE).length - 1);
+
+/** One body or, past a body's limit, several that end between blocks. */
+export function bodiesOf(nodes: BodyNode[]): string[] {
+  const bodies = [''];
+  let room = MAX_BODY_BYTES;
+  for (const block of editorBlocks(nodes)) {
+    const bytes = bytesOf(block);
+    if (bytes > MAX_BODY_BYTES) throw new UserError(causes.largeBlock(MAX_BODY_KILOBYTES));
+    if (bytes > room) {
+      bodies.push('');
+      room = MAX_BODY_BYTES;
+    }
+    bodies[bodies.length - 1] += block;
+    room -= bytes;
+  }
+  return bodies.map(body => body.replace(/(<p><\/p>)+$/, ''));
+}
