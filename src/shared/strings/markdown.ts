@@ -15,6 +15,7 @@ export const markdown = {
       `one of its lists, quotes, paragraphs or blocks of code is larger than a notion’s ${kilobytes} KB.`,
     tooDeep: 'its lists, quotes or tags are nested too deeply.',
     notUtf8: 'it is not text in UTF-8. Save it again in that encoding.',
+    hasNul: 'it holds NUL characters, so it is damaged or is not text in UTF-8.',
     damaged: 'it is damaged in the archive.',
   },
   remarks: {

@@ -28,8 +28,11 @@ function refuseAsTooDeep(): never {
   throw new UserError(causes.tooDeep);
 }
 
-export const markdownTree = (markdown: string, origin: Origin): BodyNode[] =>
-  bodyTree(markdownToHtml(markdown, origin) ?? refuseAsTooDeep(), refuseAsTooDeep);
+export function markdownTree(markdown: string, origin: Origin): BodyNode[] {
+  // Editors leave spaces at the ends of lines. In an export they can only be part of a block of code.
+  const lines = markdown.split('\n').map(line => (origin === 'export' ? line : line.trimEnd()));
+  return bodyTree(markdownToHtml(lines.join('\n'), origin) ?? refuseAsTooDeep(), refuseAsTooDeep);
+}
 
 /** Many notes repeat their title as a heading, and a card would show it twice. */
 export function withoutTitle(nodes: BodyNode[], title: string): BodyNode[] {

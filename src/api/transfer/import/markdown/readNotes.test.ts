@@ -10,7 +10,7 @@ const link = (href, text = href) => `<a href="${href}">${text}</a>`;
 
 describe('a note’s body', () => {
   test.each([
-    ['Only prose,\nin two lines.', '<p>Only prose,<br>in two lines.</p>'],
+    ['Only prose, \nin two lines. ', '<p>Only prose,<br>in two lines.</p>'],
     ['==a== and ==b **c**==', `<p>${hidden(1, 'a')} and ${hidden(2, 'b <strong>c</strong>')}</p>`],
     ['<mark style="color: red">a</mark> `==b==`', `<p>${hidden(1, 'a')} <code>==b==</code></p>`],
     ['[[Page]], [[Page | text]], [[A#B]], [[#B]], [[A#^abc]]', '<p>Page, text, A &gt; B, B, A</p>'],
@@ -248,7 +248,7 @@ describe('a vault', () => {
 
   test.each([
     [Buffer.from('caf\xe9', 'latin1'), /UTF-8/],
-    [Buffer.from('text', 'utf16le'), /UTF-8/],
+    [Buffer.from('text', 'utf16le'), /NUL/],
     ['a'.repeat(2 ** 20 + 1), /larger than 1 MB/],
     ['a\n'.repeat(20_000), /20,000 lines/],
     ['a'.repeat(103_000), /larger than a notion’s 100 KB/],

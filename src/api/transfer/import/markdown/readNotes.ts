@@ -13,8 +13,6 @@ const MAX_LINES = 20_000;
 const { causes, noNotes } = strings.markdown;
 
 function decoded(bytes: Uint8Array): string {
-  // UTF-16 with no byte-order mark, or no text at all, can pass for UTF-8.
-  if (bytes.includes(0)) throw new UserError(causes.notUtf8);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -26,6 +24,8 @@ async function textOf(note: SourceFile): Promise<string> {
   if (note.size > MAX_NOTE_MEGABYTES * 2 ** 20)
     throw new UserError(causes.tooLarge(MAX_NOTE_MEGABYTES));
   const text = decoded(await note.read());
+  // UTF-16 with no byte-order mark, or no text at all, can pass for UTF-8.
+  if (text.includes('\0')) throw new UserError(causes.hasNul);
   if (text.split(/\r\n?|\n/).length > MAX_LINES) throw new UserError(causes.tooLong(MAX_LINES));
   return text;
 }
