@@ -10,10 +10,11 @@ const loaders: (() => Promise<unknown>)[] = [];
  */
 export function lazyScreen<Props extends object>(
   importScreen: () => Promise<FunctionComponent<Props>>,
+  { isPreloaded = true } = {},
 ): FunctionComponent<Props> {
   let Imported: FunctionComponent<Props> | undefined;
   const load = async (): Promise<void> => void (Imported ??= await importScreen());
-  loaders.push(load);
+  if (isPreloaded) loaders.push(load);
 
   return function LazyScreen(props: Props): ReactNode {
     const [status, setStatus] = useState(Imported ? 'loaded' : 'loading');
@@ -33,7 +34,7 @@ export function lazyScreen<Props extends object>(
   };
 }
 
-/** Loads every screen, one at a time. One that fails reports it when it is opened. */
+/** Loads the screens of every day, one at a time. One that fails reports it when it is opened. */
 export async function preloadScreens(): Promise<void> {
   for (const load of loaders) await load().catch(() => undefined);
 }

@@ -33,6 +33,7 @@ export const StatisticsScreen = lazyScreen(
 );
 export const ImportScreen = lazyScreen(
   async () => (await import('../screens/import/ImportScreen')).ImportScreen,
+  { isPreloaded: false },
 );
 export const SignInScreen = lazyScreen(
   async () => (await import('../screens/signIn/SignInScreen')).SignInScreen,

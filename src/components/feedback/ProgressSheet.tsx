@@ -4,9 +4,15 @@ import { space } from '../../shared/theme';
 import { Sheet } from '../layout/Sheet';
 import { ProgressBar } from './ProgressBar';
 
+interface Props {
+  label: string;
+  fraction: number;
+  onCancel?(): void;
+}
+
 /** For a long job. It is a dialog, since every other screen would have to wait for the journal. */
-export const ProgressSheet = (progress: { label: string; fraction: number }): ReactNode => (
-  <Sheet title={progress.label}>
+export const ProgressSheet = ({ onCancel, ...progress }: Props): ReactNode => (
+  <Sheet holdsInput title={progress.label} onClose={onCancel}>
     <View style={styles.bar}>
       <ProgressBar {...progress} />
     </View>

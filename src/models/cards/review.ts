@@ -1,5 +1,6 @@
 import type { Day } from '../../shared/days';
 import { MAX_DECK, type CountedAnswer } from '../quiz';
+import { isImportedAnswer } from '../records/imported';
 import type { DailyLimits } from '../settings';
 import { compare } from '../text/characters';
 import { shuffled, slotOf, type Candidate } from './choice';
@@ -12,17 +13,24 @@ export const EXTRA_CARDS = 20;
 /** The cards that were answered on a day, and how many of them were waiting until then. */
 export type DaySpent = Record<keyof DailyLimits, number>;
 
-/** What a notion's log, oldest first, takes from each day. A card counts once a day. */
+/**
+ * What a notion's log, oldest first, takes from each day. A card counts once a day, and an answer
+ * that was given in another app takes nothing.
+ */
 export function spentBy(log: CountedAnswer[], isImported: boolean): Map<Day, DaySpent> {
   const days = new Map<Day, DaySpent>();
   const daysOfCards = new Map<string, Day[]>();
   for (const answer of log) {
-    const earlier = daysOfCards.get(cardKey(answer)) ?? [];
-    if (earlier.includes(answer.localDate)) continue;
-    daysOfCards.set(cardKey(answer), [...earlier, answer.localDate]);
+    const earlier = daysOfCards.get(cardKey(answer));
+    if (isImportedAnswer(answer)) {
+      daysOfCards.set(cardKey(answer), earlier ?? []);
+      continue;
+    }
+    if (earlier?.includes(answer.localDate)) continue;
+    daysOfCards.set(cardKey(answer), [...(earlier ?? []), answer.localDate]);
     const day = days.get(answer.localDate) ?? { cards: 0, newCards: 0 };
     day.cards++;
-    if (isImported && earlier.length === 0) day.newCards++;
+    if (isImported && !earlier) day.newCards++;
     days.set(answer.localDate, day);
   }
   return days;

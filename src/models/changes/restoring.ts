@@ -1,7 +1,8 @@
 import { fieldsOfText, haveSameTextVersion } from '../merge/fields';
 import { latest } from '../merge/order';
 import { sameText } from '../notion';
-import { isLive, type AnyRecord, type Category, type Notion } from '../records';
+import { isLive, type AnyRecord, type Category, type Notion, type QuizAnswer } from '../records';
+import { isImportedAnswer, newImportId } from '../records/imported';
 import { stampAfter, type Moment } from './moment';
 
 /** As an edit that nobody has replaced, an older text is kept as a copy: the same one each time. */
@@ -21,7 +22,7 @@ function restoredNotion(notion: Notion, local: Notion | undefined, moment: Momen
   };
 }
 
-const restoredCategory = (
+export const restoredCategory = (
   category: Category,
   local: Category | undefined,
   moment: Moment,
@@ -33,6 +34,16 @@ const restoredCategory = (
         restoredAt: stampAfter(moment, local),
       }
     : category;
+
+/** One that went with the undoing of its import comes back, as that of a new one. */
+function restoredAnswer(
+  answer: QuizAnswer,
+  local: QuizAnswer | undefined,
+  moment: Moment,
+): QuizAnswer {
+  if (!local || !isImportedAnswer(answer)) return answer;
+  return local.deletedAt ? { ...answer, sessionId: newImportId(moment.newId()) } : local;
+}
 
 /** A backup's record as a new change, which no earlier delete on any device can take away. */
 export function asRestored(
@@ -46,5 +57,7 @@ export function asRestored(
   const record = isUndated ? { ...saved, ...fieldsOfText(kind, local) } : saved;
   if (kind === 'notions') return restoredNotion(record as Notion, local as Notion, moment);
   if (kind === 'categories') return restoredCategory(record as Category, local as Category, moment);
+  if (kind === 'quizAnswers')
+    return restoredAnswer(record as QuizAnswer, local as QuizAnswer, moment);
   return record;
 }

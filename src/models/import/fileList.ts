@@ -1,6 +1,7 @@
 import { escapeText } from 'entities/escape';
 import { strings } from '../../shared/strings';
-import { pictureHtml, soundHtml, type Picture } from '../body/files';
+import { filesIn, pictureHtml, soundHtml, type Picture } from '../body/files';
+import { storedProblem } from '../files/limits';
 import type { LeftOut, SourceFile } from './source';
 
 // A body names a file by its hash and size, which only reading it can tell. So a source's bodies
@@ -8,7 +9,13 @@ import type { LeftOut, SourceFile } from './source';
 
 const HASH_LENGTH = 64;
 
+export const isStandIn = (hash: string): boolean => /^0{50}\d+$/.test(hash);
+
 const standInFor = (place: number): string => `${place}`.padStart(HASH_LENGTH, '0');
+
+/** The places in a source's `files` of those that a body names. */
+export const placesIn = (bodyHtml: string): number[] =>
+  filesIn(bodyHtml).filter(isStandIn).map(Number);
 
 /** Stands where a picture or a sound would have. */
 export const missingMark = (name: string): string => escapeText(strings.importing.missing(name));
@@ -36,8 +43,9 @@ export function createFileList(): FileList {
     file: SourceFile | undefined,
     html: (hash: string) => string,
   ): string {
-    if (!file) {
-      if (!marked.has(name)) leftOut.push({ where: name, cause: strings.importing.noFile });
+    const cause = file ? storedProblem(file.size) : strings.importing.noFile;
+    if (!file || cause) {
+      if (!marked.has(name)) leftOut.push({ where: name, cause: cause! });
       marked.add(name);
       return missingMark(name);
     }

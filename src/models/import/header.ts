@@ -5,13 +5,14 @@ const words = (list: string): Set<string> => new Set(fold(list).split(/\s+/));
 
 // A header pairs a name of the first kind with one of the second, or names two languages. So
 // "question, pregunta" and "English, inglés" are rows of a word list, and "question, answer" is not.
-const ASKED = words(`front word term title question prompt name concept phrase expression vocabulary
-  vocab kanji hanzi country topic notion q wort begriff frage vorderseite mot terme recto palabra
-  término pregunta parola domanda palavra pergunta слово термин вопрос 単語 问题 单词 단어`);
+// Of several names of the first kind, the earliest here asks.
+const ASKED = words(`front vorderseite recto question frage pregunta domanda pergunta вопрос 问题 q
+  prompt word wort mot palabra parola palavra слово 単語 单词 단어 term begriff terme término термин
+  expression phrase vocabulary vocab kanji hanzi notion concept title country name topic`);
 const ANSWERED = words(`back meaning definition translation answer body description explanation note
-  example reading pinyin capital a bedeutung übersetzung antwort rückseite traduction réponse verso
-  significado traducción definición respuesta traduzione risposta tradução resposta перевод значение
-  ответ 意味 答案 释义 뜻`);
+  example reading kana pinyin capital a bedeutung übersetzung antwort rückseite traduction réponse
+  verso significado traducción definición respuesta traduzione risposta tradução resposta перевод
+  значение ответ 意味 答案 释义 뜻`);
 const LANGUAGES =
   `english inglés anglais englisch английский 英語, spanish español, french français,
   german deutsch, italian italiano, portuguese português, russian русский, japanese 日本語,
@@ -23,11 +24,37 @@ const LANGUAGES =
 /** How far down a table may begin. */
 const MAX_PREAMBLE = 10;
 
-export function isHeader({ cells }: Row): boolean {
-  const names = cells.filter(Boolean).map(cell => fold(cell).replace(/:$/, ''));
-  const has = (kind: Set<string>): boolean =>
-    names.some(name => kind.has(name) || kind.has(name.replace(/s$| (side|text)$/, '')));
-  return [ASKED, ANSWERED, ...LANGUAGES].filter(has).length > 1;
+/** What a column's name may stand for: "Words:" and "Front side" are "word" and "front". */
+function readingsOf(cell: string): string[] {
+  const name = fold(cell).replace(/:$/, '');
+  return [name, name.replace(/s$| (side|text)$/, '')];
+}
+
+const isOf = (kind: Set<string>, cell: string): boolean =>
+  readingsOf(cell).some(name => kind.has(name));
+
+export const isHeader = ({ cells }: Row): boolean =>
+  [ASKED, ANSWERED, ...LANGUAGES].filter(kind => cells.some(cell => isOf(kind, cell))).length > 1;
+
+export interface Sides {
+  titleColumn: number;
+  /** In the file's order. None gives notions without a body. */
+  bodyColumns: number[];
+}
+
+/** Which of the columns ask and answer, by their names as far as those tell, or else by their order. */
+export function sidesByNames(columns: number[], names: string[]): Sides {
+  const named = (kind: Set<string>): number[] =>
+    columns.filter(column => isOf(kind, names[column] ?? ''));
+  const languages = LANGUAGES.flatMap(named).sort((a, b) => a - b);
+  const answers = named(ANSWERED);
+  const unanswering = columns.filter(column => !answers.includes(column));
+  const asking = [...ASKED].flatMap(name => named(new Set([name])));
+  const [titleColumn = 0] = [...asking, ...languages, ...unanswering, ...columns];
+
+  const others = (some: number[]): number[] => some.filter(column => column !== titleColumn);
+  const body = [...others(languages).slice(0, 1), ...others(answers)].sort((a, b) => a - b);
+  return { titleColumn, bodyColumns: body.length > 0 ? body : others(columns).slice(0, 1) };
 }
 
 /** How many rows stand above the table: a title, or the details of an export. */
@@ -41,10 +68,8 @@ export function preambleLength(rows: Row[]): number {
   const header = top.findIndex((row, at) => isHeader(row) && (isApart(at) || isBelowTitles(at)));
   if (header >= 0) return header;
   const usual = commonest(rows.map(filledCells).reverse());
-  return usual > 1
-    ? Math.max(
-        0,
-        top.findIndex(row => filledCells(row) > 1),
-      )
-    : 0;
+  const first = usual > 1 ? top.findIndex(row => filledCells(row) > 1) : 0;
+  // A row that only lacks its body has its separator, and no gap below it.
+  const isTitle = (row: Row): boolean => row.cells.length === 1 || isApart(first);
+  return top.slice(0, Math.max(0, first)).findLastIndex(isTitle) + 1;
 }

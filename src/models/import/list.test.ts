@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { sourceOfList } from '../../../test/imports';
 import { UserError } from '../../shared/errors';
 import { bodyText } from '../body/bodyText';
 import { bodyProblem, nameProblem, titleProblem } from '../limits';
+import { withTitleColumn } from './layout';
 import { decodeList, MAX_LIST_BYTES, MAX_ROWS, readList } from './list';
-import { defaultLayout, planImport, withColumn, withoutDuplicates } from './plan';
 
-function plan(text, layout = {}, separator = undefined) {
-  const list = readList(text, separator);
-  return planImport(list, { ...defaultLayout(list), ...layout });
-}
-const pairs = (...given) =>
-  plan(...given).entries.map(({ title, bodyHtml }) => [title, bodyText(bodyHtml)]);
-const leftOut = text => plan(text).unusable.map(({ line, cause }) => `${line} ${cause}`);
+const wordsOf = ({ title, bodyHtml }) => [title, bodyText(bodyHtml)];
+const entriesOf = async (...given) => (await sourceOfList(...given)).entries;
+const pairs = async (...given) => (await entriesOf(...given)).map(wordsOf);
+const titles = async text => (await entriesOf(text)).map(({ title }) => title);
+const leftOut = async text =>
+  (await sourceOfList(text)).leftOut.map(({ where, cause }) => `${where.slice(5)} ${cause}`);
 
 const CLEAN = 'Word,Meaning\nperro,dog\nniño,"boy, child"\ngato,cat\n';
 const PAIRS = [
@@ -48,11 +48,11 @@ test.each([
   ['colons', joined(': ')],
   ['a code fence', `\`\`\`csv\n${CLEAN}\`\`\`\n`],
   ['Markdown’s bars', `| Word | Meaning |\n|---|---|\n${joined(' | ').replace(/.+/g, '| $& |')}`],
-])('a list with %s gives the same notions', (_, text) => {
-  expect(pairs(decodeList(new TextEncoder().encode(text)))).toEqual(PAIRS);
+])('a list with %s gives the same notions', async (_, text) => {
+  expect(await pairs(decodeList(new TextEncoder().encode(text)))).toEqual(PAIRS);
 });
 
-test('text stays as typed', () => {
+test('text stays as typed', async () => {
   const typed = [
     ['007', '1/2'],
     ['=A1', '<b>bold</b> &amp;'],
@@ -60,62 +60,193 @@ test('text stays as typed', () => {
     ['"To be" speech', '5" disk'],
     ['Polish', '"Hi", he said'],
   ];
-  expect(pairs(typed.map(pair => pair.join('\t')).join('\n'))).toEqual(typed);
-  expect(pairs(Papa.unparse(typed))).toEqual(typed);
+  expect(await pairs(typed.map(pair => pair.join('\t')).join('\n'))).toEqual(typed);
+  expect(await pairs(Papa.unparse(typed))).toEqual(typed);
 });
 
-test('a quoted line break makes a paragraph in a body, and a space in a title', () => {
-  expect(plan('"a\r\nb","c\r\n\r\nd"\r\ne,f').entries[0]).toMatchObject({
+test('a quoted line break makes a paragraph in a body, and a space in a title', async () => {
+  expect((await entriesOf('"a\r\nb","c\r\n\r\nd"\r\ne,f'))[0]).toMatchObject({
     title: 'a b',
     bodyHtml: '<p>c</p><p></p><p>d</p>',
   });
 });
 
-test('a spreadsheet’s empty cell stays empty', () => {
-  expect(pairs('a\t\tnote\nb\tc\t')).toEqual([
+test('a spreadsheet’s empty cell stays empty', async () => {
+  expect(await pairs('a\t\tnote\nb\tc\t')).toEqual([
     ['a', ''],
     ['b', 'c'],
   ]);
 });
 
-test('a line is split at the dash that most lines have', () => {
-  expect(pairs('1914 - 1918 – war\n1789 – revolution')[0]).toEqual(['1914 - 1918', 'war']);
+test('a line is split at the dash that most lines have', async () => {
+  expect((await pairs('1914 - 1918 – war\n1789 – revolution'))[0]).toEqual(['1914 - 1918', 'war']);
 });
 
-test('a word that could name a column is no header beside its translation', () => {
-  expect(pairs('question,pregunta\nanswer,respuesta')).toHaveLength(2);
+test('a word that could name a column is no header beside its translation', async () => {
+  expect(await pairs('question,pregunta\nanswer,respuesta')).toHaveLength(2);
 });
 
 test.each([
   ['a language and its translation', 'English,inglés\ndog,perro'],
   ['the same after a blank line', 'dog,perro\n\nEnglish,inglés\ncat,gato'],
   ['two languages after a row of several lines', 'dog,"perro\n"\nFrench,Latin\ncat,gato'],
-])('%s is no header, and no row is left out', (_, text) => {
-  expect(pairs(text).map(([title]) => title)).toEqual(text.match(/^\w+(?=,)/gm));
+])('%s is no header, and no row is left out', async (_, text) => {
+  expect(await titles(text)).toEqual(text.match(/^\w+(?=,)/gm));
 });
 
-test('a list without separators is titles alone, commas and all', () => {
-  expect(pairs('Veni, vidi, vici\nCarpe diem\n"Festina, lente"').map(([title]) => title)).toEqual([
+test('a list without separators is titles alone, commas and all', async () => {
+  expect(await titles('Veni, vidi, vici\nCarpe diem\n"Festina, lente"')).toEqual([
     'Veni, vidi, vici',
     'Carpe diem',
     'Festina, lente',
   ]);
 });
 
-test('the learner can choose the columns, the header and the separator', () => {
-  const layout = { titleColumn: 2, bodyColumn: 0, hasHeader: true };
-  expect(pairs('a,b,c\nd,e,f', layout)).toEqual([['f', 'd']]);
-  expect(readList('a;b,c').separators).toEqual([';', ',', '']);
-  expect(pairs('a;b,c', {}, ',')).toEqual([['a;b', 'c']]);
+test('the learner can choose the columns, the header and the separator', async () => {
+  const layout = { titleColumn: 2, bodyColumns: [0], hasHeader: true };
+  expect(await pairs('a,b,c\nd,e,f', layout)).toEqual([['f', 'd']]);
+  expect(readList('a;b,c').likely).toEqual([';', ',', '']);
+  expect(await pairs('a;b,c', {}, { cells: ',', rows: '\n' })).toEqual([['a;b', 'c']]);
 });
 
-test('giving one side the other’s column swaps the two', () => {
-  const layout = { titleColumn: 0, bodyColumn: 1, hasHeader: false };
-  expect(withColumn(layout, 'titleColumn', 1)).toMatchObject({ titleColumn: 1, bodyColumn: 0 });
-  expect(withColumn(layout, 'bodyColumn', 2)).toMatchObject({ titleColumn: 0, bodyColumn: 2 });
+test('giving the title one of the body’s columns swaps the two', () => {
+  const layout = { titleColumn: 0, bodyColumns: [1, 2] };
+  expect(withTitleColumn(layout, 2)).toEqual({ titleColumn: 2, bodyColumns: [0, 1] });
+  expect(withTitleColumn(layout, 3)).toEqual({ titleColumn: 3, bodyColumns: [1, 2] });
 });
 
-test('rows that cannot be used are listed by line, and the rest are kept', () => {
+test.each([
+  ['Back,Front\ndog,perro', ['perro', 'dog']],
+  ['Definition;Term\ndog;perro', ['perro', 'dog']],
+  ['id,Spanish,English,French\n1,perro,dog,chien', ['perro', 'dog']],
+  ['Topic,Answer,Question\nPets,dog,perro', ['perro', 'dog']],
+  ['expression,reading,meaning,tags,guid\n犬,いぬ,dog,N5,x1', ['犬', 'いぬ\ndog']],
+  ['expression,reading,meaning,tags,guid\nああ,ああ,Oh!,N5,x1', ['ああ', 'Oh!']],
+  ['#separator:comma\n#columns:Back,Front\ndog,perro', ['perro', 'dog']],
+])('the header of %j decides which column is which', async (text, pair) => {
+  expect(await pairs(text)).toEqual([pair]);
+});
+
+test('a first row with an empty second cell is a notion', async () => {
+  expect(await titles('hund,\nkatt,cat\nfisk,fish')).toEqual(['hund', 'katt', 'fisk']);
+  expect(await titles('hund\t\nkatt\tcat\nfisk\tfish')).toEqual(['hund', 'katt', 'fisk']);
+  expect(await titles('Swedish,\n,\nkatt,cat\nfisk,fish')).toEqual(['katt', 'fisk']);
+});
+
+test.each([
+  ['hund, dog\nkatt, cat, tom\nfisk, fish', ['katt', 'cat, tom']],
+  ['hund,dog\nkatt,cat, tom\nfisk,fish', ['katt', 'cat, tom']],
+  ['hund,dog\nja, visst,yes\nfisk,fish', ['ja, visst', 'yes']],
+])('a second comma in one row of %j is text', async (text, pair) => {
+  expect(await pairs(text)).toEqual([['hund', 'dog'], pair, ['fisk', 'fish']]);
+});
+
+describe('as Quizlet writes it', () => {
+  const SWEDISH = [
+    ['hund', 'dog'],
+    ['katt', 'cat'],
+    ['fisk', 'fish'],
+  ];
+  const written = (cells, rows) => SWEDISH.map(pair => pair.join(cells) + rows).join('');
+
+  test('a definition may have several lines', async () => {
+    expect(await pairs('ser\tsoy\neres\nes\ntener\ttengo\ntienes\ntiene')).toEqual([
+      ['ser', 'soy\neres\nes'],
+      ['tener', 'tengo\ntienes\ntiene'],
+    ]);
+    expect(await titles(`ser\tsoy${'\nmore'.repeat(9)}`)).toEqual(['ser']);
+  });
+
+  test('one line with no separator is a title, unless the learner joins it', async () => {
+    const text = 'a\t1\nb\nc\t3';
+    expect(await titles(text)).toEqual(['a', 'b', 'c']);
+    expect(await pairs(text, { joinsLooseRows: true })).toEqual([
+      ['a', '1\nb'],
+      ['c', '3'],
+    ]);
+  });
+
+  test.each(['\t', ',', ' - '])('semicolons may end rows whose cells %j splits', async cells => {
+    expect(await pairs(written(cells, ';'))).toEqual(SWEDISH);
+  });
+
+  test('a semicolon or a line break in a definition stays in it', async () => {
+    expect(await pairs('hund\tdog; hound;katt\tcat\ntom;fisk\tfish;ko\tcow')).toEqual([
+      ['hund', 'dog; hound'],
+      ['katt', 'cat\ntom'],
+      ['fisk', 'fish'],
+      ['ko', 'cow'],
+    ]);
+    expect(await titles('hund\tdog; hound\nkatt\tcat; tom')).toEqual(['hund', 'katt']);
+  });
+
+  test.each([
+    ['##', '@@'],
+    ['\n', '\n\n'],
+    ['"', '/'],
+    ['=>', '\n'],
+    ['~', '\n'],
+  ])('cells split by %j and rows by %j are read once those are typed', async (cells, rows) =>
+    expect(await pairs(written(cells, rows), {}, { cells, rows })).toEqual(SWEDISH),
+  );
+});
+
+describe('from Anki', () => {
+  test('an export gives its fields and decks, and says that its tags are left out', async () => {
+    const { entries, remarks } = await sourceOfList(
+      [
+        '#separator:tab\n#html:true\n#guid column:1\n#deck column:2\n#tags column:5',
+        '"f#q"\tLanguages::Spanish\tel perro\tthe&nbsp;<i>dog</i>\tanimals',
+        '# a comment,\t"with a quote',
+        `x1\t${'Long'.repeat(9)}::Art::Oil\t"a ""b"""\tc<br>d\t`,
+      ].join('\n'),
+    );
+    expect(entries.map(entry => [...wordsOf(entry), entry.category])).toEqual([
+      ['el perro', 'the\u00a0dog', 'Languages / Spanish'],
+      ['a "b"', 'c\nd', 'Art / Oil'],
+    ]);
+    expect(remarks).toEqual(['Anki’s tags are left out.']);
+  });
+
+  test('an old export has formats, though no line says so', async () => {
+    const text = 'perro\tthe&nbsp;<b>dog</b>\ngato\tcat\nvaca\tcow\npez\tfish';
+    expect((await entriesOf(text))[0].bodyHtml).toMatch(/^<p>the&nbsp;<(b|strong)>dog</);
+    expect((await pairs(text, { isHtml: false }))[0][1]).toBe('the&nbsp;<b>dog</b>');
+    const aboutHtml = [
+      ['<br>', 'a line break'],
+      ['&nbsp;', 'a space'],
+      ['<div>', 'a block'],
+    ];
+    expect(await pairs(aboutHtml.map(pair => pair.join('\t')).join('\n'))).toEqual(aboutHtml);
+  });
+
+  const reversed = async (rows, layout) =>
+    (await entriesOf(`#separator:tab\n#notetype column:1\n${rows}`, layout)).map(
+      each => each.bothWays,
+    );
+
+  test.each([
+    ['Basic\ta\tb', false],
+    ['Basic (and reversed card)\ta\tb', true],
+    ['Einfach (und die umgekehrte Richtung)\ta\tb', true],
+    ['Básico (y tarjeta invertida)\ta\tb', true],
+    ['Простая (с обратной карточкой)\ta\tb', true],
+    ['Basic (optional reversed card)\ta\tb\ty', true],
+    ['Basic (optional reversed card)\ta\tb\t', false],
+    ['Básico (tarjeta invertida opcional)\ta\tb\t', false],
+  ])('the note %j is asked both ways: %s', async (row, bothWays) => {
+    expect(await reversed(row)).toEqual([bothWays]);
+  });
+
+  test('the learner can say which other note types are', async () => {
+    expect(await reversed('Mine\ta\tb\nBasic\tc\td', { reversedTypes: ['Mine'] })).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
+test('rows that cannot be used are listed by line, and the rest are kept', async () => {
   const text = [
     'My words',
     'one,"first',
@@ -129,8 +260,8 @@ test('rows that cannot be used are listed by line, and the rest are kept', () =>
     'nul\0,here',
     'three,"kept"',
   ].join('\n');
-  expect(pairs(text).map(([title]) => title)).toEqual(['one', 'three']);
-  expect(leftOut(text)).toEqual([
+  expect(await titles(text)).toEqual(['one', 'three']);
+  expect(await leftOut(text)).toEqual([
     '1 it stands above the table.',
     '5 it has no title.',
     expect.stringMatching(/^6 it has too many columns/),
@@ -154,10 +285,14 @@ test.each(['latin1', 'utf16le'])('bytes in %s are refused, never garbled', encod
   expect(() => decodeList(Buffer.from(CLEAN, encoding))).toThrow(/not UTF-8/);
 });
 
-test('a duplicate has the same title and text, whatever its formats', () => {
-  const { entries } = plan('bank,shore\nbank,money\nbank,money\nPolish,x\npolish,x');
-  const kept = withoutDuplicates(entries, [{ title: 'bank', bodyHtml: '<p><em>shore</em></p>' }]);
-  expect(kept).toEqual([entries[1], entries[3], entries[4]]);
+test('a row’s id follows from its title and text, in this release and every later one', async () => {
+  const { entries, repeats } = await sourceOfList('bank,shore\nbank,money\nbank,money\nBank,money');
+  expect([entries.length, repeats]).toEqual([3, 1]);
+  const [formatted] = await entriesOf('#html:true\nbank\t<em>shore</em>');
+  expect([entries[0].id, formatted.id]).toEqual([
+    '672a030458fac83825a0032390f479de',
+    '672a030458fac83825a0032390f479de',
+  ]);
 });
 
 describe('fuzzing', () => {
@@ -183,25 +318,27 @@ describe('fuzzing', () => {
     '#deck:::\n',
   ];
 
-  test('any text is refused in words, or gives notions that can be saved and a cause for every other row', () => {
+  test('any text is refused in words, or gives notions that can be saved and a cause for every other row', async () => {
     const noise = fc.string({
       unit: fc.constantFrom(...SIGNS, ...MARKUP),
       maxLength: 80,
       size: 'max',
     });
-    fc.assert(
-      fc.property(fc.constantFrom(...HEADS), noise, (head, text) => {
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...HEADS), noise, async (head, text) => {
         let list;
         try {
           list = readList(head + text);
         } catch (error) {
-          return expect(error).toBeInstanceOf(UserError);
+          expect(error).toBeInstanceOf(UserError);
+          return;
         }
-        const { entries, unusable } = planImport(list, defaultLayout(list));
-        expect(entries.length + unusable.length + Number(list.hasHeader)).toBe(
+        const source = await sourceOfList(head + text, { joinsLooseRows: false });
+        const { entries, repeats } = source;
+        expect(entries.length + repeats + source.leftOut.length + Number(list.hasHeader)).toBe(
           list.preamble.length + list.rows.length,
         );
-        for (const { title, bodyHtml, deck = 'none' } of entries) {
+        for (const { title, bodyHtml, category: deck = 'none' } of entries) {
           expect(titleProblem(title) ?? bodyProblem(bodyHtml) ?? nameProblem(deck)).toBeUndefined();
           expect((title + bodyHtml + deck).isWellFormed()).toBe(true);
         }

@@ -3,8 +3,19 @@ import { strings } from '../../shared/strings';
 import { CLOZE } from './ankiField';
 import { readDirectives, type Directives } from './directives';
 import { isHeader, preambleLength } from './header';
-import { commonest, NO_SEPARATOR, readRows, TAB, withoutAligningTabs, type Row } from './rows';
-import { likelySeparators } from './separator';
+import {
+  commonest,
+  inTwoColumns,
+  LINE_BREAK,
+  NO_SEPARATOR,
+  readRows,
+  readSignedRows,
+  TAB,
+  withoutAligningTabs,
+  type Row,
+  type Separators,
+} from './rows';
+import { likelySeparators, likelySigns } from './separator';
 
 const MAX_LIST_MEGABYTES = 10;
 export const MAX_LIST_BYTES = MAX_LIST_MEGABYTES * 1024 * 1024;
@@ -15,9 +26,9 @@ const causes = strings.importing.refused;
 
 export interface List {
   directives: Directives;
-  separator: string;
-  /** The separators that the learner may choose from. */
-  separators: string[];
+  separators: Separators;
+  /** The separators of cells that the text might have. */
+  likely: string[];
   /** Titles and the like, above the table. */
   preamble: Row[];
   rows: Row[];
@@ -29,7 +40,7 @@ export interface List {
   columns: number[];
   /** A row with text past this many cells has a separator that wanted quotes. */
   width: number;
-  hasAnkiMarkup: boolean;
+  hasClozes: boolean;
 }
 
 export function checkListSize(bytes: number): void {
@@ -51,8 +62,8 @@ function withoutFence(text: string): string {
   return text.slice(0, text.lastIndexOf('```')).replace(/```\w*/, '');
 }
 
-/** Reads a list as a table, with the given separator or else the likeliest. */
-export function readList(source: string, chosenSeparator?: string): List {
+/** Reads a list as a table, with the given separators or else the likeliest. */
+export function readList(source: string, chosen?: Separators): List {
   checkListSize(source.length);
   const plain = source
     .replace(/^\ufeff/, '')
@@ -60,12 +71,18 @@ export function readList(source: string, chosenSeparator?: string): List {
     .normalize('NFC');
   const [directives, text] = readDirectives(withoutFence(plain));
   const hasComments = directives.isAnki;
-  const separators = directives.separator
+  const likely = directives.separator
     ? [directives.separator]
     : likelySeparators(text, hasComments);
-  const separator = chosenSeparator ?? separators[0] ?? NO_SEPARATOR;
+  const signs = directives.separator || directives.isAnki ? undefined : likelySigns(text);
+  const separators = chosen ?? signs ?? { cells: likely[0] ?? NO_SEPARATOR, rows: LINE_BREAK };
+  const separator = separators.cells;
 
-  const all = readRows(text, separator, { hasComments, limit: MAX_ROWS + 2 });
+  const limit = MAX_ROWS + 2;
+  const all =
+    separators.rows === LINE_BREAK
+      ? readRows(text, separator, { hasComments, limit })
+      : readSignedRows(text, separators, limit);
   const start = directives.isAnki ? 0 : preambleLength(all);
   const table = all.slice(start);
   const rows = separator === TAB && !directives.isAnki ? withoutAligningTabs(table) : table;
@@ -78,9 +95,10 @@ export function readList(source: string, chosenSeparator?: string): List {
   const usual = commonest(rows.map(({ cells }) => cells.length).filter(length => length > 1));
   const isRagged = separator === TAB || directives.isAnki;
   const width = isRagged ? Infinity : hasHeader ? first.cells.length : Math.max(usual, 1);
+  const fitted = width === 2 ? rows.map(row => inTwoColumns(row, separator)) : rows;
 
   const filled = new Set<number>();
-  for (const { cells } of rows) {
+  for (const { cells } of fitted) {
     cells.forEach((cell, column) => cell !== '' && column < width && filled.add(column));
     if (filled.size > MAX_COLUMNS) throw new UserError(causes.tooManyColumns(MAX_COLUMNS));
   }
@@ -89,15 +107,14 @@ export function readList(source: string, chosenSeparator?: string): List {
   const [named] = readRows(directives.columns ?? '', separator, { hasComments: false, limit: 1 });
   return {
     directives,
-    separator,
     separators,
+    likely,
     preamble: all.slice(0, start),
-    rows,
+    rows: fitted,
     hasHeader,
     names: named?.cells ?? [],
     columns: [...filled].sort((a, b) => a - b),
     width,
-    // Older versions of Anki write no directives.
-    hasAnkiMarkup: directives.isAnki || CLOZE.test(text),
+    hasClozes: CLOZE.test(text),
   };
 }

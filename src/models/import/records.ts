@@ -1,37 +1,65 @@
 import { shiftDay, type Day } from '../../shared/days';
 import { strings } from '../../shared/strings';
-import { partsOf } from '../cards/parts';
 import { nameKey, newLook, nextPosition } from '../category';
 import { newCategory } from '../changes/categories';
 import type { Moment } from '../changes/moment';
 import { newNotion } from '../changes/notions';
-import type { Category, Notion } from '../records';
-import type { Entry } from './plan';
+import { isLive, type Category, type Notion, type QuizAnswer } from '../records';
+import { isAsImported } from '../records/imported';
+import type { Choices } from './choices';
+import { derivedId } from './ids';
+import type { Entry, PastAnswer } from './source';
 
-/** The numbers of new cards a day that Import offers. */
-export const PACES = [10, 20, 50, Infinity] as const;
-
-/** Where the entries go, and how they are studied. */
-export interface Placement {
-  /** For entries without a deck, or for all if decks are not used. */
-  categoryId: string;
-  usesDecks: boolean;
-  bothWays: boolean;
-  /** New cards a day. Undefined leaves the setting as it is. */
-  pace?: number;
+/** One import, as its records tell of it. */
+export interface Importing extends Moment {
+  importId: string;
+  /** The day that the device's clock showed at an instant, in milliseconds. */
+  dayOf(instant: number): Day;
 }
 
-export const isReversible = ({ bodyHtml, hasHiddenParts }: Entry): boolean =>
-  bodyHtml !== '' && !hasHiddenParts;
+/** Before any look that a learner gives it, on whichever device. */
+const UNSTYLED = new Date(0).toISOString();
 
-const asksBothWays = (entry: Entry, bothWays: boolean): boolean =>
-  (bothWays || entry.reversed) && isReversible(entry);
+export interface Filing {
+  /** Those to be made. */
+  categories: Category[];
+  categoryIdOf(entry: Entry): string;
+}
 
-export const countCardsOf = (entries: Entry[], bothWays: boolean): number =>
-  entries.reduce(
-    (sum, entry) => sum + partsOf({ ...entry, bothWays: asksBothWays(entry, bothWays) }).length,
-    0,
-  );
+/**
+ * An entry goes to the category of its name, or to the one that an import made under that name and
+ * that was renamed since. `records` are all that the journal has of categories.
+ */
+export function fileEntries(
+  entries: Entry[],
+  choices: Choices,
+  { shown, records }: { shown: Category[]; records: Category[] },
+  moment: Moment,
+): Filing {
+  const categories: Category[] = [];
+  const byKey = new Map(shown.map(({ name, id }) => [nameKey(name), id]));
+  const live = new Set(records.filter(isLive).map(({ id }) => id));
+  const firstPosition = nextPosition(shown);
+
+  function idFor(given: string): string {
+    // "All" stands beside the categories in every filter, so none may have that name.
+    const isReserved = nameKey(given) === nameKey(strings.all);
+    const name = isReserved ? strings.importing.reservedDeck(given) : given;
+    const key = nameKey(name);
+    const id = byKey.get(key) ?? derivedId('category', key);
+    if (!byKey.has(key) && !live.has(id)) {
+      const look = { ...newLook([...shown, ...categories]), name };
+      const position = firstPosition + categories.length;
+      categories.push({ ...newCategory(look, position, moment), id, updatedAt: UNSTYLED });
+    }
+    byKey.set(key, id);
+    return id;
+  }
+
+  const names = new Set(choices.usesCategories ? entries.flatMap(each => each.category ?? []) : []);
+  const ids = new Map<string | undefined, string>([...names].map(name => [name, idFor(name)]));
+  return { categories, categoryIdOf: ({ category }) => ids.get(category) ?? choices.categoryId };
+}
 
 /** The day on which a place in a line is reached. */
 export const dayOfPlace = (place: number, pace: number, firstDay: Day): Day =>
@@ -44,52 +72,84 @@ export interface WaitingLine {
   lastDay: Day | null;
 }
 
-/**
- * The records of an import: its notions in the list's order, and categories for new decks. A
- * notion's `firstDue` puts it in line after those that wait, and is the day on which 0.2.0 asks it.
- */
-export function importedRecords(
-  entries: Entry[],
-  placement: Required<Placement>,
-  live: Category[],
-  { lastDay }: WaitingLine,
-  moment: Moment,
-): { categories: Category[]; notions: Notion[] } {
-  const all = [...live];
-  const byName = new Map(live.map(category => [nameKey(category.name), category]));
-  const firstPosition = nextPosition(live);
-
-  function categoryIdOf({ deck }: Entry): string {
-    if (!placement.usesDecks || deck === undefined) return placement.categoryId;
-    // "All" stands beside the categories in every filter, so none may have that name.
-    const isReserved = nameKey(deck) === nameKey(strings.all);
-    const name = isReserved ? strings.importing.reservedDeck(deck) : deck;
-    let category = byName.get(nameKey(name));
-    if (!category) {
-      const position = firstPosition + all.length - live.length;
-      category = newCategory({ ...newLook(all), name }, position, moment);
-      byName.set(nameKey(name), category);
-      all.push(category);
-    }
-    return category.id;
-  }
-
-  const start = Date.parse(moment.now);
-  const firstDay =
-    lastDay !== null && lastDay >= moment.today ? shiftDay(lastDay, 1) : moment.today;
-  const notions = entries.map((entry, place) => {
-    const { title, bodyHtml } = entry;
-    const bothWays = asksBothWays(entry, placement.bothWays);
-    // Lists show the newest first, so each row is made a millisecond before the one above it.
-    const now = new Date(start - place).toISOString();
-    const content = { title, bodyHtml, bothWays, categoryId: categoryIdOf(entry) };
-    const firstDue = dayOfPlace(place, placement.pace, firstDay);
-    return { ...newNotion(content, { ...moment, now }), firstDue };
-  });
-  return { categories: all.slice(live.length), notions };
+export interface Placing extends Pick<Filing, 'categoryIdOf'>, Pick<WaitingLine, 'lastDay'> {
+  pace: number;
+  /** The instant of each entry's first answer, by its id. */
+  firstAnswers: Map<string, number>;
 }
 
-/** Whether the learner has left an imported notion as it came. Answering it is not a change. */
-export const isUntouched = (notion: Notion): boolean =>
-  notion.updatedAt === notion.createdAt &&
-  (notion.movedAt ?? notion.bothWaysAt ?? notion.stoppedAt) === null;
+/** Lists show the newest first, so each entry is made a millisecond before the one above it. */
+function dateOf(
+  { day, createdAt }: Entry,
+  place: number,
+  firstAnswer: number | undefined,
+  { now, today, dayOf }: Importing,
+): Pick<Moment, 'now' | 'today'> {
+  const on = (date: Day, instant: number): Pick<Moment, 'now' | 'today'> => ({
+    today: date,
+    now: new Date(instant).toISOString(),
+  });
+  if (day && createdAt) return on(day, Date.parse(createdAt));
+  if (day && day < today) return on(day, Date.parse(`${day}T12:00:00Z`) - place);
+  if (firstAnswer && firstAnswer < Date.parse(now)) return on(dayOf(firstAnswer), firstAnswer);
+  return on(today, Date.parse(now) - place);
+}
+
+/**
+ * An import's notions, in the order of its entries. A notion's `firstDue` puts its unanswered cards
+ * in line after those that wait, and is the day on which 0.2.0 asks them.
+ */
+export function importedNotions(
+  entries: Entry[],
+  { categoryIdOf, lastDay, pace, firstAnswers }: Placing,
+  importing: Importing,
+): Notion[] {
+  const { today, importId } = importing;
+  const firstDay = lastDay !== null && lastDay >= today ? shiftDay(lastDay, 1) : today;
+  let inLine = 0;
+  return entries.map((entry, place) => {
+    const { id, title, bodyHtml, bothWays, stopped = [] } = entry;
+    const firstAnswer = firstAnswers.get(id);
+    const firstDue = dayOfPlace(inLine, pace, firstDay);
+    if (firstAnswer === undefined && stopped.length === 0) inLine++;
+    const moment = {
+      ...importing,
+      ...dateOf(entry, place, firstAnswer, importing),
+      newId: () => id,
+    };
+    return {
+      ...newNotion({ title, bodyHtml, bothWays, categoryId: categoryIdOf(entry) }, moment),
+      editId: importId,
+      // With no stamp, so that whatever a learner stops or resumes holds against it.
+      stopped: [...stopped].sort(),
+      firstDue,
+    };
+  });
+}
+
+/** It follows from the source, as that of its notion does. */
+export const answerIdOf = (notionId: string, { key }: PastAnswer): string =>
+  `${notionId.slice(0, 64)}-${key}`;
+
+export const importedAnswer = (
+  notionId: string,
+  answer: PastAnswer,
+  { importId, dayOf }: Importing,
+): QuizAnswer => ({
+  id: answerIdOf(notionId, answer),
+  sessionId: importId,
+  notionId,
+  part: answer.part,
+  result: answer.result,
+  answeredAt: new Date(answer.answeredAt).toISOString(),
+  localDate: dayOf(answer.answeredAt),
+  deletedAt: null,
+});
+
+/**
+ * Whether the learner has left an imported notion as it came. Answering it is not a change. 0.2.0
+ * gave an import no id, so only the stamps tell if one of its notions was edited.
+ */
+export const isUntouched = (notion: Notion, importId: string | undefined): boolean =>
+  (importId ? isAsImported(notion) : notion.updatedAt === notion.createdAt) &&
+  (notion.movedAt ?? notion.bothWaysAt ?? notion.stoppedAt ?? null) === null;

@@ -4,7 +4,6 @@ import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import { hasVisibleCharacter, isLongerThan } from '../text/characters';
 import { readableFormula } from '../text/readableFormula';
 import { ankiField } from './ankiField';
-import type { List } from './list';
 
 export interface Content {
   title: string;
@@ -27,13 +26,17 @@ const paragraphs = (text: string): string =>
   text === '' ? '' : `<p>${escapeText(text).replace(/[\n\v\f]/g, '</p><p>')}</p>`;
 
 /** The notion that a row's two cells make. */
-export function contentOf(front: string, back: string, list: List): Content {
+export function contentOf(
+  front: string,
+  back: string,
+  list: { hasAnkiMarkup: boolean; isHtml: boolean },
+): Content {
   if (!list.hasAnkiMarkup) {
     const title = oneLine(front);
     return { title, bodyHtml: paragraphs(back), hasHiddenParts: false, hadMedia: false };
   }
 
-  const { isHtml } = list.directives;
+  const { isHtml } = list;
   const asked = ankiField(front, isHtml);
   // Anki shows a cloze's other field only with the answer, so it must not show with the question.
   const answer = ankiField(back, isHtml, asked.part);

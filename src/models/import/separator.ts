@@ -1,5 +1,13 @@
 import { isHeader, preambleLength } from './header';
-import { commonest, NO_SEPARATOR, PROSE_SEPARATORS, readRows, TAB } from './rows';
+import {
+  commonest,
+  inTwoColumns,
+  NO_SEPARATOR,
+  PROSE_SEPARATORS,
+  readRows,
+  TAB,
+  type Separators,
+} from './rows';
 
 const SAMPLE_LENGTH = 100_000;
 const SAMPLE_ROWS = 200;
@@ -17,13 +25,16 @@ function weightOf(separator: string, sample: string): number {
 /** The share of rows that the separator splits alike. Splitting a header counts for as much again. */
 function fitOf(separator: string, sample: string, hasComments: boolean): number {
   const rows = readRows(sample, separator, { hasComments, limit: SAMPLE_ROWS });
-  const widths = rows.flatMap(({ cells, hasOpenQuote }) =>
-    cells.length > 1 && !hasOpenQuote ? cells.length : [],
-  );
-  const usual = commonest(widths);
-  const alike = widths.filter(width => separator === TAB || width === usual);
+  const split = rows.filter(({ cells, hasOpenQuote }) => cells.length > 1 && !hasOpenQuote);
+  const usual = commonest(split.map(({ cells }) => cells.length));
+  const alike = split
+    .map(row => (usual === 2 ? inTwoColumns(row, separator) : row))
+    .filter(({ cells }) => separator === TAB || cells.length === usual);
+  // Text has no tabs, so a list that begins with one is split by them, however many lines follow.
+  const least = separator === TAB && split[0] === rows[0] ? GOOD_FIT : 0;
   const header = rows[preambleLength(rows)];
-  return alike.length / Math.max(rows.length, 1) + Number(header !== undefined && isHeader(header));
+  const share = Math.max(least, alike.length / Math.max(rows.length, 1));
+  return share + Number(header !== undefined && isHeader(header));
 }
 
 /** The separators that a list might have, the likeliest first. */
@@ -43,4 +54,21 @@ export function likelySeparators(text: string, hasComments: boolean): string[] {
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
     .map(({ separator }) => separator);
+}
+
+const ROW_SIGNS = [';', '|'];
+const CELL_SIGNS = [TAB, ',', ...PROSE_SEPARATORS];
+const MOST_ROWS = 0.6;
+
+/** The separators of a list whose rows are not its lines, as Quizlet can write `a,b;c,d;`. */
+export function likelySigns(text: string): Separators | undefined {
+  const sample = text.slice(0, SAMPLE_LENGTH).trim();
+  const lineCount = sample.split('\n').length;
+  const fits = ({ cells, rows }: Separators): boolean => {
+    const pieces = sample.split(rows).filter(piece => piece.trim() !== '');
+    const pairs = pieces.filter(piece => piece.split(cells).length === 2);
+    const beginsSo = pairs[0] === pieces[0] && !/[\n"]/.test(pieces[0] ?? '');
+    return beginsSo && pairs.length > lineCount && pairs.length >= MOST_ROWS * pieces.length;
+  };
+  return CELL_SIGNS.flatMap(cells => ROW_SIGNS.map(rows => ({ cells, rows }))).find(fits);
 }

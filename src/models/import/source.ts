@@ -15,6 +15,11 @@ export interface SourceFile {
   chunks?(): () => Promise<Uint8Array | null>;
 }
 
+export interface Words {
+  title: string;
+  bodyHtml: string;
+}
+
 /** One notion to be. Its title and body are within a notion's limits. */
 export interface Entry {
   /** The same at every reading of the source, and of a newer export: see `derivedId`. */
@@ -33,6 +38,8 @@ export interface Entry {
   stopped?: string[];
   /** A note with no highlight, which is stopped unless the learner chooses to quiz such notes. */
   isUnmarked?: boolean;
+  /** What 0.2.0 made of the same row, if that may differ. */
+  formerly?: Words;
 }
 
 export interface PastAnswer {
@@ -64,6 +71,8 @@ export interface LeftOut {
 export interface Source {
   /** In the order in which their cards are to be learned. No two have one id. */
   entries: Entry[];
+  /** How many were passed over for being the same as an earlier one. */
+  repeats?: number;
   leftOut: LeftOut[];
   /** Sentences on what is left out or changed throughout: "Anki’s tags are left out." */
   remarks: string[];

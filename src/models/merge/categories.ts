@@ -16,7 +16,14 @@ function mergeLooks(a: Category, b: Category): Partial<Category> {
 
 /** A tombstone keeps the stamps of the look that it deleted, so only a later look survives it. */
 export function mergeCategories(a: Category, b: Category, base?: Category): Category {
-  const winner = later(a, b, side => [side.updatedAt, side.restoredAt, side.deletedAt]);
+  // Undoing an import does not take the category that another import made.
+  const areTwoImports = a.createdAt !== b.createdAt;
+  const winner = later(a, b, side => [
+    !(areTwoImports && isTombstone(side) && side.withImport),
+    side.updatedAt,
+    side.restoredAt,
+    side.deletedAt,
+  ]);
   const { position, movedAt } = later(a, b, side => [...moveRanks(side), side.position]);
   const { createdAt } = later(a, b, side => [-Date.parse(side.createdAt)]);
   return defined({

@@ -8,8 +8,10 @@ import {
   type AnyRecord,
   type Kind,
   type Notion,
+  type QuizAnswer,
   type RecordOf,
 } from '../records';
+import { isImportedAnswer } from '../records/imported';
 import { mergeCategories } from './categories';
 import { mergeFields } from './fields';
 import { mergeNotions } from './notions';
@@ -33,12 +35,19 @@ const byRank =
     return { record: mergeFields(kind, winner, winner === a ? b : a, base) };
   };
 
+/** Undoing an import takes only its own answers, and not the same ones of another import. */
+const mergeAnswers: Rule<QuizAnswer> = (a, b, base) => {
+  const areTwoImports = a.sessionId !== b.sessionId && [a, b].every(isImportedAnswer);
+  const ranksOf = ({ deletedAt }: QuizAnswer): Rank[] => [areTwoImports && !deletedAt, deletedAt];
+  return byRank('quizAnswers', ranksOf)(a, b, base);
+};
+
 const RULES: { [K in Kind]: Rule<RecordOf<K>> } = {
   settings: byRank('settings', ({ updatedAt }) => [updatedAt]),
   categories: (a, b, base) => ({ record: mergeCategories(a, b, base) }),
   notions: mergeNotions,
   quizSessions: byRank('quizSessions', ({ status }) => [statusRank(status)]),
-  quizAnswers: byRank('quizAnswers', ({ deletedAt }) => [deletedAt]),
+  quizAnswers: mergeAnswers,
 };
 
 const ruleOf = (kind: string): Rule<AnyRecord> =>

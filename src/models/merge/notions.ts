@@ -3,6 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { COPY_SUFFIX, withoutCopySuffix } from '../limits';
 import { sameText } from '../notion';
 import { isTombstone, MAX_REPLACED, type Notion } from '../records';
+import { isAsImported } from '../records/imported';
 import { defined, fieldsOfText, mergeFields } from './fields';
 import { later, latest, moveRanks, type Rank } from './order';
 import { mergePieces, stampsUnder, type PieceStamps } from './pieces';
@@ -30,11 +31,15 @@ function successor(a: Notion, b: Notion, base: Notion | undefined): Notion | und
 export const hasDeletedText = (tombstone: Notion, live: Notion): boolean =>
   textIsFrom(live, tombstone) || replaces(tombstone, live);
 
-/** A delete removes only what its device had seen, and a category's only what was still in it. */
+/**
+ * A delete removes only what its device had seen, and a category's only what was still in it. The
+ * learner who deletes a notion wants no other import of it, but Undo takes back only its own.
+ */
 function survives(live: Notion, tombstone: Notion, base: Notion | undefined): boolean {
   const isLater = (stamp: 'restoredAt' | 'movedAt'): boolean =>
     (live[stamp] ?? '') > (tombstone[stamp] ?? '');
-  const wasSeen = hasDeletedText(tombstone, live) || textIsFrom(live, base);
+  const isUnwanted = isAsImported(live) && !tombstone.withImport;
+  const wasSeen = hasDeletedText(tombstone, live) || textIsFrom(live, base) || isUnwanted;
   return !wasSeen || isLater('restoredAt') || (isLater('movedAt') && !!tombstone.withCategory);
 }
 
@@ -47,6 +52,13 @@ const textRanks = (side: Notion): Rank[] => [
   side.deletedAt,
 ];
 
+/** Nobody wrote an import's text here, so it gives way to any other, and to an earlier import's. */
+const importRanks = (side: Notion): Rank[] => [
+  !isAsImported(side),
+  -Date.parse(side.updatedAt),
+  ...textRanks(side),
+];
+
 /** The side whose text stays, and whether the other's writer knowingly gave theirs up. */
 function mergeText(a: Notion, b: Notion, base: Notion | undefined): [Notion, settled: boolean] {
   if (isTombstone(a) !== isTombstone(b)) {
@@ -54,7 +66,9 @@ function mergeText(a: Notion, b: Notion, base: Notion | undefined): [Notion, set
     return [survives(live, tombstone, base) ? live : tombstone, true];
   }
   const next = successor(a, b, base);
-  return [next ?? later(a, b, textRanks), next !== undefined || isTombstone(a)];
+  if (next) return [next, true];
+  if ([a, b].some(isAsImported)) return [later(a, b, importRanks), true];
+  return [later(a, b, textRanks), isTombstone(a)];
 }
 
 /** Its id follows from the original and the text, so that every device makes the same copy. */
@@ -88,6 +102,12 @@ function mergeStops(a: Notion, b: Notion): Pick<Notion, 'stopped' | 'stopStamps'
   return { stopped: [...parts].filter(isStopped).sort(), stopStamps: stamps };
 }
 
+/** Where an import put a notion counts for least, and Uncategorized for less than any category. */
+const placeRanks = (side: Notion): Rank[] => [
+  ...(isAsImported(side) ? [side.movedAt, null] : moveRanks(side)),
+  side.categoryId,
+];
+
 export function mergeNotions(
   a: Notion,
   b: Notion,
@@ -97,7 +117,7 @@ export function mergeNotions(
   const loser = winner === a ? b : a;
   const replaced = [...a.replaced, ...b.replaced, ...(settled ? [versionOf(loser)] : [])];
 
-  const { categoryId, movedAt } = later(a, b, side => [...moveRanks(side), side.categoryId]);
+  const { categoryId, movedAt } = later(a, b, placeRanks);
   const { createdAt, localDate, firstDue, copyOf } = later(a, b, side => [
     -Date.parse(side.createdAt),
     side.localDate,

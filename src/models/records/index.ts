@@ -42,6 +42,7 @@ const category = {
   movedAt: stamp,
   restoredAt: stamp,
   deletedAt: stamp,
+  withImport: v.optional(v.boolean()),
 };
 
 const notion = {
@@ -66,6 +67,7 @@ const notion = {
   restoredAt: stamp,
   deletedAt: stamp,
   withCategory: v.optional(v.boolean()),
+  withImport: v.optional(v.boolean()),
 };
 
 const quizSession = {

@@ -1,83 +1,89 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReadListMutation } from '../../api/hooks/import';
 import { Switch } from '../../components/controls/Switch';
 import { Notice } from '../../components/feedback/Notice';
 import { Section } from '../../components/layout/Section';
-import { defaultLayout, withColumn, type Layout } from '../../models/import/plan';
+import { looseRowsIn, mayBeHtml, withTitleColumn } from '../../models/import/layout';
+import { noteTypesIn } from '../../models/import/noteTypes';
 import { excerptOf } from '../../models/import/rows';
 import { strings } from '../../shared/strings';
-import { Choice } from './Choice';
+import { Choice, SeveralChoice } from './Choice';
 import { useLineStyles } from './lineStyles';
-import type { Choices } from './useReview';
+import { SeparatorChoice } from './SeparatorChoice';
+import type { Previewing, Table } from './usePreview';
 
 const words = strings.importing;
 const SAMPLE_ROWS = 4;
 
 interface Props {
-  choices: Choices;
-  onChange(choices: Choices): void;
+  table: Table;
+  previewing: Previewing;
 }
 
-export function LayoutSection({ choices, onChange }: Props): ReactNode {
+export function LayoutSection({ table: { list, layout }, previewing }: Props): ReactNode {
   const styles = useLineStyles();
-  const [readList, { error }] = useReadListMutation();
-  const { source, layout } = choices;
-  const { rows, columns, names, separator, separators, directives } = source.list;
+  const { lay, split, problem } = previewing;
+  const { rows, columns, names, directives } = list;
   const header = rows[0]?.cells ?? [];
   const samples = rows.slice(Number(layout.hasHeader), SAMPLE_ROWS);
+  const [noteTypes, loose, hasTags] = useMemo(
+    () => [noteTypesIn(list), looseRowsIn(list).length, mayBeHtml(list)] as const,
+    [list],
+  );
 
-  const lay = (changed: Layout): void => onChange({ ...choices, layout: changed });
   const naming = {
-    nameOf: (column: number | null) =>
-      column === null
-        ? words.noColumn
-        : excerptOf([(layout.hasHeader ? header : names)[column]]) || words.column(column + 1),
-    hintOf: (column: number | null) => excerptOf(samples.map(({ cells }) => cells[column ?? -1])),
+    nameOf: (column: number) =>
+      excerptOf([(layout.hasHeader ? header : names)[column]]) || words.column(column + 1),
+    hintOf: (column: number) => excerptOf(samples.map(({ cells }) => cells[column])),
   };
-
-  async function split(by: string): Promise<void> {
-    const { data } = await readList({ name: source.name, rows: source.text, separator: by });
-    if (data) onChange({ ...choices, source: data, layout: defaultLayout(data.list) });
-  }
+  const switchFor = (
+    flag: 'hasHeader' | 'joinsLooseRows' | 'isHtml',
+    label: string,
+    hint: string,
+  ): ReactNode => (
+    <Switch
+      label={label}
+      hint={hint}
+      value={layout[flag]}
+      onChange={value => lay({ ...layout, [flag]: value })}
+      style={styles.line}
+    />
+  );
 
   return (
     <Section title={words.columns}>
       <View>
-        <Choice<number>
+        <Choice
           {...naming}
           label={words.titleColumn}
           options={columns}
           value={layout.titleColumn}
-          onChange={column => lay(withColumn(layout, 'titleColumn', column))}
+          onChange={column => lay(withTitleColumn(layout, column))}
         />
-        <Choice
-          {...naming}
-          label={words.bodyColumn}
-          options={[...columns, null]}
-          value={layout.bodyColumn}
-          onChange={column => lay(withColumn(layout, 'bodyColumn', column))}
-        />
-        {!directives.isAnki && (
-          <Switch
-            label={words.header}
-            hint={excerptOf(header)}
-            value={layout.hasHeader}
-            onChange={hasHeader => lay({ ...layout, hasHeader })}
-            style={styles.line}
+        {columns.length > 1 && (
+          <SeveralChoice
+            {...naming}
+            label={words.bodyColumn}
+            options={columns.filter(column => column !== layout.titleColumn)}
+            values={layout.bodyColumns}
+            onChange={bodyColumns => lay({ ...layout, bodyColumns })}
           />
         )}
-        {separators.length > 1 && (
-          <Choice
-            label={words.separator}
-            options={separators}
-            value={separator}
-            nameOf={words.separatorName}
-            onChange={split}
+        {noteTypes.length > 0 && (
+          <SeveralChoice
+            label={words.reversedTypes}
+            options={noteTypes}
+            values={layout.reversedTypes}
+            nameOf={String}
+            onChange={reversedTypes => lay({ ...layout, reversedTypes })}
           />
         )}
+        {!directives.isAnki && switchFor('hasHeader', words.header, excerptOf(header))}
+        {loose > 0 && switchFor('joinsLooseRows', words.joinsRows, words.aboutJoining(loose))}
+        {hasTags && switchFor('isHtml', words.html, words.aboutHtml)}
+        {!directives.separator && <SeparatorChoice list={list} onChange={split} />}
       </View>
-      <Notice message={error?.message} />
+      <Notice message={problem} />
     </Section>
   );
 }

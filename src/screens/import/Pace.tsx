@@ -1,12 +1,12 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWaitingLineQuery } from '../../api/hooks/import';
 import { useLimitsQuery } from '../../api/hooks/memory';
 import { useToday } from '../../api/hooks/useToday';
 import { Segmented } from '../../components/controls/Segmented';
 import { Text } from '../../components/Text';
-import type { Entry } from '../../models/import/plan';
-import { countCardsOf, dayOfPlace, PACES, type Placement } from '../../models/import/records';
+import { PACES } from '../../models/import/choices';
+import { dayOfPlace } from '../../models/import/records';
 import { dayLabels } from '../../shared/dayLabels';
 import { strings } from '../../shared/strings';
 import { useLineStyles } from './lineStyles';
@@ -14,23 +14,22 @@ import { useLineStyles } from './lineStyles';
 const words = strings.importing;
 
 interface Props {
-  entries: Entry[];
-  placement: Placement;
+  /** Those that will wait. */
+  cards: number;
+  chosen?: number;
   onChange(pace: number): void;
 }
 
-/** The setting "New cards a day", and what it means for this list. */
-export function Pace({ entries, placement, onChange }: Props): ReactNode {
+/** The setting "New cards a day", and what it means for this import. */
+export function Pace({ cards, chosen, onChange }: Props): ReactNode {
   const styles = useLineStyles();
   const today = useToday();
   const { data: limits } = useLimitsQuery();
   const { data: line } = useWaitingLineQuery();
-  const { bothWays } = placement;
-  const cards = useMemo(() => countCardsOf(entries, bothWays), [entries, bothWays]);
   if (!limits || !line) return null;
 
   const paces = [...new Set([...PACES, limits.newCards])].sort((a, b) => a - b);
-  const { pace = limits.newCards } = placement;
+  const pace = chosen ?? limits.newCards;
   if (line.count + cards <= paces[0]!) return null;
   const lastDay = dayOfPlace(line.count + cards - 1, pace, today);
   return (

@@ -1,7 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReadListMutation, type Source } from '../../api/hooks/import';
 import { Button } from '../../components/controls/Button';
 import { Input } from '../../components/controls/Field';
 import { Notice } from '../../components/feedback/Notice';
@@ -9,23 +8,25 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { strings } from '../../shared/strings';
 import { LastImport } from './LastImport';
+import type { Previewing } from './usePreview';
 
 const words = strings.importing;
 
 interface Props {
   rows: string;
   onType(rows: string): void;
-  onRead(source: Source): void;
+  previewing: Previewing;
   onBack(): void;
 }
 
-export function SourceStep({ rows, onType, onRead, onBack }: Props): ReactNode {
-  const [readList, { isLoading, error, originalArgs }] = useReadListMutation();
-  const wasPasted = originalArgs?.rows !== undefined;
+export function SourceStep({ rows, onType, previewing, onBack }: Props): ReactNode {
+  const { openFiles, openRows, isRunning, problem } = previewing;
+  const [wasPasted, setPasted] = useState(false);
 
-  async function read(from: { rows?: string }): Promise<void> {
-    const { data } = await readList(from);
-    if (data) onRead(data);
+  function read(isPasted: boolean): void {
+    setPasted(isPasted);
+    if (isPasted) openRows(rows);
+    else openFiles();
   }
 
   return (
@@ -36,8 +37,8 @@ export function SourceStep({ rows, onType, onRead, onBack }: Props): ReactNode {
       footer={
         rows !== '' && (
           <>
-            <Notice message={wasPasted ? error?.message : undefined} />
-            <Button label={words.preview} disabled={isLoading} onPress={() => read({ rows })} />
+            <Notice message={wasPasted ? problem : undefined} />
+            <Button label={words.preview} disabled={isRunning} onPress={() => read(true)} />
           </>
         )
       }
@@ -47,9 +48,9 @@ export function SourceStep({ rows, onType, onRead, onBack }: Props): ReactNode {
           kind={rows === '' ? 'primary' : 'secondary'}
           glyph={FileUp}
           label={words.chooseFile}
-          onPress={() => read({})}
+          onPress={() => read(false)}
         />
-        <Notice message={wasPasted ? undefined : error?.message} />
+        <Notice message={wasPasted ? undefined : problem} />
       </Section>
       <Section title={words.fromRows} about={words.aboutRows}>
         <Input

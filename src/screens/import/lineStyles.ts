@@ -13,7 +13,8 @@ export const useLineStyles = themedStyles(colors => ({
     borderColor: colors.rule,
   },
   wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: space.xs },
-  value: { flex: 1, textAlign: 'right' },
+  label: { flexShrink: 1 },
+  value: { flex: 1, minWidth: '30%', textAlign: 'right' },
   words: { flex: 1 },
   pace: { gap: space.s, paddingTop: space.m },
 }));

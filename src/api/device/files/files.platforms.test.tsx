@@ -19,6 +19,19 @@ test.each([bytes.length, null, 0])(
   },
 );
 
+test('several files are chosen together, and each is read and released by itself', async () => {
+  device.picked = ['a', 'b'].map(text => ({ text, name: 'note.md' }));
+  const [first, second] = await files.pickSeveral();
+  expect([...(await first.read(0, 9))]).toEqual([97]);
+  await first.release();
+  expect([...(await second.read(0, 9))]).toEqual([98]);
+  await second.release();
+  expect(kept()).toEqual([]);
+
+  device.picked = null;
+  expect(await files.pickSeveral()).toEqual([]);
+});
+
 test('a huge file gives its size without needing room for a copy', async () => {
   Object.assign(device, { capacity: 0, picked: { bytes, size: 4e9 } });
   expect((await files.pick()).size).toBe(4e9);

@@ -15,18 +15,22 @@ const asPicked = (file: File): PickedFile => ({
   release: nothingToRemove,
 });
 
+const ask = (multiple: boolean): Promise<PickedFile[]> =>
+  new Promise(resolve => {
+    const input = document.createElement('input');
+    Object.assign(input, { type: 'file', multiple, hidden: true });
+    input.onchange = input.oncancel = () => {
+      const chosen = Array.from(input.files ?? [], asPicked);
+      input.remove();
+      resolve(chosen);
+    };
+    document.body.append(input);
+    input.click();
+  });
+
 export const files: Files = {
-  pick: () =>
-    new Promise(resolve => {
-      const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
-      input.onchange = input.oncancel = () => {
-        const file = input.files?.[0];
-        input.remove();
-        resolve(file ? asPicked(file) : null);
-      };
-      document.body.append(input);
-      input.click();
-    }),
+  pick: async () => (await ask(false))[0] ?? null,
+  pickSeveral: () => ask(true),
 
   async save(name, mimeType, produce) {
     const spool = createSpool();

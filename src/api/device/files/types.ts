@@ -10,6 +10,8 @@ export interface SavedFile {
 export interface Files {
   /** Asks for a file of any type. Gives null if the learner cancels. */
   pick(): Promise<PickedFile | null>;
+  /** Asks for one file or more. Gives none if the learner cancels. */
+  pickSeveral(): Promise<PickedFile[]>;
   /** Offers to save what `produce` appends. Gives null if the learner cancels. */
   save(
     name: string,

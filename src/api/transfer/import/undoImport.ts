@@ -1,17 +1,72 @@
-import { tombstoneOf } from '../../../models/changes/deletion';
+import { deletedWithImport, tombstoneOf } from '../../../models/changes/deletion';
 import { isUntouched } from '../../../models/import/records';
-import { isLive } from '../../../models/records';
-import type { OnProgress } from '../../../shared/progress';
+import { isCounted } from '../../../models/quiz';
+import { isLive, type Notion } from '../../../models/records';
+import { isImportedAnswer } from '../../../models/records/imported';
+import { inStages, type Checkpoint } from '../../../shared/progress';
+import type { Sql } from '../../database/sql';
 import { applyEdits } from '../../journal/apply';
 import { listCategories, unitedCategories } from '../../journal/queries/categories';
 import { listDrafts } from '../../journal/queries/drafts';
+import { answersWith, STEP, storedRecords } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
-import { inSteps, lastImport } from './importEntries';
+import { lastImport } from './lastImport';
+import { inSteps } from './steps';
 
 export interface Undone {
   removed: number;
-  /** Notions that the learner has changed since, or has begun to. */
+  /** Notions that the learner has changed since, or has begun to. They keep their history. */
   kept: number;
+  importedAnswers: number;
+  /** Those that the learner gave here to the removed notions. They come back if those do. */
+  ownAnswers: number;
+}
+
+interface Undoing {
+  outcome: Undone;
+  notionIds: string[];
+  answerIds: string[];
+  categoryIds: string[];
+}
+
+/** The import's answers to notions that it did not create, as a newer export has. */
+const answersToOthers = (sql: Sql, importId: string, notionIds: string[]): Promise<string[]> =>
+  sql.json(
+    `SELECT json_group_array(id) FROM records INDEXED BY answersByQuiz
+     WHERE kind = 'quizAnswers' AND json ->> 'sessionId' = ? AND json ->> 'deletedAt' IS NULL
+       AND json ->> 'notionId' NOT IN (SELECT value FROM json_each(?))`,
+    [importId, JSON.stringify(notionIds)],
+  );
+
+/** What undoing the last import would do now. */
+export async function planUndo(sql: Sql, checkpoint: Checkpoint): Promise<Undoing> {
+  const [last, drafts] = await Promise.all([lastImport.get(sql), listDrafts(sql)]);
+  const { notionIds: created = [], categoryIds = [], importId } = last ?? {};
+  const drafted = new Set(drafts.map(({ notionId }) => notionId));
+  const goes = (notion: Notion): boolean =>
+    isUntouched(notion, importId) && !drafted.has(notion.id);
+
+  const notionIds: string[] = [];
+  const answerIds = importId ? await answersToOthers(sql, importId, created) : [];
+  let [kept, ownAnswers] = [0, 0];
+  await inSteps(created, checkpoint, async ids => {
+    const stored = await storedRecords(sql, 'notions', ids);
+    const live = [...stored.values()].map(({ record }) => record as Notion).filter(isLive);
+    const going = live.filter(goes).map(({ id }) => id);
+    notionIds.push(...going);
+    kept += live.length - going.length;
+    for (const answer of (await answersWith(sql, 'notionId', going)).filter(isCounted)) {
+      if (isImportedAnswer(answer)) answerIds.push(answer.id);
+      else ownAnswers++;
+    }
+  });
+  const outcome = {
+    removed: notionIds.length,
+    kept,
+    importedAnswers: answerIds.length,
+    ownAnswers,
+  };
+  return { outcome, notionIds, answerIds, categoryIds };
 }
 
 async function deleteIfEmpty(tx: Transaction, categoryIds: string[]): Promise<void> {
@@ -20,25 +75,24 @@ async function deleteIfEmpty(tx: Transaction, categoryIds: string[]): Promise<vo
   const empty = new Set(categories.filter(each => each.notionCount === 0).map(({ id }) => id));
   await applyEdits(tx, 'categories', categoryIds, category =>
     isLive(category) && empty.has(shownId(category.id))
-      ? tombstoneOf('categories', category, tx)
+      ? deletedWithImport('categories', category, tx)
       : undefined,
   );
 }
 
-/** Deletes what the last import created, as ordinary changes, which sync then spreads. */
-export async function undoImport(tx: Transaction, onProgress: OnProgress): Promise<Undone> {
-  const { notionIds = [], categoryIds = [] } = (await lastImport.get(tx.sql)) ?? {};
-  const drafted = new Set((await listDrafts(tx.sql)).map(({ notionId }) => notionId));
-  const undone = { removed: 0, kept: 0 };
-  await inSteps(notionIds, onProgress, ids =>
-    applyEdits(tx, 'notions', ids, notion => {
-      if (!isLive(notion)) return;
-      const stays = !isUntouched(notion) || drafted.has(notion.id);
-      undone[stays ? 'kept' : 'removed']++;
-      return stays ? undefined : tombstoneOf('notions', notion, tx);
-    }),
+/** Deletes what the last import created, as changes that sync spreads. Its files are then unused. */
+export async function undoImport(tx: Transaction, checkpoint: Checkpoint): Promise<Undone> {
+  const [ofPlan, ofChanges] = inStages(checkpoint, 1, 5);
+  const { outcome, notionIds, answerIds, categoryIds } = await planUndo(tx.sql, ofPlan);
+  const [ofNotions, ofAnswers] = inStages(ofChanges, notionIds.length, answerIds.length / 2);
+  // Notions go first, so that no card is replayed for its lost answers.
+  await inSteps(notionIds, ofNotions, ids =>
+    applyEdits(tx, 'notions', ids, notion => deletedWithImport('notions', notion!, tx)),
   );
+  const deleteAnswers = (ids: string[]): unknown =>
+    applyEdits(tx, 'quizAnswers', ids, answer => tombstoneOf('quizAnswers', answer!, tx));
+  await inSteps(answerIds, ofAnswers, deleteAnswers, STEP.records);
   await deleteIfEmpty(tx, categoryIds);
   lastImport.set(tx, null);
-  return undone;
+  return outcome;
 }

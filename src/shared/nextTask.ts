@@ -1,0 +1,2 @@
+/** Resolves once the screen has had a turn to draw and to take taps. */
+export const nextTask = (): Promise<void> => new Promise(resolve => setTimeout(resolve));
