@@ -24,7 +24,7 @@ test('300 imported pairs stay a habit, also after ten days away', async ({ app, 
     .field('Rows')
     .fill(Array.from({ length: 300 }, (_, at) => `palabra ${at},word ${at}`).join('\n'));
   await app.press('Preview', 'Import 300 notions');
-  await expect(app.text(`${newADay} are due today.`)).toBeVisible();
+  await expect(app.text(`${newADay} cards are due today.`)).toBeVisible();
 
   const random = seededRandom(20_270_310);
   const seen = new Set();

@@ -22,7 +22,7 @@ const MAX_UNPACKED_BYTES = 2 * MAX_BYTES;
 const READERS: Record<'package' | 'notes', () => Promise<Reader>> = {
   package: () => Promise.reject(new Error('No reader yet')),
 
-  notes: () => Promise.reject(new Error('No reader yet')),
+  notes: async () => (await import('./markdown/readNotes')).readNotes,
 };
 
 /** A list stays text, as the learner may want it read in another way. */
