@@ -8,7 +8,8 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
 }/hermesc`;
 
-const run = (command, ...args) => execFileSync(command, args, { stdio: 'inherit' });
+// What a step prints is shown only if it fails.
+const run = (command, ...args) => execFileSync(command, args, { stdio: 'pipe', encoding: 'utf8' });
 
 const folder = mkdtempSync(join(tmpdir(), 'bundles-'));
 try {
