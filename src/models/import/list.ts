@@ -1,6 +1,6 @@
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
-import { CLOZE } from './ankiField';
+import { CLOZE } from './anki/clozes';
 import { readDirectives, type Directives } from './directives';
 import { isHeader, preambleLength } from './header';
 import {

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { anki } from './anki';
 import { backup } from './backup';
 import { boxes } from './boxes';
 import { calendar } from './calendar';
@@ -26,6 +27,7 @@ import { zip } from './zip';
 export const strings = {
   ...common,
   account,
+  anki,
   backup,
   boxes,
   calendar,

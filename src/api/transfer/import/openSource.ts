@@ -20,8 +20,7 @@ const MAX_UNPACKED_BYTES = 2 * MAX_BYTES;
 
 /** Each is loaded, with its libraries, for the first source of its kind. */
 const READERS: Record<'package' | 'notes', () => Promise<Reader>> = {
-  package: () => Promise.reject(new Error('No reader yet')),
-
+  package: async () => (await import('./anki/readPackage')).readPackage,
   notes: async () => (await import('./markdown/readNotes')).readNotes,
 };
 

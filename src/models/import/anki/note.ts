@@ -1,0 +1,121 @@
+import { UserError } from '../../../shared/errors';
+import { strings } from '../../../shared/strings';
+import { ANSWER_LINE } from '../../body/answerLine';
+import { REVERSE } from '../../cards/parts';
+import { bodyProblem } from '../../limits';
+import { WHOLE } from '../../records';
+import { fieldsIn } from './answer';
+import { facesOf, type Faces } from './card';
+import { partFor } from './clozes';
+import { clozesOf, isCloze, tooLarge, variesByCloze, type Card, type Note } from './filling';
+import { bodyOf } from './lines';
+import type { Media } from './media';
+import { mirrorsAmong } from './mirror';
+import { isFilled } from './template';
+import { plainTitle, titleFrom } from './titles';
+
+const causes = strings.anki.leftOut;
+
+export interface NoteNotion {
+  /** Tells it from its note's other notions, in every export. The first has 0. */
+  place: number | string;
+  title: string;
+  bodyHtml: string;
+  bothWays: boolean;
+  cards: { card: Card; part: string }[];
+}
+
+export interface NoteReading {
+  notions: NoteNotion[];
+  /** Why cards were left out. */
+  causes: Set<string>;
+  hasUnshownField: boolean;
+}
+
+function textOf({ question, answer, hasClozes }: Faces): Pick<NoteNotion, 'title' | 'bodyHtml'> {
+  const title = !hasClozes && plainTitle(question);
+  // The line also keeps a cloze's title, which has the whole sentence, off its fronts.
+  const bodyHtml = (title ? '' : bodyOf(question) + ANSWER_LINE) + bodyOf(answer);
+  if (bodyProblem(bodyHtml)) throw tooLarge();
+  return { title: title || titleFrom(question, answer), bodyHtml };
+}
+
+/** The cards that can share a notion: those of a cloze note whose fronts show the same fields. */
+function groupsOf(note: Note): Card[][] {
+  if (!note.type.isCloze || note.cards.length < 2) return note.cards.map(card => [card]);
+  const template = note.type.templateOf(0);
+  const fields = template.front.replacements
+    .filter(isCloze)
+    .map(field => new Set(clozesOf(note, field).flatMap(({ numbers }) => numbers)));
+  const groups = new Map<string, Card[]>();
+  for (const card of note.cards) {
+    const key = variesByCloze(template)
+      ? `${card.ord}`
+      : `${fields.map(each => each.has(card.ord + 1))}`;
+    groups.set(key, [...(groups.get(key) ?? []), card]);
+  }
+  return [...groups.values()];
+}
+
+/** The notions that a note's cards make. A card that cannot be read takes no other with it. */
+export function readNote(note: Note, media: Media): NoteReading {
+  const notions: NoteNotion[] = [];
+  const leftOut = new Set<string>();
+  const used = new Set<number | undefined>();
+
+  function add(faces: Faces, cards: NoteNotion['cards']): void {
+    const { ord } = cards[0]!.card;
+    const place = !note.type.isCloze ? ord : notions.length === 0 ? 0 : `c${ord + 1}`;
+    notions.push({ place, ...textOf(faces), bothWays: false, cards });
+    for (const field of fieldsIn([...faces.question, ...faces.answer])) used.add(field);
+  }
+
+  function readCards(cards: Card[]): void {
+    const template = note.type.templateOf(cards[0]!.ord);
+    const { conditions, replacements } = template.front;
+    for (const name of [...conditions, ...replacements.filter(isCloze).map(each => each.name)])
+      used.add(note.type.places.get(name));
+    const partOf = ({ ord }: Card): string => partFor(ord + 1);
+    const faces = facesOf({ note, template, cards }, media);
+    // Anki shows an error for a cloze note with no cloze. Its words still make a plain card.
+    if (!faces.hasClozes) return add(faces, [{ card: cards[0]!, part: WHOLE }]);
+
+    const asked = cards.filter(card => faces.parts.has(partOf(card)));
+    for (const { ord } of cards.filter(card => !asked.includes(card)))
+      leftOut.add(causes.emptyCloze(ord + 1));
+    const together = asked.filter(card => faces.ownParts.has(partOf(card)));
+    if (together.length === cards.length)
+      return add(
+        faces,
+        cards.map(card => ({ card, part: partOf(card) })),
+      );
+    if (together.length === 0) return;
+    readCards(together);
+    // The editor keeps one part for each word, so a cloze with no word of its own needs a notion.
+    for (const card of asked) if (!together.includes(card)) readCards([card]);
+  }
+
+  function noting(work: () => void): void {
+    try {
+      work();
+    } catch (error) {
+      if (!(error instanceof UserError)) throw error;
+      leftOut.add(error.message);
+    }
+  }
+
+  noting(() => groupsOf(note).forEach(cards => noting(() => readCards(cards))));
+
+  const mirrors = mirrorsAmong(notions);
+  for (const [notion, mirror] of mirrors) {
+    notion.bothWays = true;
+    notion.cards.push({ card: mirror.cards[0]!.card, part: REVERSE });
+  }
+  const merged = new Set(mirrors.values());
+  return {
+    notions: notions.filter(notion => !merged.has(notion)),
+    causes: leftOut,
+    hasUnshownField:
+      leftOut.size === 0 && note.fields.some((field, place) => !used.has(place) && isFilled(field)),
+  };
+}
