@@ -1,4 +1,6 @@
-import { truncate, writeFile } from 'node:fs/promises';
+import { createHash, randomBytes } from 'node:crypto';
+import { readFile, truncate, writeFile } from 'node:fs/promises';
+import { unzipSync, zipSync } from 'fflate';
 import { backupOf, category, notion, quizOn, TODAY } from '../test/records.mjs';
 import { expect, test } from './test.mjs';
 
@@ -138,4 +140,29 @@ test('screens keep up while the browser’s question and the server go unanswere
   await app.field('Title').fill('Osmosis');
   await app.save();
   await expect(app.text('1 notion added today')).toBeVisible();
+});
+
+test('files that the browser gathers on disk go through Restore and Back up, whole', async ({
+  newDevice,
+}, testInfo) => {
+  const hashOf = bytes => createHash('sha256').update(bytes).digest('hex');
+  const contents = Array.from({ length: 4 }, () => randomBytes(9_000_000));
+  const notions = contents.map(bytes =>
+    notion('Sound', { bodyHtml: `<span data-type="sound" data-file="${hashOf(bytes)}"></span>` }),
+  );
+  const entries = {
+    'backup.json': Buffer.from(JSON.stringify(backupOf({ notions }))),
+    files: Object.fromEntries(contents.map(bytes => [hashOf(bytes), bytes])),
+  };
+  const path = testInfo.outputPath('backup.zip');
+  await writeFile(path, zipSync(entries, { level: 0 }));
+
+  const app = await newDevice();
+  await app.open('/settings');
+  await app.pickFile(path);
+  await expect(app.text('Restored 4 notions. Also 4 pictures and sounds.')).toBeVisible();
+  const download = app.page.waitForEvent('download');
+  await app.press('Back up');
+  const saved = unzipSync(await readFile(await (await download).path()));
+  for (const hash of contents.map(hashOf)) expect(hashOf(saved[`files/${hash}`])).toBe(hash);
 });

@@ -49,8 +49,9 @@ function helpersFor(current, clock) {
     const all = [];
     for (;;) {
       const page = await listNotions(current(), filter, all.at(-1)?.key ?? FIRST_PAGE);
-      if (page.length === 0) return all;
-      all.push(...page);
+      if (page.isBehind) continue;
+      if (page.notions.length === 0) return all;
+      all.push(...page.notions);
     }
   }
 

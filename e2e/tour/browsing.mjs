@@ -67,6 +67,15 @@ export async function browsing(app, stop) {
   await app.press('Cancel', 'New category');
   await stop('category-form', app.field('Name'));
   await app.press('Cancel', 'Back');
+  await app.press('Select');
+  await app.rows.first().click();
+  await stop('selecting', app.text('1 selected'));
+  await app.press('Move');
+  await stop('selecting-move', app.text('Move 1 notion to'));
+  await app.press('Cancel', 'Delete');
+  await stop('selecting-delete', app.button('Delete 1 notion'));
+  await app.press('Cancel', 'Stop');
+  await stop('notions-stopped', app.rows.filter({ hasText: 'Stopped' }));
   await app.page.getByPlaceholder('Search').fill('the');
   await stop('search', app.text(/^10 notions$/));
 

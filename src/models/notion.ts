@@ -1,4 +1,5 @@
 import type { Day } from '../shared/days';
+import { partsOf } from './cards/parts';
 import { UNCATEGORIZED } from './category';
 import type { Notion } from './records';
 
@@ -19,6 +20,9 @@ export interface NotionEdit {
 /** Null without an account. */
 export type SyncState = 'pending' | 'synced' | 'conflict' | null;
 
+/** How many of a notion's cards are stopped. */
+export type Stops = 'none' | 'some' | 'all';
+
 /** A notion as lists show it, without its body. */
 export interface NotionSummary {
   id: string;
@@ -27,6 +31,8 @@ export interface NotionSummary {
   categoryId: string;
   localDate: Day;
   syncState: SyncState;
+  hasPicture: boolean;
+  stops: Stops;
 }
 
 export const BLANK_CONTENT: NotionContent = {
@@ -46,3 +52,11 @@ export const contentOf = (
   { title, bodyHtml, categoryId, bothWays }: Notion,
   shownId: (categoryId: string | null) => string,
 ): NotionContent => ({ title, bodyHtml, categoryId: shownId(categoryId), bothWays });
+
+export function stopsOf(notion: Pick<Notion, 'bodyHtml' | 'bothWays' | 'stopped'>): Stops {
+  if (notion.stopped.length === 0) return 'none';
+  // It may still list a part that its body no longer has.
+  const parts = partsOf(notion);
+  const { length } = parts.filter(part => notion.stopped.includes(part));
+  return length === 0 ? 'none' : length < parts.length ? 'some' : 'all';
+}

@@ -6,13 +6,14 @@ import { Missing } from '../components/feedback/Missing';
 import { Screen } from '../components/layout/Screen';
 import { useColors, useScheme } from '../components/theme';
 import { Reminders } from '../screens/reminder/Reminders';
-import type { StackParams, StackProps, TabParams } from '../screens/routes';
+import { isSelecting, type StackParams, type StackProps, type TabParams } from '../screens/routes';
 import { screenLayout } from '../screens/screenLayout';
 import { FirstScreen } from '../screens/startup/FirstScreen';
 import { SyncStrip } from '../screens/startup/SyncStrip';
 import { strings } from '../shared/strings';
 import { linking } from './linking';
 import * as screens from './screens';
+import { withSelecting } from './selecting';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -21,12 +22,14 @@ const Stack = createNativeStackNavigator<StackParams>();
 const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => strings.appName };
 
-const tabBar = (props: BottomTabBarProps): ReactNode => (
-  <>
-    <SyncStrip isInSettings={props.state.routes[props.state.index]?.name === 'Settings'} />
-    <TabBar {...props} />
-  </>
-);
+/** A selection's actions take the place of the tabs. */
+const tabBar = (props: BottomTabBarProps): ReactNode =>
+  !isSelecting(props.state) && (
+    <>
+      <SyncStrip isInSettings={props.state.routes[props.state.index]?.name === 'Settings'} />
+      <TabBar {...props} />
+    </>
+  );
 
 const Tabs = (props: StackProps<'Tabs'>): ReactNode => (
   <FirstScreen {...props}>
@@ -35,6 +38,7 @@ const Tabs = (props: StackProps<'Tabs'>): ReactNode => (
       screenLayout={screenLayout}
       detachInactiveScreens
       tabBar={tabBar}
+      UNSTABLE_router={withSelecting}
     >
       <Tab.Screen name="Calendar" component={screens.CalendarScreen} />
       <Tab.Screen name="Notions" component={screens.NotionsScreen} />

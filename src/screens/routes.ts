@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationState, NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -37,3 +37,9 @@ export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<
 export interface TabProps {
   navigation: Pick<NativeStackNavigationProp<StackParams>, 'navigate'>;
 }
+
+/** The action that begins selecting in a tab. It stays in the tabs' history until Back ends it. */
+export const SELECTING = { type: 'selecting' } as const;
+
+export const isSelecting = ({ history }: Pick<NavigationState, 'history'>): boolean =>
+  (history?.at(-1) as { type: string } | undefined)?.type === SELECTING.type;

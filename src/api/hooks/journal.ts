@@ -8,8 +8,8 @@ import {
   FIRST_PAGE,
   listNotions,
   pageSize,
-  type ListedNotion,
   type NotionFilter,
+  type NotionPage,
 } from '../journal/queries/notionLists';
 import { getNotion, type StoredNotion } from '../journal/queries/notions';
 import { journalApi, reading, using } from './store';
@@ -31,10 +31,10 @@ const sharedApi = journalApi.injectEndpoints({
       queryFn: reading(getNotion),
       providesTags: ['notions', 'quizAnswers', 'drafts', 'synced', 'owner'],
     }),
-    notions: build.infiniteQuery<ListedNotion[], NotionFilter, number>({
+    notions: build.infiniteQuery<NotionPage, NotionFilter, number>({
       infiniteQueryOptions: {
         initialPageParam: FIRST_PAGE,
-        getNextPageParam: (page, _, before) => page[pageSize(before) - 1]?.key,
+        getNextPageParam: ({ notions }, _, before) => notions[pageSize(before) - 1]?.key,
       },
       queryFn: using(({ journal }, { queryArg, pageParam }) =>
         listNotions(journal, queryArg, pageParam),
@@ -56,7 +56,8 @@ export function useListedNotion(id: string): StoredNotion | undefined {
     const state = store.getState();
     return sharedApi.util
       .selectCachedArgsForQuery(state, 'notions')
-      .flatMap(filter => sharedApi.endpoints.notions.select(filter)(state).data?.pages.flat() ?? [])
+      .flatMap(filter => sharedApi.endpoints.notions.select(filter)(state).data?.pages ?? [])
+      .flatMap(page => page.notions)
       .find(notion => notion.id === id);
   }, [store, id]);
 }

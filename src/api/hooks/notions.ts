@@ -32,7 +32,7 @@ export const {
     }),
     saveNotion: build.mutation<string, NotionEdit>({ queryFn: writing(saveNotion) }),
     moveNotion: build.mutation<void, { id: string; to: string }>({ queryFn: writing(moveNotion) }),
-    deleteNotion: build.mutation<void, string>({
+    deleteNotion: build.mutation<number, string>({
       queryFn: writing((tx, id) => deleteNotions(tx, [id])),
     }),
     stopCard: build.mutation<void, CardId & { isStopped: boolean }>({ queryFn: writing(stopCard) }),

@@ -43,8 +43,8 @@ export interface QuizChoices {
   lastSetup: ChosenSetup;
 }
 
-/** The day's review, a set-up, or the cards of one notion or of a list. */
-export type QuizRequest = 'review' | QuizSetup | { notionId: string } | { filter: NotionFilter };
+/** The day's review, a set-up, or the cards of some notions or of a list. */
+export type QuizRequest = 'review' | QuizSetup | { notionIds: string[] } | { filter: NotionFilter };
 
 async function start({ journal }: Services, request: QuizRequest): Promise<OpenQuiz | null> {
   const open = (begin: (tx: Transaction) => Promise<string>): Promise<OpenQuiz | null> =>
@@ -54,7 +54,7 @@ async function start({ journal }: Services, request: QuizRequest): Promise<OpenQ
   const ids =
     'filter' in request
       ? await listNotionIds(journal, request.filter, MAX_DECK)
-      : [request.notionId];
+      : request.notionIds.slice(0, MAX_DECK);
   return open(tx => startQuizOf(tx, ids));
 }
 

@@ -1,16 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UNCATEGORIZED, type Category } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
-import { CategoryChoices } from './CategoryChoices';
-import { NewCategoryForm, type CreateCategory } from './NewCategoryForm';
+import { CategorySheet } from './CategorySheet';
+import type { CreateCategory } from './NewCategoryForm';
 import { categoryGlyph } from './categoryIcons';
 import { Icon } from '../Icon';
-import { Button } from '../controls/Button';
-import { Sheet } from '../layout/Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../controls/Touchable';
 
@@ -23,9 +20,8 @@ interface Props {
 }
 
 export function CategoryPicker({ categories, value, create, onChange }: Props): ReactNode {
-  const [step, setStep] = useState<'choosing' | 'creating'>();
-  const creating = step === 'creating';
-  const close = (): void => setStep(undefined);
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   const withId = (id: string): Category | undefined => categories.find(each => each.id === id);
   const current = withId(value) ?? withId(UNCATEGORIZED);
   if (!current) return null;
@@ -39,7 +35,7 @@ export function CategoryPicker({ categories, value, create, onChange }: Props): 
     <>
       <Touchable
         label={strings.categories.change(current.name)}
-        onPress={() => setStep('choosing')}
+        onPress={() => setOpen(true)}
         style={styles.button}
       >
         <Icon glyph={categoryGlyph(current)} size={18} color={current.color} />
@@ -48,28 +44,15 @@ export function CategoryPicker({ categories, value, create, onChange }: Props): 
         </Text>
         <Icon glyph={ChevronDown} size={16} tone="pencil" />
       </Touchable>
-      {step && (
-        <Sheet
-          closesAtTop
-          title={creating ? strings.categories.create : strings.categories.one}
-          holdsInput={creating}
+      {isOpen && (
+        <CategorySheet
+          title={strings.categories.one}
+          categories={categories}
+          chosenId={current.id}
+          create={create}
+          onChoose={choose}
           onClose={close}
-        >
-          {!creating && (
-            <CategoryChoices categories={categories} chosenIds={[current.id]} onChoose={choose} />
-          )}
-          {create &&
-            (creating ? (
-              <NewCategoryForm categories={categories} create={create} onCreated={choose} />
-            ) : (
-              <Button
-                kind="secondary"
-                label={strings.categories.create}
-                glyph={Plus}
-                onPress={() => setStep('creating')}
-              />
-            ))}
-        </Sheet>
+        />
       )}
     </>
   );

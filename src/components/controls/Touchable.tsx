@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -21,6 +21,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   once?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<ComponentRef<typeof Pressable>>;
 }
 
 /** The base of everything that is tapped: labelled, big enough, and safe from double taps. */

@@ -11,7 +11,7 @@ import { recheckPlace } from './recheckPlace';
 const ROWS_ON_A_SCREEN = 8;
 
 interface Props {
-  query: Query<{ pages: NotionSummary[][] }> & {
+  query: Query<{ pages: { notions: NotionSummary[] }[] }> & {
     isFetching: boolean;
     hasNextPage: boolean;
     fetchNextPage(): unknown;
@@ -23,11 +23,14 @@ interface Props {
   /** It scrolls away with the rows, which large text would otherwise leave no room. */
   header?: ReactElement;
   empty: ReactElement;
+  /** Given while the list is selecting. */
+  selected?: ReadonlySet<string>;
   onOpen(id: string, terms?: string[]): void;
+  onToggle?(id: string): void;
 }
 
 /** A virtualised list that asks for more pages as it is scrolled. */
-export function NotionList({ query, subject, header, empty, ...row }: Props): ReactNode {
+export function NotionList({ query, subject, header, empty, selected, ...row }: Props): ReactNode {
   const list = useRef<FlatList>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
@@ -38,8 +41,10 @@ export function NotionList({ query, subject, header, empty, ...row }: Props): Re
           ref={list}
           testID="notion-list"
           aria-busy={query.isFetching}
-          data={pages.flat()}
-          renderItem={({ item }) => <NotionRow notion={item} {...row} />}
+          data={pages.flatMap(({ notions }) => notions)}
+          renderItem={({ item }) => (
+            <NotionRow notion={item} isSelected={selected?.has(item.id)} {...row} />
+          )}
           // By place, so that each keystroke of a search refills the rows and builds none.
           keyExtractor={(_, place) => String(place)}
           ListHeaderComponent={header}

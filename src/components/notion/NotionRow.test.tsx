@@ -1,7 +1,14 @@
 import { render, screen } from '@testing-library/react-native';
 import { NotionRow } from './NotionRow';
 
-const ROME = { id: 'r', title: 'Rome', preview: '', categoryId: 'c', localDate: '2027-01-05' };
+const ROME = {
+  id: 'r',
+  title: 'Rome',
+  preview: '',
+  categoryId: 'c',
+  localDate: '2027-01-05',
+  stops: 'none',
+};
 const show = fields =>
   render(<NotionRow notion={{ ...ROME, ...fields }} categories={[]} onOpen={() => {}} />);
 
@@ -23,4 +30,12 @@ test('matches are marked, and the text around them is whole', async () => {
     'Rom',
   ]);
   expect(screen.getByText('A city of the Romans')).toBeOnTheScreen();
+});
+
+test('a row tells of stopped cards and of a picture', async () => {
+  await show({ stops: 'all', hasPicture: true });
+  expect(screen.getAllByLabelText(/./).map(({ props }) => props['aria-label'])).toEqual([
+    'Stopped',
+    'Picture',
+  ]);
 });

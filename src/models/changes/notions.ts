@@ -1,5 +1,6 @@
 import { formatOf } from '../body/format';
 import { isDirection } from '../cards/parts';
+import { planOf } from '../cards/replay';
 import { UNCATEGORIZED } from '../category';
 import { lineage, stopStampsOf, versionOf } from '../merge/notions';
 import { restamped } from '../merge/pieces';
@@ -65,21 +66,37 @@ export function editedNotion(
   };
 }
 
+function withStops(notion: Notion, parts: string[], isStopped: boolean, moment: Moment): Notion {
+  const stoppedAt = stampAfter(moment, notion);
+  const others = notion.stopped.filter(other => !parts.includes(other));
+  return {
+    ...notion,
+    stopped: (isStopped ? [...others, ...parts] : others).sort(),
+    stoppedAt,
+    stopStamps: restamped(stopStampsOf(notion), parts, stoppedAt),
+  };
+}
+
 export function withCardStopped(
   notion: Notion,
   part: string,
   isStopped: boolean,
   moment: Moment,
 ): Notion {
-  const stoppedAt = stampAfter(moment, notion);
-  const others = notion.stopped.filter(other => other !== part);
-  return {
-    ...notion,
-    stopped: (isStopped ? [...others, part] : others).sort(),
-    stoppedAt,
-    stopStamps: restamped(stopStampsOf(notion), [part], stoppedAt),
-    ...(isStopped &&
-      isDirection(part) &&
-      withStamps({ directionStoppedOn: moment.today }, stoppedAt)),
-  };
+  const next = withStops(notion, [part], isStopped, moment);
+  return isStopped && isDirection(part)
+    ? { ...next, ...withStamps({ directionStoppedOn: moment.today }, next.stoppedAt!) }
+    : next;
+}
+
+/** Stops or resumes all of a notion's cards. Gives nothing if they are so already. */
+export function withAllStopped(
+  notion: Notion,
+  isStopped: boolean,
+  moment: Moment,
+): Notion | undefined {
+  const parts = isStopped
+    ? planOf(notion).parts.filter(part => !notion.stopped.includes(part))
+    : notion.stopped;
+  return parts.length > 0 ? withStops(notion, parts, isStopped, moment) : undefined;
 }

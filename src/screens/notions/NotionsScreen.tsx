@@ -1,10 +1,12 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/hooks/journal';
+import { useSearchBacklog } from '../../api/hooks/useSearchBacklog';
 import { CategoryFilter } from '../../components/category/CategoryFilter';
 import { AddButton } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
@@ -12,7 +14,7 @@ import { Switch } from '../../components/controls/Switch';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { NotionList } from '../../components/notion/NotionList';
-import { stillLive } from '../../models/category';
+import { notionsIn, stillLive } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
 import { OnceArrived } from '../OnceArrived';
@@ -20,11 +22,21 @@ import { QuizThese } from '../QuizThese';
 import type { TabProps } from '../routes';
 import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
+import { SelectButton } from './selection/SelectButton';
+import { SelectionFrame } from './selection/SelectionFrame';
+import { useSelection } from './selection/useSelection';
 import { useNotionCount } from './useNotionCount';
 
 const CONFLICTS = { conflictsOnly: true };
 const NO_MATCH = (
   <EmptyState glyph={SearchX} title={strings.notions.noMatch} hint={strings.notions.noMatchHint} />
+);
+const NO_MATCH_YET = (
+  <EmptyState
+    glyph={Search}
+    title={strings.notions.searching}
+    hint={strings.notions.searchingHint}
+  />
 );
 
 export function NotionsScreen({ navigation }: TabProps): ReactNode {
@@ -41,8 +53,10 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   const filter = { search, categoryId, conflictsOnly };
   const subject = JSON.stringify(filter);
   const notions = useNotionsInfiniteQuery(filter);
+  const isSearching = useSearchBacklog(search, notions);
+  const selection = useSelection(filter, subject);
   const isNarrowed = search.trim() !== '' || categoryId !== undefined || conflictsOnly;
-  const hasRows = Boolean(notions.data?.pages[0]?.length);
+  const hasRows = Boolean(notions.data?.pages[0]?.notions.length);
   const open = useCallback(
     (id: string, terms?: string[]) => navigation.navigate('Notion', { id, terms }),
     [navigation],
@@ -50,7 +64,7 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
 
   const found = (
     <QuizThese of={{ filter }} navigation={navigation}>
-      <ResultCount filter={filter} subject={subject} rows={notions} />
+      <ResultCount filter={filter} subject={subject} rows={notions} isSearching={isSearching} />
     </QuizThese>
   );
   const noNotions = (
@@ -64,21 +78,35 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
     </EmptyState>
   );
 
+  const noMatch = isSearching ? NO_MATCH_YET : NO_MATCH;
+  const isSelecting = selection.ids !== undefined;
+
   return (
     <Screen
       title={strings.notions.title}
       actions={
-        <Button
-          kind="quiet"
-          glyph={Tags}
-          label={strings.categories.title}
-          onPress={() => navigation.navigate('Categories')}
-        />
+        <>
+          {!isSelecting && (
+            <Button
+              kind="quiet"
+              glyph={Tags}
+              label={strings.categories.title}
+              onPress={() => navigation.navigate('Categories')}
+            />
+          )}
+          {(isSelecting || notionsIn(categories ?? []) > 0) && (
+            <SelectButton selection={selection} />
+          )}
+        </>
       }
       floating={
-        <AddButton
-          onPress={() => navigation.navigate('NewNotion', categoryId ? { categoryId } : undefined)}
-        />
+        !isSelecting && (
+          <AddButton
+            onPress={() =>
+              navigation.navigate('NewNotion', categoryId ? { categoryId } : undefined)
+            }
+          />
+        )
       }
     >
       <SearchField value={search} onChange={setSearch} />
@@ -102,17 +130,21 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
           style={styles.line}
         />
       )}
-      <NotionList
-        dated
-        query={notions}
-        subject={subject}
-        categories={categories}
-        header={isNarrowed && hasRows ? found : undefined}
-        empty={
-          <OnceArrived>{search || categoryId || conflictsOnly ? NO_MATCH : noNotions}</OnceArrived>
-        }
-        onOpen={open}
-      />
+      <SelectionFrame selection={selection} navigation={navigation}>
+        <NotionList
+          dated
+          query={notions}
+          subject={subject}
+          categories={categories}
+          header={isNarrowed && hasRows ? found : undefined}
+          empty={
+            <OnceArrived>{search || categoryId || conflictsOnly ? noMatch : noNotions}</OnceArrived>
+          }
+          selected={selection.ids}
+          onOpen={open}
+          onToggle={selection.toggle}
+        />
+      </SelectionFrame>
     </Screen>
   );
 }

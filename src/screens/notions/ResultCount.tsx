@@ -10,20 +10,27 @@ interface Props {
   filter: NotionFilter;
   /** Changes when the filter does. */
   subject: string;
-  rows: { data?: { pages: unknown[][] }; hasNextPage: boolean };
+  rows: { data?: { pages: { notions: unknown[] }[] }; hasNextPage: boolean };
+  /** Not all notions have been searched yet. */
+  isSearching: boolean;
 }
 
 /** The rows say how many there are at least. The rest are counted once typing pauses. */
-export function ResultCount({ filter, subject, rows }: Props): ReactNode {
+export function ResultCount({ filter, subject, rows, isSearching }: Props): ReactNode {
   const [settled, setSettled] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setSettled(subject), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [subject]);
 
-  const listed = rows.data?.pages.flat().length ?? 0;
-  const counted = useNotionCount(settled === subject && rows.hasNextPage ? filter : undefined);
-  const { count, isPartial } = counted ?? { count: listed, isPartial: rows.hasNextPage };
+  const listed = rows.data?.pages.flatMap(({ notions }) => notions).length ?? 0;
+  const mayCount = settled === subject && rows.hasNextPage && !isSearching;
+  const counted = useNotionCount(mayCount ? filter : undefined);
+  const { count, isPartial } = counted ?? {
+    count: listed,
+    isPartial: rows.hasNextPage || isSearching,
+  };
+  const found = strings.notions.found(count, isPartial);
 
   return (
     <Text
@@ -33,7 +40,7 @@ export function ResultCount({ filter, subject, rows }: Props): ReactNode {
       aria-live="polite"
       aria-busy={isPartial}
     >
-      {strings.notions.found(count, isPartial)}
+      {isSearching ? strings.notions.stillSearching(found) : found}
     </Text>
   );
 }

@@ -19,6 +19,7 @@ import { pictures } from './pictures';
 import { profile } from './profile';
 import { quiz } from './quiz';
 import { reminder } from './reminder';
+import { selecting } from './selecting';
 import { settings } from './settings';
 import { statistics } from './statistics';
 import { sync } from './sync';
@@ -46,6 +47,7 @@ export const strings = {
   profile,
   quiz,
   reminder,
+  selecting,
   settings,
   statistics,
   sync,

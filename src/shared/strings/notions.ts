@@ -11,8 +11,12 @@ export const notions = {
   noMatchHint: 'Try fewer words or another category.',
   found: (count: number, isPartial: boolean): string =>
     `${number(count)}${isPartial ? '+' : ''} ${count === 1 ? 'notion' : 'notions'}`,
+  stillSearching: (found: string): string => `${found}, still searching…`,
+  searching: 'Still searching…',
+  searchingHint: 'Many notions have just arrived. Those that match will appear here.',
   conflicts: (count: number): string => `Only conflict copies (${number(count)})`,
   syncState: { pending: 'Pending', synced: 'Synced', conflict: 'Conflict' },
+  stops: { some: 'Partly stopped', all: 'Stopped' },
   noBody: 'This notion has no body.',
   hasCopy: 'This notion was changed in two places, and a copy keeps the other text.',
   openCopy: 'Open the copy',

@@ -35,7 +35,7 @@ export const files: Files = {
   async save(name, mimeType, produce) {
     const spool = createSpool();
     await produce(spool.append);
-    const file = spool.asBlob(mimeType);
+    const file = await spool.asBlob(mimeType);
     const href = URL.createObjectURL(file);
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);

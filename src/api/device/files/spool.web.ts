@@ -41,12 +41,12 @@ async function movedToDisk(part: Blob): Promise<Blob> {
 
 export interface Spool {
   append(data: string | Uint8Array): Promise<void>;
-  asBlob(type: string): Blob;
+  asBlob(type: string): Promise<Blob>;
 }
 
 /** Gathers a download outside memory. If storage is full it stays in memory, and is still saved. */
 export function createSpool(): Spool {
-  const parts: Blob[] = [];
+  const parts: Promise<Blob>[] = [];
   let [waiting, length]: [BlobPart[], number] = [[], 0];
   return {
     async append(data) {
@@ -54,8 +54,10 @@ export function createSpool(): Spool {
       if ((length += data.length) < PART_BYTES) return;
       const part = new Blob(waiting);
       [waiting, length] = [[], 0];
-      parts.push(await movedToDisk(part).catch(() => part));
+      // One part is moved while the next is gathered.
+      await parts.at(-1);
+      parts.push(movedToDisk(part).catch(() => part));
     },
-    asBlob: type => new Blob([...parts, ...waiting], { type }),
+    asBlob: async type => new Blob([...(await Promise.all(parts)), ...waiting], { type }),
   };
 }

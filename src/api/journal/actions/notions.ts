@@ -1,10 +1,17 @@
 import type { CardId } from '../../../models/cards/parts';
+import { UNCATEGORIZED } from '../../../models/category';
 import { changesFrom } from '../../../models/changes/changesFrom';
 import { tombstoneOf, type deletedWithCategory } from '../../../models/changes/deletion';
-import { editedNotion, newNotion, withCardStopped } from '../../../models/changes/notions';
+import {
+  editedNotion,
+  newNotion,
+  withAllStopped,
+  withCardStopped,
+} from '../../../models/changes/notions';
 import { contentOf, type NotionEdit } from '../../../models/notion';
 import { BODY_FORMAT, isLive, type Notion } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
+import type { OnProgress } from '../../../shared/progress';
 import { strings } from '../../../shared/strings';
 import { apply, applyEdits, applyOwn, checked } from '../apply';
 import { unitedCategories } from '../queries/categories';
@@ -12,7 +19,7 @@ import type { Transaction } from '../transaction';
 import { discardDrafts } from './drafts';
 
 /** Few enough that their bodies fit in memory, however large. */
-const DELETED_PER_STEP = 250;
+const EDITED_PER_STEP = 250;
 
 /** Saves the editor's content, merged with whatever has happened since its base. Gives the id. */
 export async function saveNotion(tx: Transaction, { base, content }: NotionEdit): Promise<string> {
@@ -37,36 +44,68 @@ export async function saveNotion(tx: Transaction, { base, content }: NotionEdit)
   return base.id;
 }
 
+/** Gives how many of them `edit` changed. */
 async function editLiveNotions(
   tx: Transaction,
   ids: string[],
-  edit: (notion: Notion) => Notion,
-): Promise<void> {
-  await applyEdits(tx, 'notions', ids, notion => (isLive(notion) ? edit(notion) : undefined));
+  edit: (notion: Notion) => Notion | undefined,
+  onProgress?: OnProgress,
+): Promise<number> {
+  let changed = 0;
+  for (let done = 0; done < ids.length; done += EDITED_PER_STEP) {
+    onProgress?.(done / ids.length);
+    const step = ids.slice(done, done + EDITED_PER_STEP);
+    const { changes } = await applyEdits(tx, 'notions', step, notion =>
+      isLive(notion) ? edit(notion) : undefined,
+    );
+    changed += changes.length;
+  }
+  return changed;
 }
 
-export const moveNotion = (
+export async function moveNotion(
   tx: Transaction,
   { id, to }: { id: string; to: string },
-): Promise<void> =>
-  editLiveNotions(tx, [id], notion => editedNotion(notion, { categoryId: to }, notion, tx));
+): Promise<void> {
+  await editLiveNotions(tx, [id], notion => editedNotion(notion, { categoryId: to }, notion, tx));
+}
 
 /** Takes a card out of quizzes, or puts it back. Its answers stay. */
-export const stopCard = (
+export async function stopCard(
   tx: Transaction,
   { notionId, part, isStopped }: CardId & { isStopped: boolean },
-): Promise<void> =>
-  editLiveNotions(tx, [notionId], notion => withCardStopped(notion, part, isStopped, tx));
+): Promise<void> {
+  await editLiveNotions(tx, [notionId], notion => withCardStopped(notion, part, isStopped, tx));
+}
 
-export async function deleteNotions(
+export function deleteNotions(
   tx: Transaction,
   ids: string[],
   tombstone: typeof deletedWithCategory = notion => tombstoneOf('notions', notion, tx),
-): Promise<void> {
+  onProgress?: OnProgress,
+): Promise<number> {
   discardDrafts(tx, ids);
-  for (let done = 0; done < ids.length; done += DELETED_PER_STEP) {
-    await editLiveNotions(tx, ids.slice(done, done + DELETED_PER_STEP), notion =>
-      tombstone(notion, tx),
-    );
-  }
+  return editLiveNotions(tx, ids, notion => tombstone(notion, tx), onProgress);
+}
+
+export type NotionsAction = { type: 'move'; to: string } | { type: 'stop' | 'resume' | 'delete' };
+
+export interface ActionOnNotions {
+  action: NotionsAction;
+  ids: string[];
+  onProgress?: OnProgress;
+}
+
+/** Gives how many it changed. Those that are gone, or are as wanted already, are left alone. */
+export function actOnNotions(
+  tx: Transaction,
+  { action, ids, onProgress }: ActionOnNotions,
+): Promise<number> {
+  if (action.type === 'delete') return deleteNotions(tx, ids, undefined, onProgress);
+  const edit = (notion: Notion): Notion | undefined => {
+    if (action.type !== 'move') return withAllStopped(notion, action.type === 'stop', tx);
+    const isThere = (notion.categoryId ?? UNCATEGORIZED) === action.to;
+    return isThere ? undefined : editedNotion(notion, { categoryId: action.to }, notion, tx);
+  };
+  return editLiveNotions(tx, ids, edit, onProgress);
 }

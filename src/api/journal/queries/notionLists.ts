@@ -1,12 +1,13 @@
+import { hasPicture } from '../../../models/body/files';
 import { previewOf } from '../../../models/body/preview';
-import type { NotionSummary } from '../../../models/notion';
+import { stopsOf, type NotionSummary } from '../../../models/notion';
 import { searchTerms, termsBeyond } from '../../../models/text/search';
 import type { Day } from '../../../shared/days';
 import { joined, type Clause, type Sql } from '../../database/sql';
 import type { Journal } from '../journal';
+import { onceSearchable, searchSoFar } from '../search/backlog';
 import { gramQuery } from '../search/grams';
-import { onceSearchable } from '../search/indexer';
-import { anyTextAt, atStage, FOLDED, INDEXED, QUEUED } from '../search/searchIndex';
+import { atStage, FOLDED, INDEXED } from '../search/searchIndex';
 import { NOTION_COLUMNS, storedNotion, type NotionColumns, type StoredNotion } from './notions';
 
 /** How many matches are counted before the count on screen moves. */
@@ -30,6 +31,12 @@ export interface ListedNotion extends NotionSummary, StoredNotion {
   key: number;
   /** The search terms that found it. */
   terms: string[];
+}
+
+export interface NotionPage {
+  notions: ListedNotion[];
+  /** Some notions cannot be searched yet, so more may match. */
+  isBehind: boolean;
 }
 
 export interface CountStep {
@@ -74,12 +81,10 @@ function matchingKeys(
   if (categoryId) filters.push(['categoryId = ?', categoryId]);
   if (conflictsOnly) filters.push(['isCopy']);
 
-  // While texts wait to be folded a search will be run again, so it is spared the scan.
-  const most = search ? `iif(${anyTextAt(QUEUED)}, 0, ${limit})` : limit;
   const scans = sourcesFor(searchTerms(search)).map(([from, order, own]): Clause => {
     const below: Clause = [`${order} < CAST(? AS INTEGER)`, before];
     const [where, ...params] = joined([below, ...filters, ...own], ' AND ');
-    const scan = `SELECT notions.key FROM ${from} WHERE ${where} ORDER BY ${order} DESC LIMIT ${most}`;
+    const scan = `SELECT notions.key FROM ${from} WHERE ${where} ORDER BY ${order} DESC LIMIT ${limit}`;
     return [`SELECT key FROM (${scan})`, ...params];
   });
   const [all, ...params] = joined(scans, ' UNION ALL ');
@@ -101,7 +106,8 @@ export async function notionSummaries(
     const notion = storedNotion(row);
     // The preview shows what the title does not, and so need not read a body to its end in vain.
     const preview = previewOf(notion.bodyHtml, termsBeyond(notion.title, terms));
-    return { ...notion, key, preview, terms };
+    const marks = { hasPicture: hasPicture(notion.bodyHtml), stops: stopsOf(notion) };
+    return { ...notion, ...marks, key, preview, terms };
   });
 }
 
@@ -111,29 +117,29 @@ const readFor = <T>(
   job: (sql: Sql) => Promise<T>,
 ): Promise<T> => (search ? onceSearchable(journal, job) : journal.read(job));
 
-/** One page of notions, newest first, starting below the key `before`. */
-export const listNotions = (
+/** One page of notions, newest first, starting below the key `before`. It waits for no backlog. */
+export async function listNotions(
   journal: Journal,
   filter: NotionFilter,
   before: number,
-): Promise<ListedNotion[]> =>
-  readFor(journal, filter, sql =>
-    notionSummaries(
-      sql,
-      matchingKeys(filter, before, pageSize(before)),
-      searchTerms(filter.search ?? ''),
-    ),
-  );
+): Promise<NotionPage> {
+  const terms = searchTerms(filter.search ?? '');
+  const readPage = (sql: Sql): Promise<ListedNotion[]> =>
+    notionSummaries(sql, matchingKeys(filter, before, pageSize(before)), terms);
+  const [notions, isBehind] =
+    terms.length > 0 ? await searchSoFar(journal, readPage) : [await journal.read(readPage), false];
+  return { notions, isBehind };
+}
 
-/** The ids of a list's first notions. */
+/** The ids of a list's first notions, or of all. None that matches is left out. */
 export function listNotionIds(
   journal: Journal,
   filter: NotionFilter,
-  limit: number,
+  limit = -1,
 ): Promise<string[]> {
   const [keys, ...params] = matchingKeys(filter, FIRST_PAGE, limit);
   return readFor(journal, filter, sql =>
-    sql.json(`SELECT json_group_array(id) FROM notions WHERE key IN (${keys})`, params),
+    sql.json(`SELECT json_group_array(id) FROM (${keys}) CROSS JOIN notions USING (key)`, params),
   );
 }
 

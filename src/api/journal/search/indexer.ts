@@ -1,5 +1,3 @@
-import type { Sql } from '../../database/sql';
-import type { Journal } from '../journal';
 import type { Transaction } from '../transaction';
 import {
   eraseStaleTexts,
@@ -9,21 +7,6 @@ import {
   indexSomeTexts,
   QUEUED,
 } from './searchIndex';
-
-/** Runs a search when it is right: every text is folded, though perhaps not yet indexed. */
-export async function onceSearchable<T>(
-  journal: Journal,
-  search: (sql: Sql) => Promise<T>,
-): Promise<T> {
-  for (;;) {
-    // In one job, so that no change can queue a text between the two.
-    const [isBehind, found] = await journal.read(sql =>
-      Promise.all([hasTextsAt(sql, QUEUED), search(sql)]),
-    );
-    if (!isBehind) return found;
-    await journal.write(({ sql }) => foldSomeTexts(sql));
-  }
-}
 
 /** Does a little of the waiting work, and says whether there was any. */
 export async function indexOneStep({ sql }: Transaction): Promise<boolean> {

@@ -57,33 +57,35 @@ export async function eraseStaleTexts(sql: WritingSql): Promise<boolean> {
   return texts.length > 0;
 }
 
-/** An SQL condition. */
-export const anyTextAt = (stage: Waiting): string =>
-  `EXISTS (SELECT 1 FROM searchTexts WHERE ${atStage(stage)})`;
-
 export const hasTextsAt = async (sql: Sql, stage: Waiting): Promise<boolean> =>
-  (await sql.json(`SELECT ${anyTextAt(stage)}`)) === 1;
+  (await sql.json(`SELECT EXISTS (SELECT 1 FROM searchTexts WHERE ${atStage(stage)})`)) === 1;
 
-export async function foldSomeTexts(sql: WritingSql): Promise<void> {
-  const records = 'notions CROSS JOIN records ON records.key = recordKey';
+/** Selects from the queued texts, with their notions and records. */
+export const QUEUED_TEXTS = `searchTexts CROSS JOIN notions ON notions.key = searchTexts.key
+  CROSS JOIN records ON records.key = recordKey WHERE ${atStage(QUEUED)}`;
+
+/** Folds the newest queued texts, as lists begin with those, or the newest of `among`. Gives them. */
+export async function foldSomeTexts(sql: WritingSql, among?: number[]): Promise<string[]> {
   const keys = await oneStepOf(
     sql,
-    `SELECT searchTexts.key, octet_length(json) AS size FROM searchTexts CROSS JOIN ${records}
-     WHERE ${atStage(QUEUED)} AND notions.key = searchTexts.key ORDER BY searchTexts.key`,
-    [],
+    `SELECT searchTexts.key, octet_length(json) AS size FROM ${QUEUED_TEXTS}
+     ${among ? `AND searchTexts.key ${IN_LIST}` : ''} ORDER BY searchTexts.key DESC`,
+    among ? [JSON.stringify(among)] : [],
     FOLDING_STEP,
   );
   const notions = await sql.json<[key: number, title: string, bodyHtml: string][]>(
     `SELECT json_group_array(json_array(notions.key, json -> 'title', json -> 'bodyHtml'))
-     FROM ${records} WHERE notions.key ${IN_LIST}`,
+     FROM notions CROSS JOIN records ON records.key = recordKey WHERE notions.key ${IN_LIST}`,
     [JSON.stringify(keys)],
   );
+  const texts = notions.map(([key, title, bodyHtml]): Text => [key, searchTextOf(title, bodyHtml)]);
   runOver(
     sql,
     `UPDATE searchTexts SET stage = ${FOLDED}, folded = value ->> 1
      FROM jsonb_each(?) WHERE searchTexts.key = value ->> 0`,
-    notions.map(([key, title, bodyHtml]) => [key, searchTextOf(title, bodyHtml)]),
+    texts,
   );
+  return texts.map(([, folded]) => folded);
 }
 
 export async function indexSomeTexts(sql: WritingSql): Promise<void> {

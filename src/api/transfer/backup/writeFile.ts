@@ -1,5 +1,6 @@
 import { pathOfFile, RECORDS_PATH } from '../../../models/backup/format';
 import { identify } from '../../../models/files/identify';
+import { awaitedLater } from '../../../shared/awaitedLater';
 import type { Append } from '../../../shared/fileContents';
 import type { OnProgress } from '../../../shared/progress';
 import { holdingFiles } from '../../journal/files/files';
@@ -10,6 +11,8 @@ import { writeBackup } from './writeBackup';
 
 /** Of the progress bar, when there are files. */
 const RECORDS_SHARE = 0.2;
+/** These are read while one is written. */
+const FILES_AHEAD = 4;
 
 export interface Written {
   notions: number;
@@ -57,8 +60,13 @@ export const AS_ZIP: Form = {
       const recordBytes = await zip.stream(RECORDS_PATH, writeRecords, now);
 
       // The journal is free meanwhile. The hold keeps the files of a notion that is deleted now.
+      const read = (hash: string): Promise<Uint8Array | null> =>
+        awaitedLater(journal.files.get(hash));
+      const coming = used.slice(0, FILES_AHEAD).map(read);
       for (const [place, hash] of used.entries()) {
-        const bytes = await journal.files.get(hash);
+        const bytes = await coming.shift();
+        const later = used[place + FILES_AHEAD];
+        if (later) coming.push(read(later));
         if (!bytes) continue;
         const identity = identify(bytes);
         const extension = identity.kind === 'refused' ? undefined : identity.extension;

@@ -44,7 +44,7 @@ export function StrengthBar({
   return (
     <View style={styles.bar}>
       <Notice message={(resuming.error ?? error)?.message} />
-      <QuizThese of={isAllStopped ? undefined : { notionId: notion.id }} navigation={navigation}>
+      <QuizThese of={isAllStopped ? undefined : { notionIds: [notion.id] }} navigation={navigation}>
         <View style={styles.row}>
           <Touchable
             label={isRead ? null : strings.memory.strength}
