@@ -83,9 +83,11 @@ const useStyles = themedStyles(colors => ({
   wash: {
     position: 'absolute',
     top: 0,
-    bottom: 0,
+    bottom: -1,
     start: -space.l,
     end: -space.l,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: colors.wash,
   },
   words: { flex: 1, gap: space.xs },
