@@ -1,5 +1,6 @@
 // Real journals that sync with a real server, for tests of several devices.
 import './standIns/networking';
+import { createFileExchange } from '../src/api/remote/files/exchange';
 import { createClient } from '../src/api/remote/http/client';
 import { createExchange } from '../src/api/remote/sync/exchange';
 import { adoptJournal, countWaiting, getCursor } from '../src/api/remote/sync/state';
@@ -16,7 +17,7 @@ function remoteFor(account, session, line) {
       await line.afterReply?.(reply);
       return reply;
     };
-  return { ...client, push: tapped('push'), pull: tapped('pull') };
+  return { ...client, push: tapped('push'), pull: tapped('pull'), upload: tapped('upload') };
 }
 
 /** Signs a device in, or a new one. It is offline except during `sync`, `push`, `pull` and `listen`. */
@@ -25,7 +26,20 @@ export async function signedIn(server, session, device = newDevice()) {
   await device.change(adoptJournal, account);
   const line = {};
   const remote = remoteFor(account, session, line);
-  const exchange = createExchange(device.journal, remote, account.id);
+  const fileExchange = createFileExchange(device.journal, remote, account.id);
+  const pull = async query => {
+    const reply = await remote.pull(query);
+    fileExchange.hear(reply.filesRevision);
+    return reply;
+  };
+  const exchange = createExchange(device.journal, { ...remote, pull }, account.id);
+
+  /** The server commits the step, and the device never hears of it. */
+  async function losingReply(step) {
+    line.afterReply = () => Promise.reject(new UserError('Lost', { kind: 'offline' }));
+    await step().catch(error => error.message === 'Lost' || Promise.reject(error));
+    line.afterReply = undefined;
+  }
   return {
     ...device,
     ...exchange,
@@ -33,23 +47,23 @@ export async function signedIn(server, session, device = newDevice()) {
     deleteAccount: remote.deleteAccount,
     sync: () => exchange.pull().then(() => exchange.push()),
     waiting: () => device.query(countWaiting),
+    pushAndLoseReply: () => losingReply(exchange.push),
 
-    /** The server commits the push, and the device never hears of it. */
-    async pushAndLoseReply() {
-      line.afterReply = () => Promise.reject(new UserError('Lost', { kind: 'offline' }));
-      await exchange.push().catch(error => error.message === 'Lost' || Promise.reject(error));
-      line.afterReply = undefined;
-    },
+    fileExchange,
+    sendFiles: fileExchange.send,
+    sendFilesAndLoseReply: () => losingReply(fileExchange.send),
+    fetchFiles: () => fileExchange.fetchMissing(() => true),
   };
 }
 
-/** Syncs until a whole round moves no device's cursor. */
+/** Syncs records and files until a whole round moves no device's cursor. */
 export async function syncAll(...devices) {
   const cursors = async () =>
     JSON.stringify(await Promise.all(devices.map(({ query }) => query(getCursor))));
   for (let round = 0; round < 6; round++) {
     const before = await cursors();
-    for (const device of devices) await device.sync();
+    for (const device of devices)
+      await device.sync().then(device.sendFiles).then(device.fetchFiles);
     if ((await cursors()) === before) return;
   }
   throw new Error('The devices keep sending');

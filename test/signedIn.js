@@ -3,6 +3,7 @@ import { connect } from './account';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { act, screen } from '@testing-library/react-native';
 import { keepDraft } from '../src/api/journal/actions/drafts';
+import { createFileExchange } from '../src/api/remote/files/exchange';
 import { createExchange } from '../src/api/remote/sync/exchange';
 import { adoptJournal } from '../src/api/remote/sync/state';
 import { BLANK_CONTENT } from '../src/models/notion';
@@ -57,7 +58,8 @@ export async function otherDevice(server, email, options) {
   const { account, client } = await connect(server, email, options);
   await device.change(adoptJournal, account);
   const { pull, push } = createExchange(device.journal, client, account.id);
-  return { ...device, client, sync: () => pull().then(() => push()) };
+  const { send: sendFiles } = createFileExchange(device.journal, client, account.id);
+  return { ...device, client, sendFiles, sync: () => pull().then(() => push()) };
 }
 
 /** What the account holds. */

@@ -32,11 +32,16 @@ function bytesOf(uri) {
   return bytes;
 }
 
+function freeBytes() {
+  let free = device.capacity;
+  for (const [path, { length }] of device.files) if (!isContent(path)) free -= length;
+  return free;
+}
+
 /** Stores as much as fits, and says whether all did. */
 function store(path, bytes) {
   device.files.delete(path);
-  let free = device.capacity;
-  for (const [other, { length }] of device.files) if (!isContent(other)) free -= length;
+  const free = freeBytes();
   device.files.set(path, bytes.subarray(0, Math.max(free, 0)));
   return bytes.length <= free;
 }
@@ -96,6 +101,7 @@ export const FileSystem = {
     }
   },
 
+  df: async () => ({ internal_free: freeBytes() }),
   exists: async path => exists(path),
   ls: async path => within(path, device.files).map(file => file.slice(path.length + 1)),
   hash: async path => createHash('sha256').update(bytesOf(path)).digest('hex'),

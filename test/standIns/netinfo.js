@@ -4,14 +4,26 @@ import { disk } from './opSqlite';
 const listeners = new Set();
 let isProbing = true;
 let offlineAtWipe;
+let meteredAtWipe;
 
 export const isConnected = () => offlineAtWipe !== disk.wipes;
 
-const state = () => ({ type: isConnected() ? 'wifi' : 'none', isConnected: isConnected() });
+function state() {
+  if (!isConnected()) return { type: 'none', isConnected: false, details: null };
+  const isConnectionExpensive = meteredAtWipe === disk.wipes;
+  const type = isConnectionExpensive ? 'cellular' : 'wifi';
+  return { type, isConnected: true, details: { isConnectionExpensive } };
+}
 
 /** Airplane mode, for the rest of the test at most. */
 export function setConnected(connected) {
   offlineAtWipe = connected ? undefined : disk.wipes;
+  for (const listener of listeners) listener(state());
+}
+
+/** Mobile data, likewise. */
+export function setMetered(isMetered) {
+  meteredAtWipe = isMetered ? disk.wipes : undefined;
   for (const listener of listeners) listener(state());
 }
 

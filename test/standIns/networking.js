@@ -13,7 +13,7 @@ let state;
 /**
  * Each test starts with a new one. `requests` lists what was sent, `ca` is a certificate to trust,
  * and `intercept(request, forward)` stands between the phone and the server: it gives a reply
- * `{ status, text }`, or throws for a broken connection.
+ * `{ status, text }` or `{ status, bytes }`, or throws for a broken connection.
  */
 export function network() {
   if (state?.wipes !== disk.wipes) state = { wipes: disk.wipes, requests: [] };
@@ -35,7 +35,12 @@ function forward({ url, method, headers, body }, signal, onProgress) {
         response.on('end', () => {
           const raw = Buffer.concat(chunks);
           const isZipped = response.headers['content-encoding'] === 'gzip';
-          resolve({ status: response.statusCode, text: String(isZipped ? gunzipSync(raw) : raw) });
+          const bytes = isZipped ? gunzipSync(raw) : raw;
+          const isText = response.headers['content-type'] !== 'application/octet-stream';
+          resolve({
+            status: response.statusCode,
+            ...(isText ? { text: String(bytes) } : { bytes }),
+          });
         });
       })
       .end(body);
@@ -77,6 +82,12 @@ globalThis.XMLHttpRequest = class {
     this.onProgress = undefined;
   }
 
+  get responseText() {
+    if (this.responseType)
+      throw new Error('responseText is only available for a reply that is text');
+    return this.text;
+  }
+
   getAllResponseHeaders = () => '';
 
   abort() {
@@ -95,9 +106,11 @@ globalThis.XMLHttpRequest = class {
     try {
       if (!isConnected()) await Promise.reject(new Error('No connection'));
       const reply = await (intercept ? intercept(request, onward) : onward());
-      Object.assign(this, { status: reply.status, responseText: reply.text });
+      Object.assign(this, { status: reply.status, text: reply.text });
+      if (this.responseType)
+        this.response = new Uint8Array(reply.bytes ?? Buffer.from(reply.text)).buffer;
     } catch (error) {
-      this.responseText = wordsFor(error);
+      this.text = wordsFor(error);
       if (!connection.signal.aborted) this.onerror({});
     }
     if (!connection.signal.aborted) this.onloadend();

@@ -1,7 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { toFailure } from '../../shared/failure';
 import type { OnProgress } from '../../shared/progress';
+import { noteCopiedFiles, startCleaningUp } from '../journal/files/cleanUp';
 import type { Bytes } from '../journal/files/files';
-import { listUsedFiles } from '../journal/files/references';
+import { listMissingFiles } from '../journal/files/references';
+import { coalesced } from '../remote/sync/pacing';
 import { useServices } from './ServicesProvider';
 import type { Services } from './store';
 
@@ -13,13 +16,16 @@ export interface ScreenFiles {
   load(hash: string): Promise<Bytes | null>;
   /** For an editor: the files of each body that it has held, which its Undo may bring back. */
   keep(hashes: string[]): void;
+  /** These were cut or copied. They stay for a day, or until others are, so that they can be pasted. */
+  noteCopied(hashes: string[]): void;
   /** Hears of files as they are stored. Gives the function that stops that. */
   onArrival(listener: (hashes: string[]) => void): () => void;
 }
 
 /** The same object for as long as the component lives. */
 export function useFiles(): ScreenFiles {
-  const { files } = useServices().journal;
+  const { journal } = useServices();
+  const { files } = journal;
   const hold = useMemo(() => files.hold(), [files]);
   useEffect(() => hold.release, [hold]);
 
@@ -33,9 +39,11 @@ export function useFiles(): ScreenFiles {
         return bytes;
       },
       keep: hold.keep,
-      onArrival: listener => files.onEvent(event => event.type === 'arrived' && listener(event.hashes)),
+      noteCopied: hashes => void journal.write(tx => noteCopiedFiles(tx, hashes)).catch(toFailure),
+      onArrival: listener =>
+        files.onEvent(event => event.type === 'arrived' && listener(event.hashes)),
     }),
-    [files, hold],
+    [journal, files, hold],
   );
 }
 
@@ -44,10 +52,38 @@ export function useFiles(): ScreenFiles {
  * how many it could not get, as when offline. Call it outside any job of the journal.
  */
 export async function fetchMissingFiles(
-  { journal }: Services,
+  { journal, session }: Services,
   onProgress: OnProgress,
 ): Promise<number> {
-  const [used, here] = await Promise.all([journal.read(listUsedFiles), journal.files.here()]);
-  onProgress(1);
-  return used.filter(hash => !here.has(hash)).length;
+  if ((await listMissingFiles(journal)).length === 0) return 0;
+  await (await session.account()).fetchFiles(onProgress);
+  return (await listMissingFiles(journal)).length;
+}
+
+/** How many files that notions refer to are not on this device. It follows notions and downloads. */
+export function useMissingFileCount(): number {
+  const { journal } = useServices();
+  const [count, setCount] = useState(0);
+
+  useEffect(() => {
+    const recount = coalesced(() =>
+      listMissingFiles(journal).then(
+        ({ length }) => setCount(length),
+        error => void toFailure(error),
+      ),
+    );
+    void recount();
+    const stops = [
+      journal.onChange(changed => changed.has('files') && void recount()),
+      journal.files.onEvent(({ type }) => type === 'arrived' && void recount()),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [journal]);
+  return count;
+}
+
+/** Removes unneeded files whenever the open journal is idle. */
+export function useFileCleanUp(isOpen: boolean): void {
+  const { journal } = useServices();
+  useEffect(() => (isOpen ? startCleaningUp(journal) : undefined), [journal, isOpen]);
 }

@@ -1,14 +1,14 @@
 import { getUnsent, type Unsent } from '../remote/account/unsent';
 import { listSetAside, type SetAside } from '../remote/sync/state';
-import { journalApi, reading } from './store';
+import { journalApi, reading, using } from './store';
 
 export type { SetAside };
 
 export const { useUnsentQuery, useSetAsideQuery } = journalApi.injectEndpoints({
   endpoints: build => ({
     unsent: build.query<Unsent, void>({
-      queryFn: reading(getUnsent),
-      providesTags: ['outbox', 'synced', 'reminder', 'drafts'],
+      queryFn: using(({ journal }) => getUnsent(journal)),
+      providesTags: ['outbox', 'synced', 'reminder', 'drafts', 'files', 'fileOutbox'],
     }),
     setAside: build.query<SetAside[], void>({
       queryFn: reading(listSetAside),

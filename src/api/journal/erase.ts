@@ -1,10 +1,12 @@
+import { toFailure } from '../../shared/failure';
+import { cleanUpFiles } from './files/cleanUp';
 import type { Journal } from './journal';
 import { clearSearchIndex } from './search/searchIndex';
 import type { Transaction } from './transaction';
 
 // prettier-ignore
 const TABLES = [
-  'records', 'revisions', 'outbox', 'setAside', 'device', 'drafts',
+  'records', 'revisions', 'outbox', 'setAside', 'device', 'drafts', 'fileOutbox',
   'notions', 'cards', 'studyDays', 'searchTexts', 'notionFiles',
 ];
 
@@ -24,6 +26,8 @@ export async function eraseJournal(
     emptyJournal(tx);
     leave?.(tx);
   });
+  // Nothing needs a file now, so if this fails or is cut short, the next start's clean-up ends it.
+  await cleanUpFiles(journal).catch(toFailure);
   // This only gives the space back, so the deletion stands whether or not it succeeds.
   await journal.compact().catch(() => undefined);
 }

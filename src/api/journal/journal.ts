@@ -38,18 +38,21 @@ export interface Journal {
 
 export interface JournalOptions {
   file?: string;
+  /** Of its pictures and sounds. */
+  folder?: string;
   clock?(): Date;
 }
 
 export function createJournal({
   file = 'journal.db',
+  folder = `${file}.files`,
   clock = () => new Date(),
 }: JournalOptions = {}): Journal {
   const listeners = new Set<(changed: ReadonlySet<Topic>) => void>();
   let reportUpgrade: OnProgress | undefined;
   let opening: Promise<Execute> | undefined;
   const turns = createTurns();
-  const files = createFiles(`${file}.files`);
+  const files = createFiles(folder);
   let erasures = 0;
 
   const connect = (): Promise<Execute> =>

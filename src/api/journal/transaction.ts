@@ -8,8 +8,10 @@ export const TOPICS = [
   /** Their schedules, which follow from notions, answers and the setting. */
   'cards',
   'drafts',
-  /** Which pictures and sounds the notions refer to, and which of them the server has. */
+  /** Which pictures and sounds are in use. */
   'files',
+  /** Which of them the server may lack. */
+  'fileOutbox',
   /** What this device remembers for itself. */
   'device',
   /** A change now waits to be sent. */

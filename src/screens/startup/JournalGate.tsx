@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFileCleanUp } from '../../api/hooks/files';
 import { useJournalOpening } from '../../api/hooks/useJournalOpening';
 import { FailureState } from '../../components/feedback/Loaded';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
@@ -18,6 +19,7 @@ interface Props extends PropsWithChildren {
 /** Shows the app while the journal opens, and only the cause if it cannot be opened. */
 export function JournalGate({ onStarted, children }: Props): ReactNode {
   const { isOpen, upgraded, failure, retry } = useJournalOpening();
+  useFileCleanUp(isOpen);
 
   useEffect(() => {
     if (!isOpen) return;

@@ -2,6 +2,7 @@ import { counted } from './counting';
 
 const changeCount = counted('unsent change');
 const draftCount = counted('draft');
+const fileCount = counted('unsent picture or sound', 'unsent pictures or sounds');
 
 export const account = {
   title: 'Account',
@@ -69,8 +70,12 @@ export const account = {
     `This browser holds the journal of ${email}. To use your account here, first sign out in Settings.`,
   openApp: 'Open the app',
 
-  unsent: ({ changes, drafts }: { changes: number; drafts: number }): string =>
-    [changes > 0 && changeCount(changes), drafts > 0 && draftCount(drafts)]
+  unsent: ({ changes, files, drafts }: Record<'changes' | 'files' | 'drafts', number>): string =>
+    [
+      changes > 0 && changeCount(changes),
+      files > 0 && fileCount(files),
+      drafts > 0 && draftCount(drafts),
+    ]
       .filter(Boolean)
       .join(' and '),
   handover: 'This journal is another account’s',

@@ -36,6 +36,8 @@ export interface JournalFiles {
   get(hash: string): Promise<Bytes | null>;
   /** All that are on this device. The set follows later changes. */
   here(): Promise<ReadonlySet<string>>;
+  /** How much more the device can store. */
+  freeBytes(): Promise<number>;
   /** What screens wait for, the latest first. */
   wanted(): string[];
   /** Gives the function that stops that. */
@@ -79,6 +81,14 @@ export function createFiles(name: string): JournalFiles {
     tell({ type: 'released' });
   }
 
+  /** It then counts as missing, and sync fetches it again. */
+  const dropIfDamaged = (hash: string): Promise<void> =>
+    changing(async () => {
+      if (await folder.read(hash)) return;
+      await folder.remove([hash]);
+      listed?.delete(hash);
+    });
+
   function hold(): FileHold {
     const held = new Set<string>();
     const keep = (hashes: string[]): void => hashes.forEach(hash => held.add(hash));
@@ -113,7 +123,12 @@ export function createFiles(name: string): JournalFiles {
 
   return {
     hold,
-    get: hash => folder.read(hash),
+    async get(hash) {
+      const bytes = await folder.read(hash);
+      if (!bytes && listed?.has(hash)) await dropIfDamaged(hash);
+      return bytes;
+    },
+    freeBytes: folder.freeBytes,
     here: async () => listed ?? turns.alone(async () => (listed ??= new Set(await folder.list()))),
     wanted: () => [...wanted].reverse(),
     onEvent(listener) {

@@ -12,6 +12,7 @@ export interface Folder {
   read(hash: string): Promise<Bytes | null>;
   list(): Promise<string[]>;
   remove(hashes: string[]): Promise<void>;
+  freeBytes(): Promise<number>;
 }
 
 const hashAt = (path: string): Promise<string> => FileSystem.hash(path, 'SHA-256');
@@ -72,6 +73,7 @@ export function openFolder(name: string): Folder {
       await unlink(parts);
       return (await FileSystem.exists(folder)) ? FileSystem.ls(folder) : [];
     },
+    freeBytes: async () => (await FileSystem.df()).internal_free,
     remove: async hashes => void (await allDone(hashes.map(hash => unlink(pathOf(hash))))),
   };
 }

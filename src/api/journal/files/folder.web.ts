@@ -49,7 +49,9 @@ export const openFolder: typeof Twin.openFolder = name => {
   return {
     async write(files) {
       const hashes = await Promise.all(files.map(hashOf));
-      await using('readwrite', store => files.map((bytes, at) => store.put(alone(bytes), hashes[at])));
+      await using('readwrite', store =>
+        files.map((bytes, at) => store.put(alone(bytes), hashes[at])),
+      );
       return hashes;
     },
     async read(hash) {
@@ -57,6 +59,10 @@ export const openFolder: typeof Twin.openFolder = name => {
       return result ? new Uint8Array(result as ArrayBuffer) : null;
     },
     list: async () => (await using('readonly', store => store.getAllKeys())).result as string[],
+    async freeBytes() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
     async remove(hashes) {
       await using('readwrite', store => hashes.map(hash => store.delete(hash)));
     },

@@ -21,6 +21,13 @@ export const version3: string[] = [
      PRIMARY KEY (recordKey, hash)
    ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX notionFilesByHash ON notionFiles (hash)',
+  `CREATE TABLE fileOutbox (
+     hash TEXT NOT NULL,
+     recordKey INTEGER NOT NULL,
+     edits INTEGER NOT NULL DEFAULT 1,
+     isUnsent INTEGER NOT NULL,
+     PRIMARY KEY (hash, recordKey)
+   ) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE cards (
      notionKey INTEGER NOT NULL,

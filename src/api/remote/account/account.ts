@@ -1,4 +1,5 @@
 import { toFailure } from '../../../shared/failure';
+import type { OnProgress } from '../../../shared/progress';
 import type { Journal } from '../../journal/journal';
 import { openWayTo } from '../http/localNetwork';
 import { createTokenStore } from '../http/tokens';
@@ -15,6 +16,8 @@ export interface Account
   resume(): Promise<void>;
   stop(): void;
   syncNow(): Promise<void>;
+  /** Fetches the files that this device lacks, as far as it can. */
+  fetchFiles(onProgress: OnProgress): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -39,6 +42,8 @@ export function createAccount(journal: Journal, { onStatus, onErasure }: Listene
     signOutIfSafe: leaving.signOutIfSafe,
     signOut: () => leaving.leave('signedOut'),
     deleteAccount: leaving.deleteAccount,
+
+    fetchFiles: async onProgress => (await syncing.link())?.loop.fetchFiles(onProgress),
 
     async resume() {
       if (await syncing.link()) return;

@@ -84,9 +84,7 @@ export function createEntering({ journal, tokens, syncing, leaving }: Parts): En
 
     async signIn({ isNew, signal, ...credentials }) {
       await leaving.whenLeft();
-      const [from, unsent] = await journal.read(sql =>
-        Promise.all([owner.get(sql), getUnsent(sql)]),
-      );
+      const [from, unsent] = await Promise.all([journal.read(owner.get), getUnsent(journal)]);
       if (from?.server === credentials.server) await leaveIfDeleted(from, signal);
       const grant = await (isNew ? register : logIn)(credentials, signal);
       const offer = (offered = { ...grant, isNew });

@@ -96,8 +96,8 @@ export function createLeaving({ journal, tokens, syncing, onErasure }: Parts): L
         new Promise(resolve => (timer = setTimeout(resolve, LAST_SYNC_MS, false))),
       ]);
       clearTimeout(timer);
-      const { changes, drafts } = await journal.read(getUnsent);
-      if (!isSynced || changes + drafts > 0) return false;
+      const { changes, drafts, files } = await getUnsent(journal);
+      if (!isSynced || changes + drafts + files > 0) return false;
       return leave('signedOut').then(() => true);
     },
 

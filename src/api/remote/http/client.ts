@@ -1,19 +1,23 @@
+import * as v from 'valibot';
 import {
   devicesReply,
   user,
   type Device,
   type ProfileRequest,
 } from '../../../models/protocol/account';
+import { lackingReply, pack, unpack, uploadReply } from '../../../models/protocol/files';
+import { FILE_ROUTES } from '../../../models/protocol/routes';
 import { pullReply, pushReply } from '../../../models/protocol/sync';
 import { isFailure } from '../../../shared/errors';
 import type { Owner } from '../../journal/device';
+import type { FileRemote } from '../files/remote';
 import type { Remote } from '../sync/remote';
 import { refresh } from './auth';
-import { request, type Call } from './request';
+import { ForeignReply, request, type Call } from './request';
 import type { Tokens, TokenStore } from './tokens';
 
 /** One account on its server. It renews its tokens by itself. */
-export interface Client extends Remote {
+export interface Client extends Remote, FileRemote {
   saveTimeZone(timezone: string): Promise<void>;
   changePassword(password: string, newPassword: string): Promise<void>;
   /** Gives the address as the server has stored it. */
@@ -75,6 +79,34 @@ export function createClient(owner: Owner, store: TokenStore): Client {
         reply: pullReply,
         signal: query.wait ? waits.signal : life.signal,
       }),
+    lacking: question =>
+      signedIn({
+        method: 'POST',
+        path: FILE_ROUTES.lacking,
+        body: JSON.stringify(question),
+        reply: lackingReply,
+      }),
+    upload: (files, seen) =>
+      signedIn({
+        method: 'POST',
+        path: FILE_ROUTES.upload,
+        query: { seen },
+        body: pack(files),
+        reply: uploadReply,
+      }),
+    async download(hashes) {
+      const packed = await signedIn({
+        method: 'POST',
+        path: FILE_ROUTES.download,
+        body: JSON.stringify({ hashes }),
+        expectsBytes: true,
+        reply: v.instance(ArrayBuffer),
+      });
+      const files = unpack(new Uint8Array(packed));
+      if (!files?.length || files.some(({ hash }, at) => hash !== hashes[at]))
+        throw new ForeignReply();
+      return files;
+    },
     saveReminder: reminderTime => saveProfile({ reminderTime }),
     saveTimeZone: timezone => saveProfile({ timezone }),
     changePassword: (password, newPassword) =>

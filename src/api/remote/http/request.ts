@@ -1,6 +1,7 @@
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
 import { errorReply, type ErrorCode } from '../../../models/protocol/account';
+import { PACK_TYPE } from '../../../models/protocol/files';
 import { UserError, type FailureKind } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import { gzipBody } from './gzip';
@@ -42,19 +43,21 @@ export interface Call<T> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   query?: object;
-  /** JSON. */
-  body?: string;
+  /** JSON, or a pack of files. */
+  body?: string | Uint8Array;
   /** The request is made ready meanwhile, and is not sent if this fails. */
   after?: Promise<unknown>;
   /** Without it, the reply must be a 204. */
   reply?: v.GenericSchema<unknown, T>;
+  /** `reply` then gets an ArrayBuffer. */
+  expectsBytes?: boolean;
   accessToken?: string;
   signal?: AbortSignal;
 }
 
-/** React Native leaves the system's words in the reply. A browser tells nothing. */
+/** React Native leaves the system's words in a reply that is text. A browser tells nothing. */
 const unreached = ({ request }: AxiosError): UserError =>
-  BAD_CERTIFICATE.test(request?.responseText ?? '')
+  request?.responseType !== 'arraybuffer' && BAD_CERTIFICATE.test(request?.responseText ?? '')
     ? new UserError(words.badCertificate, { kind: 'badCertificate' })
     : new NoReply(words.offline, { kind: 'offline' });
 
@@ -75,7 +78,7 @@ async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<A
       signal: connection.signal,
       onUploadProgress: heard,
       onDownloadProgress: heard,
-      // The body is JSON already, and axios would parse it to make sure.
+      // axios would parse a body that is JSON already, to make sure.
       transformRequest: [],
       validateStatus: null,
       withXSRFToken: false,
@@ -91,7 +94,16 @@ async function send(config: AxiosRequestConfig, signal?: AbortSignal): Promise<A
   }
 }
 
-function refusal({ status, data }: AxiosResponse): UserError {
+/** A refusal is JSON also where bytes were asked for. */
+function parsed(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
+function refusal(status: number, data: unknown): UserError {
   const isOurs = v.is(errorReply, data);
   const known = isOurs ? REFUSALS[data.code as ErrorCode] : undefined;
   if (status >= 500 && !known) return new UserError(words.unavailable, { kind: 'unavailable' });
@@ -102,8 +114,9 @@ function refusal({ status, data }: AxiosResponse): UserError {
 
 /** One request to the server at this origin. Gives the checked reply, or throws a UserError. */
 export async function request<T = void>(server: string, call: Call<T>): Promise<T> {
-  const { method, path, query, body, after, reply, accessToken, signal } = call;
-  const isLarge = body !== undefined && body.length >= GZIP_FROM;
+  const { method, path, query, body, after, reply, expectsBytes, accessToken, signal } = call;
+  const isJson = typeof body === 'string';
+  const isLarge = isJson && body.length >= GZIP_FROM;
   const data = isLarge ? await gzipBody(body) : body;
   if (after) await after;
   const response = await send(
@@ -112,15 +125,18 @@ export async function request<T = void>(server: string, call: Call<T>): Promise<
       url: server + path,
       params: query,
       data,
+      ...(expectsBytes && { responseType: 'arraybuffer' }),
       headers: {
-        ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(body !== undefined && { 'Content-Type': isJson ? 'application/json' : PACK_TYPE }),
         ...(isLarge && { 'Content-Encoding': 'gzip' }),
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
       },
     },
     signal,
   );
-  if (response.status >= 300) throw refusal(response);
+  if (response.status >= 300) {
+    throw refusal(response.status, expectsBytes ? parsed(response.data) : response.data);
+  }
   if (!reply && response.status === 204) return undefined as T;
   const checked = reply && v.safeParse(reply, response.data);
   if (!checked?.success) throw new ForeignReply();

@@ -8,3 +8,7 @@ export const isConnected = async (): Promise<boolean> => (await fetch()).isConne
 /** Soon says whether there is a connection, and then at each change of network. */
 export const watchConnection: (listener: (isConnected: boolean) => void) => () => void = listener =>
   addEventListener(state => listener(state.isConnected !== false));
+
+/** Likewise, whether its data may cost money. */
+export const watchMetering: (listener: (isMetered: boolean) => void) => () => void = listener =>
+  addEventListener(({ details }) => listener(details?.isConnectionExpensive === true));

@@ -4,6 +4,8 @@ import { toFailure, type Failure } from '../../../shared/failure';
 import type { OnProgress } from '../../../shared/progress';
 import { deviceTimeZone } from '../../../shared/timeZone';
 import type { Journal } from '../../journal/journal';
+import { createFileExchange } from '../files/exchange';
+import { startFileLoop } from '../files/loop';
 import type { Client } from '../http/client';
 import { watchConnection } from './connectivity';
 import { createExchange } from './exchange';
@@ -11,10 +13,12 @@ import { coalesced, retryDelay } from './pacing';
 import type { SyncStatus } from './status';
 
 export interface SyncLoop {
-  /** Syncs both ways, and says whether that went through. */
+  /** Syncs both ways, and says whether that went through. It waits for files to go, not to come. */
   syncNow(): Promise<boolean>;
   /** The next sync then tries them again. */
   retrySetAside(): Promise<void>;
+  /** Fetches the files that this device lacks, as far as it can. */
+  fetchFiles(onProgress: OnProgress): Promise<void>;
   /** It then sends and reports nothing more. */
   stop(): void;
 }
@@ -34,7 +38,13 @@ const isInBackground = (): boolean => AppState.currentState === 'background';
 /** Decides when to sync. What a sync does is the exchange's. */
 export function startSyncLoop(options: Options): SyncLoop {
   const { journal, client, ownerId, onStatus, onPulled, onDeleted } = options;
-  const exchange = createExchange(journal, client, ownerId);
+  const fileExchange = createFileExchange(journal, client, ownerId);
+  const pull: Client['pull'] = async query => {
+    const reply = await client.pull(query);
+    if (fileExchange.hear(reply.filesRevision)) files.doubt();
+    return reply;
+  };
+  const exchange = createExchange(journal, { ...client, pull }, ownerId);
   let isStopped = false;
   let isConnected = true;
   let isListening = false;
@@ -51,14 +61,29 @@ export function startSyncLoop(options: Options): SyncLoop {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let sentZone: string | undefined;
 
-  function phase(): SyncStatus['phase'] {
+  const files = startFileLoop({
+    journal,
+    exchange: fileExchange,
+    isReachable: () => !failure || failure.kind === 'accountFull',
+    onStatus: report,
+  });
+
+  function phase(isSendingFiles: boolean): SyncStatus['phase'] {
     if (isExpired) return 'expired';
     if (failure) return isConnected ? 'failed' : 'offline';
-    return stepsUnderWay > 0 || progress !== undefined ? 'syncing' : 'idle';
+    return stepsUnderWay > 0 || progress !== undefined || isSendingFiles ? 'syncing' : 'idle';
   }
 
   function report(): void {
-    if (!isStopped) onStatus({ phase: phase(), reason: failure?.message, progress, lastSyncAt });
+    if (isStopped) return;
+    const { isSending, ...ofFiles } = files.status();
+    onStatus({
+      phase: phase(isSending),
+      reason: failure?.message,
+      progress,
+      lastSyncAt,
+      ...ofFiles,
+    });
   }
 
   const onProgress: OnProgress = fraction => {
@@ -87,6 +112,7 @@ export function startSyncLoop(options: Options): SyncLoop {
     await step().then(() => (lastSyncAt = new Date().toISOString()), fail);
     stepsUnderWay--;
     progress = undefined;
+    files.follow();
     report();
   }
 
@@ -110,6 +136,7 @@ export function startSyncLoop(options: Options): SyncLoop {
         error => interruptions === before && fail(error),
       );
       progress = undefined;
+      files.follow();
       report();
     }
     isListening = false;
@@ -118,6 +145,7 @@ export function startSyncLoop(options: Options): SyncLoop {
   const catchUp = coalesced(async () => {
     cancelRetry();
     await attempt(async () => {
+      files.doubt();
       await exchange.pull(onProgress);
       await onPulled();
       await exchange.push(onProgress);
@@ -160,12 +188,20 @@ export function startSyncLoop(options: Options): SyncLoop {
     appState.remove();
     stopWatchingConnection();
     stopWatchingJournal();
+    files.stop();
     client.close();
   }
 
   return {
     stop,
-    retrySetAside: exchange.retrySetAside,
-    syncNow: () => catchUp().then(() => !failure && !isStopped),
+    retrySetAside() {
+      fileExchange.retryRefused();
+      return exchange.retrySetAside();
+    },
+    fetchFiles: files.fetchAll,
+    async syncNow() {
+      await catchUp();
+      return !failure && (await files.sendNow()) && !isStopped;
+    },
   };
 }

@@ -4,7 +4,10 @@ import type { Sql } from '../../database/sql';
 import { owner } from '../../journal/device';
 import type { Journal } from '../../journal/journal';
 
-export type OwnedJournal = Pick<Journal, 'read' | 'readAlone' | 'write' | 'jobs'>;
+export type OwnedJournal = Pick<Journal, 'read' | 'readAlone' | 'write' | 'jobs'> & {
+  /** Throws once it is no longer theirs. */
+  checkOwner(): Promise<void>;
+};
 
 /** The journal for as long as it is this account's, since a reply can outlive a sign-out. */
 export function ownedBy(journal: Journal, ownerId: string): OwnedJournal {
@@ -20,5 +23,6 @@ export function ownedBy(journal: Journal, ownerId: string): OwnedJournal {
     readAlone: job => journal.readAlone(checked(job)),
     write: job => journal.write(tx => checkOwner(tx.sql).then(() => job(tx))),
     jobs: journal.jobs,
+    checkOwner: () => journal.read(checkOwner),
   };
 }

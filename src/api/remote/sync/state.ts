@@ -1,6 +1,7 @@
 import type { Sql } from '../../database/sql';
 import { deviceValue, owner, reminderChoice, type Owner } from '../../journal/device';
 import type { Writer } from '../../journal/transaction';
+import { forgetServersFiles } from '../files/state';
 
 export interface Cursor {
   /** Every commit up to this one has been pulled. */
@@ -33,6 +34,7 @@ export async function forgetServer(writer: Writer): Promise<void> {
      ON CONFLICT DO UPDATE SET base = NULL WHERE base IS NOT NULL`,
   );
   cursor.set(writer, null);
+  forgetServersFiles(writer);
   const reminder = await reminderChoice.get(sql);
   if (reminder?.time) reminderChoice.set(writer, { ...reminder, isUnsent: true });
   changed.add('outbox').add('synced');
@@ -42,6 +44,8 @@ export async function forgetServer(writer: Writer): Promise<void> {
 export async function adoptJournal(writer: Writer, account: Owner): Promise<void> {
   const previous = await owner.get(writer.sql);
   if (previous && previous.id !== account.id) await forgetServer(writer);
+  // Without an owner, files are not queued.
+  if (!previous) forgetServersFiles(writer);
   owner.set(writer, account);
 }
 

@@ -6,6 +6,10 @@ export interface SyncStatus {
   /** How far a long sync has come, from 0 to 1. */
   progress?: number;
   lastSyncAt?: string;
+  /** Why a file has not gone up or come down. Records sync all the same. */
+  fileProblem?: string;
+  /** Only the files that are on screen or due are then fetched. */
+  isMetered?: boolean;
 }
 
 /** Until a sync has gone through, nothing says that the device is up to date. */

@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMissingFileCount } from '../../../api/hooks/files';
 import { useSetAsideQuery, useUnsentQuery, type SetAside } from '../../../api/hooks/sync';
 import type { SyncStatus } from '../../../api/hooks/useSyncStatus';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
@@ -48,11 +49,14 @@ const SetAsideList = ({ records }: { records: SetAside[] }): ReactNode => (
   </View>
 );
 
-export function SyncState({ phase, reason, progress, lastSyncAt }: SyncStatus): ReactNode {
-  const waiting = useUnsentQuery().data?.changes;
+export function SyncState(status: SyncStatus): ReactNode {
+  const { phase, reason, progress, lastSyncAt, fileProblem, isMetered } = status;
+  const { data: unsent } = useUnsentQuery();
+  const waiting = unsent && unsent.changes + unsent.files;
+  const missing = useMissingFileCount();
   const { data: setAside } = useSetAsideQuery();
-  const unfinished = setAside?.length ? 'incomplete' : 'syncing';
-  const isWhole = waiting === 0 && setAside?.length === 0;
+  const unfinished = setAside?.length || fileProblem ? 'incomplete' : 'syncing';
+  const isWhole = waiting === 0 && setAside?.length === 0 && !fileProblem;
   const [label, glyph, tone] = LOOKS[phase === 'idle' && !isWhole ? unfinished : phase];
 
   return (
@@ -60,10 +64,12 @@ export function SyncState({ phase, reason, progress, lastSyncAt }: SyncStatus): 
       <Icon glyph={glyph} tone={tone} />
       <View style={styles.lines}>
         <Text testID="sync-status" aria-live="polite">
-          {waiting ? `${label} · ${words.waiting(waiting)}` : label}
+          {waiting ? `${label} · ${words.waiting(unsent.changes, unsent.files)}` : label}
         </Text>
         {progress !== undefined && <ProgressBar label={words.progress} fraction={progress} />}
         {phase === 'failed' && reason && <Detail>{reason}</Detail>}
+        {phase === 'idle' && fileProblem && <Detail>{fileProblem}</Detail>}
+        {missing > 0 && <Detail>{words.missing(missing, isMetered)}</Detail>}
         <Detail>{words.last(lastSyncAt ? whenOf(lastSyncAt) : words.never)}</Detail>
         {setAside && setAside.length > 0 && <SetAsideList records={setAside} />}
       </View>
