@@ -11,7 +11,9 @@ export const withFiles = (journal, files, job = () => {}) =>
 
 /** As the editor does: stores the files, and saves a notion that shows them. Gives its id. */
 export const saveShowing = (device, files, fields) =>
-  withFiles(device.journal, files, () => device.save({ title: 'Heart', ...fields, bodyHtml: showing(...files).bodyHtml }));
+  withFiles(device.journal, files, () =>
+    device.save({ title: 'Heart', ...fields, bodyHtml: showing(...files).bodyHtml }),
+  );
 
 export const hashesOf = files => files.map(({ hash }) => hash).sort();
 

@@ -1,6 +1,7 @@
 // Real journals that sync with a real server, for tests of several devices.
 import './standIns/networking';
 import { createFileExchange } from '../src/api/remote/files/exchange';
+import { filesSeen } from '../src/api/remote/files/state';
 import { createClient } from '../src/api/remote/http/client';
 import { createExchange } from '../src/api/remote/sync/exchange';
 import { adoptJournal, countWaiting, getCursor } from '../src/api/remote/sync/state';
@@ -59,7 +60,11 @@ export async function signedIn(server, session, device = newDevice()) {
 /** Syncs records and files until a whole round moves no device's cursor. */
 export async function syncAll(...devices) {
   const cursors = async () =>
-    JSON.stringify(await Promise.all(devices.map(({ query }) => query(getCursor))));
+    JSON.stringify(
+      await Promise.all(
+        devices.map(({ query }) => query(sql => Promise.all([getCursor(sql), filesSeen.get(sql)]))),
+      ),
+    );
   for (let round = 0; round < 6; round++) {
     const before = await cursors();
     for (const device of devices)

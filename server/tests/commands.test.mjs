@@ -93,7 +93,7 @@ onBothDatabases(test => {
     postgres,
     t,
   }) => {
-    const folder = temporaryFolder(t);
+    const folder = temporaryFolder();
     const file = join(folder, "it’s a 'copy'.db");
     if (postgres) return assertFailed(await server.command('backup', file), /pg_dump/);
 

@@ -46,13 +46,14 @@ export function onBothDatabases(define) {
   }
 }
 
-export function temporaryFolder(t) {
+/** It lasts as long as the test file, since a server may write to it until its own test has ended. */
+export function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'notes-test-'));
-  t.after(() => rmSync(folder, { recursive: true, force: true }));
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
 
-export const certificateFor = t => certificateIn(temporaryFolder(t));
+export const certificateFor = () => certificateIn(temporaryFolder());
 
 export async function assertRefused(reply, status, code, message = /./) {
   const { status: actual, body } = await reply;

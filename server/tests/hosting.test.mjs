@@ -52,7 +52,7 @@ async function smtpFor(t, { cert, key }) {
 }
 
 test('a reset goes through a real mail server, to the public address', async t => {
-  const certificate = certificateFor(t);
+  const certificate = certificateFor();
   const { inbox, url } = await smtpFor(t, certificate);
   const server = await serverFor(t, {
     env: { SMTP_URL: url, MAIL_FROM, PUBLIC_URL, NODE_EXTRA_CA_CERTS: certificate.cert },
@@ -85,7 +85,7 @@ test('a reset goes through a real mail server, to the public address', async t =
 });
 
 test('a mail server that cannot be verified gets nothing, and the log says so', async t => {
-  const { inbox, url } = await smtpFor(t, certificateFor(t));
+  const { inbox, url } = await smtpFor(t, certificateFor());
   const server = await serverFor(t, { env: { SMTP_URL: url, MAIL_FROM }, mayFail: true });
   const { email, user } = await newDevice(server);
   inbox.on('mail', () => assert.fail('The mail was sent.'));
@@ -99,7 +99,7 @@ test('a mail server that cannot be verified gets nothing, and the log says so', 
 
 /** A server whose mail server refuses all for now, and the function that asks it for a link. */
 async function withRefusedMail(t, limits) {
-  const certificate = certificateFor(t);
+  const certificate = certificateFor();
   const { inbox, url } = await smtpFor(t, certificate);
   const env = { SMTP_URL: url, MAIL_FROM, NODE_EXTRA_CA_CERTS: certificate.cert };
   const server = await serverFor(t, { env, limits, mayFail: true });
@@ -130,7 +130,7 @@ test('a mail that is refused is tried again', async t => {
 });
 
 test('two devices sync over TLS, with a verified certificate', async t => {
-  const { cert, key } = certificateFor(t);
+  const { cert, key } = certificateFor();
   const server = await serverFor(t, { env: { TLS_CERT: cert, TLS_KEY: key } });
   assert.equal(server.origin, `https://127.0.0.1:${server.port}`);
   await assert.rejects(server.request('GET', '/health'), /self-signed certificate/);
@@ -181,7 +181,7 @@ test('behind a proxy, no link is printed and each client has its own limits', as
 });
 
 test('a public server compresses the app’s files and asks for HTTPS', async t => {
-  const webFolder = temporaryFolder(t);
+  const webFolder = temporaryFolder();
   writeFileSync(join(webFolder, 'index.html'), 'Notes '.repeat(1000));
   const server = await serverFor(t, { env: { PUBLIC_URL }, webFolder });
   for (const path of ['/', '/notions']) {

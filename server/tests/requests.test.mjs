@@ -73,7 +73,7 @@ test('oversized, nested and highly compressed bodies are refused within a small 
 });
 
 test('only hashed files are cached for good, and only the build is served', async t => {
-  const webFolder = join(temporaryFolder(t), 'dist');
+  const webFolder = join(temporaryFolder(), 'dist');
   mkdirSync(join(webFolder, 'assets'), { recursive: true });
   const files = {
     'index.html': '<script>start()</script>',

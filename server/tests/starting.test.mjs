@@ -14,7 +14,7 @@ const launchAt = (home, env, ...words) =>
   launch({ HOME: home, LOCALAPPDATA: home, PORT: '0', ...env }, ...words);
 
 function run(t, env, ...words) {
-  const child = launchAt(temporaryFolder(t), env, ...words);
+  const child = launchAt(temporaryFolder(), env, ...words);
   t.after(() => child.kill('SIGKILL'));
   return outcomeOf(child);
 }
@@ -30,7 +30,7 @@ test('--help and --version answer, and another option is refused', async t => {
 });
 
 test('with no set-up it keeps its data in the user’s folder, and stops cleanly', async t => {
-  const home = temporaryFolder(t);
+  const home = temporaryFolder();
   for (const [route, status] of [
     ['register', 201],
     ['login', 200],
@@ -66,7 +66,7 @@ test('a second server on one embedded database refuses to start', async t => {
 });
 
 test('a wrong command, or one that finds no database, says so and makes nothing', async t => {
-  const home = temporaryFolder(t);
+  const home = temporaryFolder();
   await Promise.all(
     [
       [['account'], /not a whole command.*Usage/s],
@@ -85,7 +85,7 @@ test('a wrong command, or one that finds no database, says so and makes nothing'
 });
 
 test('a setting that is wrong or unsafe is named', async t => {
-  const missing = join(temporaryFolder(t), 'missing');
+  const missing = join(temporaryFolder(), 'missing');
   for (const [env, message] of [
     [{ HOST: '0.0.0.0' }, /unencrypted/],
     [{ PUBLIC_URL: 'http://notes.example.com' }, /PUBLIC_URL must begin with https/],
@@ -104,7 +104,7 @@ test('a setting that is wrong or unsafe is named', async t => {
 });
 
 test('a database that is damaged, or from a newer version, is left alone', async t => {
-  const damaged = temporaryFolder(t);
+  const damaged = temporaryFolder();
   writeFileSync(join(damaged, 'server.db'), 'Not a database. '.repeat(100));
   await assertWontStart(t, { DATA_DIR: damaged }, /Cannot open the database.*not a database/);
   assert.equal(readFileSync(join(damaged, 'server.db'), 'utf8'), 'Not a database. '.repeat(100));

@@ -55,7 +55,7 @@ onBothDatabases(test => {
     postgres,
     t,
   }) => {
-    const dataDir = temporaryFolder(t);
+    const dataDir = temporaryFolder();
     copyFileSync('test/fixtures/0.2.0/server.db', join(dataDir, 'server.db'));
     const sqlite = new Sqlite(join(dataDir, 'server.db'));
     const [spent, refreshToken] = [addToken(sqlite, 1), addToken(sqlite, 2)];

@@ -16,8 +16,11 @@ import { applyEdits } from '../../src/api/journal/apply';
 import { listCategories } from '../../src/api/journal/queries/categories';
 import { getEditorStart } from '../../src/api/journal/queries/drafts';
 import { allRecords, getRecord } from '../../src/api/journal/records';
+import { filesIn } from '../../src/models/body/files';
 import { editedNotion } from '../../src/models/changes/notions';
 import { UserError } from '../../src/shared/errors';
+import { withFiles } from '../deviceFiles';
+import { shownOn } from './pictures';
 
 export const pick = (list, at) => list[at % list.length];
 const categoryOn = async ({ query }, at) => pick(await query(listCategories), at);
@@ -56,16 +59,21 @@ async function noteDeletes(ledger, device, kind, action) {
 }
 
 async function openEditor(_, device, { id }) {
-  device.editor.start = await device.query(getEditorStart, id);
+  const start = await device.query(getEditorStart, id);
+  device.editor.hold?.release();
+  Object.assign(device.editor, { start, hold: device.journal.files.hold() });
+  device.editor.hold.keep(filesIn(start.base.bodyHtml));
 }
 
-async function saveEditor(ledger, device) {
+/** One time in three, it removes the notion's pictures. */
+async function saveEditor(ledger, device, n, added = []) {
   const { base, saved } = device.editor.start ?? {};
   if (!base) return;
   device.editor.start = undefined;
   ledger.givenUp.add(base.bodyHtml);
-  const bodyHtml = ledger.newText(base.layout);
+  const bodyHtml = ledger.newText(base.layout, [...(n % 3 ? filesIn(base.bodyHtml) : []), ...added]);
   await device.change(saveNotion, { base, content: { ...saved, bodyHtml } });
+  device.editor.hold.release();
 }
 
 async function answer(ledger, device, notionId, n, result) {
@@ -95,9 +103,19 @@ export const LEARNER = {
       bodyHtml: ledger.newText(),
       categoryId: (await categoryOn(device, n)).id,
     }),
-  edit: onNotion(async (ledger, device, target) => {
+  edit: onNotion(async (ledger, device, target, n) => {
     await openEditor(ledger, device, target);
-    await saveEditor(ledger, device);
+    await saveEditor(ledger, device, n);
+  }),
+  addPicture: onNotion(async (ledger, device, target, n) => {
+    const file = ledger.pictures.add();
+    await openEditor(ledger, device, target);
+    await withFiles(device.journal, [file], () => saveEditor(ledger, device, n, [file.hash]));
+  }),
+  sharePicture: onNotion(async (ledger, device, target, n) => {
+    const shown = await shownOn(device);
+    await openEditor(ledger, device, target);
+    await saveEditor(ledger, device, n, shown.slice(n % shown.length).slice(0, 1));
   }),
   openEditor: onNotion(openEditor),
   saveEditor,

@@ -1,4 +1,6 @@
 // What the learners of one history did, kept apart from the app, and what must follow from it.
+import { bodyWith } from '../storedFiles.mjs';
+import { Pictures } from './pictures';
 
 const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -12,10 +14,11 @@ export class Ledger {
   deletes = new Map();
   /** The answers that were not undone. */
   answers = new Map();
+  pictures = new Pictures();
 
   /** Every text is written once, and must last until a learner who sees it replaces or deletes it. */
-  newText(layout) {
-    const text = `text${this.texts.size}`;
+  newText(layout, hashes = []) {
+    const text = `text${this.texts.size}${hashes.map(hash => bodyWith({ hash })).join('')}`;
     this.texts.set(text, layout);
     return text;
   }

@@ -43,9 +43,13 @@ test('a file stays while any notion shows it', async () => {
 test('a draft keeps its files and its base’s', async () => {
   const id = await saveShowing(a, [heart]);
   const { base, saved } = await a.query(getEditorStart, id);
-  await withFiles(a.journal, [lung], () => a.change(keepDraft, { base, content: { ...saved, bodyHtml: bodyWith(lung) } }));
+  await withFiles(a.journal, [lung], () =>
+    a.change(keepDraft, { base, content: { ...saved, bodyHtml: bodyWith(lung) } }),
+  );
   // As another device's edit would.
-  await a.change(tx => applyOwn(tx, 'notions', [{ ...base, bodyHtml: '', updatedAt: '2028-01-01T00:00:00.000Z' }]));
+  await a.change(tx =>
+    applyOwn(tx, 'notions', [{ ...base, bodyHtml: '', updatedAt: '2028-01-01T00:00:00.000Z' }]),
+  );
   expect(await a.query(listUsedFiles)).toEqual([]);
   await expectKept(heart, lung);
   await a.change(discardDrafts, [id]);
@@ -56,7 +60,9 @@ test('a conflict copy keeps its files', async () => {
   const id = await a.save({ title: 'Chest' });
   const { base, saved } = await a.query(getEditorStart, id);
   await saveShowing(a, [heart], { id, title: 'Chest' });
-  await withFiles(a.journal, [lung], () => a.change(saveNotion, { base, content: { ...saved, bodyHtml: bodyWith(lung) } }));
+  await withFiles(a.journal, [lung], () =>
+    a.change(saveNotion, { base, content: { ...saved, bodyHtml: bodyWith(lung) } }),
+  );
   expect((await a.titles()).sort()).toEqual(['Chest', 'Chest (conflict copy)']);
   await expectKept(heart, lung);
 });
@@ -130,7 +136,10 @@ test('erasing takes every file, held or not, and what was open stores no more', 
 });
 
 test('an erasure that is killed midway is ended by the next start', async () => {
-  await saveShowing(a, Array.from({ length: 250 }, () => newFile()));
+  await saveShowing(
+    a,
+    Array.from({ length: 250 }, () => newFile()),
+  );
   const unlink = jest.spyOn(FileSystem, 'unlink');
   await new Promise(killed => {
     unlink.mockImplementation(() => new Promise(() => killed()));

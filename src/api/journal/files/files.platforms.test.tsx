@@ -13,7 +13,9 @@ test('files are stored under their hashes, once, also within a write, and each j
   const [journal, files] = [reopen(), [newFile(), newFile(300_000)]];
   const hold = journal.files.hold();
   const [first, second] = files.map(({ bytes }) => bytes);
-  const hashes = await journal.write(() => Promise.all([hold.put([first, second, first]), hold.put([second])]));
+  const hashes = await journal.write(() =>
+    Promise.all([hold.put([first, second, first]), hold.put([second])]),
+  );
   expect(hashes).toEqual([[0, 1, 0], [1]].map(places => places.map(at => files[at].hash)));
   expect(onDisk()).toEqual(hashesOf(files));
 
@@ -27,7 +29,10 @@ test('a full disk gives a message, leaves no part of a file, and harms none that
   device.capacity = 1500;
   for (const files of [[newFile(100), newFile(1000)], [old]]) {
     const failure = await withFiles(journal, files).catch(toFailure);
-    expect(failure).toEqual({ kind: 'storageFull', message: expect.stringMatching(/storage is full/) });
+    expect(failure).toEqual({
+      kind: 'storageFull',
+      message: expect.stringMatching(/storage is full/),
+    });
     expect(onDisk()).toEqual([old.hash]);
   }
   expect(old.bytes.equals(await journal.files.get(old.hash))).toBe(true);
@@ -54,5 +59,6 @@ test('a file that a power cut left in part counts as missing, and storing it aga
   expect(await journal.files.get(files[0].hash)).toBeNull();
   expect(await filesOn(journal)).toEqual([files[1].hash]);
   await withFiles(journal, files);
-  for (const { hash, bytes } of files) expect(bytes.equals(await journal.files.get(hash))).toBe(true);
+  for (const { hash, bytes } of files)
+    expect(bytes.equals(await journal.files.get(hash))).toBe(true);
 });

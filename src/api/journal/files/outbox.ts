@@ -46,13 +46,16 @@ export function unqueueFilesOf({ sql, changed }: Writer, notionIds: string[]): v
   changed.add('fileOutbox');
 }
 
-/** For files that are not on this device, which it then neither wants nor can send. */
-export const unqueueUnused = ({ sql }: Writer, hashes: string[]): void =>
-  runOver(
-    sql,
-    `DELETE FROM fileOutbox WHERE hash ${IN_LIST} AND hash NOT IN (SELECT hash FROM notionFiles)`,
-    hashes,
+/** For files that this device cannot send: it gives up those that no notion shows, and names them. */
+export async function unqueueUnused({ sql, changed }: Writer, hashes: string[]): Promise<string[]> {
+  const rows = await sql.all<{ hash: string }>(
+    `DELETE FROM fileOutbox WHERE hash ${IN_LIST} AND hash NOT IN (SELECT hash FROM notionFiles)
+     RETURNING hash`,
+    [JSON.stringify(hashes)],
   );
+  if (rows.length > 0) changed.add('fileOutbox');
+  return rows.map(({ hash }) => hash);
+}
 
 export interface FileQueue {
   /** Those whose notion the server has. Before that, it could not know that it lacks them. */

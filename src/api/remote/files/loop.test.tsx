@@ -1,4 +1,12 @@
-import { appears, holdBack, otherDevice, signIn, statusIs, syncs, until } from '../../../../test/signedIn';
+import {
+  appears,
+  holdBack,
+  otherDevice,
+  signIn,
+  statusIs,
+  syncs,
+  until,
+} from '../../../../test/signedIn';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { filesOn, hashesOf, saveShowing } from '../../../../test/deviceFiles';
@@ -10,12 +18,16 @@ import { setConnected, setMetered } from '../../../../test/standIns/netinfo';
 import { network } from '../../../../test/standIns/networking';
 import { newFile } from '../../../../test/storedFiles.mjs';
 import { fetchMissingFiles } from '../../hooks/files';
+import { answerCard } from '../../journal/actions/quizzes';
 import { createSession } from '../account/session';
 
 // The phone is B. A is the learner's other device.
 
 let server, a, email, heart;
-beforeAll(async () => (server = await startServer({ limits: { accountBytes: 1_000_000, signInsPerHour: 1e9 } })));
+beforeAll(
+  async () =>
+    (server = await startServer({ limits: { accountBytes: 1_000_000, signInsPerHour: 1e9 } })),
+);
 afterAll(() => server.dispose());
 
 beforeEach(async () => {
@@ -31,10 +43,13 @@ async function enterSettings() {
 }
 
 const saveOnB = files => act(() => saveShowing({ journal: theJournal(), save }, files));
-const hasFiles = (...files) => until(async () => expect(await filesOn(theJournal())).toEqual(hashesOf(files)));
+const hasFiles = (...files) =>
+  until(async () => expect(await filesOn(theJournal())).toEqual(hashesOf(files)));
 
+/** Their card is answered, and so not due. */
 async function shareFromA(...files) {
-  await saveShowing(a, files);
+  const notionId = await saveShowing(a, files);
+  await a.change(answerCard, { sessionId: 'q', notionId, part: 'whole', result: 'knew' });
   await a.sync();
   await a.sendFiles();
 }
@@ -103,7 +118,8 @@ test('Back up can fetch all that is missing, also on mobile data, and hears how 
 
 test('a failed upload is told and tried again, and a full account is told', async () => {
   await enterSettings();
-  network().intercept = async ({ path }, forward) => (path.endsWith('upload') ? { status: 502, text: '' } : forward());
+  network().intercept = async ({ path }, forward) =>
+    path.endsWith('upload') ? { status: 502, text: '' } : forward();
   await saveOnB([heart]);
   await statusIs('Not everything is synced · 1 file waiting');
   network().intercept = undefined;

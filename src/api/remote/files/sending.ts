@@ -140,11 +140,13 @@ export async function sendFiles(parts: Parts): Promise<boolean> {
   );
   const lacking: string[] = [];
   while (open.length > 0) lacking.push(...(await ask(pass, open.splice(0, MAX_ASKED_FILES))));
-  const elsewhere = lacking.filter(hash => !here.has(hash));
-  if (elsewhere.length > 0) await journal.write(tx => unqueueUnused(tx, elsewhere));
   await upload(
     pass,
     lacking.filter(hash => here.has(hash)),
   );
+
+  const stuck = [...rows.keys()].filter(hash => !here.has(hash) || known.refused.has(hash));
+  const givenUp = stuck.length > 0 ? await journal.write(tx => unqueueUnused(tx, stuck)) : [];
+  for (const hash of givenUp) known.refused.delete(hash);
   return ready.length < total || known.refused.size > 0;
 }

@@ -56,7 +56,11 @@ test('a notion arrives before its picture, which is asked for again only once th
   expect([await a.waiting(), await unsentOn(a)]).toEqual([0, 1]);
 
   await syncAll(b);
-  expect([await b.titles(), await filesOn(b.journal), await unsentOn(b)]).toEqual([['Heart'], [], 0]);
+  expect([await b.titles(), await filesOn(b.journal), await unsentOn(b)]).toEqual([
+    ['Heart'],
+    [],
+    0,
+  ]);
   const asked = network().requests.length;
   await Promise.all([b.sendFiles(), b.fetchFiles()]);
   expect(network().requests).toHaveLength(asked);
@@ -109,7 +113,10 @@ test('due cards’ files come before the rest, which a metered connection leaves
   }
   await syncAll(a);
   await b.sync();
-  jest.useFakeTimers({ now: Date.parse(a.clock.usual) + DAY, doNotFake: ['nextTick', 'setImmediate'] });
+  jest.useFakeTimers({
+    now: Date.parse(a.clock.usual) + DAY,
+    doNotFake: ['nextTick', 'setImmediate'],
+  });
   const isCutShort = await b.fileExchange.fetchMissing(() => false).finally(jest.useRealTimers);
   expect([isCutShort, await filesOn(b.journal)]).toEqual([true, [due.hash]]);
 
@@ -148,26 +155,36 @@ test('both edit one notion, each with a picture, and the conflict copy keeps its
 test.each([
   ['an edit', id => b.save({ id, title: 'Cor' })],
   ['a new notion with that picture', () => b.save({ title: 'Cor', bodyHtml: bodyWith(heart) })],
-])('B returns after two months with %s, and sends the file that the server purged', async (_, change) => {
-  const id = await sharedNotion();
-  await change(id);
-  await a.change(deleteNotions, [id]);
-  await expect(syncAll(a).then(() => cleanUpFiles(a.journal)).then(() => filesOn(a.journal))).resolves.toEqual([]);
-  await server.advanceClock(60 * DAY);
-  await expectEverywhere([heart]);
-  expect(requestsTo('upload')).toHaveLength(2);
-});
+])(
+  'B returns after two months with %s, and sends the file that the server purged',
+  async (_, change) => {
+    const id = await sharedNotion();
+    await change(id);
+    await a.change(deleteNotions, [id]);
+    await expect(
+      syncAll(a)
+        .then(() => cleanUpFiles(a.journal))
+        .then(() => filesOn(a.journal)),
+    ).resolves.toEqual([]);
+    await server.advanceClock(60 * DAY);
+    await expectEverywhere([heart]);
+    expect(requestsTo('upload')).toHaveLength(2);
+  },
+);
 
-test.each(['notion', 'upload'])('the server is restored to before the %s, and B, who only fetched it, sends it', async lost => {
-  let snapshot = await server.snapshotAccount(session.user.id);
-  await saveShowing(a, [heart]);
-  await a.sync();
-  if (lost === 'upload') snapshot = await server.snapshotAccount(session.user.id);
-  await syncAll(a, b);
-  await server.restoreAccount(snapshot);
-  a = await signIn();
-  await expectEverywhere([heart]);
-});
+test.each(['notion', 'upload'])(
+  'the server is restored to before the %s, and B, who only fetched it, sends it',
+  async lost => {
+    let snapshot = await server.snapshotAccount(session.user.id);
+    await saveShowing(a, [heart]);
+    await a.sync();
+    if (lost === 'upload') snapshot = await server.snapshotAccount(session.user.id);
+    await syncAll(a, b);
+    await server.restoreAccount(snapshot);
+    a = await signIn();
+    await expectEverywhere([heart]);
+  },
+);
 
 test('the server is restored just after an upload, of which no pull has told', async () => {
   await saveShowing(a, [heart]);
@@ -237,7 +254,10 @@ test('a download that is damaged, cut off or from a portal is not taken for the 
   await saveShowing(a, [heart, lung]);
   await syncAll(a);
   await b.sync();
-  const sent = ({ body }) => JSON.parse(body).hashes.map(hash => (hash === lung.hash ? lung : { hash, bytes: Buffer.from('x') }));
+  const sent = ({ body }) =>
+    JSON.parse(body).hashes.map(hash =>
+      hash === lung.hash ? lung : { hash, bytes: Buffer.from('x') },
+    );
   for (const [reply, message] of [
     [() => ({ status: 200, text: '<html>' }), /\w/],
     [() => ({ status: 502, text: 'Bad gateway' }), /\w/],
@@ -247,7 +267,10 @@ test('a download that is damaged, cut off or from a portal is not taken for the 
   ]) {
     network().intercept = async request => reply(request);
     const error = await b.fetchFiles().catch(thrown => thrown);
-    expect([error instanceof UserError, error.message]).toEqual([true, expect.stringMatching(message)]);
+    expect([error instanceof UserError, error.message]).toEqual([
+      true,
+      expect.stringMatching(message),
+    ]);
     expect(await b.journal.files.get(heart.hash)).toBeNull();
   }
   expect(await b.journal.files.get(lung.hash)).not.toBeNull();
