@@ -91,7 +91,6 @@ onBothDatabases(test => {
   test('backup writes a private copy and overwrites nothing, or points to pg_dump', async ({
     server,
     postgres,
-    t,
   }) => {
     const folder = temporaryFolder();
     const file = join(folder, "it’s a 'copy'.db");

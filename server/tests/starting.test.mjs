@@ -65,7 +65,7 @@ test('a second server on one embedded database refuses to start', async t => {
   await server.register();
 });
 
-test('a wrong command, or one that finds no database, says so and makes nothing', async t => {
+test('a wrong command, or one that finds no database, says so and makes nothing', async () => {
   const home = temporaryFolder();
   await Promise.all(
     [

@@ -53,7 +53,6 @@ onBothDatabases(test => {
   test('the database of 0.2.0 opens whole, with its sessions, and is purged by today’s rules', async ({
     start,
     postgres,
-    t,
   }) => {
     const dataDir = temporaryFolder();
     copyFileSync('test/fixtures/0.2.0/server.db', join(dataDir, 'server.db'));

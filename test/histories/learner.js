@@ -71,7 +71,10 @@ async function saveEditor(ledger, device, n, added = []) {
   if (!base) return;
   device.editor.start = undefined;
   ledger.givenUp.add(base.bodyHtml);
-  const bodyHtml = ledger.newText(base.layout, [...(n % 3 ? filesIn(base.bodyHtml) : []), ...added]);
+  const bodyHtml = ledger.newText(base.layout, [
+    ...(n % 3 ? filesIn(base.bodyHtml) : []),
+    ...added,
+  ]);
   await device.change(saveNotion, { base, content: { ...saved, bodyHtml } });
   device.editor.hold.release();
 }

@@ -51,8 +51,12 @@ export class Pictures {
 
 /** It may take none that a notion or the open editor shows. */
 export async function cleanUp(device) {
-  const needed = [...(await shownOn(device)), ...filesIn(device.editor.start?.base?.bodyHtml ?? '')];
-  const neededHere = async () => (await filesOn(device.journal)).filter(hash => needed.includes(hash));
+  const needed = [
+    ...(await shownOn(device)),
+    ...filesIn(device.editor.start?.base?.bodyHtml ?? ''),
+  ];
+  const neededHere = async () =>
+    (await filesOn(device.journal)).filter(hash => needed.includes(hash));
   const before = await neededHere();
   await cleanUpFiles(device.journal);
   expect(await neededHere()).toEqual(before);
