@@ -77,7 +77,8 @@ let serial = 0;
 /** One more device, with a journal in a file of its own. `clock.usual` is its time. */
 export function newDevice(file = `device-${++serial}.db`) {
   const clock = { usual: NOW };
-  const journal = createJournal({ file, clock: () => new Date(clock.at ?? clock.usual) });
+  const folder = file === ':memory:' ? `memory-${++serial}.files` : undefined;
+  const journal = createJournal({ file, folder, clock: () => new Date(clock.at ?? clock.usual) });
   return { journal, file, clock, ...helpersFor(() => journal, clock) };
 }
 
