@@ -1,12 +1,6 @@
 import { category, notion } from '../test/records.mjs';
+import { chooseFiles, NOTES, PACKAGE } from './sources.mjs';
 import { expect, test } from './test.mjs';
-
-async function chooseFile(app, content) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.press('Choose file');
-  const file = { name: 'words.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  await (await chooser).setFiles(file);
-}
 
 const flip = (app, name) => app.page.getByRole('switch', { name }).click();
 
@@ -15,7 +9,7 @@ test('500 word pairs are imported both ways in six taps, in order, 20 a day', as
   await app.open('/');
   await app.tab('Settings');
   await app.press('Import');
-  await chooseFile(app, `\ufeffSpanish;English\r\n${pairs.join('\r\n')}`);
+  await chooseFiles(app, { 'words.csv': `\ufeffSpanish;English\r\n${pairs.join('\r\n')}` });
   await expect(app.article).toHaveText('word 1');
   await flip(app, 'Both ways');
   await app.press('Import 500 notions');
@@ -53,35 +47,53 @@ test('pasted rows are checked, rearranged, imported and undone', async ({ app })
   await expect(app.rows).toHaveText([/^=A1<b>Spanish/, /^agent007Spanish/, /^dog/]);
 });
 
-test('an Anki export keeps its decks, clozes and math, and can be undone later', async ({
+const expectPicture = app =>
+  expect(app.article.locator('img').first()).toHaveJSProperty('naturalWidth', 240);
+
+test('a package is being reviewed four taps after Import opens, and can be undone later', async ({
   app,
 }) => {
-  await app.open('/notions');
-  await app.press('Import');
-  await chooseFile(
-    app,
-    '#separator:tab\n#html:true\n#deck column:1\nPhysics::Waves\t{{c1::Light}} has \\(E=h\\nu\\)\t<img src=x>',
-  );
-  await expect(app.page.getByRole('heading', { name: '[…] has E=hν' })).toBeVisible();
-  await expect(app.article.locator('.katex')).toHaveCount(2);
-  await expect(app.text(/^Pictures and audio .* left out of 1 notion/)).toBeVisible();
-  await app.press('Import 1 notion', 'Done');
-  await expect(app.rows).toContainText('Physics / Waves');
+  await app.open('/import');
+  await chooseFiles(app, PACKAGE);
+  await expectPicture(app);
+  await expect(app.text('4 cards · 1 stopped · 1 file')).toBeVisible();
+  await expect(app.text('gone.mp3: it is not among the files.')).toBeVisible();
+  await expect(app.page.getByRole('switch', { name: 'Use the adaptive schedule' })).toBeChecked();
+  await app.press('Import 4 notions');
+  await expect(app.text('Their history has 3 answers. 2 cards are due today.')).toBeVisible();
+
+  await app.press(/^Review/);
+  await expectPicture(app);
+  await app.press('Show answer', 'Knew it');
+  await expect(app.button('Show answer')).toBeVisible();
 
   await app.open('/import');
-  await app.press('Undo this import', 'Undo');
-  await expect(app.text('Removed 1 notion.')).toBeVisible();
-  expect(await app.downloadBackup()).toMatchObject({ notions: [], categories: [] });
+  await chooseFiles(app, PACKAGE);
+  await expect(app.text('Nothing new to import.')).toBeVisible();
+  await app.press('Back', 'Undo this import');
+  await expect(app.text(/1 answer that you gave here will go with them/)).toBeVisible();
+  await app.press('Undo');
+  await expect(app.text('Removed 4 notions.')).toBeVisible();
+  expect(await app.downloadBackup()).toMatchObject({
+    notions: [],
+    categories: [],
+    quizAnswers: [],
+  });
 });
 
-test('a file that cannot be read is refused with its cause', async ({ app }) => {
+test('Markdown notes come in with their picture, after a wrong file was refused', async ({
+  app,
+}) => {
   await app.open('/import');
-  for (const [content, cause] of [
-    [Buffer.from('niño,child', 'latin1'), /not UTF-8/],
-    [Buffer.alloc(10 * 1024 * 1024 + 1, 'a'), /limit is 10 MB/],
-    ['', /no rows/],
-  ]) {
-    await chooseFile(app, content);
-    await expect(app.alert).toHaveText(cause);
-  }
+  await chooseFiles(app, { 'words.csv': Buffer.from('niño,child', 'latin1') });
+  await expect(app.alert).toHaveText(/not UTF-8/);
+
+  await chooseFiles(app, NOTES);
+  await expectPicture(app);
+  await expect(app.text('2 cards · 1 stopped · 1 file')).toBeVisible();
+  await flip(app, 'Quiz notes with no highlight');
+  await app.press('Import 2 notions');
+  await expect(app.text('2 cards are due today.')).toBeVisible();
+  await app.openNotion('Heart');
+  await expectPicture(app);
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { chooseFiles, NOTES, PACKAGE } from '../sources.mjs';
 
 const ROWS = 'Spanish,English\nel perro,the dog\nel gato,the cat\n,the bird\nla vaca,the cow';
 
@@ -10,6 +11,10 @@ export async function importing(app, stop) {
   await stop('import-review', app.article);
   await app.press(/^Title/);
   await stop('import-choice', app.page.getByRole('dialog'));
+  await app.press('Cancel', /^Body/);
+  await stop('import-columns', app.page.getByRole('dialog'));
+  await app.press('Done', /^Separator/);
+  await stop('import-separators', app.field('Between rows'));
   await app.press('Cancel', /^Import \d notions/);
   await expect(app.button('Done')).toBeEnabled();
   await stop('import-done', app.text(/^Imported/));
@@ -17,6 +22,15 @@ export async function importing(app, stop) {
   await stop('import-last', app.button('Undo this import'));
   await app.press('Undo this import');
   await stop('import-undo', app.button('Undo'));
+  await app.press('Cancel');
+
+  await chooseFiles(app, NOTES);
+  await stop('import-notes', app.article.locator('img'));
+  await app.press('Back');
+  await chooseFiles(app, PACKAGE);
+  await stop('import-package', app.article.locator('img'));
+  await app.press(/^Import \d notions/);
+  await stop('import-history', app.text(/^Their history/));
 }
 
 export async function settings(app, stop) {

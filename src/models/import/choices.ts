@@ -61,7 +61,7 @@ export function chosenEntries(source: Source, comparison: Comparison, choices: C
   return source.entries
     .filter(({ id }) => !held.has(id) && !(skipsDeleted && deleted.has(id)))
     .map(entry => {
-      const bothWays = (choices.bothWays || entry.bothWays) && isReversible(entry);
+      const bothWays = entry.bothWays || (choices.bothWays && isReversible(entry));
       const isStopped = stopsUnmarked && entry.isUnmarked;
       const stopped = isStopped ? partsOf({ ...entry, bothWays }) : entry.stopped;
       return { ...entry, bothWays, stopped };

@@ -5,14 +5,15 @@ const words = (list: string): Set<string> => new Set(fold(list).split(/\s+/));
 
 // A header pairs a name of the first kind with one of the second, or names two languages. So
 // "question, pregunta" and "English, inglés" are rows of a word list, and "question, answer" is not.
-// Of several names of the first kind, the earliest here asks.
+// Of several names of the first kind the earliest here asks, and a body has the second in this order.
 const ASKED = words(`front vorderseite recto question frage pregunta domanda pergunta вопрос 问题 q
   prompt word wort mot palabra parola palavra слово 単語 单词 단어 term begriff terme término термин
   expression phrase vocabulary vocab kanji hanzi notion concept title country name topic`);
-const ANSWERED = words(`back meaning definition translation answer body description explanation note
-  example reading kana pinyin capital a bedeutung übersetzung antwort rückseite traduction réponse
-  verso significado traducción definición respuesta traduzione risposta tradução resposta перевод
-  значение ответ 意味 答案 释义 뜻`);
+const ANSWERED =
+  words(`reading kana pinyin back meaning definition translation answer body capital a
+  bedeutung übersetzung antwort rückseite traduction réponse verso significado traducción definición
+  respuesta traduzione risposta tradução resposta перевод значение ответ 意味 答案 释义 뜻 description
+  explanation example note`);
 const LANGUAGES =
   `english inglés anglais englisch английский 英語, spanish español, french français,
   german deutsch, italian italiano, portuguese português, russian русский, japanese 日本語,
@@ -38,22 +39,25 @@ export const isHeader = ({ cells }: Row): boolean =>
 
 export interface Sides {
   titleColumn: number;
-  /** In the file's order. None gives notions without a body. */
+  /** None gives notions without a body. */
   bodyColumns: number[];
 }
 
 /** Which of the columns ask and answer, by their names as far as those tell, or else by their order. */
 export function sidesByNames(columns: number[], names: string[]): Sides {
-  const named = (kind: Set<string>): number[] =>
-    columns.filter(column => isOf(kind, names[column] ?? ''));
+  const readings = names.map(readingsOf);
+  const named = (kind: Set<string>): number[] => [
+    ...new Set(
+      [...kind].flatMap(name => columns.filter(column => readings[column]?.includes(name))),
+    ),
+  ];
   const languages = LANGUAGES.flatMap(named).sort((a, b) => a - b);
   const answers = named(ANSWERED);
   const unanswering = columns.filter(column => !answers.includes(column));
-  const asking = [...ASKED].flatMap(name => named(new Set([name])));
-  const [titleColumn = 0] = [...asking, ...languages, ...unanswering, ...columns];
+  const [titleColumn = 0] = [...named(ASKED), ...languages, ...unanswering, ...columns];
 
   const others = (some: number[]): number[] => some.filter(column => column !== titleColumn);
-  const body = [...others(languages).slice(0, 1), ...others(answers)].sort((a, b) => a - b);
+  const body = [...others(languages).slice(0, 1), ...others(answers)];
   return { titleColumn, bodyColumns: body.length > 0 ? body : others(columns).slice(0, 1) };
 }
 

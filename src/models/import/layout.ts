@@ -19,18 +19,21 @@ const TAG = /<\/?[a-z][a-z\d]*(?: [^<>]{0,200})?\/?>|&[a-z]{2,8};/i;
 const EDITOR_MARKUP = /\S(?:&nbsp;|<br ?\/?>|<div>)\S|<img src=/;
 const ELEMENT = /<([a-z]+)(?: [^<>]{0,200})?>[^<]+<\/\1>/;
 
-const rowsWith = ({ rows }: List, pattern: RegExp): number =>
-  rows.slice(0, SAMPLE_ROWS).filter(({ cells }) => cells.some(cell => pattern.test(cell))).length;
+const rowsWith = (pattern: RegExp, { rows }: List, sides: Sides): number => {
+  const columns = [sides.titleColumn, ...sides.bodyColumns];
+  const hasIt = ({ cells }: Row): boolean => columns.some(at => pattern.test(cells[at] ?? ''));
+  return rows.slice(0, SAMPLE_ROWS).filter(hasIt).length;
+};
 
 /** Whether only the learner can say if it has formats. */
-export const mayBeHtml = (list: List): boolean =>
-  !list.directives.isAnki && rowsWith(list, TAG) > 0;
+export const mayBeHtml = (list: List, layout: Layout): boolean =>
+  !list.directives.isAnki && (layout.isHtml || rowsWith(TAG, list, layout) > 0);
 
 /** Older versions of Anki write tabs and HTML, and no line that says so. */
-const seemsHtml = (list: List): boolean =>
+const seemsHtml = (list: List, sides: Sides): boolean =>
   list.separators.cells === TAB &&
-  (rowsWith(list, EDITOR_MARKUP) > 0 ||
-    3 * rowsWith(list, ELEMENT) >= Math.min(list.rows.length, SAMPLE_ROWS));
+  (rowsWith(EDITOR_MARKUP, list, sides) > 0 ||
+    3 * rowsWith(ELEMENT, list, sides) >= Math.min(list.rows.length, SAMPLE_ROWS));
 
 export const looseRowsIn = ({ rows, columns, directives }: List): Row[] =>
   directives.isAnki || columns.length < 2
@@ -48,11 +51,12 @@ function seemsJoined(list: List): boolean {
 
 export function defaultLayout(list: List): Layout {
   const { columns, hasHeader, directives, rows, names } = list;
+  const sides = sidesByNames(columns, hasHeader ? rows[0]!.cells : names);
   return {
-    ...sidesByNames(columns, hasHeader ? rows[0]!.cells : names),
+    ...sides,
     hasHeader,
     joinsLooseRows: seemsJoined(list),
-    isHtml: directives.isAnki ? directives.isHtml : seemsHtml(list),
+    isHtml: directives.isAnki ? directives.isHtml : seemsHtml(list, sides),
     reversedTypes: noteTypesIn(list).filter(soundsReversed),
   };
 }
@@ -61,7 +65,7 @@ export function defaultLayout(list: List): Layout {
 export const withTitleColumn = (layout: Layout, titleColumn: number): Layout => ({
   ...layout,
   titleColumn,
-  bodyColumns: layout.bodyColumns
-    .map(column => (column === titleColumn ? layout.titleColumn : column))
-    .sort((a, b) => a - b),
+  bodyColumns: layout.bodyColumns.map(column =>
+    column === titleColumn ? layout.titleColumn : column,
+  ),
 });

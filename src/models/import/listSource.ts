@@ -10,13 +10,14 @@ import {
   titleProblem,
 } from '../limits';
 import { hasVisibleCharacter, storable } from '../text/characters';
+import { mirrorsAmong } from './anki/mirror';
 import { derivedId } from './ids';
 import type { Layout } from './layout';
 import type { List } from './list';
-import { hasReversedCard } from './noteTypes';
+import { hasReversedCard, noteTypesIn } from './noteTypes';
 import { categoryNameOf, contentOf } from './rowContent';
 import { excerptOf, withLooseRowsJoined, type Row } from './rows';
-import type { Entry, LeftOut, Source } from './source';
+import type { Entry, LeftOut, Source, Words } from './source';
 import { formerWordsOf, keyOf } from './twins';
 
 const words = strings.importing;
@@ -37,43 +38,53 @@ function sidesIn(row: Row, { titleColumn, bodyColumns, isHtml }: Layout): [strin
   return [front, [...cells].join(isHtml ? '<br>' : '\n')];
 }
 
-function faultOf(row: Row, list: List, { hasHeader }: Layout): string | undefined {
-  if (row.hasOpenQuote) return causes.openQuote;
-  if (hasHeader && dequal(row.cells, list.rows[0]?.cells)) return causes.repeatedHeader;
-  if (row.cells.some(text => CONTROL_CHARACTER.test(text))) return causes.controlCharacter;
-  if (row.cells.slice(list.width).some(Boolean)) return causes.tooWide;
+function checkRow(row: Row, list: List, { hasHeader }: Layout): void {
+  if (row.hasOpenQuote) throw new UserError(causes.openQuote);
+  if (hasHeader && dequal(row.cells, list.rows[0]?.cells))
+    throw new UserError(causes.repeatedHeader);
+  if (row.cells.some(text => CONTROL_CHARACTER.test(text)))
+    throw new UserError(causes.controlCharacter);
+  if (row.cells.slice(list.width).some(Boolean)) throw new UserError(causes.tooWide);
 }
 
-/** The row's entry, or why it has none. */
-function entryOf(row: Row, list: List, layout: Layout): [Entry, hadMedia: boolean] | string {
+function checkLimits({ title, bodyHtml }: Words): void {
+  if (!hasVisibleCharacter(title)) throw new UserError(causes.noTitle);
+  if (titleProblem(title)) throw new UserError(causes.longTitle(MAX_TITLE_LENGTH));
+  if (bodyProblem(bodyHtml)) throw new UserError(causes.largeBody(MAX_BODY_KILOBYTES));
+}
+
+/** Most rows have one entry. Throws a `UserError` with the cause if it has none. */
+function readRow(row: Row, list: List, layout: Layout): { entries: Entry[]; hadMedia: boolean } {
+  checkRow(row, list, layout);
   const [front, back] = sidesIn(row, layout);
-  if (front.length > MAX_CELL_LENGTH) return causes.longTitle(MAX_TITLE_LENGTH);
-  if (back.length > MAX_CELL_LENGTH) return causes.largeBody(MAX_BODY_KILOBYTES);
+  if (front.length > MAX_CELL_LENGTH) throw new UserError(causes.longTitle(MAX_TITLE_LENGTH));
+  if (back.length > MAX_CELL_LENGTH) throw new UserError(causes.largeBody(MAX_BODY_KILOBYTES));
 
   const { special, deck = '', isAnki } = list.directives;
   const { isHtml } = layout;
   const hasAnkiMarkup = isAnki || isHtml || list.hasClozes;
-  try {
-    const { title, bodyHtml, hadMedia } = contentOf(front, back, { hasAnkiMarkup, isHtml });
-    if (!hasVisibleCharacter(title)) return causes.noTitle;
-    if (titleProblem(title)) return causes.longTitle(MAX_TITLE_LENGTH);
-    if (bodyProblem(bodyHtml)) return causes.largeBody(MAX_BODY_KILOBYTES);
+  const { others, hadMedia, ...first } = contentOf(front, back, { hasAnkiMarkup, isHtml });
+  const all = [first, ...others];
+  all.forEach(checkLimits);
 
-    const second = cellOf(row, list.columns[1]);
-    const isAsEver = !hasAnkiMarkup && back === second;
-    const entry = {
-      id: derivedId('row', keyOf({ title, bodyHtml })),
-      title,
-      bodyHtml,
-      bothWays: hasReversedCard(row, list, layout.reversedTypes),
-      category: categoryNameOf(cellOf(row, special.deck) || storable(deck)),
-      formerly: isAsEver ? undefined : formerWordsOf(front, second, list.directives.isHtml),
-    };
-    return [entry, hadMedia];
-  } catch (error) {
-    if (error instanceof UserError) return error.message;
-    throw error;
-  }
+  const cells = [cellOf(row, list.columns[0]), cellOf(row, list.columns[1])] as const;
+  const isAsEver = !hasAnkiMarkup && dequal(cells, [front, back]);
+  const shared = {
+    bothWays: hasReversedCard(row, list, layout.reversedTypes),
+    category: categoryNameOf(cellOf(row, special.deck) || storable(deck)),
+    formerly: isAsEver ? undefined : formerWordsOf(...cells, list.directives.isHtml),
+  };
+  const entries = all.map(each => ({ id: derivedId('row', keyOf(each)), ...each, ...shared }));
+  return { entries, hadMedia };
+}
+
+/** Anki's export of cards has a row for each direction of a note. */
+function withMirrorsJoined(entries: Entry[]): Entry[] {
+  const mirrors = mirrorsAmong(entries);
+  const later = new Set(mirrors.values());
+  return entries
+    .filter(entry => !later.has(entry))
+    .map(entry => (mirrors.has(entry) ? { ...entry, bothWays: true } : entry));
 }
 
 const leftOutRow = ({ line, cells }: Row, cause: string): LeftOut => ({
@@ -95,12 +106,15 @@ export async function listSource(
   let [repeats, withMedia] = [0, 0];
 
   for (const [at, row] of rows.entries()) {
-    const outcome = faultOf(row, list, layout) ?? entryOf(row, list, layout);
-    if (typeof outcome === 'string') leftOut.push(leftOutRow(row, outcome));
-    else if (entries.has(outcome[0].id)) repeats++;
-    else {
-      entries.set(outcome[0].id, outcome[0]);
-      withMedia += Number(outcome[1]);
+    try {
+      const read = readRow(row, list, layout);
+      const fresh = read.entries.filter(({ id }) => !entries.has(id));
+      for (const entry of fresh) entries.set(entry.id, entry);
+      repeats += read.entries.length - fresh.length;
+      if (read.hadMedia) withMedia += fresh.length;
+    } catch (error) {
+      if (!(error instanceof UserError)) throw error;
+      leftOut.push(leftOutRow(row, error.message));
     }
     await checkpoint(at / rows.length);
   }
@@ -112,5 +126,7 @@ export async function listSource(
     withMedia > 0 && words.media(withMedia),
     list.directives.special.tags !== undefined && words.tags,
   ].filter(remark => remark !== false);
-  return { entries: [...entries.values()], repeats, leftOut, remarks };
+  const mayBeCards = list.directives.isAnki && noteTypesIn(list).length === 0;
+  const all = [...entries.values()];
+  return { entries: mayBeCards ? withMirrorsJoined(all) : all, repeats, leftOut, remarks };
 }

@@ -1,57 +1,95 @@
 import { escapeText } from 'entities/escape';
+import { halvesOf } from '../body/answerLine';
 import { bodyText } from '../body/bodyText';
 import { FILE_ATTRIBUTE } from '../body/files';
 import { HIDDEN_ATTRIBUTE } from '../body/html';
+import { hiddenTexts } from '../cards/hiddenTexts';
+import type { Notion } from '../records';
 import { readableFormula } from '../text/readableFormula';
 import type { Entry, Words } from './source';
 
 // An entry's twin is a notion that says the same under another id: one that was typed, came from
 // another kind of source, or was imported by 0.2.0, whose ids were random.
 
-export interface Namesake extends Words {
-  id: string;
-}
+export type Namesake = Pick<Notion, 'id' | 'title' | 'bodyHtml' | 'firstDue'>;
 
 /** 0.2.0 wrote this in a cloze's title, for each hidden part. */
 export const FORMER_GAP = '[…]';
 
-/** Formats and spacing do not count, and case does. The ids of rows follow from it. */
-export const keyOf = ({ title, bodyHtml }: Words): string =>
-  `${title}\0${bodyText(bodyHtml)}`.normalize('NFC').replace(/\s+/g, ' ');
-
-/** What 0.2.0 made of a row: its first cell on one line, and all of its second as the body. */
-export function formerWordsOf(front: string, second: string, isHtml: boolean): Words {
-  const html = (cell: string): string =>
-    isHtml ? cell.replace(/\[sound:[^[\]]*\]/g, '') : escapeText(cell);
-  const title = bodyText(html(front), readableFormula).replace(/[\t\n]+/g, ' ');
-  return { title, bodyHtml: html(second) };
-}
+/** It left out a sound without a trace, where a mark now stands. */
+const MEDIA = /\[(sound|missing):[^[\]]*\]/g;
 
 const isCloze = ({ bodyHtml }: Words): boolean => bodyHtml.includes(HIDDEN_ATTRIBUTE);
 const hasFiles = ({ bodyHtml }: Words): boolean => bodyHtml.includes(FILE_ATTRIBUTE);
 
-/** A cloze's title only repeats its body, and each release does so in its own way. */
-const matchOf = (words: Words): string => keyOf(isCloze(words) ? { ...words, title: '' } : words);
+/** A derived id has no hyphens. */
+const isFormerImport = ({ id, firstDue }: Namesake): boolean =>
+  firstDue !== null && id.includes('-');
 
-const readingsOf = (entry: Entry): Words[] => (entry.formerly ? [entry, entry.formerly] : [entry]);
+/** Formats and spacing do not count, and case does. */
+const plain = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ');
+
+const textOf = ({ title, bodyHtml }: Words): string => plain(`${title}\0${bodyText(bodyHtml)}`);
+
+const gapsOf = (words: Words): string =>
+  isCloze(words) ? plain(['', ...hiddenTexts(words.bodyHtml).values()].join('\0')) : '';
+
+/** What a row says and what it hides. Its id follows from this. */
+export const keyOf = (words: Words): string => textOf(words) + gapsOf(words);
+
+/** What 0.2.0 made of a row: its first cell on one line, and all of its second as the body. */
+export function formerWordsOf(first: string, second: string, isHtml: boolean): Words {
+  const html = (cell: string): string => (isHtml ? cell.replace(MEDIA, '') : escapeText(cell));
+  const title = bodyText(html(first), readableFormula).replace(/[\t\n]+/g, ' ');
+  return { title, bodyHtml: html(second) };
+}
+
+/** The ways in which 0.2.0 may have read the same note. It had no answer line. */
+function formerReadingsOf(entry: Entry): Words[] {
+  const [above, below] = halvesOf(entry.bodyHtml);
+  const read = isCloze(entry)
+    ? { title: '', bodyHtml: entry.bodyHtml }
+    : { title: entry.title, bodyHtml: below ?? above };
+  return entry.formerly ? [read, entry.formerly] : [read];
+}
+
+const formerTextOf = ({ title, bodyHtml }: Words): string =>
+  textOf({ title: title.includes(FORMER_GAP) ? '' : title, bodyHtml })
+    .replace(MEDIA, '')
+    .replaceAll(' ', '');
 
 /** Any twin of these has one of the titles, or a `FORMER_GAP`. */
 export const titlesOfTwins = (entries: Entry[]): string[] =>
-  entries.flatMap(readingsOf).map(({ title }) => title);
+  entries.flatMap(({ title, formerly }) => (formerly ? [title, formerly.title] : title));
+
+function indexBy(notions: Namesake[], textIn: (words: Words) => string): Map<string, Namesake[]> {
+  const index = new Map<string, Namesake[]>();
+  for (const notion of notions) {
+    const text = textIn(notion);
+    index.set(text, [...(index.get(text) ?? []), notion]);
+  }
+  return index;
+}
 
 /**
  * Gives the function that finds an entry's twin, and gives each notion out once. Words cannot tell
  * pictures apart, so nothing with a file has a twin.
  */
-export function twinsAmong(notions: Namesake[]): (entry: Entry) => string | undefined {
-  const ids = new Map<string, string[]>();
-  for (const notion of notions.filter(each => !hasFiles(each))) {
-    const match = matchOf(notion);
-    ids.set(match, [...(ids.get(match) ?? []), notion.id]);
-  }
+export function twinsAmong(namesakes: Namesake[]): (entry: Entry) => string | undefined {
+  const free = new Set(namesakes.filter(notion => !hasFiles(notion)));
+  const byText = indexBy([...free], textOf);
+  const byFormerText = indexBy([...free].filter(isFormerImport), formerTextOf);
+
   return entry => {
-    if (ids.size === 0 || hasFiles(entry)) return;
-    const found = readingsOf(entry).map(words => ids.get(matchOf(words)));
-    return found.find(some => some?.length)?.shift();
+    if (free.size === 0 || hasFiles(entry)) return;
+    // 0.2.0's export does not mark all that is hidden.
+    const hidesAlike = (notion: Words): boolean =>
+      !isCloze(entry) || gapsOf(notion) === gapsOf(entry);
+    const former = byFormerText.size > 0 ? formerReadingsOf(entry) : [];
+    const twin = [
+      ...(byText.get(textOf(entry)) ?? []).filter(hidesAlike),
+      ...former.flatMap(words => byFormerText.get(formerTextOf(words)) ?? []),
+    ].find(notion => free.delete(notion));
+    return twin?.id;
   };
 }

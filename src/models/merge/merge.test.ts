@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { category, notion, quizOn, TODAY } from '../../../test/records.mjs';
 import { withLook, withPosition, withSettings } from '../changes/categories';
-import { deletedWithCategory, tombstoneOf } from '../changes/deletion';
+import { deletedWithCategory, deletedWithImport, tombstoneOf } from '../changes/deletion';
 import { editedNotion, withCardStopped } from '../changes/notions';
 import { endedQuiz } from '../changes/quizzes';
 import { asRestored } from '../changes/restoring';
 import { decode } from '../records/codec';
+import { isAsImported, newImportId } from '../records/imported';
 import { uniteCategories } from './categories';
 import { asBase, merge } from './merge';
 
@@ -136,6 +137,31 @@ describe.each(Object.keys(BASES))('%s', kind => {
       runs,
     );
   });
+});
+
+test('two imports of a notion merge alike on either side, and only two edits make a copy', () => {
+  const undo = fc.constant(
+    ifLive((record, moment) => deletedWithImport('notions', record, moment)),
+  );
+  const steps = fc.array(fc.tuple(fc.oneof(STEPS.notions, undo), offset), { maxLength: 3 });
+  const side = fc.tuple(word, word, offset, steps).map(([bodyHtml, categoryId, time, plan]) => {
+    const { now, newId } = at(time);
+    const editId = newImportId(newId());
+    const imported = { ...rome, bodyHtml, categoryId, editId, createdAt: now, updatedAt: now };
+    return plan.reduce((record, [step, later]) => step(record, at(later)), imported);
+  });
+  fc.assert(
+    fc.property(side, side, (a, b) => {
+      const merged = merge('notions', a, b);
+      expect(merge('notions', b, a)).toEqual(merged);
+      expect(decode('notions', merged.record).record).toEqual(merged.record);
+      const edits = [a, b].filter(each => !each.deletedAt && !isAsImported(each)).map(textOf);
+      const kept = [merged.record, merged.copy].filter(Boolean).map(textOf);
+      expect(kept).toEqual(expect.arrayContaining(edits));
+      if (edits.length < 2) expect(merged.copy).toBeUndefined();
+    }),
+    runs,
+  );
 });
 
 test('no text is lost unless its writer replaced or deleted it', () => {

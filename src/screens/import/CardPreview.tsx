@@ -10,7 +10,7 @@ import { CardTitle } from '../../components/notion/CardTitle';
 import { RichTextView } from '../../components/RichText/RichTextView';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
-import { ANSWER_LINE } from '../../models/body/answerLine';
+import { ANSWER_LINE, halvesOf } from '../../models/body/answerLine';
 import { partsOf } from '../../models/cards/parts';
 import { sidesOf, type Sides } from '../../models/cards/sides';
 import { placesIn } from '../../models/import/fileList';
@@ -33,7 +33,7 @@ function BothSides({ front, back, answer, isTall }: Sides & { isTall: boolean })
     ? front.bodyHtml
     : hasFrontOnBack
       ? back.bodyHtml
-      : front.bodyHtml + ANSWER_LINE + back.bodyHtml;
+      : front.bodyHtml + ANSWER_LINE + halvesOf(back.bodyHtml ?? '').join('');
   return (
     <View style={styles.card}>
       {!asksTitle && front.title && (
@@ -98,16 +98,18 @@ export function CardPreview({ name, summary, entries, source }: Props): ReactNod
       <BothSides {...sidesOf(shown, parts[card]!)} isTall={Boolean(source.files?.length)} />
       <Notice message={problem} />
       <View style={styles.pager}>
-        <Text variant="small" tone="pencil" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="small" tone="pencil" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="small">{summary}</Text>
+        </View>
         <IconButton label={words.previous} glyph={ChevronLeft} onPress={() => step(-1)} />
         <Text variant="small" tone="pencil" aria-live="polite">
           {words.cardOf(place + 1, entries.length)}
         </Text>
         <IconButton label={words.next} glyph={ChevronRight} onPress={() => step(1)} />
       </View>
-      <Text variant="small">{summary}</Text>
       {parts.length > 1 && (
         <Button
           kind="quiet"
@@ -132,6 +134,12 @@ const useStyles = themedStyles(colors => ({
   below: { borderTopWidth: 1 },
   page: { height: 180 },
   tallPage: { height: 300 },
-  pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  name: { flexGrow: 1, flexBasis: 100 },
+  pager: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.xs,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 }));

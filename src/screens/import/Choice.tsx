@@ -113,7 +113,9 @@ export const SeveralChoice = <T,>({ values, onChange, ...props }: SeveralProps<T
     chosen={values}
     summary={values.map(props.nameOf).join(', ') || strings.importing.noColumn}
     onPress={option =>
-      onChange(props.options.filter(each => values.includes(each) !== (each === option)))
+      onChange(
+        values.includes(option) ? values.filter(each => each !== option) : [...values, option],
+      )
     }
   />
 );

@@ -26,8 +26,8 @@ export function LayoutSection({ table: { list, layout }, previewing }: Props): R
   const { rows, columns, names, directives } = list;
   const header = rows[0]?.cells ?? [];
   const samples = rows.slice(Number(layout.hasHeader), SAMPLE_ROWS);
-  const [noteTypes, loose, hasTags] = useMemo(
-    () => [noteTypesIn(list), looseRowsIn(list).length, mayBeHtml(list)] as const,
+  const [noteTypes, loose] = useMemo(
+    () => [noteTypesIn(list), looseRowsIn(list).length] as const,
     [list],
   );
 
@@ -80,7 +80,7 @@ export function LayoutSection({ table: { list, layout }, previewing }: Props): R
         )}
         {!directives.isAnki && switchFor('hasHeader', words.header, excerptOf(header))}
         {loose > 0 && switchFor('joinsLooseRows', words.joinsRows, words.aboutJoining(loose))}
-        {hasTags && switchFor('isHtml', words.html, words.aboutHtml)}
+        {mayBeHtml(list, layout) && switchFor('isHtml', words.html, words.aboutHtml)}
         {!directives.separator && <SeparatorChoice list={list} onChange={split} />}
       </View>
       <Notice message={problem} />

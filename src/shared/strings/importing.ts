@@ -50,8 +50,8 @@ export const importing = {
   withRowSeparator: (cells: string, rows: string): string => `${cells}, and rows end at ${rows}`,
   joinsRows: 'Join lines to the row above',
   aboutJoining: (count: number): string => `${lineCount(count)} no separator.`,
-  html: 'Read tags as formats',
-  aboutHtml: 'For HTML such as <b>, which older versions of Anki export.',
+  html: 'Read HTML as formats',
+  aboutHtml: 'Older versions of Anki export bold text as <b>, and so on.',
   reversedTypes: 'Note types with a reverse card',
   header: 'First row is a header',
   decks: 'Decks become categories',
@@ -70,7 +70,7 @@ export const importing = {
     [
       cardCount(cards),
       stopped > 0 && `${number(stopped)} stopped`,
-      files > 0 && counted('picture or sound', 'pictures and sounds')(files),
+      files > 0 && counted('file')(files),
     ]
       .filter(Boolean)
       .join(' · '),
@@ -114,7 +114,7 @@ export const importing = {
   withAnswers: (count: number): string => `Their history has ${answerCount(count)}.`,
   dueToday: (count: number): string =>
     count === 0
-      ? 'No card of it is due today.'
+      ? 'Nothing from it is due today.'
       : `${counted('card is', 'cards are')(count)} due today.`,
   last: 'Last import',
   aboutLast: (notions: number, answers: number, date: string): string =>

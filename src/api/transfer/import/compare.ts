@@ -20,7 +20,8 @@ const standingsOf = (sql: Sql, ids: string[]): Promise<Standing[]> =>
 const listNamesakes = (sql: Sql, titles: string[]): Promise<Namesake[]> =>
   sql.json(
     `SELECT json_group_array(json_object(
-       'id', notions.id, 'title', json -> 'title', 'bodyHtml', json -> 'bodyHtml'))
+       'id', notions.id, 'title', json -> 'title', 'bodyHtml', json -> 'bodyHtml',
+       'firstDue', json -> 'firstDue'))
      FROM notions CROSS JOIN records ON records.key = recordKey
      WHERE json ->> 'title' ${IN_LIST} OR instr(json ->> 'title', ?)`,
     [JSON.stringify(titles), FORMER_GAP],

@@ -85,11 +85,23 @@ describe('a list', () => {
     expect(await counts()).toEqual({ Law: 6, Uncategorized: 0 });
   });
 
+  test('gives other notions when it is read with other columns', async () => {
+    await bringIn(device, 'a,b,c');
+    const source = await sourceOfList('a,b,c', { bodyColumns: [2] });
+    expect(await bringIn(device, source)).toMatchObject({ notions: 1 });
+  });
+
+  test('takes no cloze for another of the same sentence', async () => {
+    await bringIn(device, '{{c1::Rome}} is old\t');
+    expect(await bringIn(device, 'Rome is {{c1::old}}\t')).toMatchObject({ notions: 1 });
+  });
+
   test.each([
     ['a plain row', 'bank,shore', ['bank', '<p><em>shore</em></p>']],
     ['a row of more columns', 'expression,reading,meaning\n犬,いぬ,dog', ['犬', '<p>いぬ</p>']],
     ['a back that repeats its front', '#html:true\nQ\tQ<hr id=answer>A', ['Q', 'Q<hr>A']],
     ['a front with a list', '#html:true\n<ul><li>a</li><li>b</li></ul>\tc', ['a b', '<p>c</p>']],
+    ['a row under “Back, Front”', 'Back,Front\ndog,perro', ['dog', '<p>perro</p>']],
     ['a sound', '#html:true\nperro\tdog[sound:a.mp3]', ['perro', '<p>dog</p>']],
     ['an old export', 'perro\tthe&nbsp;dog', ['perro', '<p>the&amp;nbsp;dog</p>']],
     [
@@ -101,7 +113,9 @@ describe('a list', () => {
       ],
     ],
   ])('sees what 0.2.0 made of %s as a duplicate', async (_, text, [title, bodyHtml]) => {
-    await device.seed({ notions: [notion(title, { bodyHtml, firstDue: TODAY })] });
+    await device.seed({
+      notions: [notion(title, { id: 'a-random-id', bodyHtml, firstDue: TODAY })],
+    });
     expect((await compare(device, await sourceOfList(text))).held.size).toBe(1);
     expect(await bringIn(device, text)).toMatchObject({ notions: 0 });
   });
