@@ -10,7 +10,8 @@ const HASH_DIGITS = 16;
 const SEPARATORS = /[/\\|]|:(?! )/g;
 /** What Windows forbids, what breaks an Obsidian link, and what cannot be seen, except joiners. */
 const DROPPED = /[<>:"?*#^[\]]|(?![\u200c\u200d])\p{C}/gu;
-const DEVICE = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³])(?= *(\.|$))/i;
+/** Windows' devices, and the folder that is dropped from a zip. */
+const RESERVED = /^(__macosx|con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³])(?= *(\.|$))/i;
 
 function shortened(name: string): string {
   const characters = [...name].slice(0, MAX_CHARACTERS);
@@ -30,7 +31,7 @@ function safeName(title: string): string {
       .replace(/^[. ]+/, ''),
   )
     .replace(/[. ]+$/, '')
-    .replace(DEVICE, '$&_');
+    .replace(RESERVED, '$&_');
   return hasVisibleCharacter(name) ? name : strings.exporting.untitled;
 }
 

@@ -16,6 +16,7 @@ export const markdown = {
     tooDeep: 'its lists, quotes or tags are nested too deeply.',
     notUtf8: 'it is not text in UTF-8. Save it again in that encoding.',
     hasNul: 'it holds NUL characters, so it is damaged or is not text in UTF-8.',
+    drawing: 'it is an Excalidraw drawing.',
     damaged: 'it is damaged in the archive.',
   },
   remarks: {

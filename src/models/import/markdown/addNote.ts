@@ -1,113 +1,90 @@
-import * as v from 'valibot';
+import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import { element, type BodyNode } from '../../body/bodyTree';
 import { hiddenParts } from '../../body/hiddenParts';
-import { MAX_TITLE_LENGTH, nameProblem, titleProblem } from '../../limits';
-import { isExported, PROPERTIES, withPlainLines } from '../../markdown/frontMatter';
-import { checksumOf } from '../../markdown/notionFile';
-import { ID, instant } from '../../records/fields';
-import { cutTo, hasVisibleCharacter, storable } from '../../text/characters';
+import { MAX_TITLE_LENGTH, titleProblem } from '../../limits';
+import { withPlainLines } from '../../markdown/frontMatter';
+import { cutTo } from '../../text/characters';
 import { derivedId } from '../ids';
 import type { SourceFile } from '../source';
-import { dayIn } from './dayIn';
 import { embedded } from './embeds';
 import {
+  asProse,
   bodiesOf,
   hideHighlights,
   markdownTree,
-  withAddressesLinked,
   withEmbeds,
   withoutTitle,
 } from './noteBody';
-import { splitNote, type Property } from './properties';
+import { headOf, type NoteHead } from './noteHead';
 import type { Reading } from './reading';
+import { splitNote, type NoteParts } from './splitNote';
 import { nameOf } from './vault';
 
-const DAY_PROPERTIES = ['date', 'created'];
-const TAGS = /^tags?$/i;
-/** They tell a program how to show or publish a note. */
-const HOUSEKEEPING = /^(cssclass(es)?|draft|layout|modified|permalink|publish|slug|updated)$/i;
+const words = strings.markdown;
 
-const valuesOf = (properties: Property[], name: string): string[] =>
-  properties.find(each => each.name.toLowerCase() === name)?.values.filter(Boolean) ?? [];
-
-/** Those that a notion has no place for, such as an author or a source, as lines of Markdown. */
-function otherProperties(properties: Property[], isOurs: boolean): string {
-  const isTaken = ({ name, values }: Property): boolean =>
-    (isOurs ? PROPERTIES : ['title']).some(taken => taken === name.toLowerCase()) ||
-    (DAY_PROPERTIES.includes(name.toLowerCase()) && dayIn(values[0] ?? '') !== undefined);
-  return properties
-    .filter(each => !isTaken(each) && !TAGS.test(each.name) && !HOUSEKEEPING.test(each.name))
-    .filter(({ values }) => values.some(Boolean))
-    .map(({ name, values }) => `${name}: ${values.join(', ').trim()}`)
-    .join('\n');
+/** The note's text, and around it what its head has no room for. */
+function contentOf({ frontMatter, properties, markdown }: NoteParts, head: NoteHead): BodyNode[] {
+  return [
+    ...(titleProblem(head.title) ? [element('p', head.title)] : []),
+    ...(properties ? [] : [element('pre', frontMatter.trimEnd())]),
+    ...(head.exported
+      ? markdownTree(markdown, 'export')
+      : asProse(withoutTitle(markdownTree(markdown, 'file'), head.title))),
+    ...(head.others ? asProse(markdownTree(head.others, 'file')) : []),
+  ];
 }
 
-/** The id of a file that carries none. Two files that are alike are still two notions. */
-function idFromText(title: string, text: string, { repeats }: Reading): string {
+/** An export's own, or else one from the text. Two files that are alike are still two notions. */
+function idOf({ title, exported }: NoteHead, text: string, { entries, repeats }: Reading): string {
+  if (exported?.id && !entries.has(exported.id)) return exported.id;
   const key = derivedId(`${title}\n${text}`.normalize('NFC').replace(/\s+/g, ' ').trim());
   const earlier = repeats.get(key) ?? 0;
   repeats.set(key, earlier + 1);
   return derivedId('markdown', key, earlier);
 }
 
+function titleOf({ title }: NoteHead, place: number, count: number): string {
+  if (count === 1 && !titleProblem(title)) return title;
+  const suffix = count > 1 ? words.piece(place + 1, count) : '';
+  return cutTo(MAX_TITLE_LENGTH - suffix.length, title) + suffix;
+}
+
 /** Adds a note's notion, or several if it is too long for one. Throws a `UserError` with a cause. */
 export function addNote(reading: Reading, note: SourceFile, fileText: string): void {
   const text = withPlainLines(fileText);
-  const { frontMatter, properties: read, markdown } = splitNote(text);
-  const properties = read ?? [];
-  const isOurs = read !== undefined && isExported(frontMatter);
-  const values = (name: string): string[] => valuesOf(properties, name).map(storable);
-  const ours = (name: (typeof PROPERTIES)[number]): string[] => (isOurs ? values(name) : []);
+  const parts = splitNote(text);
+  const head = headOf(parts, nameOf(note.path));
+  if (head.isDrawing) throw new UserError(words.causes.drawing);
+  const { exported } = head;
 
-  const fileName = storable(nameOf(note.path).replace(/\.[a-z]+$/i, ''));
-  const stated = isOurs
-    ? values('title').join()
-    : values('title').join(', ').replace(/\s+/g, ' ').trim();
-  const title = [stated, fileName.trim()].find(hasVisibleCharacter) ?? strings.exporting.untitled;
-
-  const written = markdownTree(markdown, isOurs ? 'export' : 'file');
-  const others = markdownTree(storable(otherProperties(properties, isOurs)), 'file');
-  const all: BodyNode[] = [
-    ...(titleProblem(title) ? [element('p', title)] : []),
-    ...(read ? [] : [element('pre', frontMatter.trimEnd())]),
-    ...(isOurs ? written : withAddressesLinked(withoutTitle(written, title))),
-    ...withAddressesLinked(others),
-  ];
-  const nodes = withEmbeds(all, node => embedded(node, note, isOurs, reading));
-  const lostParts = new Set(hideHighlights(nodes, ours('parts')) ? [] : ours('parts'));
+  const nodes = withEmbeds(contentOf(parts, head), node =>
+    embedded(node, note, Boolean(exported), reading),
+  );
+  const listed = exported?.parts ?? [];
+  const lostParts = new Set(hideHighlights(nodes, listed) ? [] : listed);
   const bodies = bodiesOf(nodes);
 
-  const [ownId = ''] = ours('id');
-  const isUnchanged = ID.test(ownId) && ours('checksum')[0] === checksumOf(title, markdown);
-  const id = isUnchanged && !reading.entries.has(ownId) ? ownId : idFromText(title, text, reading);
-  const dates = DAY_PROPERTIES.flatMap(values);
-  const day = [...dates, fileName].map(dayIn).find(Boolean);
-  const [category = ''] = ours('category');
-  const [createdAt] = ours('created');
-
-  bodies.forEach((bodyHtml, at) => {
-    const suffix = bodies.length > 1 ? strings.markdown.piece(at + 1, bodies.length) : '';
-    const pieceId = at === 0 ? id : derivedId('markdown', id, at);
-    reading.entries.set(pieceId, {
-      id: pieceId,
-      title:
-        (suffix || titleProblem(title) ? cutTo(MAX_TITLE_LENGTH - suffix.length, title) : title) +
-        suffix,
+  const firstId = idOf(head, text, reading);
+  bodies.forEach((bodyHtml, place) => {
+    const id = place === 0 ? firstId : derivedId('markdown', firstId, place);
+    reading.entries.set(id, {
+      id,
+      title: titleOf(head, place, bodies.length),
       bodyHtml,
-      bothWays: ours('both-ways')[0] === 'true',
-      category: nameProblem(category) ? reading.vault.categoryOf(note) : category,
-      day,
-      createdAt: v.is(instant, createdAt) ? createdAt : undefined,
-      stopped: [...new Set(ours('stopped'))].filter(part => ID.test(part) && !lostParts.has(part)),
+      bothWays: exported?.bothWays ?? false,
+      category: exported?.category ?? reading.vault.categoryOf(note),
+      day: head.day,
+      createdAt: exported?.createdAt,
+      stopped: exported?.stopped.filter(part => !lostParts.has(part)),
       isUnmarked: hiddenParts(bodyHtml).length === 0,
     });
   });
 
   const { counts } = reading;
-  if (isOurs) counts.exported++;
-  if (!read) counts.badFrontMatter++;
+  if (exported) counts.exported++;
+  if (!parts.properties) counts.badFrontMatter++;
   if (bodies.length > 1) counts.cut++;
-  if (!day && dates.length > 0) counts.unclearDates++;
-  if (properties.some(each => TAGS.test(each.name) && each.values.some(Boolean))) counts.tags++;
+  if (head.hasUnclearDate) counts.unclearDates++;
+  if (head.hasTags) counts.tags++;
 }

@@ -49,7 +49,8 @@ export function embedded(
   const file = vault.find(src, note);
   const name = nameOf(file?.path ?? unescaped(src.replace(/[?#].*/, '')));
   const extension = /\.([a-z][a-z\d]{1,9})$/i.exec(name)?.[1];
-  if (page !== undefined && (!extension || /^md$/i.test(extension))) return [page];
+  const isNote = !extension || /^md$/i.test(extension) || (!file && vault.find(`${src}.md`, note));
+  if (page !== undefined && isNote) return [page];
   if (extension && SOUND.test(extension)) return bodyTree(fileList.sound(name, file));
   if (!file || !extension || PICTURE.test(extension)) {
     return bodyTree(fileList.picture(name, file, details));

@@ -21,6 +21,8 @@ const causes = strings.markdown.causes;
 
 const BARE_ADDRESS =
   /(\bhttps?:\/\/(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s<>().,;:!?'"’”\]]|\([^\s<>()]*\)))/;
+/** Browsers copy the spaces beside a format as no-break ones. Those after a number or in French are meant. */
+const STRAY_NO_BREAK = /^\u00a0(?![:;!?»])|(?<![\d«])\u00a0$/g;
 /** A picture's real width and height have up to so many digits more than its stand-in's. */
 const BYTES_FOR_SIZE = 8;
 
@@ -45,11 +47,13 @@ export function withoutTitle(nodes: BodyNode[], title: string): BodyNode[] {
   return isTitle ? nodes.filter(node => node !== first) : nodes;
 }
 
-export const withAddressesLinked = (nodes: BodyNode[]): BodyNode[] =>
+/** Makes links of bare addresses, and lets lines break beside formats. */
+export const asProse = (nodes: BodyNode[]): BodyNode[] =>
   nodes.flatMap((node): BodyNode[] => {
     if (hasTag(node, 'a', 'code', 'pre')) return [node];
-    if (isElement(node)) return [{ ...node, children: withAddressesLinked(node.children) }];
+    if (isElement(node)) return [{ ...node, children: asProse(node.children) }];
     return node
+      .replace(STRAY_NO_BREAK, ' ')
       .split(BARE_ADDRESS)
       .map((text, at) => (at % 2 ? { ...element('a', text), attributes: { href: text } } : text));
   });

@@ -3,8 +3,8 @@ import { categoryNameOf } from '../rowContent';
 import type { SourceFile } from '../source';
 
 const NOTE = /\.(md|markdown)$/i;
-/** Such as `.obsidian` and `.trash`, what macOS adds to a zip, and Excalidraw's drawings. */
-const PASSED_OVER = /(^|\/)(\.|__MACOSX\/)|\.excalidraw\.md$/i;
+/** Such as `.obsidian` and `.trash`, and what macOS adds to a zip. */
+const PASSED_OVER = /(^|\/)(\.|__MACOSX\/)/i;
 /** Only so many folders of a path are searched, as a hostile one has thousands. */
 const MAX_FOLDERS = 20;
 

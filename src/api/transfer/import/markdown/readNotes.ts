@@ -8,7 +8,7 @@ import { BadEntry } from '../../zip/zip';
 import type { Reader } from '../reader';
 
 const MAX_NOTE_MEGABYTES = 1;
-const MAX_LINES = 20_000;
+const MAX_LINES = 30_000;
 
 const { causes, noNotes } = strings.markdown;
 

@@ -1,5 +1,6 @@
 import { isMap, isNode, isScalar, isSeq, parseDocument } from 'yaml';
 import { MAX_BODY_BYTES } from '../../limits';
+import { storable } from '../../text/characters';
 
 const FRONT_MATTER = /^\n*---[ \t]*\n([^]*?\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 /** Without one, the lines are a rule and what follows it. */
@@ -8,7 +9,7 @@ const FIRST_KEY = /^(?:[ \t]*(?:#.*)?\n)*(?:[^\s:#][^:\n]*:\s|$)/;
 export interface Property {
   /** As it is written. */
   name: string;
-  /** One, or the items of a list. */
+  /** One, or the items of a list. None is empty. */
   values: string[];
 }
 
@@ -36,7 +37,8 @@ function propertiesOf(source: string): Property[] | undefined {
   return (contents?.items ?? []).map(({ key, value }) => {
     // `[[Page]]` is a link, and no list in a list.
     const isList = isSeq(value) && value.items.every(isScalar);
-    return { name: textOf(key), values: (isList ? value.items : [value]).map(textOf) };
+    const values = (isList ? value.items : [value]).map(textOf).filter(Boolean);
+    return { name: storable(textOf(key)), values: values.map(storable) };
   });
 }
 
