@@ -134,6 +134,16 @@ describe('the answer line', () => {
     expect(partsOf({ bodyHtml: htmlOf(body) })).toEqual(['aaaaaaaa']);
   });
 
+  test.each([
+    ['Paris is big', '<p>{a:Paris} (a city) is big</p>--', 'a', null],
+    ['Which valve has…', '<p>Which valve<br>has two cusps?</p>--<p>A</p>', 'whole', null],
+    ['Heart', '<p>Heart valves?</p>--<p>A</p>', 'whole', 'Heart'],
+    ['Q', '<p>Q</p>--', 'whole', 'Q'],
+  ])('lets the back say %s once, and speak it', (title, body, part, shown) => {
+    const { back } = sidesOf({ title, bodyHtml: htmlOf(body) }, part[1] ? part : 'aaaaaaaa');
+    expect([read(back)[0], wholeTitleOn(back)]).toEqual([shown, title]);
+  });
+
   test('leaves the title to ask or to answer for a half that is empty', () => {
     expect(card('T', '<p></p>--<p>A</p>', 'whole')).toEqual({
       front: ['T', null],

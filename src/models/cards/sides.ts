@@ -9,12 +9,15 @@ import { isShort } from './isShort';
 import { REVERSE } from './parts';
 import { withBoxesShared, withPictures } from './pictures';
 import { hiddenIn } from './pieces';
+import { repeatsTitle } from './repeatsTitle';
 import { TITLE_PART, withTitleHidden } from './reverse';
 
 /** All that one side of a card shows. What it covers is not in it. Null is for what it leaves out. */
 export interface Side {
   title: ShownTitle | null;
   bodyHtml: string | null;
+  /** A title that is left out only because the body says the same. */
+  titleInBody?: string;
 }
 
 export interface Sides {
@@ -88,10 +91,7 @@ function partFromBody(title: string, body: string, extra: string | undefined, pa
   };
 }
 
-/** The front and the back of a notion's card, for the eye, the ear and screen readers alike. */
-export function sidesOf({ title, bodyHtml }: Text, part: string): Sides {
-  const [above, rawBelow] = halvesOf(bodyHtml);
-  const below = rawBelow && unhidden(rawBelow);
+function fromHalves(title: string, above: string, below: string | undefined, part: string): Sides {
   if (part !== WHOLE && part !== REVERSE)
     return partFromBody(title, withBoxesShared(above), below, part);
   if (below !== undefined && !isBlank(above)) {
@@ -101,6 +101,15 @@ export function sidesOf({ title, bodyHtml }: Text, part: string): Sides {
   return (part === WHOLE ? bodyFromTitle : titleFromBody)(title, below ?? above);
 }
 
+/** The front and the back of a notion's card, for the eye, the ear and screen readers alike. */
+export function sidesOf({ title, bodyHtml }: Text, part: string): Sides {
+  const [above, below] = halvesOf(bodyHtml);
+  const sides = fromHalves(title, above, below && unhidden(below), part);
+  if (below === undefined || sides.answer.of === 'title' || !repeatsTitle(above, title))
+    return sides;
+  return { ...sides, back: { ...sides.back, title: null, titleInBody: title } };
+}
+
 /** The title, if a side shows all of it. Only then may it be spoken. */
-export const wholeTitleOn = ({ title }: Side): string | undefined =>
-  title?.includes(null) ? undefined : title?.join('');
+export const wholeTitleOn = ({ title, titleInBody }: Side): string | undefined =>
+  title?.includes(null) ? undefined : (title?.join('') ?? titleInBody);
