@@ -122,6 +122,14 @@ test('keys and a double click zoom, and the picture cannot be lost from view', a
   expect(await editor.evaluate(() => document.activeElement.className)).toContain('picture');
 });
 
+test('the zoom buttons keep the asked box in view', async ({ editor }) => {
+  await showSide(editor, notion, partOfLabel(9), 'front');
+  await open(editor);
+  for (let step = 0; step < 3; step++) await pressButton(editor, 'Zoom in');
+  const { left, right, width } = await rectangleOf(editor, '.stage .asked');
+  expect([left > 0, right < 390, width > 200]).toEqual([true, true, true]);
+});
+
 test('a pinch and the wheel zoom', async ({ editor, engine }) => {
   test.skip(engine !== 'chromium', 'This WebKit has no touch');
   const { page } = editor.browser;

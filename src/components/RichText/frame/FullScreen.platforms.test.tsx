@@ -44,3 +44,11 @@ test('a page that dies while it fills the screen gives the app back', async () =
   expect(isFullScreen()).toBe(false);
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
+
+test('the second half of a double tap on Close does not go back as well', async () => {
+  await setOpen(true);
+  await act(async () => page.send({ type: 'fullScreen', isOpen: false, tap: { x: 30, y: 30 } }));
+  const nativeEvent = { pageX: 32, pageY: 28, timestamp: performance.now() + 100 };
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }), { nativeEvent });
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+});

@@ -24,13 +24,25 @@ function boxElement(box: Box, number?: number): HTMLElement {
   return drawn;
 }
 
-const SOLID = 'linear-gradient(#000 0 0)';
+/** An outline that ends where it began. */
+const outlineOf = ({ left, top, width, height }: Omit<Box, 'part'>): string =>
+  [
+    [0, 0],
+    [1, 0],
+    [1, 1],
+    [0, 1],
+    [0, 0],
+  ]
+    .map(([x, y]) => `${percent(left + x! * width)} ${percent(top + y! * height)}`)
+    .join();
 
-/** A layer's position is a share of the room that it leaves. */
-const offset = (start: number, length: number): string => percent(start && start / (1 - length));
+const ALL_AROUND = outlineOf({ left: -1, top: -1, width: 3, height: 3 });
 
-const holeFor = ({ left, top, width, height }: Box): string =>
-  `${SOLID} ${offset(left, width)} ${offset(top, height)} / ${percent(width)} ${percent(height)} no-repeat`;
+function withHole(covers: HTMLElement, hole: Box): HTMLElement {
+  const cut = element('span', { className: 'covers' }, covers);
+  cut.style.clipPath = `polygon(evenodd, ${ALL_AROUND}, ${outlineOf(hole)})`;
+  return cut;
+}
 
 /**
  * Lies over a picture. Which boxes cover, `sidesOf` has decided; any other is only marked. On a
@@ -40,7 +52,6 @@ export function boxLayer(boxes: Box[], numbers?: Map<string, number>): HTMLEleme
   const drawn = (box: Box): HTMLElement => boxElement(box, numbers?.get(box.part));
   const marked = boxes.filter(box => !isCover(box));
   const covers = element('span', { className: 'covers' }, ...boxes.filter(isCover).map(drawn));
-  if (covers.hasChildNodes() && marked.length > 0)
-    covers.style.mask = [`${SOLID} subtract`, ...marked.map(holeFor)].join();
-  return element('span', { className: 'boxes' }, covers, ...marked.map(drawn));
+  const cut = covers.hasChildNodes() ? marked.reduce(withHole, covers) : covers;
+  return element('span', { className: 'boxes' }, cut, ...marked.map(drawn));
 }

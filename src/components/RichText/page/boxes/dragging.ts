@@ -103,4 +103,6 @@ export function listenForDrags({ viewport, stage }: Zooming, dragged: Dragged): 
   };
 
   viewport.onpointercancel = cancel;
+  // Chromium would take a quick stroke for a fling, and the next tap for the one that stops it.
+  viewport.addEventListener('touchmove', event => event.preventDefault(), { passive: false });
 }

@@ -25,9 +25,8 @@ html:has(.full-screen) {
   background: var(--paper);
   color: var(--ink);
   /* Like a card's tools, these grow little, so that the picture keeps its room. */
-  font:
-    min(1rem, 20px) / 1.25 system-ui,
-    sans-serif;
+  font-size: min(1rem, 20px);
+  line-height: 1.25;
   touch-action: none;
   user-select: none;
   -webkit-user-select: none;
@@ -47,6 +46,10 @@ html:has(.full-screen) {
 
 .full-screen footer {
   flex-wrap: wrap;
+}
+
+.full-screen :is(footer, button) {
+  font-family: system-ui, sans-serif;
 }
 
 .full-screen header > p,
@@ -70,6 +73,12 @@ html:has(.full-screen) {
   font-size: 0.8125em;
 }
 
+@media (max-height: 480px) {
+  .hint {
+    display: none;
+  }
+}
+
 .full-screen :is(header, footer) button {
   display: grid;
   place-items: center;
@@ -80,7 +89,7 @@ html:has(.full-screen) {
   border-radius: 8px;
   background: none;
   color: inherit;
-  font: inherit;
+  font-size: inherit;
   font-weight: 600;
   cursor: pointer;
 }

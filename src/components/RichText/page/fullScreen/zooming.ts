@@ -12,6 +12,8 @@ const ZOOM_STEP = 1.5;
 const DOUBLE_TAP_ZOOM = 3;
 const PAN_STEP = 48;
 
+const BOX_OF_INTEREST = '.box.asked, .card .box.marked, .box[aria-pressed=true]';
+
 const ZOOM_KEYS: Partial<Record<string, number>> = {
   '+': ZOOM_STEP,
   '=': ZOOM_STEP,
@@ -59,7 +61,6 @@ export function startZooming(picture: Picture, isDrawing: () => boolean): Zoomin
   let middle: Point = [0.5, 0.5];
 
   const scale = (): number => zoomTransform(viewport).k;
-  const zoomBy = (factor: number): void => behaviour.scaleBy(view, factor);
   const zoomOut = iconButton('zoomOut', strings.boxes.zoomOut, () => zoomBy(1 / ZOOM_STEP));
   const zoomIn = iconButton('zoomIn', strings.boxes.zoomIn, () => zoomBy(ZOOM_STEP));
 
@@ -74,6 +75,16 @@ export function startZooming(picture: Picture, isDrawing: () => boolean): Zoomin
   }
 
   const centre = ([x, y]: Point): void => behaviour.translateTo(view, x * width, y * height);
+
+  /** Buttons and keys have no place of their own to zoom in on. */
+  function zoomBy(factor: number): void {
+    behaviour.scaleBy(view, factor);
+    const box = stage.querySelector<HTMLElement>(BOX_OF_INTEREST);
+    if (!box) return;
+    const { offsetLeft, offsetTop, offsetWidth, offsetHeight } = box;
+    const [x, y] = [offsetLeft + offsetWidth / 2, offsetTop + offsetHeight / 2];
+    behaviour.translateTo(view, x / scale(), y / scale());
+  }
 
   function fit(): void {
     const room = (length: number): number => Math.max(1, length - 2 * MARGIN);
