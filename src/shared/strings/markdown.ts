@@ -17,6 +17,8 @@ export const markdown = {
     notUtf8: 'it is not text in UTF-8. Save it again in that encoding.',
     hasNul: 'it holds NUL characters, so it is damaged or is not text in UTF-8.',
     drawing: 'it is an Excalidraw drawing.',
+    longAddresses: 'the addresses of its links are too long.',
+    unreadable: 'it cannot be read as Markdown.',
     damaged: 'it is damaged in the archive.',
   },
   remarks: {

@@ -26,6 +26,12 @@ const STRAY_NO_BREAK = /^\u00a0(?![:;!?»])|(?<![\d«])\u00a0$/g;
 /** A picture's real width and height have up to so many digits more than its stand-in's. */
 const BYTES_FOR_SIZE = 8;
 
+/** A body repeats an address for each use of a reference, and for each block that a link spans. */
+const MAX_ADDRESS_CHARACTERS = 4_000_000;
+
+const sizeOf = (node: BodyNode): number =>
+  isElement(node) ? node.children.reduce((sum, child) => sum + sizeOf(child), 1) : 0;
+
 function refuseAsTooDeep(): never {
   throw new UserError(causes.tooDeep);
 }
@@ -33,7 +39,18 @@ function refuseAsTooDeep(): never {
 export function markdownTree(markdown: string, origin: Origin): BodyNode[] {
   // Editors leave spaces at the ends of lines. In an export they can only be part of a block of code.
   const lines = markdown.split('\n').map(line => (origin === 'export' ? line : line.trimEnd()));
-  return bodyTree(markdownToHtml(lines.join('\n'), origin) ?? refuseAsTooDeep(), refuseAsTooDeep);
+  let addresses = 0;
+  function countAddress(length: number): void {
+    addresses += length;
+    if (addresses > MAX_ADDRESS_CHARACTERS) throw new UserError(causes.longAddresses);
+  }
+  const html = markdownToHtml(lines.join('\n'), origin, token => {
+    if ('href' in token) countAddress(token.href.length);
+  });
+  const tree = bodyTree(html ?? refuseAsTooDeep(), refuseAsTooDeep);
+  for (const link of elementsIn(tree, 'a'))
+    countAddress(link.attributes.href!.length * sizeOf(link));
+  return tree;
 }
 
 /** Many notes repeat their title as a heading, and a card would show it twice. */

@@ -29,6 +29,8 @@ function foldersAround(path: string): string[] {
   return around;
 }
 
+const endAlike = (a: string, b: string): boolean => a.endsWith(b) || b.endsWith(a);
+
 function resolved(path: string): string {
   const kept: string[] = [];
   for (const step of path.split('/')) {
@@ -75,9 +77,8 @@ export function openVault(chosen: SourceFile[]): Vault {
   const byPath = new Map(files.map(file => [keyOf(file.path), file]));
   /** By a folder and a name: the file of that name that is least deep in that folder. */
   const byName = new Map<string, SourceFile>();
-  for (const [path, file] of [...byPath].sort(
-    ([a], [b]) => foldersOf(b).length - foldersOf(a).length,
-  )) {
+  const deepestFirst = [...byPath].sort(([a], [b]) => foldersOf(b).length - foldersOf(a).length);
+  for (const [path, file] of deepestFirst) {
     for (const folder of foldersAround(path)) byName.set(folder + nameOf(path), file);
   }
 
@@ -89,12 +90,7 @@ export function openVault(chosen: SourceFile[]): Vault {
     // `ch1/fig.png` is not `ch2/fig.png`, but files that were chosen one by one have no folders.
     const named = around
       .map(folder => byName.get(folder + nameOf(link)))
-      .filter(file => {
-        const [path, wanted] = [keyOf(file?.path ?? ''), resolved(link)].map(
-          each => `/${each}`,
-        ) as [string, string];
-        return path.endsWith(wanted) || wanted.endsWith(path);
-      });
+      .filter(file => file && endAlike(`/${keyOf(file.path)}`, `/${resolved(link)}`));
     return [...exact, ...named].find(Boolean);
   }
 

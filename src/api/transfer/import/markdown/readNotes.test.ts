@@ -267,6 +267,8 @@ describe('a vault', () => {
       /nested too deeply/,
     ],
     [`${'- '.repeat(45)}a\n`.repeat(2000), /nested too deeply/],
+    [`${'[a] '.repeat(1000)}\n\n[a]: https://${'b'.repeat(10_000)}`, /addresses/],
+    [`<div><a href="https://${'b'.repeat(10_000)}">${'<p>a</p>'.repeat(1000)}`, /addresses/],
     ['<div>'.repeat(100_000), /nested too deeply/],
   ])('bad note %# is left out with its cause, and the rest comes in', async (content, cause) => {
     const { entries, leftOut } = await notesFrom({ 'bad.md': content, 'good.md': 'text' });

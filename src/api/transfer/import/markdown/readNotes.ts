@@ -30,6 +30,14 @@ async function textOf(note: SourceFile): Promise<string> {
   return text;
 }
 
+function causeOf(error: unknown): string {
+  if (error instanceof BadEntry) return causes.damaged;
+  if (error instanceof UserError) return error.message;
+  // An engine gives up on a pattern that it must match over too long a text.
+  if (error instanceof RangeError) return causes.unreadable;
+  throw error;
+}
+
 /** Markdown notes with their pictures. A note that cannot come in is left out, with its cause. */
 export const readNotes: Reader = async (files, checkpoint) => {
   const vault = openVault(files);
@@ -40,9 +48,7 @@ export const readNotes: Reader = async (files, checkpoint) => {
     try {
       addNote(reading, note, await textOf(note));
     } catch (error) {
-      if (!(error instanceof UserError)) throw error;
-      const cause = error instanceof BadEntry ? causes.damaged : error.message;
-      reading.leftOut.push({ where: note.path, cause });
+      reading.leftOut.push({ where: note.path, cause: causeOf(error) });
     }
   }
   return sourceOf(reading);
