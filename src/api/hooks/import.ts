@@ -10,14 +10,10 @@ import { files } from '../device/files/files';
 import { compareWithJournal } from '../transfer/import/compare';
 import { lastImport } from '../transfer/import/lastImport';
 import { openSource, type Opened } from '../transfer/import/openSource';
-import {
-  getWaitingLine,
-  runImport,
-  type Imported,
-  type ImportJob,
-} from '../transfer/import/runImport';
+import { runImport, type Imported } from '../transfer/import/runImport';
 import { filesOf, storeFiles } from '../transfer/import/storeFiles';
 import { planUndo, undoImport, type Undone } from '../transfer/import/undoImport';
+import { getWaitingLine, type ImportJob } from '../transfer/import/writeRecords';
 import type { ScreenFiles } from './files';
 import { useServices } from './ServicesProvider';
 import { journalApi, reading } from './store';

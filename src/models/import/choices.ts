@@ -4,7 +4,7 @@ import { HIDDEN_ATTRIBUTE } from '../body/html';
 import { BOXES_ATTRIBUTE } from '../body/files';
 import { UNCATEGORIZED } from '../category';
 import { placesIn } from './fileList';
-import type { Entry, Source } from './source';
+import type { Entry, PastAnswer, Source } from './source';
 
 /** The numbers of new cards a day that Import offers. */
 export const PACES = [10, 20, 50, Infinity] as const;
@@ -79,24 +79,35 @@ export interface Tally {
   answers: number;
 }
 
-export function tallyOf(
-  entries: Entry[],
+const answersTo = (entry: Entry, { history }: Source): PastAnswer[] =>
+  history?.answersTo([entry])[0] ?? [];
+
+/** The answers that the journal lacks, to the chosen entries and to those that it holds. */
+export const countNewAnswers = (
+  chosen: Entry[],
   source: Source,
   { held, heldAnswers }: Comparison,
+): number =>
+  [...chosen, ...source.entries.filter(({ id }) => held.has(id))].reduce(
+    (sum, entry) => sum + answersTo(entry, source).length - (heldAnswers.get(entry.id) ?? 0),
+    0,
+  );
+
+export function tallyOf(
+  chosen: Entry[],
+  source: Source,
+  comparison: Comparison,
   { takesHistory }: Choices,
 ): Tally {
-  const tally = { cards: 0, stopped: 0, waiting: 0, answers: 0 };
-  const files = new Set<number>();
-  for (const entry of [...entries, ...source.entries.filter(({ id }) => held.has(id))]) {
-    const [answers = []] = source.history?.answersTo([entry]) ?? [];
-    tally.answers += answers.length - (heldAnswers.get(entry.id) ?? 0);
-    if (held.has(entry.id)) continue;
+  const tally = { cards: 0, stopped: 0, waiting: 0 };
+  for (const entry of chosen) {
+    const answers = takesHistory ? answersTo(entry, source) : [];
     for (const part of partsOf(entry)) {
       tally.cards++;
       if (entry.stopped?.includes(part)) tally.stopped++;
-      else if (!takesHistory || answers.every(answer => answer.part !== part)) tally.waiting++;
+      else if (answers.every(answer => answer.part !== part)) tally.waiting++;
     }
-    for (const place of placesIn(entry.bodyHtml)) files.add(place);
   }
-  return { ...tally, files: files.size };
+  const files = new Set(chosen.flatMap(({ bodyHtml }) => placesIn(bodyHtml))).size;
+  return { ...tally, files, answers: countNewAnswers(chosen, source, comparison) };
 }

@@ -40,21 +40,17 @@ export const withStoredFiles = (bodyHtml: string, stored: StoredFiles): string =
     return pictureHtml({ ...pictureOf(attributes)!, file: hash, width, height });
   });
 
-/** The entries with their real files, and what could be found out only by reading those. */
-export function entriesWithFiles(all: Entry[], stored: StoredFiles): [Entry[], LeftOut[]] {
-  const causes = strings.importing.unusable;
-  const leftOut = [...stored.values()].flatMap<LeftOut>(({ name, identity }) =>
+export const refusedAmong = (stored: StoredFiles): LeftOut[] =>
+  [...stored.values()].flatMap<LeftOut>(({ name, identity }) =>
     identity.kind === 'refused' ? { where: name, cause: identity.problem } : [],
   );
-  const entries = all.flatMap(entry => {
-    if (!entry.bodyHtml.includes(FILE_ATTRIBUTE)) return entry;
-    const real = { ...entry, bodyHtml: withStoredFiles(entry.bodyHtml, stored) };
-    const parts = partsOf(real);
-    const cause = bodyProblem(real.bodyHtml)
-      ? causes.largeBody(MAX_BODY_KILOBYTES)
-      : !partsOf(entry).some(part => parts.includes(part)) && causes.lostPicture;
-    if (cause) leftOut.push({ where: entry.title, cause });
-    return cause ? [] : real;
-  });
-  return [entries, leftOut];
+
+/** The entry with its real files, or why it cannot come in with them. */
+export function entryWithFiles(entry: Entry, stored: StoredFiles): Entry | string {
+  if (!entry.bodyHtml.includes(FILE_ATTRIBUTE)) return entry;
+  const causes = strings.importing.unusable;
+  const real = { ...entry, bodyHtml: withStoredFiles(entry.bodyHtml, stored) };
+  if (bodyProblem(real.bodyHtml)) return causes.largeBody(MAX_BODY_KILOBYTES);
+  const parts = partsOf(real);
+  return partsOf(entry).some(part => parts.includes(part)) ? real : causes.lostPicture;
 }

@@ -154,6 +154,15 @@ describe('a history', () => {
     expect([await live('quizAnswers'), await live('settings')]).toEqual([[], []]);
   });
 
+  test('changes the schedule only if it brings an answer', async () => {
+    await bringIn(device, deck, { isAdaptive: false });
+    await bringIn(device, {
+      ...deck,
+      entries: [...deck.entries, ...deckOf([{ title: 'new' }]).entries],
+    });
+    expect(await live('settings')).toEqual([]);
+  });
+
   test('that is newer adds only its new notes and answers, and Undo takes just those', async () => {
     await bringIn(device, deckOf([{ title: 'a', answers: [[ago(9)]] }]));
     const before = await device.exportFile();

@@ -1,168 +1,15 @@
-import { WAITING_LANES } from '../../../models/cards/lanes';
-import { asRestored } from '../../../models/changes/restoring';
-import { chosenEntries, type Choices, type Comparison } from '../../../models/import/choices';
-import {
-  fileEntries,
-  importedAnswer,
-  importedNotions,
-  type Importing,
-  type WaitingLine,
-} from '../../../models/import/records';
-import type { Entry, History, LeftOut, Source } from '../../../models/import/source';
-import { entriesWithFiles } from '../../../models/import/storedFiles';
-import { cardsIn } from '../../../models/quiz';
-import { isLive, type Kind, type RecordOf } from '../../../models/records';
-import { newImportId } from '../../../models/records/imported';
-import { compare } from '../../../models/text/characters';
-import { localDays } from '../../../shared/localDay';
+import { chosenEntries } from '../../../models/import/choices';
+import type { Entry, LeftOut } from '../../../models/import/source';
+import { entryWithFiles, refusedAmong } from '../../../models/import/storedFiles';
 import { inStages, type Checkpoint } from '../../../shared/progress';
-import { IN_LIST, type Sql } from '../../database/sql';
-import { chooseLimit, chooseSchedule } from '../../journal/actions/schedule';
-import { apply, checked } from '../../journal/apply';
-import { inBulk } from '../../journal/bulk';
 import { holdingFiles } from '../../journal/files/files';
 import type { Journal } from '../../journal/journal';
-import { unitedCategories } from '../../journal/queries/categories';
-import { countDue } from '../../journal/queries/decks';
-import { getLimits, getSchedule } from '../../journal/queries/settings';
-import { allRecords, STEP } from '../../journal/records';
-import type { Transaction } from '../../journal/transaction';
-import { lastImport } from './lastImport';
-import { inSteps } from './steps';
 import { filesOf, storeFiles } from './storeFiles';
+import { LIKE_A_NOTION, writeRecords, type ImportJob, type Written } from './writeRecords';
 
-/** These take about as long to import as one notion does. */
-const LIKE_A_NOTION = { answers: 4, fileBytes: 10_000 };
-
-export interface ImportJob {
-  source: Source;
-  comparison: Comparison;
-  choices: Choices;
-}
-
-export interface Imported {
-  notions: number;
-  answers: number;
-  /** Its cards that are due, or among today's new ones. */
-  dueToday: number;
+export interface Imported extends Written {
   /** What the preview could not know of, as it reads no files. */
   leftOut: LeftOut[];
-}
-
-type Work = Transaction & Importing;
-
-export const getWaitingLine = (sql: Sql): Promise<WaitingLine> =>
-  sql.json(
-    `SELECT json_object('count', count(*), 'lastDay', max(iif(lane = 'waiting', dueDate, NULL)))
-     FROM cards WHERE lane ${IN_LIST}`,
-    [JSON.stringify(WAITING_LANES)],
-  );
-
-/** Adds the records that are missing or deleted here, and gives their ids. It changes no other. */
-async function addMissing<K extends Kind>(
-  work: Work,
-  kind: K,
-  records: RecordOf<K>[],
-): Promise<string[]> {
-  const { changes } = await apply(work, kind, records, (record, stored) => {
-    const here = stored?.record;
-    if (isLive(here)) return;
-    // An answer of a new import outlives a tombstone as it is.
-    const next = here && kind !== 'quizAnswers' ? asRestored(kind, record, here, work) : record;
-    return { record: checked(kind, next as RecordOf<K>), base: here };
-  });
-  return changes.map(({ after }) => after.id);
-}
-
-/** Saves the settings that the preview showed, and gives the pace. */
-async function chooseSettings(
-  tx: Transaction,
-  choices: Choices,
-  hasHistory: boolean,
-): Promise<number> {
-  const [{ newCards }, schedule] = await Promise.all([getLimits(tx.sql), getSchedule(tx.sql)]);
-  const { pace = newCards, isAdaptive } = choices;
-  if (pace !== newCards) await chooseLimit(tx, { name: 'newCards', limit: pace });
-  if (hasHistory && isAdaptive && schedule !== 'adaptive') {
-    await chooseSchedule(tx, { schedule: 'adaptive' });
-  }
-  return pace;
-}
-
-function firstAnswersTo(entries: Entry[], history: History | undefined): Map<string, number> {
-  const firstAnswers = new Map<string, number>();
-  for (const entry of entries) {
-    const [answers = []] = history?.answersTo([entry]) ?? [];
-    const first = answers.reduce((least, { answeredAt }) => Math.min(least, answeredAt), Infinity);
-    if (answers.length > 0) firstAnswers.set(entry.id, first);
-  }
-  return firstAnswers;
-}
-
-async function addAnswers(
-  work: Work,
-  entries: Entry[],
-  { held }: Comparison,
-  history: History,
-  checkpoint: Checkpoint,
-): Promise<number> {
-  let count = 0;
-  const entriesPerStep = Math.ceil(
-    (STEP.records * entries.length) / (history.count + entries.length),
-  );
-  const add = async (some: Entry[]): Promise<void> => {
-    const answers = history.answersTo(some).flatMap((log, at) => {
-      const { id } = some[at]!;
-      return log.map(answer => importedAnswer(held.get(id) ?? id, answer, work));
-    });
-    count += (await addMissing(work, 'quizAnswers', answers)).length;
-  };
-  await inSteps(entries, checkpoint, add, entriesPerStep);
-  return count;
-}
-
-async function writeRecords(
-  tx: Transaction,
-  entries: Entry[],
-  { source, comparison, choices }: ImportJob,
-  checkpoint: Checkpoint,
-): Promise<Omit<Imported, 'leftOut'>> {
-  const history = choices.takesHistory ? source.history : undefined;
-  const pace = await chooseSettings(tx, choices, Boolean(history?.count));
-  const due = async (): Promise<number> => cardsIn(await countDue(tx.sql, tx.today));
-  const [{ shown }, records, { lastDay }, dueBefore] = await Promise.all([
-    unitedCategories(tx.sql),
-    allRecords(tx.sql, 'categories'),
-    getWaitingLine(tx.sql),
-    due(),
-  ]);
-  const importId = newImportId(tx.newId());
-  const { categories, categoryIdOf } = fileEntries(entries, choices, { shown, records }, tx);
-  const placing = { categoryIdOf, lastDay, pace, firstAnswers: firstAnswersTo(entries, history) };
-
-  const added = await inBulk(tx, checkpoint, async (bulk, onProgress) => {
-    const work = { ...bulk, importId, dayOf: localDays() };
-    const answerWork = (history?.count ?? 0) / LIKE_A_NOTION.answers;
-    const ofRecords: Checkpoint = async fraction => onProgress(fraction);
-    const [ofNotions, ofAnswers] = inStages(ofRecords, entries.length, answerWork);
-    const categoryIds = await addMissing(work, 'categories', categories);
-
-    // Oldest first, so that the indexes grow at their ends.
-    const notions = importedNotions(entries, placing, work);
-    notions.sort((a, b) => compare(a.createdAt, b.createdAt));
-    const notionIds: string[] = [];
-    await inSteps(notions, ofNotions, async some =>
-      notionIds.push(...(await addMissing(work, 'notions', some))),
-    );
-
-    const answered = [...entries, ...source.entries.filter(({ id }) => comparison.held.has(id))];
-    const answers = history ? await addAnswers(work, answered, comparison, history, ofAnswers) : 0;
-    return { categoryIds, notionIds, answers };
-  });
-
-  const { notionIds, answers } = added;
-  if (notionIds.length + answers > 0) lastImport.set(tx, { day: tx.today, importId, ...added });
-  return { notions: notionIds.length, answers, dueToday: Math.max(0, (await due()) - dueBefore) };
 }
 
 /**
@@ -182,8 +29,17 @@ export function runImport(
     files.reduce((sum, [, { size }]) => sum + 1 + size / LIKE_A_NOTION.fileBytes, 0),
     chosen.length + (source.history?.count ?? 0) / LIKE_A_NOTION.answers,
   );
+
   return holdingFiles(journal.files, async ({ put }) => {
-    const [entries, leftOut] = entriesWithFiles(chosen, await storeFiles(files, put, ofFiles));
+    const stored = await storeFiles(files, put, ofFiles);
+    const entries: Entry[] = [];
+    const leftOut = refusedAmong(stored);
+    for (const entry of chosen) {
+      const real = entryWithFiles(entry, stored);
+      if (typeof real === 'string') leftOut.push({ where: entry.title, cause: real });
+      else entries.push(real);
+      await ofRecords(0);
+    }
     return { ...(await journal.write(tx => writeRecords(tx, entries, job, ofRecords))), leftOut };
   });
 }

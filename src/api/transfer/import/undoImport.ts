@@ -6,6 +6,7 @@ import { isImportedAnswer } from '../../../models/records/imported';
 import { inStages, type Checkpoint } from '../../../shared/progress';
 import type { Sql } from '../../database/sql';
 import { applyEdits } from '../../journal/apply';
+import { unqueueFilesOf } from '../../journal/files/outbox';
 import { listCategories, unitedCategories } from '../../journal/queries/categories';
 import { listDrafts } from '../../journal/queries/drafts';
 import { answersWith, STEP, storedRecords } from '../../journal/records';
@@ -89,6 +90,7 @@ export async function undoImport(tx: Transaction, checkpoint: Checkpoint): Promi
   await inSteps(notionIds, ofNotions, ids =>
     applyEdits(tx, 'notions', ids, notion => deletedWithImport('notions', notion!, tx)),
   );
+  unqueueFilesOf(tx, notionIds);
   const deleteAnswers = (ids: string[]): unknown =>
     applyEdits(tx, 'quizAnswers', ids, answer => tombstoneOf('quizAnswers', answer!, tx));
   await inSteps(answerIds, ofAnswers, deleteAnswers, STEP.records);
