@@ -36,6 +36,8 @@ const policy = [
   'font-src data:',
   'img-src blob:',
   'media-src blob:',
+  // For reading the pictures that a paste holds.
+  'connect-src data: blob:',
   "base-uri 'none'",
   "form-action 'none'",
 ].join('; ');

@@ -1,5 +1,13 @@
 // Pictures and sounds for tests, made in code.
+import { createHash } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
+
+export const hashOf = bytes => createHash('sha256').update(bytes).digest('hex');
+
+export const picture = (bytes, width, height, more = '') =>
+  `<img data-file="${hashOf(bytes)}" width="${width}" height="${height}"${more}>`;
+
+export const sound = bytes => `<span data-type="sound" data-file="${hashOf(bytes)}"></span>`;
 
 const uint32 = value => Buffer.from([value >>> 24, value >>> 16, value >>> 8, value]);
 

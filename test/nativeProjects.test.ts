@@ -19,8 +19,18 @@ test.each(['main', 'debug'])('Android trusts the authorities that the user added
   expect(anchors.map(({ attribs }) => attribs.src)).toEqual(['system', 'user']);
 });
 
-test('iOS can say why it asks for the local network', () => {
+test.each([
+  ['NSLocalNetworkUsageDescription', /server/],
+  ['NSCameraUsageDescription', /photo/],
+  ['NSPhotoLibraryUsageDescription', /photos/],
+])('iOS can say why it asks: %s', (name, reason) => {
   const keys = tagsIn('ios/NotesQuizLearning/Info.plist', 'key');
-  const key = keys.find(each => textContent(each) === 'NSLocalNetworkUsageDescription');
-  expect(textContent(nextElementSibling(key))).toMatch(/server/);
+  const key = keys.find(each => textContent(each) === name);
+  expect(textContent(nextElementSibling(key))).toMatch(reason);
+});
+
+test('Android declares no camera, as the system’s own could then be used only after asking', () => {
+  const permissions = tagsIn('android/app/src/main/AndroidManifest.xml', 'uses-permission');
+  const names = permissions.map(({ attribs }) => attribs['android:name']);
+  expect(names).not.toContain('android.permission.CAMERA');
 });

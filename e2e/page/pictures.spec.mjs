@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { png } from '../../test/files.mjs';
-import { drawnSizes, hashOf, picture, supply } from './files.mjs';
+import { drawnSizes, hashOf, picture, requestsDuring, supply } from './files.mjs';
 import { expect, test } from './test.mjs';
 
 const [WIDE, SMALL] = [png(800, 400), png(40, 30)];
@@ -47,6 +45,12 @@ test('a picture fits the width, and nothing moves while it is missing or when it
   expect(await rectangles(editor)).toEqual(before);
 });
 
+test('a small picture keeps its size under the word that it is missing', async ({ editor }) => {
+  await editor.show(`<p>${picture(SMALL, 40, 30)}</p>`, READ);
+  await editor.send({ type: 'file', file: hashOf(SMALL), base64: null });
+  expect((await rectangles(editor))[1].slice(1)).toEqual([40, 30]);
+});
+
 test('a file that is no picture, or one of too many pixels, says so in its place', async ({
   editor,
 }) => {
@@ -77,25 +81,18 @@ test('a file is asked for once, kept while it is shown or ahead, and then let go
 });
 
 test('an SVG is drawn, and its script and its web addresses do nothing', async ({ editor }) => {
-  const requests = [];
-  const server = createServer(({ url }, response) => response.end(void requests.push(url)));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const origin = `http://127.0.0.1:${server.address().port}`;
-  const svg = Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="60" height="20"
+  const requests = await requestsDuring(async origin => {
+    const svg = Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="60" height="20"
       onload="fetch('${origin}/onload')">
     <style>@import url(${origin}/style);</style>
     <script>top.phone.errors.push('ran'); fetch('${origin}/script')</script>
     <image href="${origin}/image" width="9" height="9"/><rect width="60" height="20"/></svg>`);
-  try {
     await editor.show(`<p>${picture(svg, 60, 20)}<img src="${origin}/plain"></p>`, READ);
     await supply(editor, svg);
     expect(await drawnSizes(editor)).toEqual([[60, 20]]);
     await editor.evaluate(() => document.querySelector('.picture > img').decode());
-    await fetch(`${origin}/last`);
-    expect(requests).toEqual(['/last']);
-  } finally {
-    server.close().closeAllConnections();
-  }
+  });
+  expect(requests).toEqual([]);
 });
 
 test('typing beside a picture keeps all that it has', async ({ editor }) => {

@@ -24,6 +24,7 @@ export async function writeFormula(editor, changes) {
 /** Types as an input method does: each step takes the place of the one before. Chromium only. */
 export async function compose({ browser: { page } }, ...steps) {
   const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', windowsVirtualKeyCode: 229 });
   for (const text of steps.slice(0, -1)) {
     const end = text.length;
     await cdp.send('Input.imeSetComposition', { text, selectionStart: end, selectionEnd: end });

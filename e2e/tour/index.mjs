@@ -3,6 +3,7 @@ import { account, profile } from './account.mjs';
 import { browsing, empty } from './browsing.mjs';
 import { cards } from './cards.mjs';
 import { failures } from './failures.mjs';
+import { pictures } from './pictures.mjs';
 import { importing, settings } from './settings.mjs';
 import { planning, studying } from './studying.mjs';
 import { progress, syncing } from './waiting.mjs';
@@ -13,6 +14,7 @@ const WALKS = {
   empty,
   browsing,
   writing,
+  pictures,
   studying,
   cards,
   planning,

@@ -55,9 +55,11 @@ export interface Quiz extends Pick<QuizSession, 'id' | 'categoryIds' | 'retryOf'
   notAsked: number;
   /** The card to ask. Null at the end, and for any quiz but this device's last and those it retries. */
   next: CardId | null;
+  /** The card after that. */
+  following: CardId | null;
   /** What Undo takes back, unless there is a `lastStopped`: the last answer to a card still here. */
   lastAnswer: QuizAnswer | null;
-  /** The card that Undo puts back: it was stopped in this quiz, after that answer. */
+  /** The card that Undo puts back: it was stopped or skipped in this quiz, after that answer. */
   lastStopped: CardId | null;
 }
 

@@ -14,6 +14,7 @@ import {
   continueQuiz,
   resumeQuiz,
   retryForgotten,
+  skipCard,
   startQuiz,
   startQuizOf,
   startReview,
@@ -90,6 +91,7 @@ export const {
   useContinueQuizMutation,
   useAnswerCardMutation,
   useStopCardInQuizMutation,
+  useSkipCardMutation,
   useUndoLastCardMutation,
   useAbandonQuizMutation,
   useResumeQuizMutation,
@@ -127,6 +129,10 @@ export const {
     }),
     stopCardInQuiz: build.mutation<OpenQuiz | null, Parameters<typeof stopCardInQuiz>[1]>({
       queryFn: writing(stopCardInQuiz),
+      onQueryStarted: showAtOnce,
+    }),
+    skipCard: build.mutation<OpenQuiz | null, Parameters<typeof skipCard>[1]>({
+      queryFn: writing(skipCard),
       onQueryStarted: showAtOnce,
     }),
     undoLastCard: build.mutation<OpenQuiz | null, string>({

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { toFailure, type Failure } from '../../shared/failure';
 import { files } from '../device/files/files';
+import { photos } from '../device/photos/photos';
 import { startCatchingUp } from '../journal/catchUp';
 import { useServices } from './ServicesProvider';
 import { journalApi } from './store';
@@ -34,8 +35,10 @@ export function useJournalOpening(): Opening & { retry(): void } {
     [journal, opening.isOpen],
   );
 
-  // A kill can leave the copy of a backup behind, which would outlive an erased journal.
-  useEffect(() => void files.discardCopies().catch(toFailure), []);
+  // A kill can leave the copy of a backup or a photo behind, which would outlive an erased journal.
+  useEffect(() => {
+    for (const { discardCopies } of [files, photos]) discardCopies().catch(toFailure);
+  }, []);
 
   return {
     ...opening,

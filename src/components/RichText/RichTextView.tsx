@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { linkAddress } from '../../models/body/links';
 import { strings } from '../../shared/strings';
@@ -16,6 +16,10 @@ export interface RichTextViewProps {
   card?: CardSide;
   /** Search terms to mark. The body starts at their best match. */
   terms?: string[];
+  /** Files to have ready for the next body. */
+  ahead?: string[];
+  /** Each new list of sounds is played, in place of the one before. */
+  plays?: string[];
   /** A tap that is no scroll, selection or link. */
   onTap?(): void;
 }
@@ -27,6 +31,8 @@ export function RichTextView({
   ground,
   card,
   terms,
+  ahead,
+  plays,
   onTap,
 }: RichTextViewProps): ReactNode {
   const { frame, post, load } = usePage(ground);
@@ -40,16 +46,23 @@ export function RichTextView({
       editable: false,
       hearsTaps,
       terms,
+      ahead,
       card: isBack === undefined ? undefined : { isShort, isBack },
     }),
-    [html, hearsTaps, terms, isShort, isBack],
+    [html, hearsTaps, terms, ahead, isShort, isBack],
   );
 
   useLayoutEffect(() => post({ type: 'show', ...document }), [post, document]);
+  const play = useCallback(() => plays && post({ type: 'play', files: plays }), [post, plays]);
+  useLayoutEffect(play, [play]);
 
   function receive(message: FromPage): void {
-    if (message.type === 'ready') load(document);
+    if (message.type === 'ready') {
+      load(document);
+      play();
+    }
     if (message.type === 'needFile') supply(message.file);
+    if (message.type === 'copied') files?.noteCopied?.(message.files);
     if (message.type === 'tap') onTap?.();
     if (message.type === 'link' && linkAddress(message.url)) {
       Linking.openURL(message.url).catch(() => toast(strings.editor.linkNotOpened));

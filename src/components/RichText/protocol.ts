@@ -66,6 +66,8 @@ export interface Cursor {
   hasAnswerLine: boolean;
   /** Narrowest first. */
   hideChoices: HideChoice[];
+  /** That of the picture that is selected, if one is. */
+  description?: string;
   canUndo: boolean;
   canRedo: boolean;
 }
@@ -82,6 +84,8 @@ export type Command =
   | { type: 'answerLine' }
   | { type: 'insertTable'; rows: number; columns: number }
   | { type: 'editTable'; edit: TableEdit }
+  | { type: 'describePicture'; description: string }
+  | { type: 'removePicture' }
   /** Opens the selected formula, or a new one. */
   | { type: 'openFormula' }
   /** Shows the open formula in its place in the text, which is the live preview. */
@@ -117,6 +121,16 @@ export interface PageDocument {
   ahead?: string[];
 }
 
+/** A file as it was chosen, of any size and kind. */
+export interface ChosenPicture {
+  name: string;
+  base64: string;
+  /** It goes after the one that was chosen with it, wherever the cursor is by now. */
+  follows: boolean;
+}
+
+export type Stored = { file: string } | { problem: string };
+
 export type ToPage =
   | Command
   | ({ type: 'show' } & PageDocument)
@@ -129,6 +143,10 @@ export type ToPage =
   | { type: 'follow'; from: string; to: string }
   /** Answers `needFile`. After a null, it comes again if the file reaches this device. */
   | { type: 'file'; file: string; base64: string | null }
+  /** The page prepares it, has it stored, puts it into the body, and then says `added`. */
+  | ({ type: 'addPicture' } & ChosenPicture)
+  /** Answers `storeFile`. */
+  | ({ type: 'stored' } & Stored)
   /** Plays sounds in order, in place of any that are playing. */
   | { type: 'play'; files: string[] }
   | { type: 'leaveFullScreen' }
@@ -153,6 +171,12 @@ export type FromPage =
   | { type: 'needFile'; file: string }
   /** The page is to fill the screen, or no longer. `tap` is where on it that was asked for. */
   | { type: 'fullScreen'; isOpen: boolean; tap?: { x: number; y: number } }
+  /** The clipboard now names these files. */
+  | { type: 'copied'; files: string[] }
+  | { type: 'storeFile'; base64: string }
+  /** Pictures were pasted or dropped. As after `addPicture`, one `added` follows. */
+  | { type: 'adding' }
+  | { type: 'added'; problems: string[] }
   // The next three come only from a page that is not editable.
   | { type: 'tap' }
   | { type: 'link'; url: string }
@@ -169,6 +193,8 @@ const TAKES_FOCUS: Record<Command['type'], boolean> = {
   answerLine: true,
   insertTable: true,
   editTable: true,
+  describePicture: true,
+  removePicture: true,
   openFormula: false,
   setFormula: false,
   closeFormula: true,

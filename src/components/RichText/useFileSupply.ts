@@ -8,6 +8,8 @@ export interface FileSource {
   load(file: string): Promise<Uint8Array | null>;
   /** Tells of files as they come. Gives the function that stops that. */
   onArrival?(listener: (files: string[]) => void): () => void;
+  /** Keeps files that the clipboard names, even if no notion does any more. */
+  noteCopied?(files: string[]): void;
 }
 
 /** Gives the function that sends the page a file, now and, if it is missing, when it comes. */

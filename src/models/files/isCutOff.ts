@@ -1,8 +1,9 @@
+import { buf as crc32 } from 'crc-32';
 import { imageMeta } from 'image-meta';
 import type { PictureFile } from './identify';
 
 const JPEG = { marker: 0xff, startOfScan: 0xda, end: 0xd9 };
-const PNG = { firstChunk: 8, chunkFrame: 12, end: 0x49454e44 };
+const PNG = { firstChunk: 8, chunkFrame: 12, pixels: 0x49444154, end: 0x49454e44 };
 
 /** The end mark must follow the scan, as the thumbnail before it has one too. */
 function hasJpegEnd(bytes: Uint8Array, view: DataView): boolean {
@@ -16,9 +17,15 @@ function hasJpegEnd(bytes: Uint8Array, view: DataView): boolean {
   return end > at;
 }
 
-function hasPngEnd({ length }: Uint8Array, view: DataView): boolean {
-  for (let at = PNG.firstChunk; at + 8 <= length; at += PNG.chunkFrame + view.getUint32(at)) {
-    if (view.getUint32(at + 4) === PNG.end) return true;
+/** WebKit draws what it can of pixels whose checksum is wrong, which may be nothing. */
+function hasPngEnd(bytes: Uint8Array, view: DataView): boolean {
+  for (let at = PNG.firstChunk, next; at + 8 <= bytes.length; at = next) {
+    const name = view.getUint32(at + 4);
+    if (name === PNG.end) return true;
+    next = at + PNG.chunkFrame + view.getUint32(at);
+    if (next > bytes.length) break;
+    if (name === PNG.pixels && crc32(bytes.subarray(at + 4, next - 4)) !== view.getInt32(next - 4))
+      break;
   }
   return false;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFiles } from '../../api/hooks/files';
 import { Notice } from '../../components/feedback/Notice';
 import { BodyHeader } from '../../components/layout/BodyHeader';
 import { NotionBody } from '../../components/notion/NotionBody';
@@ -15,6 +16,6 @@ export const NewerNotion = ({ notion }: { notion: Notion }): ReactNode => (
         {notion.title}
       </Text>
     </BodyHeader>
-    <NotionBody bodyHtml={notion.bodyHtml} />
+    <NotionBody bodyHtml={notion.bodyHtml} files={useFiles()} />
   </>
 );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFiles } from '../../api/hooks/files';
 import type { EditorStart } from '../../api/hooks/notions';
 import { useToday } from '../../api/hooks/useToday';
 import { Button } from '../../components/controls/Button';
@@ -32,6 +33,7 @@ import { FormulaBar } from './FormulaBar';
 import type { TitleHandle } from './TitleInput';
 import { Toolbar } from './Toolbar';
 import { useNotionForm } from './useNotionForm';
+import { usePictures } from './usePictures';
 
 const NO_CURSOR: Cursor = {
   formats: [],
@@ -63,7 +65,16 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
   const [formula, setFormula] = useState<OpenFormula | null>(null);
   /** Where in its source the typing began, while a formula is open. */
   const formulaStart = useRef<number>(undefined);
-  const form = useNotionForm({ start, categoryId, editor, inFormula: formula !== null, onLost });
+  const files = useFiles();
+  const pictures = usePictures(editor);
+  const form = useNotionForm({
+    start,
+    categoryId,
+    editor,
+    pictures,
+    inFormula: formula !== null,
+    onLost,
+  });
   const isNew = !start.base;
 
   function send(command: Command): void {
@@ -122,6 +133,11 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
       send({ type: 'focus' });
       return void save();
     }
+    const allAdded = pictures.allAdded();
+    if (allAdded) {
+      send({ type: 'focus' });
+      return void allAdded.then(areIn => areIn && saveAndAddAnother());
+    }
     if (form.saveAndStartAnother()) {
       // Not through a render, as the next key may come before one.
       titleInput.current?.clear();
@@ -175,6 +191,8 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
         <RichTextEditor
           ref={editor}
           html={form.content.bodyHtml}
+          files={files}
+          onAdding={pictures.track}
           onContent={bodyHtml => form.change({ bodyHtml })}
           onCursor={moveCursor}
           onFormula={openFormula}
@@ -186,7 +204,13 @@ export function NotionForm({ from, categoryId, title, start, onLost }: Props): R
         {formula ? (
           <FormulaBar formula={formula} onChange={changeFormula} send={send} />
         ) : (
-          <Toolbar cursor={cursor} offering={offering} send={send} />
+          <Toolbar
+            cursor={cursor}
+            offering={offering}
+            isAddingPicture={pictures.isAdding}
+            send={send}
+            onChoosePicture={source => pictures.choose(source, form.report)}
+          />
         )}
         <View style={hasKeyboard() && styles.keys}>
           <KeyHint>{strings.editor.keys(hasCommandKey() ? '⌘' : 'Ctrl', isNew)}</KeyHint>

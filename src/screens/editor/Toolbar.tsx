@@ -12,6 +12,7 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Table from 'lucide-react-native/icons/table';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { photos, type PhotoSource } from '../../api/hooks/photos';
 import { Button, IconButton } from '../../components/controls/Button';
 import { useKeys } from '../../components/controls/keys';
 import type { Glyph } from '../../components/Icon';
@@ -25,6 +26,7 @@ import {
 import { strings } from '../../shared/strings';
 import { HideButton } from './HideButton';
 import { HideOffer } from './HideOffer';
+import { PictureButton, PictureEdits, PictureSources } from './PictureTools';
 import { Strip } from './Strip';
 import { TableSizeSheet } from './TableSizeSheet';
 
@@ -43,17 +45,66 @@ interface Props {
   cursor: Cursor;
   /** The learner is being asked what to hide. Any command ends that. */
   offering: boolean;
+  isAddingPicture: boolean;
   send(command: Command): void;
+  onChoosePicture(source: PhotoSource): void;
 }
 
-export function Toolbar({ cursor, offering, send }: Props): ReactNode {
+const TableEdits = ({ send }: Pick<Props, 'send'>): ReactNode => (
+  <Strip label={strings.editor.table}>
+    {TABLE_EDITS.map(edit => (
+      <Button
+        key={edit}
+        kind="quiet"
+        once={edit.startsWith('remove')}
+        label={strings.editor.tableEdits[edit]}
+        onPress={() => send({ type: 'editTable', edit })}
+      />
+    ))}
+  </Strip>
+);
+
+export function Toolbar({
+  cursor,
+  offering,
+  isAddingPicture,
+  send,
+  onChoosePicture,
+}: Props): ReactNode {
   const [sizingTable, setSizingTable] = useState(false);
+  // The question where a picture is to come from ends when the learner moves on in the text.
+  const [askedAt, setAskedAt] = useState<Cursor>();
+  const askingSource = askedAt === cursor;
   const openFormula = (): void => send({ type: 'openFormula' });
 
   useKeys({
     [KEYS.hide]: () => send({ type: 'hideAtCursor', asks: false }),
     [KEYS.math]: openFormula,
   });
+
+  function choosePicture(source: PhotoSource): void {
+    setAskedAt(undefined);
+    onChoosePicture(source);
+  }
+
+  const pressPicture = (): void =>
+    photos.sources.length > 1
+      ? setAskedAt(askingSource ? undefined : cursor)
+      : choosePicture('library');
+
+  /** At most one row stands above the toolbar. */
+  function extraRow(): ReactNode {
+    if (offering) {
+      return (
+        <HideOffer choices={cursor.hideChoices} onChoose={scope => send({ type: 'hide', scope })} />
+      );
+    }
+    if (askingSource) return <PictureSources onChoose={choosePicture} />;
+    if (cursor.description !== undefined) {
+      return <PictureEdits description={cursor.description} send={send} />;
+    }
+    return cursor.inTable && <TableEdits send={send} />;
+  }
 
   const formatButton = (format: Format): ReactNode => (
     <IconButton
@@ -66,22 +117,7 @@ export function Toolbar({ cursor, offering, send }: Props): ReactNode {
 
   return (
     <>
-      {offering && (
-        <HideOffer choices={cursor.hideChoices} onChoose={scope => send({ type: 'hide', scope })} />
-      )}
-      {cursor.inTable && !offering && (
-        <Strip label={strings.editor.table}>
-          {TABLE_EDITS.map(edit => (
-            <Button
-              key={edit}
-              kind="quiet"
-              once={edit.startsWith('remove')}
-              label={strings.editor.tableEdits[edit]}
-              onPress={() => send({ type: 'editTable', edit })}
-            />
-          ))}
-        </Strip>
-      )}
+      {extraRow()}
       <Strip
         label={strings.editor.toolbar}
         start={
@@ -111,6 +147,7 @@ export function Toolbar({ cursor, offering, send }: Props): ReactNode {
             onPress={() => send({ type: 'redo' })}
           />
         )}
+        <PictureButton isAdding={isAddingPicture} onPress={pressPicture} />
         {formatButton('bold')}
         {formatButton('bulletList')}
         <IconButton

@@ -13,6 +13,7 @@ import { useContent, type Content } from './useContent';
 import { useDraft } from './useDraft';
 import { useFollowing, type Origin } from './useFollowing';
 import { useLeaving, type Leaving } from './useLeaving';
+import type { Pictures } from './usePictures';
 
 /** Each drawing of the form would hold up the statements of its save. */
 const UNWATCHED = { selectFromResult: () => ({}) };
@@ -23,6 +24,7 @@ interface Options {
   /** The category that a new notion starts in. */
   categoryId: string | undefined;
   editor: RefObject<RichTextEditorHandle | null>;
+  pictures: Pictures;
   /** A formula is open, which is an edit even before it has changed. */
   inFormula: boolean;
   onLost(): void;
@@ -48,7 +50,13 @@ interface NotionForm extends Content {
 }
 
 /** The editor's content, and its way out: through a commit or a confirmed discard. */
-export function useNotionForm({ start, categoryId, editor, ...options }: Options): NotionForm {
+export function useNotionForm({
+  start,
+  categoryId,
+  editor,
+  pictures,
+  ...options
+}: Options): NotionForm {
   const [origin, setOrigin] = useState<Origin>({
     base: start.base,
     saved: start.saved ?? { ...BLANK_CONTENT, categoryId: categoryId ?? BLANK_CONTENT.categoryId },
@@ -69,13 +77,13 @@ export function useNotionForm({ start, categoryId, editor, ...options }: Options
   const [discardDraft] = useDiscardDraftMutation();
 
   const unsaved = !sameContent(content, saved);
-  const leaving = useLeaving(unsaved || isAdding);
+  const leaving = useLeaving(unsaved || isAdding || pictures.isAdding);
   const draftFailure = useDraft({
     base,
     draft: unsaved ? content : null,
     paused: busy || isAdding,
   });
-  const untouched = !unsaved && !busy && !options.inFormula;
+  const untouched = !unsaved && !busy && !options.inFormula && !pictures.isAdding;
   useFollowing({ origin, setOrigin, form, editor, untouched, onLost: options.onLost });
 
   /** "Save and add another" has left a form in which nothing is written yet. */
@@ -110,7 +118,9 @@ export function useNotionForm({ start, categoryId, editor, ...options }: Options
   }
 
   async function save(): ReturnType<NotionForm['save']> {
-    if (isClosing.current) return 'stays';
+    // The form stays free meanwhile, as a photo can take long to come from a cloud.
+    const allAdded = pictures.allAdded();
+    if ((allAdded && !(await allAdded)) || isClosing.current) return 'stays';
     setClosing(true);
     const outcome = await saveContent();
     if (outcome === 'stays') setClosing(false);

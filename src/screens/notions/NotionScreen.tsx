@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useFiles } from '../../api/hooks/files';
 import { useListedNotion, useNotionQuery } from '../../api/hooks/journal';
 import { useDeleteNotionMutation } from '../../api/hooks/notions';
 import { useToday } from '../../api/hooks/useToday';
@@ -22,6 +24,8 @@ import { ListenButton } from './view/ListenButton';
 import { Remarks } from './view/Remarks';
 import { StrengthBar } from './view/StrengthBar';
 
+const SILENCE: string[] = [];
+
 export function NotionScreen({ navigation, route }: StackProps<'Notion'>): ReactNode {
   const { id, terms } = route.params;
   // From a list, the first frame is drawn with no read at all.
@@ -34,6 +38,8 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
 
   const title = data?.title ?? '';
   const bodyTerms = useMemo(() => terms && termsBeyond(title, terms), [title, terms]);
+  // On a phone the editor has a page of its own, so this one would play on beneath it.
+  const page = { files: useFiles(), terms: bodyTerms, plays: useIsFocused() ? undefined : SILENCE };
 
   const edit = (): void => navigation.navigate('EditNotion', { id });
   const open = (other: string): void => navigation.push('Notion', { id: other });
@@ -68,10 +74,10 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
                 <Remarks notion={notion} onOpen={open} onEdit={edit} />
               </BodyHeader>
               {notion.bodyFormat > BODY_FORMAT ? (
-                <RichTextView html={notion.bodyHtml} terms={bodyTerms} />
+                <RichTextView html={notion.bodyHtml} {...page} />
               ) : (
                 <>
-                  <NotionBody bodyHtml={notion.bodyHtml} terms={bodyTerms} />
+                  <NotionBody bodyHtml={notion.bodyHtml} {...page} />
                   <StrengthBar notion={notion} today={today} navigation={navigation} />
                 </>
               )}

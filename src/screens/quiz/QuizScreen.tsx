@@ -6,6 +6,7 @@ import { useCategoriesQuery } from '../../api/hooks/journal';
 import {
   useAnswerCardMutation,
   useQuizQuery,
+  useSkipCardMutation,
   useStopCardInQuizMutation,
   useUndoLastCardMutation,
 } from '../../api/hooks/quiz';
@@ -46,6 +47,7 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
   const [problem, setProblem] = useState<string>();
   const [answerCard] = useAnswerCardMutation();
   const [stopCard] = useStopCardInQuizMutation();
+  const [skipCard] = useSkipCardMutation();
   const [undoLastCard] = useUndoLastCardMutation();
 
   async function commit(step: Promise<{ error?: { message?: string } }>): Promise<boolean> {
@@ -69,14 +71,16 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactNode
 
   const answered = quiz ? answeredIn(quiz) : 0;
   const total = answered + (quiz?.notAsked ?? 0);
-  const question = card && notion && (
+  const question = quiz && card && notion && (
     <View style={styles.question}>
       <ProgressBar label={strings.quiz.progress} fraction={answered / total} />
       <Question
         notion={notion}
         part={card.part}
         category={categories?.find(({ id }) => id === notion.categoryId)}
+        followingFiles={quiz.followingFiles}
         onAnswer={answer}
+        onSkip={() => commit(skipCard({ sessionId, ...card }))}
         onEdit={() => navigation.navigate('EditNotion', { id: notion.id })}
         onStop={stop}
       >

@@ -10,8 +10,8 @@ export interface NextStep {
   onPress(): void;
 }
 
-/** What is left after a quiz, and the way on to it. */
-export const Remaining = ({ text, ...button }: NextStep & { disabled: boolean }): ReactNode => (
+/** How things stand, and the way on. */
+export const Remaining = ({ text, ...button }: NextStep & { disabled?: boolean }): ReactNode => (
   <View style={styles.remaining}>
     <Text tone="pencil" style={styles.text}>
       {text}

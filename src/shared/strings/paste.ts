@@ -1,9 +1,12 @@
 export const paste = {
   tooLarge: (kilobytes: number): string =>
     `That is too large: a body can hold at most ${kilobytes} KB. Nothing was pasted.`,
-  mediaLeftOut: 'A notion cannot hold pictures or audio, so they were left out.',
+  mediaLeftOut: 'Some pictures or audio did not come with the text. Add a picture by itself.',
+  pictureLinked:
+    'Pictures that are only a web address are never fetched, and became links. To keep one, copy the picture itself.',
+  picturesInCode: 'A block of code holds only plain text, so its pictures were left out.',
   embeddedLeftOut: 'A video or an embedded page was left out.',
-  fileLeftOut: 'A notion cannot hold a file, so only its name was pasted.',
+  fileLeftOut: 'Only text was pasted, without the file that came with it.',
   linksLeftOut: 'A link that does not lead to a web page became plain text.',
   highlightsLeftOut: 'Highlights became plain text.',
   overlineLeftOut: 'A line over a longer text or over code was left out.',

@@ -17,6 +17,7 @@ import {
   quizStops,
   resumedQuizId,
   type OpenQuiz,
+  type Stop,
 } from '../queries/quizzes';
 import { answersWith, getRecord } from '../records';
 import type { Transaction } from '../transaction';
@@ -117,15 +118,26 @@ export async function answerCard(
   return moveOn(tx, sessionId);
 }
 
+/** Goes on without an answer, and notes the step for Undo. */
+async function passOver(tx: Transaction, step: Omit<Stop, 'answered'>): Promise<OpenQuiz | null> {
+  const [quiz, stops] = await Promise.all([getQuiz(tx.sql, step.sessionId), quizStops.get(tx.sql)]);
+  quizStops.set(tx, [...(stops ?? []), { ...step, answered: quiz ? answeredIn(quiz) : 0 }]);
+  return moveOn(tx, step.sessionId);
+}
+
 export async function stopCardInQuiz(
   tx: Transaction,
   card: CardId & { sessionId: string },
 ): Promise<OpenQuiz | null> {
-  const [quiz, stops] = await Promise.all([getQuiz(tx.sql, card.sessionId), quizStops.get(tx.sql)]);
   await stopCard(tx, { ...card, isStopped: true });
-  quizStops.set(tx, [...(stops ?? []), { ...card, answered: quiz ? answeredIn(quiz) : 0 }]);
-  return moveOn(tx, card.sessionId);
+  return passOver(tx, card);
 }
+
+/** Leaves a card out of this quiz. Nothing is logged, so it stays due. */
+export const skipCard = (
+  tx: Transaction,
+  card: CardId & { sessionId: string },
+): Promise<OpenQuiz | null> => passOver(tx, { ...card, isSkip: true });
 
 /** The card's schedule is a replay, so without the answer it is exactly as before. */
 export async function undoAnswer(tx: Transaction, id: string): Promise<void> {
@@ -143,7 +155,7 @@ async function undoStop(tx: Transaction, card: CardId): Promise<void> {
   await stopCard(tx, { ...card, isStopped: false });
 }
 
-/** Goes back one card, whether that was answered or stopped. */
+/** Goes back one card, whether that was answered, stopped or skipped. */
 export async function undoLastCard(tx: Transaction, sessionId: string): Promise<OpenQuiz | null> {
   const quiz = await getQuiz(tx.sql, sessionId);
   if (quiz?.lastStopped) await undoStop(tx, quiz.lastStopped);

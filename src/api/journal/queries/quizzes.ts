@@ -25,9 +25,11 @@ export interface Stop extends CardId {
   sessionId: string;
   /** How many answers the quiz had by then. */
   answered: number;
+  /** It is left out of this quiz alone, and stays due. */
+  isSkip?: true;
 }
 
-/** The cards that were stopped in this device's quizzes, for Undo. */
+/** The cards that were stopped or skipped in this device's quizzes. */
 export const quizStops = deviceValue<Stop[]>('quizStops', 'quizSessions');
 
 export const lastSetup = deviceValue<ChosenSetup>('quizSetup');
@@ -48,16 +50,16 @@ async function answersIn(sql: Sql, id: string): Promise<CountedAnswer[]> {
 /** Undo passes over a step whose card could not come back. */
 async function lastSteps(
   sql: Sql,
-  id: string,
+  stops: Stop[],
   given: CountedAnswer[],
 ): Promise<Pick<Quiz, 'lastAnswer' | 'lastStopped'>> {
-  const [allStops, undoable] = await Promise.all([
-    quizStops.get(sql),
+  const [undoable, stopped, askable] = await Promise.all([
     cardsWhere(sql, given, ASKABLE),
+    cardsWhere(sql, stops, STOPPED),
+    cardsWhere(sql, stops, ASKABLE),
   ]);
-  const stops = (allStops ?? []).filter(({ sessionId }) => sessionId === id);
   const lastAnswer = undoable.at(-1) ?? null;
-  const stop = (await cardsWhere(sql, stops, STOPPED)).at(-1);
+  const stop = stops.findLast(each => (each.isSkip ? askable : stopped).includes(each));
   const isLast = stop && (!lastAnswer || stop.answered > given.indexOf(lastAnswer));
   return { lastAnswer, lastStopped: isLast ? { notionId: stop.notionId, part: stop.part } : null };
 }
@@ -74,15 +76,17 @@ async function ownQuizIds(sql: Sql): Promise<string[]> {
 }
 
 export async function getQuiz(sql: Sql, id: string): Promise<Quiz | null> {
-  const [session, given, lastId] = await Promise.all([
+  const [session, given, lastId, allStops] = await Promise.all([
     getRecord(sql, 'quizSessions', id),
     answersIn(sql, id),
     lastQuizId.get(sql),
+    quizStops.get(sql),
   ]);
   if (!session) return null;
+  const stops = (allStops ?? []).filter(({ sessionId }) => sessionId === id);
   const [left, steps] = await Promise.all([
-    cardsLeft(sql, deckOf(session), given),
-    lastSteps(sql, id, given),
+    cardsLeft(sql, deckOf(session), [...given, ...stops.filter(({ isSkip }) => isSkip)]),
+    lastSteps(sql, stops, given),
   ]);
   const knew = given.filter(({ result }) => result === 'knew').length;
 
@@ -90,23 +94,35 @@ export async function getQuiz(sql: Sql, id: string): Promise<Quiz | null> {
   const score = { knew, forgot: given.length - knew, notAsked: left.length };
   const quiz = { id, categoryIds, retryOf, status, ...score };
   return lastId === id || (await ownQuizIds(sql)).includes(id)
-    ? { ...quiz, next: left[0] ?? null, ...steps }
-    : { ...quiz, next: null, lastAnswer: null, lastStopped: null };
+    ? { ...quiz, next: left[0] ?? null, following: left[1] ?? null, ...steps }
+    : { ...quiz, next: null, following: null, lastAnswer: null, lastStopped: null };
 }
 
 export interface OpenQuiz extends Quiz {
   /** That of the card to ask. It comes with the quiz, so that a card never shows without it. */
   notion: StoredNotion | null;
+  /** Those of the card that follows, which the screen gets ready. */
+  followingFiles: string[];
   /** After a retry's last card: the quiz that it came from, if that has cards left. */
   unfinished: Quiz | null;
 }
 
+const filesOf = (sql: Sql, { notionId }: CardId): Promise<string[]> =>
+  sql.json(
+    `SELECT json_group_array(hash) FROM records
+     CROSS JOIN notionFiles ON recordKey = key WHERE kind = 'notions' AND id = ?`,
+    [notionId],
+  );
+
 export async function getOpenQuiz(sql: Sql, id: string): Promise<OpenQuiz | null> {
   const quiz = await getQuiz(sql, id);
   if (!quiz) return null;
-  const notion = quiz.next && (await getNotion(sql, quiz.next.notionId));
+  const [notion, followingFiles] = await Promise.all([
+    quiz.next && getNotion(sql, quiz.next.notionId),
+    quiz.following ? filesOf(sql, quiz.following) : [],
+  ]);
   const unfinished = !quiz.next && quiz.retryOf ? await getUnfinishedQuiz(sql) : null;
-  return { ...quiz, notion, unfinished };
+  return { ...quiz, notion, followingFiles, unfinished };
 }
 
 /** This device's quiz, if it has cards left and was not given up before its first answer. */

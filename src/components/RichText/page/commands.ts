@@ -4,6 +4,7 @@ import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
 import { Selection } from '@tiptap/pm/state';
 import { FORMATS, type Command, type Cursor, type Format, type TableEdit } from '../protocol';
 import { answerLinesIn, toggleAnswerLine } from './answerLine';
+import { selectedPicture } from './files/fileNodes';
 import { hideAtCursor, hideChoices, toggleHidden } from './hiding/hide';
 import { insertBlock } from './inserting/blocks';
 import { standAfter } from './inserting/cursor';
@@ -51,6 +52,7 @@ export const cursorOf = (editor: Editor): Cursor => ({
   inTable: editor.isActive('table'),
   hasAnswerLine: answerLinesIn(editor.state.doc).length > 0,
   hideChoices: hideChoices(editor.state),
+  description: selectedPicture(editor.state)?.description,
   canUndo: undoDepth(editor.state) > 0,
   canRedo: redoDepth(editor.state) > 0,
 });
@@ -65,6 +67,13 @@ function insertTable({ state, view }: Editor, rows: number, columns: number): vo
   if (!state.selection.empty) standAfter(change, state.selection.to, false);
   const at = insertBlock(change, createTable(state.schema, rows, columns, rows > 1));
   view.dispatch(change.setSelection(Selection.near(change.doc.resolve(at))).scrollIntoView());
+}
+
+function describePicture({ state, view }: Editor, description: string): void {
+  if (!selectedPicture(state)) return;
+  const { from, to } = state.selection;
+  const change = closeHistory(state.tr).setNodeAttribute(from, 'description', description);
+  view.dispatch(standAfter(change, to, false));
 }
 
 export function runCommand(editor: Editor, command: Command): void {
@@ -94,6 +103,12 @@ export function runCommand(editor: Editor, command: Command): void {
       break;
     case 'answerLine':
       toggleAnswerLine(editor);
+      break;
+    case 'describePicture':
+      describePicture(editor, command.description);
+      break;
+    case 'removePicture':
+      if (selectedPicture(editor.state)) step(editor).deleteSelection().run();
       break;
     case 'insertTable':
       insertTable(editor, command.rows, command.columns);

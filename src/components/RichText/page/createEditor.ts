@@ -8,6 +8,7 @@ import { strings } from '../../../shared/strings';
 import { answerLineNodes } from './answerLine';
 import { codeNodes } from './codeNodes';
 import { fileNodes } from './files/fileNodes';
+import { keepPlace } from './files/place';
 import { OpensPictures } from './fullScreen/opening';
 import { Cover } from './hiding/covers';
 import { Hidden } from './hiding/parts';
@@ -46,7 +47,14 @@ const NotionBehaviour = Extension.create({
   name: 'notion',
   // After the clipboard has been read.
   priority: 950,
-  addProseMirrorPlugins: () => [limits, blockDirection, placePaste, pastedParts, typingAtEdges],
+  addProseMirrorPlugins: () => [
+    limits,
+    keepPlace,
+    blockDirection,
+    placePaste,
+    pastedParts,
+    typingAtEdges,
+  ],
   addKeyboardShortcuts: () => ({
     Enter: ({ editor }) => {
       if (!selectedFormula(editor.state)) return false;

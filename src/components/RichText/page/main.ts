@@ -5,6 +5,7 @@ import { listen, send } from './bridge';
 import { runCommand } from './commands';
 import { parseBody } from './content';
 import { createEditor, showDocument } from './createEditor';
+import { abandonAdditions, addChosen, receiveStored } from './files/adding';
 import { keepFiles, receiveFile } from './files/loaded';
 import { play } from './files/player';
 import { catchUpWithCursor, keepFocusInText } from './focus';
@@ -111,6 +112,7 @@ listen(message => {
       return applyLook(message);
     case 'show':
       releaseTyping();
+      abandonAdditions();
       return show(message);
     case 'snapshot':
       return void snapshot(message.empties);
@@ -120,6 +122,11 @@ listen(message => {
       return prepend(message.html);
     case 'file':
       return receiveFile(message.file, message.base64);
+    case 'addPicture':
+      catchUpWithCursor();
+      return addChosen(editor, message);
+    case 'stored':
+      return receiveStored(message);
     case 'play':
       return play(message.files);
     case 'leaveFullScreen':

@@ -14,24 +14,29 @@ interface Props {
   cardKey: string;
   /** Undefined while the card keeps it back. */
   title: string | undefined;
-  language: string;
+  language: string | null | undefined;
+  /** Plays the side's sounds again, if it has any. They then stand in for the system's voice. */
+  onReplay: (() => void) | undefined;
 }
 
 /** Speaks a card's title as it appears, and again on request. */
-export function CardVoice({ cardKey, title, language }: Props): ReactNode {
+export function CardVoice({ cardKey, title, language, onReplay }: Props): ReactNode {
   const { data: isMuted, isSuccess } = useMutedQuery();
   const [mute] = useMuteMutation();
-  const text = useIsFocused() ? title : undefined;
+  const isFocused = useIsFocused();
+  const text = isFocused && !onReplay ? title : undefined;
   const occasion = isSuccess && !isMuted ? cardKey : undefined;
-  const listen = useSpeech({ text, language, occasion, onNoVoice: useNoVoiceToast() });
-  useKeys(text ? { l: listen } : {});
+  const speak = useSpeech({ text, language, occasion, onNoVoice: useNoVoiceToast() });
+  const listen = onReplay ?? speak;
+  const canListen = Boolean(onReplay || (title && language));
+  useKeys(isFocused && canListen ? { l: listen } : {});
 
   return (
     <View style={styles.buttons}>
       <IconButton
         label={strings.cards.listen}
         glyph={Volume2}
-        disabled={!title}
+        disabled={!canListen}
         onPress={listen}
         {...keepsFocus}
       />

@@ -10,6 +10,7 @@ import { CategoryChip } from '../../../components/category/CategoryChip';
 import { BodyHeader } from '../../../components/layout/BodyHeader';
 import { CardTitle } from '../../../components/notion/CardTitle';
 import { NotionBody } from '../../../components/notion/NotionBody';
+import type { RichTextViewProps } from '../../../components/RichText/RichTextView';
 import { themedStyles } from '../../../components/theme';
 import type { ShownTitle } from '../../../models/cards/coveredTitle';
 import type { Sides } from '../../../models/cards/sides';
@@ -22,7 +23,7 @@ const EDGE_ON_DEGREES = -80;
 const SHORT_TITLE = 24;
 const SCROLLS = { tabIndex: 0, keyboardShouldPersistTaps: 'handled' } as const;
 
-interface Props extends PropsWithChildren {
+interface Props extends PropsWithChildren, Pick<RichTextViewProps, 'files' | 'ahead' | 'plays'> {
   sides: Sides;
   category: Category | undefined;
   revealed: boolean;
@@ -42,7 +43,14 @@ const LargeTitle = ({ title }: { title: ShownTitle }): ReactNode => (
  * asked stands below it. A card turns for a body, and holds still while a gap is uncovered.
  * Children head the card.
  */
-export function Flashcard({ sides, category, revealed, onReveal, children }: Props): ReactNode {
+export function Flashcard({
+  sides,
+  category,
+  revealed,
+  onReveal,
+  children,
+  ...page
+}: Props): ReactNode {
   const styles = useStyles();
   const { title, bodyHtml } = revealed ? sides.back : sides.front;
   const asksTitle = sides.answer.of === 'title';
@@ -75,6 +83,7 @@ export function Flashcard({ sides, category, revealed, onReveal, children }: Pro
         )}
         <View aria-hidden={showsOnlyTitle} style={styles.face}>
           <NotionBody
+            {...page}
             ground="surface"
             bodyHtml={bodyHtml ?? undefined}
             card={{ isShort: sides.isShort, isBack: revealed }}

@@ -9,17 +9,22 @@ import type { Category } from '../../../models/category';
 import type { AnswerResult } from '../../../models/quiz';
 import type { Notion } from '../../../models/records';
 import { strings } from '../../../shared/strings';
+import { Remaining } from '../Remaining';
 import { Answers } from './Answers';
 import { CardTools } from './CardTools';
 import { CardVoice } from './CardVoice';
 import { Flashcard } from './Flashcard';
 import { AnswerField, Differences } from './TypedAnswer';
+import { useCardFiles } from './useCardFiles';
+import { useCardSounds } from './useCardSounds';
 
 interface Props extends PropsWithChildren {
   notion: Pick<Notion, 'id' | 'title' | 'bodyHtml'>;
   part: string;
   category: Category | undefined;
+  followingFiles: string[];
   onAnswer(result: AnswerResult): void;
+  onSkip(): void;
   onEdit(): void;
   onStop(): void;
 }
@@ -35,7 +40,9 @@ export function Question({
   notion,
   part,
   category,
+  followingFiles,
   onAnswer,
+  onSkip,
   children,
   ...tools
 }: Props): ReactNode {
@@ -51,6 +58,10 @@ export function Question({
   const reveal = (): void => setAttempt(now => ({ ...now, revealed: true }));
   const answer = (result: AnswerResult): void => void (revealed && onAnswer(result));
 
+  const { files, ahead, lacksFile } = useCardFiles(sides, followingFiles);
+  const { plays, hasSounds, replay } = useCardSounds(key, sides, revealed);
+  const hasVoice = hasSounds || Boolean(category?.language);
+
   const isTyping = answers.length > 0 && !revealed;
   const comparison = revealed ? compareTyped(typed, answers) : undefined;
   const fitting = comparison && fittingResult(comparison);
@@ -61,22 +72,33 @@ export function Question({
           1: () => answer('forgot'),
           2: () => answer('knew'),
           enter: fitting && (() => answer(fitting)),
+          s: lacksFile ? onSkip : undefined,
         }
       : {},
   );
   const keys =
     (fitting ? strings.cards.keysAfterTyping(strings.quiz[fitting]) : strings.quiz.keys) +
-    (category?.language ? strings.cards.keyToListen : '');
+    (hasVoice ? strings.cards.keyToListen : '') +
+    (lacksFile ? strings.pictures.keyToSkip : '');
 
   return (
     <>
-      <Flashcard sides={sides} category={category} revealed={revealed} onReveal={reveal}>
+      <Flashcard
+        sides={sides}
+        category={category}
+        revealed={revealed}
+        files={files}
+        ahead={ahead}
+        plays={plays}
+        onReveal={reveal}
+      >
         <CardTools {...tools}>
-          {category?.language && (
+          {hasVoice && (
             <CardVoice
               cardKey={key}
               title={wholeTitleOn(revealed ? sides.back : sides.front)}
-              language={category.language}
+              language={category?.language}
+              onReplay={replay}
             />
           )}
         </CardTools>
@@ -89,6 +111,13 @@ export function Question({
         />
       )}
       {comparison && <Differences {...comparison} />}
+      {lacksFile && (
+        <Remaining
+          text={strings.pictures.cardLacksFile}
+          label={strings.pictures.skip}
+          onPress={onSkip}
+        />
+      )}
       {children}
       <Answers
         revealed={revealed}

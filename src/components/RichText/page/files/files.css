@@ -3,6 +3,7 @@
   display: inline-block;
   width: calc(var(--width) * 1px);
   max-width: 100%;
+  min-height: 0;
   aspect-ratio: var(--width) / var(--height);
   border-radius: 4px;
   background: color-mix(in srgb, var(--rule) 50%, transparent);
@@ -18,8 +19,6 @@
 
 /* Without pointer events it has no menu, which could open the file apart from the page. */
 .picture > :is(img, .note) {
-  position: absolute;
-  inset: 0;
   box-sizing: border-box;
   width: 100%;
   height: 100%;
@@ -29,6 +28,8 @@
 
 /* Black lines on nothing would be lost in the dark. */
 .picture > img {
+  position: absolute;
+  inset: 0;
   background: white;
 }
 
@@ -44,6 +45,7 @@
     sans-serif;
 }
 
+/* It stays in the flow, or Chromium would break off a composition that follows the picture. */
 .picture > .note {
   display: grid;
   place-content: safe center;

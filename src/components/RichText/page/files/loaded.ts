@@ -22,9 +22,13 @@ const entries = new Map<string, Entry>();
 
 function entryOf(file: string): Entry {
   const entry = entries.get(file) ?? { loaded: { state: 'loading' }, watchers: new Set() };
-  if (!entries.has(file)) send({ type: 'needFile', file });
   entries.set(file, entry);
   return entry;
+}
+
+function needed(file: string): Entry {
+  if (!entries.has(file)) send({ type: 'needFile', file });
+  return entryOf(file);
 }
 
 function change(entry: Entry, loaded: LoadedFile): void {
@@ -34,19 +38,20 @@ function change(entry: Entry, loaded: LoadedFile): void {
 
 /** Tells how a file stands, at once and at each change. Gives the function that stops that. */
 export function watchFile(file: string, watcher: Watcher): () => void {
-  const { watchers, loaded } = entryOf(file);
+  const { watchers, loaded } = needed(file);
   watchers.add(watcher);
   watcher(loaded);
   return () => watchers.delete(watcher);
 }
 
-/** Takes a file that the page has made itself. */
+/** Takes a file that has come, or that the page has made itself. */
 export function takeFile(file: string, blob: Blob): void {
-  const entry = entries.get(file) ?? { loaded: { state: 'loading' }, watchers: new Set() };
+  const entry = entryOf(file);
   if (entry.loaded.state === 'here') return;
-  entries.set(file, entry);
   const address = URL.createObjectURL(blob);
   if (blob.type.startsWith('image/')) entry.image = Object.assign(new Image(), { src: address });
+  // One that is not shown yet is decoded meanwhile. Its view will tell if that fails.
+  if (entry.watchers.size === 0) entry.image?.decode().catch(() => undefined);
   change(entry, { state: 'here', address });
 }
 
@@ -67,5 +72,5 @@ export function keepFiles(ahead: string[] = []): void {
     if (loaded.address) URL.revokeObjectURL(loaded.address);
     entries.delete(file);
   }
-  ahead.forEach(entryOf);
+  ahead.forEach(needed);
 }

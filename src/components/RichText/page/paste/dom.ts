@@ -26,13 +26,12 @@ export function create(beside: Node, tag: string, ...children: (Node | string)[]
 export const rename = (element: Element, tag: string): void =>
   element.replaceWith(create(element, tag, ...element.childNodes));
 
+const WORDLESS = '[data-latex], [data-file], hr';
+
 export const isBlank = (node: Node): boolean =>
   node instanceof Comment ||
   (!node.textContent?.trim() &&
-    !(
-      node instanceof Element &&
-      (node.matches('[data-latex], hr') || node.querySelector('[data-latex], hr'))
-    ));
+    !(node instanceof Element && (node.matches(WORDLESS) || node.querySelector(WORDLESS))));
 
 /** A CSS length, roughly, in text of the usual size. */
 export const pixels = (length: string): number =>

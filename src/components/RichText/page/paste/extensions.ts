@@ -8,7 +8,7 @@ const Paste = Extension.create({
   name: 'notionPaste',
   priority: 1000,
   addProseMirrorPlugins() {
-    return [pastePlugin, copying(this.editor.schema)];
+    return [pastePlugin(this.editor), copying(this.editor.schema)];
   },
 });
 

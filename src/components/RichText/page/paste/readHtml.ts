@@ -10,7 +10,7 @@ import { readGoogleDocs } from './sources/googleDocs';
 import { readKatex } from './sources/katex';
 import { readMathJax } from './sources/mathJax';
 import { readMathMl } from './sources/mathMl';
-import { noteMedia } from './sources/media';
+import { readMedia, type PictureFor } from './sources/media';
 import { readStackedText } from './sources/stackedText';
 import { readStyledText } from './sources/styledText';
 import { readStyleSheets } from './sources/styleSheets';
@@ -22,7 +22,12 @@ import { readWordLists } from './sources/wordLists';
 import { splitTables } from './splitTables';
 
 /** Rewrites pasted HTML so that the schema keeps its meaning, and notes what cannot be kept. */
-export function readHtml(html: string, plainText: string, notices: Notices): HTMLElement {
+export function readHtml(
+  html: string,
+  plainText: string,
+  notices: Notices,
+  pictureFor?: PictureFor,
+): HTMLElement {
   checkMarkup(html);
   const body = parseInert(html);
   readCopyMarks(body);
@@ -39,7 +44,7 @@ export function readHtml(html: string, plainText: string, notices: Notices): HTM
   readSymbolFonts(body, notices);
   readStackedText(body, notices);
   readStyledText(body, notices);
-  noteMedia(body, notices);
+  readMedia(body, notices, pictureFor);
   tidy(body);
   readCodeEditor(body, notices);
   readWebPage(body, plainText, notices);

@@ -1,0 +1,2 @@
+export { photos } from '../device/photos/photos';
+export type { ChosenPhoto, PhotoSource } from '../device/photos/types';
