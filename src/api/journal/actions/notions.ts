@@ -97,7 +97,7 @@ export interface ActionOnNotions {
 }
 
 /** Gives how many it changed. Those that are gone, or are as wanted already, are left alone. */
-export function actOnNotions(
+export async function actOnNotions(
   tx: Transaction,
   { action, ids, onProgress }: ActionOnNotions,
 ): Promise<number> {
@@ -107,5 +107,12 @@ export function actOnNotions(
     const isThere = (notion.categoryId ?? UNCATEGORIZED) === action.to;
     return isThere ? undefined : editedNotion(notion, { categoryId: action.to }, notion, tx);
   };
-  return editLiveNotions(tx, ids, edit, onProgress);
+  // One half is computed while SQLite works on the other. That is safe because these edits make no
+  // record and leave the search index alone, so no step reads what another writes.
+  const half = Math.ceil(ids.length / 2);
+  const [first, second] = await Promise.all([
+    editLiveNotions(tx, ids.slice(0, half), edit, onProgress),
+    editLiveNotions(tx, ids.slice(half), edit),
+  ]);
+  return first + second;
 }

@@ -25,6 +25,8 @@ const words = strings.selecting;
 
 /** For fewer, a sheet with progress would only flash. */
 const MANY = 500;
+/** Drawing the bar at every step would slow the work. */
+const PROGRESS_STEPS = 10;
 
 interface Props extends TabProps {
   selection: Selection;
@@ -36,24 +38,21 @@ export function SelectionActions({ selection, ids, navigation }: Props): ReactNo
   const toast = useToast();
   const { data: categories = [] } = useCategoriesQuery();
   const [createCategory] = useSaveCategoryMutation();
-  const [actOn, { error, isLoading }] = useActOnNotionsMutation();
+  const [actOn, { error, isLoading, originalArgs: running }] = useActOnNotionsMutation();
   const quiz = useQuizStart(id => navigation.navigate('Quiz', { id }));
   const [asking, setAsking] = useState<'move' | 'delete'>();
-  const [progress, setProgress] = useState<{ label: string; fraction: number }>();
+  const [fraction, setFraction] = useState(0);
   const close = (): void => setAsking(undefined);
   useKeys(useIsFocused() ? { escape: selection.end } : {});
 
   async function act(action: NotionsAction): Promise<void> {
-    const label = words.doing[action.type];
-    const onProgress = (fraction: number): void => setProgress({ label, fraction });
     close();
-    if (ids.size > MANY) onProgress(0);
+    setFraction(0);
     const { data: changed } = await actOn({
       action,
       ids: [...ids],
-      onProgress: ids.size > MANY ? onProgress : undefined,
+      onProgress: done => setFraction(Math.floor(done * PROGRESS_STEPS) / PROGRESS_STEPS),
     });
-    setProgress(undefined);
     if (changed === undefined) return;
     toast(words.done[action.type](changed));
     selection.end();
@@ -98,7 +97,9 @@ export function SelectionActions({ selection, ids, navigation }: Props): ReactNo
           />
         </Sheet>
       )}
-      {progress && <ProgressSheet {...progress} />}
+      {isLoading && running && running.ids.length > MANY && (
+        <ProgressSheet label={words.doing[running.action.type]} fraction={fraction} />
+      )}
     </>
   );
 }
