@@ -14,6 +14,7 @@ import { NOTION_COLUMNS, storedNotion, type NotionColumns, type StoredNotion } f
 const COUNT_STEP = 2000;
 /** Few enough that a keystroke hardly waits for the statement. */
 const COUNTED_AT_ONCE = 200;
+const GLOBBED_LENGTH = 20;
 export const FIRST_PAGE = Number.MAX_SAFE_INTEGER;
 
 /** The first page is little more than a screen, as each keystroke of a search reads it. */
@@ -48,6 +49,13 @@ export interface CountStep {
 /** Where a scan takes its notions from, the column that orders them, and its own conditions. */
 type Source = [from: string, order: string, conditions: Clause[]];
 
+/** Rules out most texts in half the time of `instr`, by the start of the longest term. */
+function mayHold(terms: string[]): Clause {
+  const longest = terms.reduce((a, b) => (b.length > a.length ? b : a));
+  const start = [...longest].slice(0, GLOBBED_LENGTH).join('');
+  return ['folded GLOB ?', `*${start.replace(/[*?[]/g, '[$&]')}*`];
+}
+
 // CROSS JOIN keeps the index in the lead, so that a scan ends once it has enough.
 function sourcesFor(terms: string[]): Source[] {
   if (terms.length === 0) return [['notions', 'notions.key', []]];
@@ -65,7 +73,7 @@ function sourcesFor(terms: string[]): Source[] {
     [
       'searchTexts INDEXED BY unindexedTexts CROSS JOIN notions ON notions.key = searchTexts.key',
       'searchTexts.key',
-      [[atStage(FOLDED)], holdsTerms],
+      [[atStage(FOLDED)], mayHold(terms), holdsTerms],
     ],
   ];
 }
