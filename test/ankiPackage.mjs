@@ -161,18 +161,20 @@ function collection({ notes, version, alter = '' }) {
  * `{ ord, deck, filteredInto, suspended, due, log: [{ at, ease, factor, type }] }`. Only `fields`
  * and `at` are needed. `media` has bytes by name, and `alter` is SQL to run last.
  */
-export function ankiEntries({ notes, media = {}, version = 3, alter, pack = zstd }) {
+export function ankiEntries({ notes, media = {}, version = 3, alter }) {
   const database = collection({ notes, version, alter });
   const files = Object.entries(media);
   const dummy = () => collection({ notes: [{ fields: ['Please update Anki', ''] }], version: 1 });
   const numbered = write => Object.fromEntries(files.map((file, at) => [at, write(file)]));
   if (version === 3) {
-    const list = files.map(([name, bytes]) => [1, protobuf([1, name], [2, bytes.length])]);
+    const list = files.map(([name, bytes]) =>
+      protobuf([1, protobuf([1, name], [2, bytes.length])]),
+    );
     return {
       meta: protobuf([1, 3]),
-      'collection.anki21b': pack(database),
+      'collection.anki21b': zstd(database),
       'collection.anki2': dummy(),
-      media: pack(list.reduce((all, file) => Buffer.concat([all, protobuf(file)]), protobuf())),
+      media: zstd(Buffer.concat(list)),
       ...numbered(([, bytes]) => zstd(bytes)),
     };
   }

@@ -39,7 +39,6 @@ export const anki = {
     overlaid: 'a card lays one picture over another, as the add-on Image Occlusion Enhanced does.',
   },
   remarks: {
-    tags: 'Anki’s tags are left out.',
     webPictures: (count: number): string =>
       `${counted('picture is', 'pictures are')(count)} only on the web, and will be ${count === 1 ? 'a link' : 'links'}.`,
     unshownFields: (count: number): string =>

@@ -14,7 +14,11 @@ export function tidied(lines: Line[]): Line[] {
   );
 }
 
-export const fieldsIn = (lines: Line[]): Set<number> => new Set(lines.flatMap(line => line.fields));
+export function fieldsIn(lines: Line[]): Set<number> {
+  const fields = new Set<number>();
+  for (const line of lines) for (const field of line.fields) fields.add(field);
+  return fields;
+}
 
 /**
  * A back without the lines that repeat its front. An answer may well be the question's own words,

@@ -21,11 +21,25 @@ export interface Faces extends Pick<Side, 'parts' | 'ownParts'> {
   answer: Line[];
 }
 
-type Read = (nodes: TemplateNode[], isBack: boolean, cover?: Cover) => Side;
-
 /** What Image Occlusion adds to a front. */
 interface Cover extends Pick<SideOptions, 'boxesOn'> {
   captions: string;
+}
+
+interface Reader {
+  front(nodes: TemplateNode[], cover?: Cover): Side;
+  back(nodes: TemplateNode[], frontSide?: TemplateNode[]): Line[];
+}
+
+function readerOf(filling: Filling, media: Media): Reader {
+  const { ord } = filling.cards[0]!;
+  const read = (html: string, isBack: boolean, boxesOn?: Cover['boxesOn']): Side =>
+    readSide(html, { isBack, ord, rules: filling.note.type.rulesFor(html), media, boxesOn });
+  return {
+    front: (nodes, cover) =>
+      read(sideHtml(nodes, filling, false) + (cover?.captions ?? ''), false, cover?.boxesOn),
+    back: (nodes, frontSide) => read(sideHtml(nodes, filling, true, frontSide), true).lines,
+  };
 }
 
 /** Fields one below the other, each once, as they are. */
@@ -52,11 +66,14 @@ function coverOf({ note, cards }: Filling, field: Replacement, media: Media): Co
 /** A back that must answer, and shows no new field, gives the fields that it hides for a script. */
 function answerOf(
   { note, template }: Filling,
-  read: Read,
+  read: Reader,
   question: Line[],
-  mustAnswer: boolean,
+  { mustAnswer, frontHides }: { mustAnswer: boolean; frontHides: boolean },
 ): Line[] {
-  const back = answerIn(read(template.back.nodes, true).lines, question);
+  const waiting = template.front.replacements.filter(({ filters }) => waitsForBack(filters));
+  // The front is read again only where the back may show more of it.
+  const frontSide = frontHides || waiting.length > 0 ? template.front.nodes : [];
+  const back = answerIn(read.back(template.back.nodes, frontSide), question);
   const [shown, answering] = [fieldsIn(question), fieldsIn(back)];
   const unshown = (replacements: Replacement[]): Replacement[] =>
     replacements.filter(each => {
@@ -64,37 +81,35 @@ function answerOf(
       return !shown.has(place) && !answering.has(place) && hasContent(note, each);
     });
   const scripted = mustAnswer && answering.size === 0 ? unshown(template.back.replacements) : [];
-  const hints = unshown(template.front.replacements.filter(({ filters }) => waitsForBack(filters)));
+  const hints = unshown(waiting);
   if (scripted.length + hints.length === 0) return back;
-  const rest = read(asNodes([...scripted, ...hints]), true).lines;
+  const rest = read.back(asNodes([...scripted, ...hints]));
   return scripted.length > 0 ? rest : [...back, ...rest];
 }
 
 /** Throws a `UserError` if the front gives nothing fair to ask by. */
 export function facesOf(filling: Filling, media: Media): Faces {
-  const { note, template, cards } = filling;
-  const read: Read = (nodes, isBack, { captions, boxesOn } = { captions: '' }) => {
-    const html = sideHtml(nodes, filling, isBack) + captions;
-    const rules = note.type.rulesFor(html);
-    return readSide(html, { isBack, ord: cards[0]!.ord, rules, media, boxesOn });
-  };
-
+  const { note, template } = filling;
+  const read = readerOf(filling, media);
   const asking = template.front.replacements.filter(each => hasContent(note, each));
   const clozeFields = asking.filter(each => isCloze(each) && clozesOf(note, each).length > 0);
   const hasClozes = clozeFields.length > 0;
   const cover = clozeFields[0] && coverOf(filling, clozeFields[0], media);
-  const asDrawn = read(template.front.nodes, false, cover);
+  const asDrawn = read.front(template.front.nodes, cover);
   if (asDrawn.isOverlaid) throw new UserError(causes.overlaid);
   const asks = hasClozes ? asDrawn.parts.size > 0 : asDrawn.showsNote;
   if (!asks && asDrawn.lacksFile) throw new UserError(causes.onlyMissing);
 
   // Some templates hide their fields for a script to draw, or only speak them.
   const first = asking.filter(({ filters }) => !waitsForBack(filters)).slice(0, 1);
-  const front = asks ? asDrawn : read(asNodes(hasClozes ? clozeFields : first), false);
+  const front = asks ? asDrawn : read.front(asNodes(hasClozes ? clozeFields : first));
   if (!hasClozes && !front.showsNote) throw new UserError(causes.emptyFront);
 
   const question = tidied(front.lines);
-  const answer = answerOf(filling, read, question, !hasClozes || !asks);
+  const answer = answerOf(filling, read, question, {
+    mustAnswer: !hasClozes || !asks,
+    frontHides: asDrawn.hides,
+  });
   if (!hasClozes && !asks && answer.length === 0) throw new UserError(causes.onlyAnswer);
   return { hasClozes, question, answer, parts: front.parts, ownParts: front.ownParts };
 }

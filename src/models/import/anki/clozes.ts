@@ -72,8 +72,14 @@ export function parseClozes(field: string): ClozeText {
   return text;
 }
 
-export const clozesIn = (text: ClozeText): Cloze[] =>
-  text.flatMap(piece => (typeof piece === 'string' ? [] : [piece, ...clozesIn(piece.content)]));
+export function clozesIn(text: ClozeText, found: Cloze[] = []): Cloze[] {
+  for (const piece of text) {
+    if (typeof piece === 'string') continue;
+    found.push(piece);
+    clozesIn(piece.content, found);
+  }
+  return found;
+}
 
 /** The shape that a cloze draws on a picture, if it is one of Image Occlusion's. */
 export const shapeOf = ({ content: [first] }: Cloze): string | undefined =>

@@ -97,13 +97,13 @@ export function createCollection(
   const leftOut: LeftOut[] = [];
   let [added, withUnshownFields, hasTags] = [0, 0, false];
 
-  function entryOf(guid: string, { place, cards, ...text }: NoteNotion): Entry {
+  function entryOf(guid: string, { place, cards, title, bodyHtml, bothWays }: NoteNotion): Entry {
     const id = derivedId('anki', guid, place);
     const { deck } = cards[0]!.card;
     if (!categories.has(deck)) categories.set(deck, categoryNameOf(deck.join('::')));
     cardsOf.set(id, cards);
     const stopped = cards.filter(({ card }) => card.isSuspended).map(({ part }) => part);
-    return { ...text, id, category: categories.get(deck), stopped };
+    return { id, title, bodyHtml, bothWays, category: categories.get(deck), stopped };
   }
 
   /** Gives why any of its cards are left out. */
@@ -153,7 +153,7 @@ export function createCollection(
         remarks: [
           webAddresses.size > 0 && remarks.webPictures(webAddresses.size),
           withUnshownFields > 0 && remarks.unshownFields(withUnshownFields),
-          hasTags && remarks.tags,
+          hasTags && strings.importing.tags,
         ].filter(remark => remark !== false),
         files: list.files,
         history: count > 0 ? { count, answersTo: entries => entries.map(answersTo) } : undefined,

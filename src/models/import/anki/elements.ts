@@ -129,9 +129,13 @@ export function elementOf(
   }
 
   const element: Element = {
-    ...parent,
-    ...named,
+    tag,
+    names: named.names,
     shows: shows(),
+    opening: parent.opening,
+    closing: parent.closing,
+    isProse: parent.isProse,
+    shift: parent.shift,
     keepsSpace: parent.keepsSpace || tag === 'pre' || /^pre/.test(style.get('white-space') ?? ''),
     isOverlay: parent.isOverlay || style.get('position') === 'absolute',
     isBlock: BLOCK.test(tag) || style.get('display') === 'block',

@@ -58,6 +58,7 @@ export function sideHtml(
   nodes: TemplateNode[],
   { note, template, cards }: Filling,
   isBack: boolean,
+  frontSide: TemplateNode[] = [],
 ): string {
   const numbers = new Set(cards.map(({ ord }) => ord + 1));
   const deck = cards[0]?.deck ?? [];
@@ -74,10 +75,11 @@ export function sideHtml(
     const field = unmarkable(fieldOf(note, replacement.name));
     if (!isCloze(replacement) && !note.type.isCloze) return field;
     const text = parseClozes(field);
-    const own = clozesIn(text).flatMap(cloze => cloze.numbers);
+    if (!isCloze(replacement)) return withClozeMarks(text, NONE);
     // As in Anki, a field whose clozes are all for other cards shows nothing.
-    if (isCloze(replacement) && own.length > 0 && !own.some(each => numbers.has(each))) return '';
-    return withClozeMarks(text, isCloze(replacement) && !isBack ? numbers : NONE);
+    const own = clozesIn(text);
+    const isAsked = own.some(cloze => cloze.numbers.some(number => numbers.has(number)));
+    return isAsked || own.length === 0 ? withClozeMarks(text, isBack ? NONE : numbers) : '';
   }
 
   function htmlOf(replacement: Replacement): string {
@@ -92,7 +94,7 @@ export function sideHtml(
     return label ? mark(SIGN.label) + escapeText(unmarkable(label)) + mark(SIGN.template) : '';
   }
 
-  const fill = (some: TemplateNode[], hasFrontSide: boolean): string =>
+  const fill = (some: TemplateNode[], inner: TemplateNode[]): string =>
     fillIn(some, {
       isFilled: name =>
         note.type.places.has(name)
@@ -102,15 +104,13 @@ export function sideHtml(
             : name === 'Card' || Boolean(labelOf(name)),
       htmlOf(replacement) {
         const html =
-          replacement.name === 'FrontSide' && hasFrontSide
-            ? `<div>${fill(template.front.nodes, false)}</div>`
-            : htmlOf(replacement);
+          replacement.name === 'FrontSide' ? `<div>${fill(inner, [])}</div>` : htmlOf(replacement);
         length += html.length;
         if (length > MAX_NOTE_LENGTH) throw tooLarge();
         return html;
       },
     });
-  return fill(nodes, isBack);
+  return fill(nodes, frontSide);
 }
 
 export const tooLarge = (): UserError =>

@@ -57,7 +57,9 @@ export interface LineWriter {
   end(): Line[];
 }
 
-const SPACES = /[ \t\r\n\f]+/g;
+const LAYOUT = /[ \t\r\n\f]{2,}|[\t\r\n\f]/g;
+/** Anki's editor strews these between words. Several in a row, or before a line, are an indent. */
+const LONE_HARD_SPACE = /\u00a0(?<![ \u00a0]\u00a0)(?![ \u00a0])/g;
 
 const newLine = (tag: string, continues: boolean): Line => ({
   html: '',
@@ -90,11 +92,15 @@ export function createLineWriter(): LineWriter {
   let gap: string | null = null;
 
   function endLine(tag: string, byBreak: boolean): void {
-    const isKept =
-      hasVisibleCharacter(line.key) || line.html === RULE || line.html.includes(HIDDEN_ATTRIBUTE);
-    if (isKept) lines.push(line);
-    line.key = line.key.replace(/\s+/g, '');
-    [line, formats, gap] = [newLine(tag, byBreak && isKept), undefined, null];
+    const { html, key } = line;
+    const isKept = hasVisibleCharacter(key) || html === RULE || html.includes(HIDDEN_ATTRIBUTE);
+    if (isKept) {
+      line.key = key.replace(/\s+/g, '');
+      lines.push(line);
+    }
+    line = newLine(tag, byBreak && isKept);
+    formats = undefined;
+    gap = null;
   }
 
   function part(html: string): void {
@@ -139,8 +145,11 @@ export function createLineWriter(): LineWriter {
         });
         return;
       }
-      const spaced = text.replace(SPACES, ' ');
-      const words = spaced.replace(/^ | $/g, '');
+      const spaced = text.replace(LAYOUT, ' ').replace(LONE_HARD_SPACE, ' ');
+      const words = spaced.slice(
+        Number(spaced.startsWith(' ')),
+        spaced.endsWith(' ') ? -1 : undefined,
+      );
       if (spaced.startsWith(' ') && gap === '') gap = within(' ', setting);
       if (words === '') return;
       addWords(words, setting);
@@ -197,6 +206,9 @@ export function bodyOf(lines: Line[]): string {
   const html = lines.map(({ html, tag }, at) =>
     tag ? `${joins(at) ? BREAK : `<${tag}>`}${html}${joins(at + 1) ? '' : `</${tag}>`}` : html,
   );
-  const body = editorBody(storable(html.join('').replaceAll('<pre></pre>', '')));
+  const joined = storable(html.join('').replaceAll('<pre></pre>', ''));
+  // Most fields are bare text, which is as the editor would write it.
+  if (lines.every(line => !line.html.includes('<'))) return joined;
+  const body = editorBody(joined);
   return hasMark(body, SIGN.cloze) ? withInnerParts(body) : body;
 }

@@ -70,6 +70,7 @@ describe('a template', () => {
     ['.x { color: transparent } .x:hover { color: black }', true],
     ['.x { display: none !important } #y { display: inline }', true],
     ['#y { display: inline } .x { display: none }', false],
+    ['.x { opacity: 0; animation: appear 1s forwards }', false],
     ['.x { display: none } .x { display: inline }', false],
     ['.mobile .x, .card2 .x, .x::before { display: none }', false],
     ['@media (max-width: 1px) { .x { display: none } }', false],
@@ -247,6 +248,59 @@ describe('a note’s cards', () => {
     );
     expect(media.list).toMatchObject({ files: [], leftOut: [{ where: 'lost.png' }] });
   });
+});
+
+describe('in the style of a shared deck', () => {
+  test('for medicine, what a button opens is on the back, and its trimmings are gone', () => {
+    const trimmings = `<div hidden>{{Mode}}</div><a href="https://a.org"><img src="_logo.png"></a>
+      {{#Tags}}<div id=tags>{{clickable::Tags}}</div><script>if (a) {b({c: {}})}</script>{{/Tags}}
+      <div id=popup><button>&times;</button><a href="">Look up</a></div><style>#popup {display: none}</style>`;
+    const opens = name => `{{#${name}}}<span><a href="#" onclick="open()"></a>
+      <button><img src="_icon.png"> ${name}</button><div style="display: none;">{{edit:${name}}}</div></span>{{/${name}}}`;
+    const { notions } = read(
+      `<div>{{edit:cloze:Text}}</div><br>${trimmings}`,
+      `<div>{{edit:cloze:Text}}</div><hr>${opens('Lecture')}${opens('Missed')}<p></p><div>{{Extra}}</div>${trimmings}`,
+      {
+        Text: '{{c1::Insulin}} lowers glucose',
+        Extra: 'Beta cells',
+        Lecture: 'Slide 4',
+        Missed: '',
+        Mode: 'y',
+      },
+      { isCloze: true, tags: 'Endocrine::Insulin' },
+    );
+    expect(notions[0].bodyHtml).toBe(
+      `<p><span data-hidden="c0000001">Insulin</span> lowers glucose</p>${ANSWER_LINE}<p>Slide 4</p><p>Beta cells</p>`,
+    );
+  });
+
+  test('for Japanese, readings stay off the front and come with the answer', () =>
+    expect(
+      cards(
+        '<div lang=ja>{{furigana:Word}}<div>{{Sentence}}</div></div>',
+        '<div class=back>{{furigana:Word}}<!-- {{#Pitch}}{{Pitch}}{{/Pitch}} --><div>{{Meaning}}</div>{{Audio}}</div>',
+        {
+          Word: '本[ほん]',
+          Sentence: '<b>本</b>を読む',
+          Meaning: 'book',
+          Pitch: '1',
+          Audio: '[sound:a.mp3]',
+        },
+        {
+          css: 'ruby rt { visibility: hidden } ruby:hover rt, .back ruby rt { visibility: visible }',
+        },
+      ),
+    ).toEqual([['本\n本を読む', '本 (ほん)\nbook\n[sound]']]));
+
+  test('of choices, the right one is the answer though the front lists it', () =>
+    expect(
+      cards('{{Q}}<br><button>{{A}}</button><button>{{B}}</button>', '{{FrontSide}}<hr>{{Right}}', {
+        Q: 'Which?',
+        A: 'Lima',
+        B: 'Quito',
+        Right: 'Lima',
+      }),
+    ).toEqual([['Which?\nLima\nQuito', 'Lima']]));
 });
 
 describe('Image Occlusion', () => {

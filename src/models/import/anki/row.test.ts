@@ -62,7 +62,7 @@ describe('a back', () => {
   );
 
   test.each([
-    ['the&nbsp;<i>dog</i>', '<p>the&nbsp;<em>dog</em></p>'],
+    ['the&nbsp;<i>dog</i>', '<p>the <em>dog</em></p>'],
     ['a<br>b<br><br>c<div><br></div>', '<p>a<br>b</p><p>c</p>'],
     ['<dt>a</dt><dd><del>b</del></dd>', '<p>a</p><p><s>b</s></p>'],
     ['<span style="font-weight: 700">a</span> <font>b</font>', '<p><strong>a</strong> b</p>'],

@@ -36,6 +36,8 @@ export interface Side {
   lacksFile: boolean;
   /** One of the note's pictures is meant to cover another. */
   isOverlaid: boolean;
+  /** It has something that it does not show. */
+  hides: boolean;
 }
 
 export interface SideOptions {
@@ -52,6 +54,10 @@ function formulaThing(source: string, isBlock: boolean): Thing {
   const html = `<${tag} data-type="${type}" data-latex="${escapeAttribute(source)}"></${tag}>`;
   return { html, words: readableFormula(source), key: source };
 }
+
+const withParts = (around: string[] = [], numbers: string): string[] => [
+  ...new Set([...around, ...numbers.split(',').map(Number).map(partFor)]),
+];
 
 function openingTag(tag: string, attributes: Attributes): string {
   const kept = (KEPT_ATTRIBUTES[tag] ?? []).filter(name => /^\d+$/.test(attributes[name] ?? ''));
@@ -79,9 +85,11 @@ export function readSide(html: string, options: SideOptions): Side {
     showsNote: false,
     lacksFile: false,
     isOverlaid: false,
+    hides: false,
   };
   const open = [cardElement(options.ord)];
-  const clozes: string[][] = [];
+  /** For each open cloze, its parts and those around it. */
+  const clozes: string[][] = [[]];
   let source: Setting['source'] = 'template';
   let { boxesOn } = options;
   let [asides, pictures, overlays] = [0, 0, 0];
@@ -92,7 +100,7 @@ export function readSide(html: string, options: SideOptions): Side {
   const setting = (): Setting => ({
     element: open.at(-1)!,
     source,
-    parts: [...new Set(clozes.flat())],
+    parts: clozes.at(-1) ?? [],
     isAside: asides > 0,
   });
 
@@ -159,7 +167,7 @@ export function readSide(html: string, options: SideOptions): Side {
     if (sign === SIGN.field) source = Number(value);
     else if (sign === SIGN.label) source = 'label';
     else if (sign === SIGN.template) source = 'template';
-    else if (sign === SIGN.cloze) clozes.push(value.split(',').map(Number).map(partFor));
+    else if (sign === SIGN.cloze) clozes.push(withParts(clozes.at(-1), value));
     else if (sign === SIGN.clozeEnd) clozes.pop();
     else if (sign === SIGN.aside) asides++;
     else if (sign === SIGN.asideEnd) asides--;
@@ -196,6 +204,7 @@ export function readSide(html: string, options: SideOptions): Side {
       flush();
       const element = elementOf(tag, attributes, { open, rules, isBack });
       if (open.push(element) > MAX_DEPTH) throw new UserError(strings.anki.leftOut.deepMarkup);
+      side.hides ||= element.shows !== 'all';
       if (tag === 'img' || PLAYER.test(tag)) return addSource(tag, attributes);
       if (element.shows === 'none') return;
       if (tag === 'br') writer.lineBreak();

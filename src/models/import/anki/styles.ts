@@ -13,7 +13,7 @@ const HIDING = new Map([
   ['color', /^transparent$/],
 ]);
 /** Nothing else in a style sheet is read. */
-const PROPERTIES = [...HIDING.keys(), 'position', 'white-space'];
+const PROPERTIES = [...HIDING.keys(), 'animation', 'position', 'white-space'];
 
 export type Style = ReadonlyMap<string, string>;
 
@@ -102,5 +102,10 @@ export function styleOf(element: Named, around: Named[], rules: Rule[], own = ''
   );
 }
 
+/** What is animated fades in. */
 export const isHidden = (style: Style): boolean =>
-  style.size > 0 && [...HIDING].some(([name, hiding]) => hiding.test(style.get(name) ?? ''));
+  style.size > 0 &&
+  [...HIDING].some(
+    ([name, hiding]) =>
+      hiding.test(style.get(name) ?? '') && !(name === 'opacity' && style.has('animation')),
+  );

@@ -4,7 +4,10 @@ import { cutTo, hasVisibleCharacter, isLongerThan, storable } from '../../text/c
 import type { Line } from './lines';
 
 export const oneLine = (text: string): string =>
-  storable(text).replace(/\s+/g, ' ').trim().normalize('NFC');
+  storable(text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim()
+    .normalize('NFC');
 
 /** The front itself, if it is one short line that loses nothing as plain text. */
 export function plainTitle(front: Line[]): string | undefined {

@@ -2,6 +2,7 @@ import { identify } from '../../../../models/files/identify';
 import { storedProblem } from '../../../../models/files/limits';
 import { createCollection, turnedPicturesIn } from '../../../../models/import/anki/collection';
 import type { Source, SourceFile } from '../../../../models/import/source';
+import { awaitedLater } from '../../../../shared/awaitedLater';
 import { UserError } from '../../../../shared/errors';
 import type { Checkpoint } from '../../../../shared/progress';
 import { strings } from '../../../../shared/strings';
@@ -36,18 +37,24 @@ async function readCollection(
 ): Promise<Source> {
   const cards = await readCards(db);
   const collection = createCollection(await version.readSetup(db), cards, find);
-  await readLog(db, async rows => {
-    collection.addLog(rows);
-    await checkpoint(OPENED);
-  });
+  let done = OPENED;
+  // Reading the log is mostly SQLite's work, and so goes on beside that of the notes.
+  const logging = awaitedLater(
+    readLog(db, async rows => {
+      collection.addLog(rows);
+      await checkpoint(done);
+    }),
+  );
   await readNotes(db, async rows => {
     for (const row of rows) {
       for (const name of turnedPicturesIn(row)) {
         collection.aspects.set(name, (await aspectOf(find(name))) ?? 1);
       }
-      await checkpoint(OPENED + (1 - OPENED) * collection.addNote(row));
+      done = OPENED + (1 - OPENED) * collection.addNote(row);
+      await checkpoint(done);
     }
   });
+  await logging;
   return collection.finish();
 }
 

@@ -1,6 +1,7 @@
 import type { CardRow, NoteRow } from '../../../../models/import/anki/collection';
 import { MAX_NOTE_LENGTH } from '../../../../models/import/anki/filling';
 import type { LogRow } from '../../../../models/import/anki/reviewLog';
+import { awaitedLater } from '../../../../shared/awaitedLater';
 import { UserError } from '../../../../shared/errors';
 import { strings } from '../../../../shared/strings';
 import type { Foreign } from '../../../database/foreign';
@@ -33,16 +34,19 @@ async function inPages<Row extends [number, ...unknown[]]>(
   columns: string,
   take: (rows: Row[]) => Promise<void>,
 ): Promise<void> {
-  for (let after = Number.MIN_SAFE_INTEGER; ;) {
-    const rows = await db.rows<Row>(
+  const pageAfter = (id: number): Promise<Row[]> =>
+    db.rows(
       columns,
       `(SELECT * FROM ${table} WHERE id > ? AND id <= ${Number.MAX_SAFE_INTEGER} ORDER BY id LIMIT ?)`,
-      [after, PAGES[table]],
+      [id, PAGES[table]],
     );
-    await take(rows);
+  let after = Number.MIN_SAFE_INTEGER;
+  for (let next: Promise<Row[]> | undefined = pageAfter(after); next;) {
+    const rows: Row[] = await next;
     const last = rows[PAGES[table] - 1]?.[0] ?? after;
-    if (last <= after) return;
-    after = last;
+    // SQLite reads the next page meanwhile.
+    next = last > after ? awaitedLater(pageAfter((after = last))) : undefined;
+    await take(rows);
   }
 }
 
