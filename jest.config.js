@@ -59,7 +59,8 @@ const project = (platform, testMatch) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test to open a screen also compiles it.
+  testTimeout: 300_000,
   projects: [
     project('ios', ['**/*.test.{ts,tsx}']),
     // Only where the platforms differ, as each project has to compile React Native for itself.

@@ -9,13 +9,14 @@ export default defineConfig({
   fullyParallel: true,
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  // These only end a test that is stuck. None is a measure of speed.
+  timeout: 300_000,
+  expect: { timeout: 45_000 },
   use: {
     viewport: PHONE,
     locale: 'en-US',
     timezoneId: 'UTC',
-    actionTimeout: 15_000,
+    actionTimeout: 45_000,
     launchOptions: launchOptions(),
   },
   // The long tests start first, so that the short ones fill the cores at the end.

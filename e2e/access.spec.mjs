@@ -3,12 +3,12 @@ import { newEmail, PASSWORD } from '../test/server.mjs';
 import { expect, test } from './test.mjs';
 import { AREAS, tour } from './tour/index.mjs';
 
-test.describe.configure({ timeout: 180_000 });
-
 async function violations(page) {
   // The page inside is checked with its host, so each frame reports its part.
   const frames = page.frames();
-  for (const frame of frames) await frame.evaluate(axe.source);
+  for (const frame of frames) {
+    if (await frame.evaluate(() => !window.axe)) await frame.evaluate(axe.source);
+  }
   const partials = [await page.evaluate(() => window.axe.runPartial(document))];
   for (const { frameContext } of await page.evaluate(() =>
     window.axe.utils.getFrameContexts(document),

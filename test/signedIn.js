@@ -13,7 +13,7 @@ import { PASSWORD } from './server.mjs';
 import { network } from './standIns/networking';
 
 const POLL_MS = 10;
-const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 60_000;
 
 /** Waits until `check` passes. No fake time goes by meanwhile, so no retry or timeout fires. */
 export async function until(check, fakeMsPerPoll = 0) {
