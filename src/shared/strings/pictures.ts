@@ -35,7 +35,7 @@ export const pictures = {
   description: 'Description',
   describe: 'Describe the picture',
   descriptionHint: 'Search finds these words, and screen readers say them.',
-  cardLacksFile: 'A picture or sound is not here yet. A skipped card stays due.',
+  cardLacksFile: 'A picture or sound is not here yet.',
   skip: 'Skip',
-  keyToSkip: ' · S skips',
+  keyToSkip: ' · S\u00a0skips',
 } as const;
