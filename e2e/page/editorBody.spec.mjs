@@ -17,6 +17,7 @@ const ODD = [
   '<ul>text<li><h2>heading</h2></li><ul><li><pre>code</pre></li></ul></ul><ol start="0"><li></li></ol>',
   '<table><caption>Of</caption><tr><th rowspan="9">a</th><td>b</td><td>c</td></tr><tr></tr></table>',
   '<p><ruby>肩<rp>(</rp><rt><span data-hidden="abcd1234">かた</span></rt></ruby></p><blockquote></blockquote>',
+  `<span data-hidden="abcd1234"><img data-file="${'a'.repeat(64)}" data-boxes="12345678:0,0,0.5,1"></span>`,
   tableOf(Array.from({ length: 12 }, () => [...'abcdefghijkl'])),
   '<blockquote><ul><li>x'.repeat(8),
 ];

@@ -73,8 +73,11 @@ function filePiece({ attributes }: BodyElement, formats: Formats): Piece {
   const picture = pictureOf(attributes);
   if (!picture) return { html: '', formats };
   const { mark: part, ...others } = formats;
-  if (part && picture.boxes.length === 0) picture.boxes.push({ part, ...WHOLE_PICTURE });
-  return { html: pictureHtml(picture), formats: others };
+  if (!part || picture.boxes.length > 0) return { html: pictureHtml(picture), formats };
+  return {
+    html: pictureHtml({ ...picture, boxes: [{ part, ...WHOLE_PICTURE }] }),
+    formats: others,
+  };
 }
 
 /** The piece that an element is, if it is one thing with no text of its own to walk. */
