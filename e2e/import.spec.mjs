@@ -48,15 +48,15 @@ test('pasted rows are checked, rearranged, imported and undone', async ({ app })
 });
 
 const expectPicture = app =>
-  expect(app.article.locator('img').first()).toHaveJSProperty('naturalWidth', 240);
+  expect(app.article.locator('.picture > img').first()).toHaveJSProperty('naturalWidth', 240);
 
-test('a package is being reviewed four taps after Import opens, and can be undone later', async ({
+test('a package is being reviewed three taps after Import opens, and can be undone later', async ({
   app,
 }) => {
   await app.open('/import');
   await chooseFiles(app, PACKAGE);
   await expectPicture(app);
-  await expect(app.text('4 cards · 1 stopped · 1 file')).toBeVisible();
+  await expect(app.text('4 cards · 1 stopped · 1 media file')).toBeVisible();
   await expect(app.text('gone.mp3: it is not among the files.')).toBeVisible();
   await expect(app.page.getByRole('switch', { name: 'Use the adaptive schedule' })).toBeChecked();
   await app.press('Import 4 notions');
@@ -90,7 +90,7 @@ test('Markdown notes come in with their picture, after a wrong file was refused'
 
   await chooseFiles(app, NOTES);
   await expectPicture(app);
-  await expect(app.text('2 cards · 1 stopped · 1 file')).toBeVisible();
+  await expect(app.text('2 cards · 1 stopped · 1 media file')).toBeVisible();
   await flip(app, 'Quiz notes with no highlight');
   await app.press('Import 2 notions');
   await expect(app.text('2 cards are due today.')).toBeVisible();

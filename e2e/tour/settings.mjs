@@ -25,10 +25,10 @@ export async function importing(app, stop) {
   await app.press('Cancel');
 
   await chooseFiles(app, NOTES);
-  await stop('import-notes', app.article.locator('img'));
+  await stop('import-notes', app.article.locator('.picture > img'));
   await app.press('Back');
   await chooseFiles(app, PACKAGE);
-  await stop('import-package', app.article.locator('img'));
+  await stop('import-package', app.article.locator('.picture > img'));
   await app.press(/^Import \d notions/);
   await stop('import-history', app.text(/^Their history/));
 }

@@ -99,7 +99,7 @@ export function CardPreview({ name, summary, entries, source }: Props): ReactNod
       <Notice message={problem} />
       <View style={styles.pager}>
         <View style={styles.name}>
-          <Text variant="small" tone="pencil" numberOfLines={1}>
+          <Text variant="small" tone="pencil" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="small">{summary}</Text>

@@ -70,7 +70,7 @@ export const importing = {
     [
       cardCount(cards),
       stopped > 0 && `${number(stopped)} stopped`,
-      files > 0 && counted('file')(files),
+      files > 0 && counted('media file')(files),
     ]
       .filter(Boolean)
       .join(' · '),
