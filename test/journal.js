@@ -3,6 +3,7 @@ import { createJournal } from '../src/api/journal/journal';
 import { getCards } from '../src/api/journal/queries/cards';
 import { getEditorStart } from '../src/api/journal/queries/drafts';
 import { FIRST_PAGE, listNotions } from '../src/api/journal/queries/notionLists';
+import { onceSearchable } from '../src/api/journal/search/backlog';
 import { indexOneStep } from '../src/api/journal/search/indexer';
 import { restoreBackup } from '../src/api/transfer/backup/restoreBackup';
 import { writeBackup } from '../src/api/transfer/backup/writeBackup';
@@ -49,9 +50,9 @@ function helpersFor(current, clock) {
     const all = [];
     for (;;) {
       const page = await listNotions(current(), filter, all.at(-1)?.key ?? FIRST_PAGE);
-      if (page.isBehind) continue;
-      if (page.notions.length === 0) return all;
-      all.push(...page.notions);
+      if (page.isBehind) await onceSearchable(current(), async () => {});
+      else if (page.notions.length === 0) return all;
+      else all.push(...page.notions);
     }
   }
 

@@ -5,9 +5,6 @@ import type { NotionPage } from '../journal/queries/notionLists';
 import { foldBacklog } from '../journal/search/backlog';
 import { useServices } from './ServicesProvider';
 
-/** Matches that come within this time are shown together. */
-const GATHERING_MS = 150;
-
 interface Results {
   data?: { pages: NotionPage[] };
   isError: boolean;
@@ -26,16 +23,7 @@ export function useSearchBacklog(search: string, { data, isError, refetch }: Res
     const terms = searchTerms(search);
     if (!isBehind || terms.length === 0) return;
     let isWanted = true;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    function onMatch(): void {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        if (isWanted) void readAgain();
-      }, GATHERING_MS);
-    }
-
-    void foldBacklog(journal, terms, { isWanted: () => isWanted, onMatch })
+    void foldBacklog(journal, terms, { isWanted: () => isWanted, onMatch: () => readAgain() })
       // The list meets the same failure, and shows it.
       .catch(toFailure)
       .then(() => isWanted && readAgain())

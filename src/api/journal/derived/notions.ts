@@ -48,14 +48,30 @@ async function withNotionKeys(sql: Sql, changes: Change<Notion>[]): Promise<Keye
 
 const keysOf = (changes: Keyed[]): number[] => changes.map(({ notionKey }) => notionKey);
 
-/** What a notion's row and cards follow from. */
-const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown } => ({
-  namedCategoryId: notion.categoryId,
+const seldomChanged = (notion: Notion): object => ({
   localDate: notion.localDate,
   isCopy: notion.title.endsWith(COPY_SUFFIX),
   copyOf: notion.copyOf,
+});
+
+/** What a notion's row and cards follow from. */
+const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown } => ({
+  namedCategoryId: notion.categoryId,
+  ...seldomChanged(notion),
   plan: planOf(notion),
 });
+
+/** A move or a stop updates the row, which spares most of its indexes and counts. */
+const isUpdate = ({ before, after, hadCards }: Keyed): boolean =>
+  hadCards && isLive(after) && dequal(seldomChanged(before!), seldomChanged(after));
+
+function updateFor(changes: Keyed[]): string {
+  const isMove = changes.some(
+    ({ before, after }) => before && before.categoryId !== after.categoryId,
+  );
+  const columns = isMove ? ['plan', 'namedCategoryId', 'categoryId'] : ['plan'];
+  return `ON CONFLICT (key) DO UPDATE SET ${columns.map(name => `${name} = excluded.${name}`)}`;
+}
 
 function replaceRows(
   writer: Writer,
@@ -63,7 +79,7 @@ function replaceRows(
   [surroundings, answers]: [Surroundings, AnswersOf],
 ): void {
   const { sql } = writer;
-  const wereLive = changes.filter(({ before }) => isLive(before));
+  const outdated = changes.filter(change => isLive(change.before) && !isUpdate(change));
   const areLive = changes.filter(({ after }) => isLive(after));
   const hadCards = changes.filter(change => change.hadCards);
   const getsCards = (change: Keyed): boolean => change.hadCards || !writer.putsOffCards;
@@ -78,8 +94,8 @@ function replaceRows(
     ...reviewCounts(answers(change.after.id)),
     hasCards: getsCards(change),
   }));
-  runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(wereLive));
-  insertAll(sql, 'notions', rows);
+  runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(outdated));
+  insertAll(sql, 'notions', rows, updateFor(changes));
   const withCards = rows.filter(({ hasCards }) => hasCards);
   replaceCards(writer, keysOf(hadCards), withCards, answers, surroundings);
   tallyLogs(

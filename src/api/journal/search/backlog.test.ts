@@ -24,27 +24,33 @@ async function justRestored() {
   return device;
 }
 
+function foldToFirstMatch({ journal }, term) {
+  const onMatch = jest.fn();
+  return foldBacklog(journal, [term], { isWanted: () => onMatch.mock.calls.length === 0, onMatch });
+}
+
 async function firstPage({ journal }, search) {
   const { notions, isBehind } = await listNotions(journal, { search }, FIRST_PAGE);
   return [notions.map(({ title }) => title), isBehind];
 }
 
-test('the first search gives the newest matches, and says that more may come', async () => {
+test('the first search waits for nothing, says that more may come, and gets the newest first', async () => {
   const device = await justRestored();
+  expect(await firstPage(device, 'paris')).toEqual([[], true]);
+  await foldToFirstMatch(device, 'paris');
   const [[newest], isBehind] = await firstPage(device, 'paris');
   expect([newest, isBehind]).toEqual(['Paris 3499', true]);
-  expect(await firstPage(device, 'rome')).toEqual([[], true]);
 });
 
 test('an old match is found before the texts between are folded, and none is missed', async () => {
   const device = await justRestored();
-  let matches = 0;
-  const onMatch = () => matches++;
-  await foldBacklog(device.journal, ['rome'], { isWanted: () => matches === 0, onMatch });
+  await foldToFirstMatch(device, 'rome');
   expect(await firstPage(device, 'rome')).toEqual([['ROME'], true]);
 
+  const onMatch = jest.fn();
   await foldBacklog(device.journal, ['rome'], { isWanted: () => true, onMatch });
-  expect([matches, await firstPage(device, 'rome')]).toEqual([2, [['ROME', 'Rôme'], false]]);
+  expect(onMatch).toHaveBeenCalledTimes(1);
+  expect(await firstPage(device, 'rome')).toEqual([['ROME', 'Rôme'], false]);
 });
 
 test('all that match, and their count, wait for every text', async () => {

@@ -1,9 +1,10 @@
 import { joined, type Clause, type Sql } from '../../database/sql';
 import type { Journal } from '../journal';
-import { foldSomeTexts, hasTextsAt, QUEUED, QUEUED_TEXTS } from './searchIndex';
+import { atStage, foldSomeTexts, QUEUED, QUEUED_TEXTS } from './searchIndex';
 
 // Searching while texts are queued, as for some seconds after a restore, an import or a first sync.
 
+const MANY_QUEUED = 200;
 /** About a frame's work. */
 const SKIMMED_AT_ONCE = 1000;
 const SKIMMED_TERMS = 3;
@@ -16,26 +17,35 @@ type Search<T> = (sql: Sql) => Promise<T>;
 const foldStep = (journal: Journal, among?: number[]): Promise<string[]> =>
   journal.write(({ sql }) => foldSomeTexts(sql, among));
 
-/** In one job, so that no change can queue a text between the two. */
-const searchFolded = <T>(journal: Journal, search: Search<T>): Promise<[T, isBehind: boolean]> =>
-  journal.read(sql => Promise.all([search(sql), hasTextsAt(sql, QUEUED)]));
+/** Counts up to `MANY_QUEUED`, in the same job, so that no change can queue a text between the two. */
+const searchFolded = <T>(journal: Journal, search: Search<T>): Promise<[T, queued: number]> =>
+  journal.read(sql =>
+    Promise.all([
+      search(sql),
+      sql.json<number>(
+        `SELECT count(*) FROM (SELECT 1 FROM searchTexts WHERE ${atStage(QUEUED)} LIMIT ${MANY_QUEUED})`,
+      ),
+    ]),
+  );
 
-/** Runs a search at once, or after the one step that any ordinary change needs. */
+/** Runs a search at once. Only the few texts that ordinary changes leave are folded first. */
 export async function searchSoFar<T>(
   journal: Journal,
   search: Search<T>,
 ): Promise<[T, isBehind: boolean]> {
-  const outcome = await searchFolded(journal, search);
-  if (!outcome[1]) return outcome;
-  await foldStep(journal);
-  return searchFolded(journal, search);
+  let [found, queued] = await searchFolded(journal, search);
+  if (queued > 0 && queued < MANY_QUEUED) {
+    await foldStep(journal);
+    [found, queued] = await searchFolded(journal, search);
+  }
+  return [found, queued > 0];
 }
 
 /** Runs a search when it misses nothing, however long that takes. */
 export async function onceSearchable<T>(journal: Journal, search: Search<T>): Promise<T> {
   for (;;) {
-    const [found, isBehind] = await searchFolded(journal, search);
-    if (!isBehind) return found;
+    const [found, queued] = await searchFolded(journal, search);
+    if (queued === 0) return found;
     while ((await foldStep(journal)).length > 0);
   }
 }
@@ -60,7 +70,7 @@ function skim(sql: Sql, terms: string[], before: number): Promise<[number[], num
 interface Searcher {
   isWanted(): boolean;
   /** A text that holds all the terms can now be found. */
-  onMatch(): void;
+  onMatch(): Promise<unknown>;
 }
 
 /**
@@ -77,7 +87,7 @@ export async function foldBacklog(
     const texts = await foldStep(journal, among);
     const matches = texts.filter(text => terms.every(term => text.includes(term))).length;
     found += matches;
-    if (matches > 0) onMatch();
+    if (matches > 0 && isWanted()) await onMatch();
     return texts.length > 0;
   }
 
