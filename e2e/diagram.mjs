@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { picture } from './page/files.mjs';
 
 // A cell with ten labels. Nothing else in it, or in the app, has their colour.
@@ -81,4 +82,27 @@ export async function labelsInPage(base64) {
     ys.add(Math.floor(at / 4 / width));
   }
   return xs.size === 0 ? null : [Math.min, Math.max].map(end => [end(...xs), end(...ys)]);
+}
+
+/** From the editor of a new notion. It ends with the diagram in the body. */
+export async function addDiagram(app, title) {
+  await app.field('Title').fill(title);
+  await app.body.waitFor();
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.press('Picture');
+  await (await chooser).setFiles({ name: 'cell.svg', mimeType: 'image/svg+xml', buffer: DIAGRAM });
+  await app.body.locator('.picture[data-state=here]').waitFor();
+}
+
+/** Where the open picture is drawn, once its frame fills the window. */
+export async function fullScreenStage({ page, frame }) {
+  await expect
+    .poll(() => frame.getByRole('dialog').boundingBox())
+    .toEqual({ x: 0, y: 0, ...page.viewportSize() });
+  // The picture is fitted in the frame that follows.
+  const stage = frame.locator('.stage');
+  await stage.evaluate(
+    () => new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
+  return stage.boundingBox();
 }

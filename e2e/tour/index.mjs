@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { account, profile } from './account.mjs';
+import { boxes } from './boxes.mjs';
 import { browsing, empty } from './browsing.mjs';
 import { cards } from './cards.mjs';
 import { failures } from './failures.mjs';
@@ -17,6 +18,7 @@ const WALKS = {
   pictures,
   studying,
   cards,
+  boxes,
   planning,
   importing,
   settings,
