@@ -111,7 +111,7 @@ test('keys and a double click zoom, and the picture cannot be lost from view', a
 
   await editor.clickAt(100, 400, 2);
   const zoomed = await stageOf(editor);
-  expect([zoomed.x, zoomed.width]).toEqual([100 - 3 * (100 - 16), 3 * 358]);
+  expect([zoomed.x, zoomed.width]).toEqual([390 / 2 - 3 * (100 - 16), 3 * 358]);
   await editor.drag([10, 400], [380, 400]);
   expect((await stageOf(editor)).x).toBe(3 * 16);
   await editor.press('0');

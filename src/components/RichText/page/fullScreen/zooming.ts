@@ -98,10 +98,13 @@ export function startZooming(picture: Picture, isDrawing: () => boolean): Zoomin
     centre(middle);
   }
 
+  /** What was tapped comes to the middle, or a label near the edge would be cut off. */
   function toggleZoom(event: MouseEvent | TouchEvent): void {
     event.preventDefault();
     const at = pointer('changedTouches' in event ? event.changedTouches[0] : event, viewport);
-    behaviour.scaleTo(view, scale() > 1 ? 1 : DOUBLE_TAP_ZOOM, at);
+    const [x, y] = zoomTransform(viewport).invert(at);
+    behaviour.scaleTo(view, scale() > 1 ? 1 : DOUBLE_TAP_ZOOM);
+    behaviour.translateTo(view, x, y);
     stage.classList.add('gliding');
   }
 
