@@ -16,10 +16,10 @@ export function fillScreen(frame: HTMLIFrameElement, onRequestClose: () => void)
   const listening = new AbortController();
   const { signal } = listening;
 
-  for (const other of others) other.inert = true;
   frame.popover = 'manual';
-  frame.style.position = 'fixed';
   frame.showPopover();
+  frame.style.position = 'fixed';
+  for (const other of others) other.inert = true;
 
   // The browser's Back. Where it cannot be held back, the screen is left as well.
   window.navigation?.addEventListener(
