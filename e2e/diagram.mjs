@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { picture } from './page/files.mjs';
+import { choosePictures } from './pictures.mjs';
 
 // A cell with ten labels. Nothing else in it, or in the app, has their colour.
 
@@ -87,10 +88,7 @@ export async function labelsInPage(base64) {
 /** From the editor of a new notion. It ends with the diagram in the body. */
 export async function addDiagram(app, title) {
   await app.field('Title').fill(title);
-  await app.body.waitFor();
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.press('Picture');
-  await (await chooser).setFiles({ name: 'cell.svg', mimeType: 'image/svg+xml', buffer: DIAGRAM });
+  await choosePictures(app, ['cell.svg', DIAGRAM]);
   await app.body.locator('.picture[data-state=here]').waitFor();
 }
 

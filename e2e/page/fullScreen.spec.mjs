@@ -83,7 +83,7 @@ test('on a card, no tap, drag or key in the picture reaches the quiz, but Show a
 
   const zoomed = await stageOf(editor);
   await editor.click('.full-screen .primary');
-  expect(await editor.messages('tap')).toHaveLength(1);
+  expect(await editor.messages('showAnswer')).toHaveLength(1);
   await showSide(editor, notion, partOfLabel(2), 'back');
   expect(await stageOf(editor)).toEqual(zoomed);
   await expectOnlyLabel(editor, LABELS[2], '.stage');

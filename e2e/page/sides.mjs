@@ -12,5 +12,5 @@ const { sidesOf } = await import(`data:text/javascript,${encodeURIComponent(bund
 export function showSide(editor, notion, part, side) {
   const sides = sidesOf({ title: 'Title', ...notion }, part);
   const card = { isShort: sides.isShort, isBack: side === 'back' };
-  return editor.show(sides[side].bodyHtml, { editable: false, hearsTaps: true, card });
+  return editor.show(sides[side].bodyHtml, { editable: false, canShowAnswer: true, card });
 }

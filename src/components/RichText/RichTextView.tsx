@@ -22,6 +22,8 @@ export interface RichTextViewProps {
   plays?: string[];
   /** A tap that is no scroll, selection or link. */
   onTap?(): void;
+  /** Gives a card's picture a button for it, while that fills the screen. */
+  onShowAnswer?(): void;
 }
 
 /** Shows a body. Changing any prop reuses the running page. */
@@ -34,22 +36,23 @@ export function RichTextView({
   ahead,
   plays,
   onTap,
+  onShowAnswer,
 }: RichTextViewProps): ReactNode {
   const { frame, post, load } = usePage(ground);
   const supply = useFileSupply(files, post);
   const toast = useToast();
   const { isShort = false, isBack } = card ?? {};
-  const hearsTaps = onTap !== undefined;
+  const canShowAnswer = onShowAnswer !== undefined;
   const document = useMemo<PageDocument>(
     () => ({
       html,
       editable: false,
-      hearsTaps,
+      canShowAnswer,
       terms,
       ahead,
       card: isBack === undefined ? undefined : { isShort, isBack },
     }),
-    [html, hearsTaps, terms, ahead, isShort, isBack],
+    [html, canShowAnswer, terms, ahead, isShort, isBack],
   );
 
   useLayoutEffect(() => post({ type: 'show', ...document }), [post, document]);
@@ -64,6 +67,7 @@ export function RichTextView({
     if (message.type === 'needFile') supply(message.file);
     if (message.type === 'copied') files?.noteCopied?.(message.files);
     if (message.type === 'tap') onTap?.();
+    if (message.type === 'showAnswer') onShowAnswer?.();
     if (message.type === 'link' && linkAddress(message.url)) {
       Linking.openURL(message.url).catch(() => toast(strings.editor.linkNotOpened));
     }

@@ -113,8 +113,8 @@ export interface PageDocument {
   html: string;
   editable: boolean;
   card?: CardSide;
-  /** A `tap` does something: it shows a card's answer. */
-  hearsTaps?: boolean;
+  /** The app acts on `showAnswer`. */
+  canShowAnswer?: boolean;
   /** Search terms to mark and to start at, in a page that is not editable. */
   terms?: string[];
   /** Files to have ready for the document that comes next. */
@@ -177,8 +177,9 @@ export type FromPage =
   /** Pictures were pasted or dropped. As after `addPicture`, one `added` follows. */
   | { type: 'adding' }
   | { type: 'added'; problems: string[] }
-  // The next three come only from a page that is not editable.
+  // The next four come only from a page that is not editable.
   | { type: 'tap' }
+  | { type: 'showAnswer' }
   | { type: 'link'; url: string }
   | { type: 'key'; key: Record<string, string | boolean> }
   | { type: 'pong' };

@@ -88,6 +88,7 @@ export function Flashcard({
             bodyHtml={bodyHtml ?? undefined}
             card={{ isShort: sides.isShort, isBack: revealed }}
             onTap={onPageTap}
+            onShowAnswer={onReveal}
           />
         </View>
         {asksTitle && (

@@ -51,8 +51,8 @@ function nextStep(now: Open): HTMLElement[] {
     const toggle = textButton('quiet', words.uncoverAll, toggleCovers);
     return [Object.assign(toggle, { ariaPressed: 'false' })];
   }
-  if (!shown?.hearsTaps || !boxes.some(isAsked)) return [];
-  return [textButton('primary', strings.quiz.showAnswer, () => send({ type: 'tap' }))];
+  if (!shown?.canShowAnswer || !boxes.some(isAsked)) return [];
+  return [textButton('primary', strings.quiz.showAnswer, () => send({ type: 'showAnswer' }))];
 }
 
 function look(now: Open): void {
