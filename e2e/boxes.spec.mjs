@@ -20,7 +20,8 @@ async function film({ page }) {
     frames.push((await page.screenshot()).toString('base64'));
     await session.send('Page.stopScreencast');
     let withLabels = 0;
-    for (const frame of new Set(frames)) if (await page.evaluate(labelsInPage, frame)) withLabels++;
+    for (const frame of new Set(frames))
+      if ((await page.evaluate(labelsInPage, frame)).labels) withLabels++;
     return { frames: frames.length, withLabels };
   };
 }

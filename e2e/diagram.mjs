@@ -66,7 +66,7 @@ export const cornersOf = ({ left, top, width, height }, rectangle) =>
     rectangle.y + (top + far * height) * rectangle.height,
   ]);
 
-/** Runs in a page: the smallest rectangle around all that has the labels' colour in a screenshot. */
+/** Runs in a page. Gives a screenshot's first pixel, and the corners around all of the labels' colour. */
 export async function labelsInPage(base64) {
   const bytes = Uint8Array.from(atob(base64), char => char.charCodeAt(0));
   const image = await createImageBitmap(new Blob([bytes]));
@@ -82,7 +82,8 @@ export async function labelsInPage(base64) {
     xs.add((at / 4) % width);
     ys.add(Math.floor(at / 4 / width));
   }
-  return xs.size === 0 ? null : [Math.min, Math.max].map(end => [end(...xs), end(...ys)]);
+  const around = [Math.min, Math.max].map(end => [end(...xs), end(...ys)]);
+  return { labels: xs.size > 0 ? around : null, corner: [...data.slice(0, 3)] };
 }
 
 /** From the editor of a new notion. It ends with the diagram in the body. */

@@ -26,6 +26,23 @@ export async function loadDiagram(editor) {
   expect(await drawnSizes(editor)).not.toEqual([]);
 }
 
+function stampInPage(green) {
+  const stamp = document.createElement('div');
+  stamp.style.cssText = `position: fixed; top: 0; left: 0; padding: 1px; background: rgb(0 ${green} 0)`;
+  (document.querySelector('dialog') ?? document.body).append(stamp);
+}
+
+let stamps = 0;
+
 /** The corners around all labels that can be seen, or null if none can. */
-export const labelsSeen = async editor =>
-  editor.evaluate(labelsInPage, (await editor.screenshot()).toString('base64'));
+export async function labelsSeen(editor) {
+  // WebKit's screenshot is the last frame that it drew. A stamp in the corner tells the present one.
+  const stamp = ++stamps;
+  await editor.evaluate(stampInPage, stamp);
+  let seen;
+  await expect(async () => {
+    seen = await editor.evaluate(labelsInPage, (await editor.screenshot()).toString('base64'));
+    expect(seen.corner).toEqual([0, stamp, 0]);
+  }).toPass();
+  return seen.labels;
+}
