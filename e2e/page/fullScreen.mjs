@@ -29,6 +29,7 @@ export async function loadDiagram(editor) {
 function stampInPage(green) {
   const stamp = document.createElement('div');
   stamp.style.cssText = `position: fixed; top: 0; left: 0; padding: 1px; background: rgb(0 ${green} 0)`;
+  stamp.style.forcedColorAdjust = 'none';
   (document.querySelector('dialog') ?? document.body).append(stamp);
 }
 
