@@ -6,7 +6,7 @@ import { decode } from '../../models/records/codec';
 import { awaitedLater } from '../../shared/awaitedLater';
 import { UserError } from '../../shared/errors';
 import type { OnProgress } from '../../shared/progress';
-import { insertAll, type Sql } from '../database/sql';
+import type { Sql, WritingSql } from '../database/sql';
 import { derive, type Change } from './derived';
 import { trackSync, type Incoming, type Outcome } from './outbox';
 import { storedRecords, type Stored } from './records';
@@ -26,6 +26,20 @@ export interface Applied {
 
 const lastKey = (sql: Sql): Promise<number> =>
   sql.json('SELECT coalesce(max(key), 0) FROM records');
+
+function storeRecords(sql: WritingSql, kind: string, outcomes: Outcome[]): void {
+  if (outcomes.length === 0) return;
+  const rows = outcomes.map(({ key, record, incoming }) => {
+    const json = (record === incoming.record && incoming.json) || JSON.stringify(record);
+    return `[${key},${JSON.stringify(record.id)},${json}]`;
+  });
+  sql.run(
+    `INSERT INTO records (key, kind, id, json)
+     SELECT value ->> 0, ?, value ->> 1, value ->> 2 FROM jsonb_each(?) WHERE true
+     ON CONFLICT (key) DO UPDATE SET json = excluded.json`,
+    [kind, `[${rows}]`],
+  );
+}
 
 /** A copy that is here already may have been edited or deleted since, and is left alone. */
 async function keepCopies(writer: Writer, copies: Notion[]): Promise<Change[]> {
@@ -65,18 +79,16 @@ export async function apply<Item extends { id: string }>(
     if (copy) copies.push(copy);
   }
 
-  const changes = outcomes
-    .filter(({ isChanged }) => isChanged)
-    .map(({ key, stored, record }) => ({ key, before: stored?.record, after: record }));
+  const changed = outcomes.filter(({ isChanged }) => isChanged);
+  const changes = changed.map(({ key, stored, record }) => ({
+    key,
+    before: stored?.record,
+    after: record,
+  }));
   const isDerived = changes.length > 0 && isKind(kind);
   // Begun first, so that it has what it reads and can compute while SQLite stores the records.
   const deriving = isDerived ? awaitedLater(derive(writer, kind, changes, onProgress)) : [];
-  insertAll(
-    sql,
-    'records',
-    changes.map(({ key, after }) => ({ key, kind, id: after.id, json: after })),
-    'ON CONFLICT (key) DO UPDATE SET json = excluded.json',
-  );
+  storeRecords(sql, kind, changed);
   trackSync(writer, kind, outcomes);
   if (isDerived) writer.changed.add(kind);
   return { changes, refiled: await deriving, copies: await keepCopies(writer, copies) };

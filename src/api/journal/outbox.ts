@@ -8,6 +8,8 @@ import type { Writer } from './transaction';
 /** A version of a record that has passed the codec. */
 export interface Incoming {
   record: AnyRecord;
+  /** As the codec gave it, which spares writing it out again. */
+  json?: string;
   /** The version that it and the stored one were both made from, where that is known. */
   base?: AnyRecord;
   /** Set if it is the server's own record. */

@@ -70,7 +70,7 @@ test('any value is either refused, or comes out in a form that decodes to itself
       accepted++;
       expect(decode(kind, JSON.parse(json)).json).toBe(json);
     }),
-    { numRuns: Number(process.env.RUNS ?? 3000) },
+    { numRuns: Number(process.env.FUZZ ?? 3000) },
   );
   expect(accepted).toBeGreaterThan(300);
 });

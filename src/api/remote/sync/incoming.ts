@@ -13,6 +13,7 @@ interface News {
   id: string;
   revision: string;
   record?: AnyRecord;
+  json?: string;
 }
 
 type Refusal = { kind: string; id: string; reason: string };
@@ -37,11 +38,11 @@ async function tombstonesFor(tx: Transaction, kind: string, news: News[]): Promi
 }
 
 function incomingOf(
-  { record, revision }: News,
+  { record, json, revision }: News,
   stored: Stored | undefined,
   tombstone: Tombstone,
 ): Incoming | undefined {
-  if (!stored) return record && { record, revision };
+  if (!stored) return record && { record, json, revision };
   // An echo of this device's own push, or a reply that a later one overtook.
   if (stored.revision !== null && revision <= stored.revision) return;
 
@@ -70,11 +71,15 @@ async function takeNews(tx: Transaction, kind: string, all: Unchecked[]): Promis
       news.push(item);
       continue;
     }
-    const { record, problem } = decode(kind, item.value);
-    if (record) news.push({ id: record.id, revision: item.revision, record });
+    const decoded = decode(kind, item.value);
+    if (decoded.record) news.push({ id: decoded.record.id, revision: item.revision, ...decoded });
     else {
       const id = String((item.value as Partial<AnyRecord> | null)?.id);
-      unreadable.push({ kind, id, reason: strings.failure.unreadableRecord(problem.field) });
+      unreadable.push({
+        kind,
+        id,
+        reason: strings.failure.unreadableRecord(decoded.problem.field),
+      });
     }
   }
   const tombstone = await tombstonesFor(tx, kind, news);
