@@ -33,6 +33,7 @@ export const anki = {
     openCloze: 'a cloze is never closed.',
     emptyCloze: (cloze: number): string => `its card for cloze ${cloze} hides nothing.`,
     tooLarge: (kilobytes: number): string => `it is larger than a notion’s ${kilobytes} KB.`,
+    tooManyCards: (limit: number): string => `it has more than ${limit} cards.`,
     emptyFront: 'the front of a card is empty.',
     onlyMissing: 'a card asks by a picture or a sound that is not in the file.',
     onlyAnswer: 'a card has its question only in speech or in a script.',

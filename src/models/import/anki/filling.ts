@@ -6,9 +6,9 @@ import { clozesIn, parseClozes, withClozeMarks, type Cloze } from './clozes';
 import { filtered } from './filters';
 import { mark, SIGN, unmarkable } from './marks';
 import type { CardTemplate, NoteType } from './noteType';
-import { fillIn, isFilled, type Replacement, type TemplateNode } from './template';
+import { fillIn, isFilled, type Replacement, type Template, type TemplateNode } from './template';
 
-/** Markup may shrink a lot, but a side past this is not worth reading. */
+/** Markup may shrink a lot, but a note past this is not worth reading. */
 export const MAX_NOTE_LENGTH = 2_000_000;
 
 const CLOZE_SECTION = /^c\d+$/;
@@ -46,6 +46,15 @@ export const clozesOf = (note: Note, { name }: Replacement): Cloze[] =>
 export const variesByCloze = ({ front, back }: CardTemplate): boolean =>
   [...front.conditions, ...back.conditions].some(name => CLOZE_SECTION.test(name));
 
+const isFrontSide = ({ name }: Replacement): boolean => name === 'FrontSide';
+
+/** About the most HTML that a card of this note can come to. */
+export function lengthOf(note: Note, { front, back }: CardTemplate): number {
+  const sideLength = ({ length, replacements }: Template): number =>
+    replacements.reduce((sum, { name }) => sum + (fieldOf(note, name) || note.tags).length, length);
+  return sideLength(front) * (1 + back.replacements.filter(isFrontSide).length) + sideLength(back);
+}
+
 export interface Filling {
   note: Note;
   template: CardTemplate;
@@ -62,7 +71,6 @@ export function sideHtml(
 ): string {
   const numbers = new Set(cards.map(({ ord }) => ord + 1));
   const deck = cards[0]?.deck ?? [];
-  let length = 0;
 
   function labelOf(name: string): string | undefined {
     if (name === 'Deck') return deck.join('::');
@@ -102,13 +110,10 @@ export function sideHtml(
           : CLOZE_SECTION.test(name)
             ? numbers.has(Number(name.slice(1)))
             : name === 'Card' || Boolean(labelOf(name)),
-      htmlOf(replacement) {
-        const html =
-          replacement.name === 'FrontSide' ? `<div>${fill(inner, [])}</div>` : htmlOf(replacement);
-        length += html.length;
-        if (length > MAX_NOTE_LENGTH) throw tooLarge();
-        return html;
-      },
+      htmlOf: replacement =>
+        isFrontSide(replacement) && inner.length > 0
+          ? `<div>${fill(inner, [])}</div>`
+          : htmlOf(replacement),
     });
   return fill(nodes, frontSide);
 }

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { noteOf } from '../../../../test/ankiNotes';
 import { BASIC, CLOZE, OCCLUSION } from '../../../../test/ankiPackage.mjs';
 import { ANSWER_LINE } from '../../body/answerLine';
+import { editorBody } from '../../body/editorBody/editorBody';
 import { isBlank } from '../../body/isBlank';
 import { partsOf } from '../../cards/parts';
+import { hiddenIn } from '../../cards/pieces';
 import { sidesOf } from '../../cards/sides';
 import { bodyProblem, titleProblem } from '../../limits';
 import { storable } from '../../text/characters';
@@ -76,6 +78,9 @@ const HANDLES = [
   '/Back',
 ];
 
+const isNested = html =>
+  hiddenIn(html).pieces.some(({ start }, at, all) => start < all[at - 1]?.end);
+
 /** Each card is asked with something on its front, or its note has a cause. */
 function expectResultOrCause(type, fields) {
   const { notions, causes } = noteOf(type, fields);
@@ -86,6 +91,7 @@ function expectResultOrCause(type, fields) {
     expect(storable(title + bodyHtml)).toBe(title + bodyHtml);
     expect(title + bodyHtml).not.toMatch(/[\ufdd0\ufdd1]/);
     expect(bodyHtml.split(ANSWER_LINE).length).toBeLessThanOrEqual(2);
+    if (!isNested(bodyHtml)) expect(editorBody(bodyHtml)).toBe(bodyHtml);
     expect(partsOf(notion).sort()).toEqual(cards.map(({ part }) => part).sort());
     for (const { part } of cards) {
       const { front } = sidesOf(notion, part);

@@ -200,6 +200,9 @@ const withInnerParts = (html: string): string =>
     )
     .join('');
 
+/** Paragraphs with formats that do not meet are as the editor would write them, and most fields are. */
+const SIMPLE_MARKUP = /<\/?p>|<br>|<(strong|em|u|span)\b[^<>]*>[^<]+<\/\1>(?!<\1)/g;
+
 /** Lines as a body, or as one half of one. */
 export function bodyOf(lines: Line[]): string {
   const joins = (at: number): boolean => Boolean(lines[at]?.continues && lines[at - 1]?.tag);
@@ -207,8 +210,6 @@ export function bodyOf(lines: Line[]): string {
     tag ? `${joins(at) ? BREAK : `<${tag}>`}${html}${joins(at + 1) ? '' : `</${tag}>`}` : html,
   );
   const joined = storable(html.join('').replaceAll('<pre></pre>', ''));
-  // Most fields are bare text, which is as the editor would write it.
-  if (lines.every(line => !line.html.includes('<'))) return joined;
-  const body = editorBody(joined);
+  const body = joined.replace(SIMPLE_MARKUP, '').includes('<') ? editorBody(joined) : joined;
   return hasMark(body, SIGN.cloze) ? withInnerParts(body) : body;
 }

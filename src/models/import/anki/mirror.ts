@@ -10,8 +10,28 @@ const plain = (text: string): string => text.replace(/\s+/g, '').normalize('NFC'
 
 const meaningOf = (html: string): string => plain(bodyText(html)) + filesIn(html).join();
 
-/** What a notion asks and what it answers, whatever their formats. A cloze has no such halves. */
-function directionOf({ title, bodyHtml }: Text): [asks: string, answers: string] | undefined {
+/** What a card asks and what it answers, whatever their formats. Neither has a space in it. */
+type Direction = [asks: string, answers: string] | undefined;
+
+/**
+ * Pairs cards of which each asks what the other answers, and which are so one notion with Both
+ * ways. Gives the later of each pair by the earlier.
+ */
+export function pairMirrors<T>(cards: T[], directionOf: (card: T) => Direction): Map<T, T> {
+  const mirrors = new Map<T, T>();
+  if (cards.length < 2) return mirrors;
+  const unpaired = new Map<string, T>();
+  for (const card of cards) {
+    const [asks, answers] = directionOf(card) ?? [];
+    if (!asks || !answers) continue;
+    const earlier = unpaired.get(`${answers} ${asks}`);
+    if (earlier) mirrors.set(earlier, card);
+    if (!unpaired.delete(`${answers} ${asks}`)) unpaired.set(`${asks} ${answers}`, card);
+  }
+  return mirrors;
+}
+
+function directionOf({ title, bodyHtml }: Text): Direction {
   if (hiddenParts(bodyHtml).length > 0) return;
   const [above, below] = halvesOf(bodyHtml);
   return below === undefined
@@ -19,20 +39,6 @@ function directionOf({ title, bodyHtml }: Text): [asks: string, answers: string]
     : [meaningOf(above), meaningOf(below)];
 }
 
-/**
- * Pairs notions of which each asks what the other answers, and which are so one with Both ways.
- * Gives the later of each pair by the earlier.
- */
-export function mirrorsAmong<T extends Text>(notions: T[]): Map<T, T> {
-  const mirrors = new Map<T, T>();
-  if (notions.length < 2) return mirrors;
-  const unpaired = new Map<string, T>();
-  for (const notion of notions) {
-    const [asks, answers] = directionOf(notion) ?? [];
-    if (!asks || !answers) continue;
-    const earlier = unpaired.get(`${answers} ${asks}`);
-    if (earlier) mirrors.set(earlier, notion);
-    if (!unpaired.delete(`${answers} ${asks}`)) unpaired.set(`${asks} ${answers}`, notion);
-  }
-  return mirrors;
-}
+/** The same for notions that are written already, as the rows of a text export are. */
+export const mirrorsAmong = <T extends Text>(notions: T[]): Map<T, T> =>
+  pairMirrors(notions, directionOf);

@@ -7,14 +7,27 @@ import { WHOLE } from '../../records';
 import { fieldsIn } from './answer';
 import { facesOf, type Faces } from './card';
 import { partFor } from './clozes';
-import { clozesOf, isCloze, tooLarge, variesByCloze, type Card, type Note } from './filling';
-import { bodyOf } from './lines';
+import {
+  clozesOf,
+  isCloze,
+  lengthOf,
+  MAX_NOTE_LENGTH,
+  tooLarge,
+  variesByCloze,
+  type Card,
+  type Note,
+} from './filling';
+import { bodyOf, type Line } from './lines';
 import type { Media } from './media';
-import { mirrorsAmong } from './mirror';
+import { pairMirrors } from './mirror';
 import { isFilled } from './template';
 import { plainTitle, titleFrom } from './titles';
 
 const causes = strings.anki.leftOut;
+
+const MAX_CARDS = 500;
+/** The HTML of all of a note's cards, so that no note holds up the screen for long. */
+const MAX_READ = 2 * MAX_NOTE_LENGTH;
 
 export interface NoteNotion {
   /** Tells it from its note's other notions, in every export. The first has 0. */
@@ -42,8 +55,10 @@ function textOf({ question, answer, hasClozes }: Faces): Pick<NoteNotion, 'title
 
 /** The cards that can share a notion: those of a cloze note whose fronts show the same fields. */
 function groupsOf(note: Note): Card[][] {
+  if (note.cards.length > MAX_CARDS) throw new UserError(causes.tooManyCards(MAX_CARDS));
   if (!note.type.isCloze || note.cards.length < 2) return note.cards.map(card => [card]);
   const template = note.type.templateOf(0);
+  if (lengthOf(note, template) > MAX_READ) throw tooLarge();
   const fields = template.front.replacements
     .filter(isCloze)
     .map(field => new Set(clozesOf(note, field).flatMap(({ numbers }) => numbers)));
@@ -57,43 +72,33 @@ function groupsOf(note: Note): Card[][] {
   return [...groups.values()];
 }
 
-/** The notions that a note's cards make. A card that cannot be read takes no other with it. */
-export function readNote(note: Note, media: Media): NoteReading {
-  const notions: NoteNotion[] = [];
-  const leftOut = new Set<string>();
+/** A notion before its text is written. */
+interface Draft extends Pick<NoteNotion, 'place' | 'cards'> {
+  faces: Faces;
+}
+
+const partOf = ({ ord }: Card): string => partFor(ord + 1);
+
+const keyOf = (lines: Line[]): string => lines.map(({ key }) => key).join('');
+
+/** The fields that a note's templates put to some use. */
+function usedFields(note: Note, drafts: Draft[]): Set<number | undefined> {
   const used = new Set<number | undefined>();
-
-  function add(faces: Faces, cards: NoteNotion['cards']): void {
-    const { ord } = cards[0]!.card;
-    const place = !note.type.isCloze ? ord : notions.length === 0 ? 0 : `c${ord + 1}`;
-    notions.push({ place, ...textOf(faces), bothWays: false, cards });
-    for (const field of fieldsIn([...faces.question, ...faces.answer])) used.add(field);
-  }
-
-  function readCards(cards: Card[]): void {
-    const template = note.type.templateOf(cards[0]!.ord);
-    const { conditions, replacements } = template.front;
+  for (const { faces, cards } of drafts) {
+    const { conditions, replacements } = note.type.templateOf(cards[0]!.card.ord).front;
     for (const name of [...conditions, ...replacements.filter(isCloze).map(each => each.name)])
       used.add(note.type.places.get(name));
-    const partOf = ({ ord }: Card): string => partFor(ord + 1);
-    const faces = facesOf({ note, template, cards }, media);
-    // Anki shows an error for a cloze note with no cloze. Its words still make a plain card.
-    if (!faces.hasClozes) return add(faces, [{ card: cards[0]!, part: WHOLE }]);
-
-    const asked = cards.filter(card => faces.parts.has(partOf(card)));
-    for (const { ord } of cards.filter(card => !asked.includes(card)))
-      leftOut.add(causes.emptyCloze(ord + 1));
-    const together = asked.filter(card => faces.ownParts.has(partOf(card)));
-    if (together.length === cards.length)
-      return add(
-        faces,
-        cards.map(card => ({ card, part: partOf(card) })),
-      );
-    if (together.length === 0) return;
-    readCards(together);
-    // The editor keeps one part for each word, so a cloze with no word of its own needs a notion.
-    for (const card of asked) if (!together.includes(card)) readCards([card]);
+    for (const field of fieldsIn([...faces.question, ...faces.answer])) used.add(field);
   }
+  return used;
+}
+
+/** The notions that a note's cards make. A card that cannot be read takes no other with it. */
+export function readNote(note: Note, media: Media): NoteReading {
+  const drafts: Draft[] = [];
+  const notions: NoteNotion[] = [];
+  const leftOut = new Set<string>();
+  let read = 0;
 
   function noting(work: () => void): void {
     try {
@@ -104,18 +109,49 @@ export function readNote(note: Note, media: Media): NoteReading {
     }
   }
 
+  function add(faces: Faces, cards: Draft['cards']): void {
+    const { ord } = cards[0]!.card;
+    const place = !note.type.isCloze ? ord : drafts.length === 0 ? 0 : `c${ord + 1}`;
+    drafts.push({ place, faces, cards });
+  }
+
+  function readCards(cards: Card[]): void {
+    const template = note.type.templateOf(cards[0]!.ord);
+    if ((read += lengthOf(note, template)) > MAX_READ) throw tooLarge();
+    const faces = facesOf({ note, template, cards }, media);
+    // Anki shows an error for a cloze note with no cloze. Its words still make a plain card.
+    if (!faces.hasClozes) return add(faces, [{ card: cards[0]!, part: WHOLE }]);
+
+    const asked = cards.filter(card => faces.parts.has(partOf(card)));
+    for (const { ord } of cards.filter(card => !asked.includes(card)))
+      leftOut.add(causes.emptyCloze(ord + 1));
+    const together = asked.filter(card => faces.ownParts.has(partOf(card)));
+    const withParts = together.map(card => ({ card, part: partOf(card) }));
+    if (together.length === cards.length) return add(faces, withParts);
+    if (together.length === 0) return;
+    readCards(together);
+    // The editor keeps one part for each word, so a cloze with no word of its own needs a notion.
+    for (const card of asked) if (!together.includes(card)) readCards([card]);
+  }
+
   noting(() => groupsOf(note).forEach(cards => noting(() => readCards(cards))));
 
-  const mirrors = mirrorsAmong(notions);
-  for (const [notion, mirror] of mirrors) {
-    notion.bothWays = true;
-    notion.cards.push({ card: mirror.cards[0]!.card, part: REVERSE });
+  const mirrors = pairMirrors(drafts, ({ faces }) =>
+    faces.hasClozes ? undefined : [keyOf(faces.question), keyOf(faces.answer)],
+  );
+  const merged = [...mirrors.values()];
+  for (const draft of drafts.filter(each => !merged.includes(each))) {
+    const { place, faces, cards } = draft;
+    const reverse = mirrors.get(draft)?.cards[0]?.card;
+    if (reverse) cards.push({ card: reverse, part: REVERSE });
+    noting(() => notions.push({ place, cards, bothWays: Boolean(reverse), ...textOf(faces) }));
   }
-  const merged = new Set(mirrors.values());
+
+  const used = usedFields(note, drafts);
+  const isUnshown = (field: string, place: number): boolean => !used.has(place) && isFilled(field);
   return {
-    notions: notions.filter(notion => !merged.has(notion)),
+    notions,
     causes: leftOut,
-    hasUnshownField:
-      leftOut.size === 0 && note.fields.some((field, place) => !used.has(place) && isFilled(field)),
+    hasUnshownField: leftOut.size === 0 && note.fields.some(isUnshown),
   };
 }

@@ -197,6 +197,7 @@ describe('a cloze', () => {
   test.each([
     ['a {{c1::b', 'never closed'],
     ['{{c1::'.repeat(50_000), 'nested too deeply'],
+    [Array.from({ length: 501 }, (_, at) => `{{c${at + 1}::a}}`).join(''), 'more than 500 cards'],
     ['a {{c1::}}', 'hides nothing'],
     [`${'<i>'.repeat(5000)}a`, 'nested too deeply'],
   ])('or a format without end gives its cause: %#', (text, cause) =>

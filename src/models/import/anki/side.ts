@@ -8,6 +8,7 @@ import { hasVisibleCharacter } from '../../text/characters';
 import { readableFormula } from '../../text/readableFormula';
 import { partFor } from './clozes';
 import { cardElement, elementOf, type Attributes } from './elements';
+import { tooLarge } from './filling';
 import { withFormulaMarks } from './formulas';
 import { createLineWriter, RULE, type Line, type Setting, type Thing } from './lines';
 import { hasMark, mark, SIGN, tokensOf, withoutMarks, type Token } from './marks';
@@ -16,6 +17,8 @@ import type { Rule } from './styles';
 
 /** Years of editing leave a field some hundreds deep. */
 const MAX_DEPTH = 1000;
+/** More than a notion's body can hold. */
+const MAX_ELEMENTS = 20_000;
 const SOUND = /\[sound:([^\]<>]{1,500})\]/g;
 const SPEECH = /\[anki:tts[^]*?(?:\[\/anki:tts\]|$)/g;
 const STRUCTURE = /^([uo]l|li|table|caption|t[rdh]|blockquote|pre)$/;
@@ -92,7 +95,7 @@ export function readSide(html: string, options: SideOptions): Side {
   const clozes: string[][] = [[]];
   let source: Setting['source'] = 'template';
   let { boxesOn } = options;
-  let [asides, pictures, overlays] = [0, 0, 0];
+  let [asides, elements, pictures, overlays] = [0, 0, 0, 0];
   let ruby:
     { base: string; reading: string; parts: string[]; from?: Setting['source'] } | undefined;
   let pending = '';
@@ -204,6 +207,7 @@ export function readSide(html: string, options: SideOptions): Side {
       flush();
       const element = elementOf(tag, attributes, { open, rules, isBack });
       if (open.push(element) > MAX_DEPTH) throw new UserError(strings.anki.leftOut.deepMarkup);
+      if (++elements > MAX_ELEMENTS) throw tooLarge();
       side.hides ||= element.shows !== 'all';
       if (tag === 'img' || PLAYER.test(tag)) return addSource(tag, attributes);
       if (element.shows === 'none') return;

@@ -2,6 +2,8 @@
 // screen are passed over.
 
 const MAX_RULES = 500;
+/** No template is this deep, and matching takes longer with each level. */
+const MAX_DEPTH = 40;
 const COMMENT = /\/\*[^]*?(?:\*\/|$)/g;
 const PLAIN_SELECTOR = /^[\w\s.#>*\u0080-\uffff-]+$/;
 const IMPORTANT = /\s*!important$/;
@@ -92,7 +94,8 @@ function applies({ path }: Rule, element: Named, around: Named[]): boolean {
 
 /** An element's style, by the rules and its own attribute. `around` starts with the outermost. */
 export function styleOf(element: Named, around: Named[], rules: Rule[], own = ''): Style {
-  const matching = rules.filter(rule => applies(rule, element, around));
+  const matching =
+    around.length > MAX_DEPTH ? [] : rules.filter(rule => applies(rule, element, around));
   if (matching.length === 0 && own === '') return NO_STYLE;
   const styles = matching.sort((a, b) => a.weight - b.weight).map(({ style }) => style);
   const all = [...styles, parseStyle(own)].flatMap(style => [...style]);

@@ -32,6 +32,8 @@ export interface Template {
   replacements: Replacement[];
   /** The names that its sections test. */
   conditions: string[];
+  /** Of what is not a comment or a script. */
+  length: number;
 }
 
 const withBraces = (source: string): string =>
@@ -41,7 +43,7 @@ const withBraces = (source: string): string =>
 
 /** Throws a `UserError` if its sections do not pair up. */
 export function parseTemplate(source: string): Template {
-  const template: Template = { nodes: [], replacements: [], conditions: [] };
+  const template: Template = { nodes: [], replacements: [], conditions: [], length: 0 };
   const open: Section[] = [];
   const add = (node: TemplateNode): void => void (open.at(-1) ?? template).nodes.push(node);
 
@@ -65,6 +67,7 @@ export function parseTemplate(source: string): Template {
   for (const [at, piece] of withBraces(unmarkable(source)).split(COMMENT_OR_SCRIPT).entries()) {
     if (piece.startsWith('<!--')) continue;
     const isShown = at % 2 === 0;
+    if (isShown) template.length += piece.length;
     piece.split(HANDLE).forEach((text: string | undefined, place) => {
       if (text === undefined) return;
       if (place % 3 !== 0) readHandle(text.trim(), isShown);
