@@ -11,9 +11,11 @@ const widthsShown = app =>
     .evaluateAll(all => all.map(each => each.naturalWidth));
 
 test('chosen and pasted pictures are saved, described, found and asked', async ({ app }) => {
+  const texts = Array.from({ length: 20 }, (_, at) => [`${at}.png`, Buffer.from('Some text')]);
   await app.startNotion('Organs');
-  await choosePictures(app, ['heart.png', HEART], ['notes.png', Buffer.from('Some text')]);
-  await expect(app.alert).toHaveText(/“notes.png” was not added. It is not a picture/);
+  await choosePictures(app, ['heart.png', HEART], ...texts);
+  // Their long message leaves the body in view.
+  await expect(app.alert).toHaveText(/“19.png” was not added. It is not a picture/);
   await app.page.keyboard.type('Below');
   await app.paste({ html: `<img src="data:image/png;base64,${LUNG.toString('base64')}">` });
   await expect.poll(() => widthsShown(app)).toEqual([600, 300]);

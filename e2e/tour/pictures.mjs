@@ -17,11 +17,14 @@ export async function pictures(app, stop) {
   await stop('card-lacks-picture', app.button('Skip'));
 
   await app.startNotion('Ripples');
-  await choosePictures(app, ['rings.png', RINGS], ['notes.pdf', Buffer.from('%PDF')]);
-  await stop('editor-picture', app.alert);
+  await choosePictures(app, ['rings.png', RINGS]);
+  await stop('editor-picture', app.frame.locator('.picture'));
   await app.frame.locator('.picture').click();
   await app.frame.getByRole('button', { name: 'Close' }).click();
   await stop('picture-selected', app.button('Remove picture'));
   await app.press('Description');
   await stop('picture-description', app.field('Description'));
+  await app.press('Cancel');
+  await choosePictures(app, ['notes.pdf', Buffer.from('%PDF')]);
+  await stop('picture-refused', app.alert);
 }

@@ -10,7 +10,7 @@ import { usePage } from './usePage';
 
 export interface RichTextViewProps {
   html: string;
-  files?: FileSource;
+  files: FileSource;
   ground?: Ground;
   /** Shows the body as a side of a card, with its covers. */
   card?: CardSide;
@@ -65,7 +65,7 @@ export function RichTextView({
       play();
     }
     if (message.type === 'needFile') supply(message.file);
-    if (message.type === 'copied') files?.noteCopied?.(message.files);
+    if (message.type === 'copied') files.noteCopied?.(message.files);
     if (message.type === 'tap') onTap?.();
     if (message.type === 'showAnswer') onShowAnswer?.();
     if (message.type === 'link' && linkAddress(message.url)) {

@@ -14,7 +14,7 @@ export interface FileSource {
 
 /** Gives the function that sends the page a file, now and, if it is missing, when it comes. */
 export function useFileSupply(
-  source: FileSource | undefined,
+  source: FileSource,
   post: (message: ToPage) => void,
 ): (file: string) => void {
   const awaited = useRef(new Set<string>());
@@ -23,7 +23,7 @@ export function useFileSupply(
   async function send(file: string): Promise<void> {
     // Before it is read, as it may come meanwhile.
     awaited.current.add(file);
-    const bytes = await source?.load(file).catch(() => null);
+    const bytes = await source.load(file).catch(() => null);
     if (bytes) awaited.current.delete(file);
     post({ type: 'file', file, base64: bytes ? fromByteArray(bytes) : null });
   }
@@ -36,7 +36,7 @@ export function useFileSupply(
   const supplyAwaited = useEffectEvent((files: string[]) =>
     files.filter(file => awaited.current.has(file)).forEach(supply),
   );
-  useEffect(() => source?.onArrival?.(files => supplyAwaited(files)), [source]);
+  useEffect(() => source.onArrival?.(files => supplyAwaited(files)), [source]);
 
   return supply;
 }

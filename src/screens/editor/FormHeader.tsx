@@ -1,6 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSaveCategoryMutation } from '../../api/hooks/categories';
 import { useCategoriesQuery } from '../../api/hooks/journal';
 import { useAnnouncement } from '../../components/accessibility';
@@ -55,7 +55,7 @@ function Cards({ content, onChange }: Pick<Props, 'content' | 'onChange'>): Reac
   );
 }
 
-/** What stands above the body. The notices, its children, are outside what scrolls. */
+/** What stands above the body. The notices, its children, scroll apart and never crowd it out. */
 export function FormHeader({ content, titleRef, onChange, children, ...props }: Props): ReactNode {
   const { data: categories = [] } = useCategoriesQuery();
   const [createCategory] = useSaveCategoryMutation();
@@ -83,13 +83,19 @@ export function FormHeader({ content, titleRef, onChange, children, ...props }: 
           </View>
         </View>
       </BodyHeader>
-      <View style={styles.notices}>{children}</View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.notices}
+      >
+        {children}
+      </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: space.l },
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '25%', paddingHorizontal: space.l },
   folded: { display: 'none' },
   choices: {
     flexDirection: 'row',
