@@ -1,4 +1,4 @@
-import { change, listAll, rows, seed, stored, titles } from '../../../../test/journal';
+import { change, listAll, newDevice, rows, seed, stored, titles } from '../../../../test/journal';
 import { category, notion, quizOn, TODAY } from '../../../../test/records.mjs';
 import { actOnNotions, stopCard } from './notions';
 
@@ -55,4 +55,21 @@ test.each(['stop', 'delete'])('to %s many is all or nothing, with progress', asy
   await expect(act(type, notions, { onProgress })).rejects.toThrow('Killed');
   expect(await cards()).toHaveLength(1200);
   expect([await act(type, notions), await cards()]).toEqual([1200, []]);
+});
+
+test('moved cards stand for the exam of their new category, as if they had been there', async () => {
+  const exam = category('Law', { examOn: '2027-03-20' });
+  const quizzes = [quizOn('2027-03-01', [plain, 'knew'], [both, 'forgot'])];
+  const standings = async categoryId => {
+    const device = newDevice();
+    const notions = [plain, both].map(each => ({ ...each, categoryId }));
+    await device.seed({ categories: [exam], notions, quizzes });
+    return device.rows('SELECT * FROM cards');
+  };
+  await seed({ categories: [exam], notions: [plain, both], quizzes });
+  await act('move', [plain, both], { to: exam.id });
+  expect(await cards()).toEqual(await standings(exam.id));
+  expect((await cards())[0].examRecall).not.toBeNull();
+  await act('move', [plain, both], { to: 'uncategorized' });
+  expect(await cards()).toEqual(await standings(null));
 });

@@ -1,52 +1,66 @@
 import { examStandingOf } from '../../../models/cards/exam';
 import type { CardMemory } from '../../../models/cards/strength';
 import { uniteCategories, type UnitedCategories } from '../../../models/merge/categories';
-import type { Category } from '../../../models/records';
-import { IN_LIST, runOver } from '../../database/sql';
+import type { Category, Notion } from '../../../models/records';
+import { IN_LIST, runOver, type Clause } from '../../database/sql';
 import { allRecords } from '../records';
 import type { Writer } from '../transaction';
-import { examsIn, type ExamOf } from './cards';
+import { examsIn, type ExamOf, type Surroundings } from './cards';
 import type { Change } from './change';
+
+type ShownId = UnitedCategories['shownId'];
+type Place = [notionKey: number, named: string | null];
+
+/** Shows notions and their cards where the categories that they name are shown. */
+function fileNotions({ sql, changed }: Writer, places: Place[], shownId: ShownId): void {
+  if (places.length === 0) return;
+  const rows = places.map(([key, named]) => [key, shownId(named), named]);
+  runOver(
+    sql,
+    `UPDATE notions SET categoryId = value ->> 1, namedCategoryId = value ->> 2
+     FROM jsonb_each(?) WHERE notions.key = value ->> 0`,
+    rows,
+  );
+  runOver(
+    sql,
+    'UPDATE cards SET categoryId = value ->> 1 FROM jsonb_each(?) WHERE notionKey = value ->> 0',
+    rows,
+  );
+  changed.add('notions').add('cards');
+}
 
 /** Shows the notions that name these categories where those now are, and gives their ids. */
 async function refileNotions(
-  { sql, changed }: Writer,
+  writer: Writer,
   moved: string[],
   then: UnitedCategories,
   now: UnitedCategories,
 ): Promise<string[]> {
   if (moved.length === 0) return [];
-  const notions = await sql.json<[key: number, id: string, named: string][]>(
+  const notions = await writer.sql.json<[key: number, id: string, named: string][]>(
     `SELECT json_group_array(json_array(key, id, namedCategoryId)) FROM notions
      WHERE categoryId ${IN_LIST} AND namedCategoryId ${IN_LIST}`,
     [JSON.stringify(moved.map(then.shownId)), JSON.stringify(moved)],
   );
-  const places = notions.map(([key, , named]) => [key, now.shownId(named)]);
-  for (const [table, key] of [
-    ['notions', 'notions.key'],
-    ['cards', 'notionKey'],
-  ] as const) {
-    runOver(
-      sql,
-      `UPDATE ${table} SET categoryId = value ->> 1 FROM jsonb_each(?) WHERE ${key} = value ->> 0`,
-      places,
-    );
-    if (places.length > 0) changed.add(table);
-  }
+  fileNotions(
+    writer,
+    notions.map(([key, , named]) => [key, named]),
+    now.shownId,
+  );
   return notions.map(([, id]) => id);
 }
 
-/** An exam's date changes no schedule, so the cards of these categories need no replay. */
+/** An exam's date changes no schedule, so the cards of the notions with these keys need no replay. */
 async function standForExams(
   { sql, changed }: Writer,
-  categoryIds: string[],
+  [keys, ...params]: Clause,
   examOf: ExamOf,
 ): Promise<void> {
   const cards = await sql.json<(CardMemory & { key: number; part: string; categoryId: string })[]>(
     `SELECT json_group_array(json_object('key', notionKey, 'part', part, 'categoryId', categoryId,
        'stability', stability, 'answeredOn', answeredOn, 'fadesOn', fadesOn))
-     FROM cards WHERE notionKey IN (SELECT key FROM notions WHERE categoryId ${IN_LIST})`,
-    [JSON.stringify(categoryIds)],
+     FROM cards WHERE notionKey IN (${keys})`,
+    params,
   );
   runOver(
     sql,
@@ -58,6 +72,24 @@ async function standForExams(
     }),
   );
   changed.add('cards');
+}
+
+/** Follows notions of which only the category changed. That too changes no schedule. */
+export async function deriveFromMoves(
+  writer: Writer,
+  moves: (Change<Notion> & { notionKey: number })[],
+  { shownId, examOf }: Surroundings,
+): Promise<void> {
+  fileNotions(
+    writer,
+    moves.map(({ notionKey, after }) => [notionKey, after.categoryId]),
+    shownId,
+  );
+  const examFor = ({ categoryId }: Notion): unknown => examOf(shownId(categoryId));
+  const redated = moves.filter(({ before, after }) => examFor(before!) !== examFor(after));
+  if (redated.length === 0) return;
+  const keys = JSON.stringify(redated.map(({ notionKey }) => notionKey));
+  await standForExams(writer, ['SELECT value FROM json_each(?)', keys], examOf);
 }
 
 /** Follows categories that unite, part, come, go or get an exam. Gives the notions that changed place. */
@@ -77,6 +109,9 @@ export async function deriveFromCategories(
   const moved = all.filter(id => then.shownId(id) !== now.shownId(id));
   const refiled = await refileNotions(writer, moved, then, now);
   const redated = all.filter(id => examThen(then.shownId(id)) !== examNow(now.shownId(id)));
-  if (redated.length > 0) await standForExams(writer, redated.map(now.shownId), examNow);
+  if (redated.length > 0) {
+    const keys = `SELECT key FROM notions WHERE categoryId ${IN_LIST}`;
+    await standForExams(writer, [keys, JSON.stringify(redated.map(now.shownId))], examNow);
+  }
   return refiled;
 }

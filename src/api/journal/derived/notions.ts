@@ -15,6 +15,7 @@ import {
   type AnswersOf,
   type Surroundings,
 } from './cards';
+import { deriveFromMoves } from './categories';
 import { type Change } from './change';
 import { newNotionKeys } from './notionKeys';
 import { tallyLogs, type Log } from './studyDays';
@@ -48,30 +49,27 @@ async function withNotionKeys(sql: Sql, changes: Change<Notion>[]): Promise<Keye
 
 const keysOf = (changes: Keyed[]): number[] => changes.map(({ notionKey }) => notionKey);
 
-const seldomChanged = (notion: Notion): object => ({
+const listFields = (notion: Notion): object => ({
   localDate: notion.localDate,
   isCopy: notion.title.endsWith(COPY_SUFFIX),
   copyOf: notion.copyOf,
 });
 
-/** What a notion's row and cards follow from. */
-const rowFields = (notion: Notion): { plan: CardPlan; [column: string]: unknown } => ({
-  namedCategoryId: notion.categoryId,
-  ...seldomChanged(notion),
+/** What a notion's row and cards follow from, besides its category. */
+const rowFields = (notion: Notion): { plan: CardPlan } => ({
+  ...listFields(notion),
   plan: planOf(notion),
 });
 
-/** A move or a stop updates the row, which spares most of its indexes and counts. */
-const isUpdate = ({ before, after, hadCards }: Keyed): boolean =>
-  hadCards && isLive(after) && dequal(seldomChanged(before!), seldomChanged(after));
+const isMoved = ({ before, after }: Change<Notion>): boolean =>
+  before?.categoryId !== after.categoryId;
 
-function updateFor(changes: Keyed[]): string {
-  const isMove = changes.some(
-    ({ before, after }) => before && before.categoryId !== after.categoryId,
-  );
-  const columns = isMove ? ['plan', 'namedCategoryId', 'categoryId'] : ['plan'];
-  return `ON CONFLICT (key) DO UPDATE SET ${columns.map(name => `${name} = excluded.${name}`)}`;
-}
+/** As after a stop. Its row is then updated, which spares its indexes and counts. */
+const changesOnlyPlan = (change: Keyed): boolean =>
+  change.hadCards &&
+  isLive(change.after) &&
+  !isMoved(change) &&
+  dequal(listFields(change.before!), listFields(change.after));
 
 function replaceRows(
   writer: Writer,
@@ -79,7 +77,7 @@ function replaceRows(
   [surroundings, answers]: [Surroundings, AnswersOf],
 ): void {
   const { sql } = writer;
-  const outdated = changes.filter(change => isLive(change.before) && !isUpdate(change));
+  const outdated = changes.filter(change => isLive(change.before) && !changesOnlyPlan(change));
   const areLive = changes.filter(({ after }) => isLive(after));
   const hadCards = changes.filter(change => change.hadCards);
   const getsCards = (change: Keyed): boolean => change.hadCards || !writer.putsOffCards;
@@ -90,12 +88,13 @@ function replaceRows(
     recordKey: change.key,
     id: change.after.id,
     categoryId: surroundings.shownId(change.after.categoryId),
+    namedCategoryId: change.after.categoryId,
     ...rowFields(change.after),
     ...reviewCounts(answers(change.after.id)),
     hasCards: getsCards(change),
   }));
   runOver(sql, `DELETE FROM notions WHERE key ${IN_LIST}`, keysOf(outdated));
-  insertAll(sql, 'notions', rows, updateFor(changes));
+  insertAll(sql, 'notions', rows, 'ON CONFLICT (key) DO UPDATE SET plan = excluded.plan');
   const withCards = rows.filter(({ hasCards }) => hasCards);
   replaceCards(writer, keysOf(hadCards), withCards, answers, surroundings);
   tallyLogs(
@@ -121,16 +120,17 @@ const keepsText = ({ before, after }: Keyed): boolean =>
 /** A live notion has a row, cards and a search text, and its answers count in statistics. */
 export async function deriveFromNotions(writer: Writer, all: Change<Notion>[]): Promise<void> {
   const ids = new Set(all.filter(change => !keepsRow(change)).map(({ after }) => after.id));
-  const [changes, around] = await Promise.all([
+  const [changes, surroundings, answers] = await Promise.all([
     withNotionKeys(writer.sql, all),
-    ids.size > 0 &&
-      Promise.all([
-        getSurroundings(writer.sql),
-        answersWith(writer.sql, 'notionId', [...ids]).then(byNotion),
-      ]),
+    (ids.size > 0 || all.some(isMoved)) && getSurroundings(writer.sql),
+    ids.size > 0 && answersWith(writer.sql, 'notionId', [...ids]).then(byNotion),
   ]);
   const replaced = changes.filter(({ after }) => ids.has(after.id));
-  if (around && replaced.length > 0) replaceRows(writer, replaced, around);
+  const moves = changes.filter(change => !ids.has(change.after.id) && isMoved(change));
+  if (surroundings && answers && replaced.length > 0) {
+    replaceRows(writer, replaced, [surroundings, answers]);
+  }
+  if (surroundings) await deriveFromMoves(writer, moves, surroundings);
   await replaceTexts(
     writer.sql,
     changes.filter(change => !keepsText(change)),
