@@ -209,6 +209,10 @@ describe('from Anki', () => {
     expect(remarks).toEqual(['Anki’s tags are left out.']);
   });
 
+  test('an export that lacks the separator it declares offers the others', () => {
+    expect(readList('#separator:tab\na;b').likely).toEqual(['\t', ';', '']);
+  });
+
   test('an old export has formats, though no line says so', async () => {
     const text = 'perro\tthe&nbsp;<b>dog</b>\ngato\tcat\nvaca\tcow\npez\tfish';
     expect((await entriesOf(text))[0].bodyHtml).toMatch(/^<p>the(&nbsp;| )<(b|strong)>dog</);

@@ -71,9 +71,11 @@ export function readList(source: string, chosen?: Separators): List {
     .normalize('NFC');
   const [directives, text] = readDirectives(withoutFence(plain));
   const hasComments = directives.isAnki;
-  const likely = directives.separator
-    ? [directives.separator]
-    : likelySeparators(text, hasComments);
+  const declared = directives.separator ? [directives.separator] : [];
+  // A spreadsheet that saves such a file keeps the declaration, and writes another sign.
+  const likely = declared.some(sign => text.includes(sign))
+    ? declared
+    : [...declared, ...likelySeparators(text, hasComments)];
   const signs = directives.separator || directives.isAnki ? undefined : likelySigns(text);
   const separators = chosen ?? signs ?? { cells: likely[0] ?? NO_SEPARATOR, rows: LINE_BREAK };
   const separator = separators.cells;

@@ -81,7 +81,9 @@ export function LayoutSection({ table: { list, layout }, previewing }: Props): R
         {!directives.isAnki && switchFor('hasHeader', words.header, excerptOf(header))}
         {loose > 0 && switchFor('joinsLooseRows', words.joinsRows, words.aboutJoining(loose))}
         {mayBeHtml(list, layout) && switchFor('isHtml', words.html, words.aboutHtml)}
-        {!directives.separator && <SeparatorChoice list={list} onChange={split} />}
+        {(!directives.separator || list.likely.length > 1) && (
+          <SeparatorChoice list={list} onChange={split} />
+        )}
       </View>
       <Notice message={problem} />
     </Section>

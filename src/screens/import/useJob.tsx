@@ -8,6 +8,8 @@ import { strings } from '../../shared/strings';
 
 /** How long work may go on before the screen has a turn. */
 const TURN_MS = 40;
+/** Drawing the progress at every turn would slow the work. */
+const PROGRESS_MS = 200;
 /** A job that only reads shows its sheet after this, so that a short one does not flash. */
 const QUIET_MS = 400;
 
@@ -40,11 +42,14 @@ export function useJob(label: string, { writes = false } = {}): Job {
     const update = (changes: typeof state): void => {
       if (current.current === own) setState(before => ({ ...before, ...changes }));
     };
-    let lastTurn = Date.now();
+    let [lastTurn, lastProgress] = [Date.now(), 0];
     const checkpoint: Checkpoint = fraction => {
       if (own.isCancelled) throw new Cancelled();
       if (Date.now() - lastTurn < TURN_MS) return Promise.resolve();
-      update({ fraction });
+      if (lastTurn - lastProgress >= PROGRESS_MS) {
+        lastProgress = lastTurn;
+        update({ fraction });
+      }
       return nextTask().then(() => void (lastTurn = Date.now()));
     };
 
