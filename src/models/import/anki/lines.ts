@@ -204,7 +204,9 @@ const withInnerParts = (html: string): string =>
 const SIMPLE_MARKUP = /<\/?p>|<br>|<(strong|em|u|span)\b[^<>]*>[^<]+<\/\1>(?!<\1)/g;
 
 /** Lines as a body, or as one half of one. */
-export function bodyOf(lines: Line[]): string {
+export function bodyOf(all: Line[]): string {
+  // A line may have only words for the title.
+  const lines = all.filter(({ html }) => html !== '');
   const joins = (at: number): boolean => Boolean(lines[at]?.continues && lines[at - 1]?.tag);
   const html = lines.map(({ html, tag }, at) =>
     tag ? `${joins(at) ? BREAK : `<${tag}>`}${html}${joins(at + 1) ? '' : `</${tag}>`}` : html,

@@ -190,6 +190,7 @@ describe('a cloze', () => {
     const text = 'Speed: \\[\\frac{ {{c1::s}} }{ {{c2::t}} }\\]';
     const [[first, s], [second, t]] = cards(text);
     expect([s, t, row(text).title]).toEqual(['$s$', '$t$', 'Speed: s/t']);
+    expect(row(text).bodyHtml).toMatch(/^<p>Speed:<\/p><div data-type/);
     expect([first.includes('$s$'), second.includes('$t$')]).toEqual([false, false]);
     expect(first).toContain('\\frac{ {\\boxed{?_{1}}} }{ {\\boxed{?_{2}}} }');
   });

@@ -24,7 +24,7 @@ export function messageOf(bytes: Uint8Array): Message {
   if (reader.pos !== bytes.length) throw new Error('The message is cut off');
   return {
     number: field => numbers.get(field) ?? 0,
-    text: field => new TextDecoder().decode(contents.get(field)?.at(-1)),
+    text: field => new TextDecoder().decode(contents.get(field)?.at(-1) ?? new Uint8Array()),
     all: field => contents.get(field) ?? [],
   };
 }

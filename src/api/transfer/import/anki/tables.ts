@@ -10,7 +10,7 @@ import { asInteger, asText } from './schemas';
 // The tables that are alike in every version.
 
 const MAX_CARDS = 100_000;
-const PAGES = { notes: 500, revlog: 20_000 };
+const PAGES = { notes: 2000, revlog: 20_000 };
 
 const integers = (...columns: string[]): string => columns.map(asInteger).join(', ');
 

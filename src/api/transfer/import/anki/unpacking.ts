@@ -1,7 +1,7 @@
 import type { SourceFile } from '../../../../models/import/source';
 import { UserError } from '../../../../shared/errors';
 import { strings } from '../../../../shared/strings';
-import { BadZstd, unzstd } from './zstd';
+import { BadZstd, isSurelyLarger, unzstd } from './zstd';
 
 export interface Cap {
   bytes: number;
@@ -26,7 +26,9 @@ export async function unpack(
   if (entry.size > cap.bytes * 1.01 + 1024) throw new UserError(cap.cause);
   if (isPacked) {
     try {
-      for (const piece of unzstd(await entry.read())) await give(piece);
+      const packed = await entry.read();
+      if (isSurelyLarger(packed, cap.bytes)) throw new UserError(cap.cause);
+      for (const piece of unzstd(packed)) await give(piece);
     } catch (error) {
       if (error instanceof BadZstd) throw new UserError(strings.zip.damaged(entry.path));
       throw error;

@@ -7,7 +7,7 @@ const MAGIC = 0xfd2fb528;
 /** What the format asks every decoder to support. Anki uses 2 MB. */
 const MAX_WINDOW = 8 << 20;
 const BLOCK_HEADER = 3;
-const RUN_BLOCK = 1;
+const KINDS = { run: 1, compressed: 2 };
 const CHECKSUM = 4;
 /** Real blocks give 128 KB. A run of tiny ones would take minutes and give nothing. */
 const BLOCKS = { free: 16, leastAverage: 4096 };
@@ -30,20 +30,44 @@ function firstBlockOf(packed: Uint8Array): number {
   return sizeAt + sizeBytes;
 }
 
-/** Unpacks one frame, a block at a time, so that the caller can stop at its cap. */
+interface Block {
+  end: number;
+  /** What it unpacks to, where its header says, and else 0. */
+  knownSize: number;
+}
+
+/** The blocks of the one frame that the bytes must be. The last one ends with them. */
+function* blocksOf(packed: Uint8Array): Generator<Block> {
+  for (let end = firstBlockOf(packed), isLast = false; !isLast;) {
+    const header = numberAt(packed, end, BLOCK_HEADER);
+    const [kind, size] = [(header >> 1) & 3, header >> 3];
+    isLast = (header & 1) === 1;
+    end += BLOCK_HEADER + (kind === KINDS.run ? 1 : size);
+    if (isLast && packed[4]! & 4) end += CHECKSUM;
+    if (isLast ? end !== packed.length : end >= packed.length) throw new BadZstd();
+    yield { end, knownSize: kind === KINDS.compressed ? 0 : size };
+  }
+}
+
+/** Tells most frames that unpack past a size from their headers alone, and so at once. */
+export function isSurelyLarger(packed: Uint8Array, bytes: number): boolean {
+  let [least, blocks] = [0, 0];
+  for (const { knownSize } of blocksOf(packed)) {
+    if ((least += knownSize) > bytes) return true;
+    if (blocks++ > BLOCKS.free + bytes / BLOCKS.leastAverage) break;
+  }
+  return false;
+}
+
+/** Unpacks a block at a time, so that the caller can stop at its cap. */
 export function* unzstd(packed: Uint8Array): Generator<Uint8Array> {
   const unpacked: Uint8Array[] = [];
   const stream = new Decompress(bytes => void unpacked.push(bytes));
-  let [start, end, given] = [0, firstBlockOf(packed), 0];
-  for (let blocks = 0, isLast = false; !isLast; blocks++) {
-    const header = numberAt(packed, end, BLOCK_HEADER);
-    end += BLOCK_HEADER + (((header >> 1) & 3) === RUN_BLOCK ? 1 : header >> 3);
-    isLast = (header & 1) === 1;
-    if (isLast && packed[4]! & 4) end += CHECKSUM;
-    const isWhole = isLast ? end === packed.length : end < packed.length;
-    if (!isWhole || blocks > BLOCKS.free + given / BLOCKS.leastAverage) throw new BadZstd();
+  let [start, blocks, given] = [0, 0, 0];
+  for (const { end } of blocksOf(packed)) {
+    if (blocks++ > BLOCKS.free + given / BLOCKS.leastAverage) throw new BadZstd();
     try {
-      stream.push(packed.subarray(start, end), isLast);
+      stream.push(packed.subarray(start, end), end === packed.length);
     } catch (cause) {
       throw new BadZstd(undefined, { cause });
     }
