@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { KeyHint } from '../../../components/controls/KeyHint';
+import { Text } from '../../../components/Text';
 import type { AnswerResult } from '../../../models/quiz';
 import { strings } from '../../../shared/strings';
 import { space, TOUCH_TARGET } from '../../../shared/theme';
@@ -13,24 +14,41 @@ interface Props {
   keys: string;
   onReveal(): void;
   onAnswer(result: AnswerResult): void;
+  /** For a card that lacks a file. Skip then stands in the place of Forgot. */
+  onSkip?(): void;
 }
 
 /** Below the card, so that a whole quiz is within reach of one thumb. */
-export function Answers({ revealed, fitting, keys, onReveal, onAnswer }: Props): ReactNode {
+export function Answers({ revealed, fitting, keys, onReveal, onAnswer, onSkip }: Props): ReactNode {
   const results: AnswerResult[] = fitting === 'knew' ? ['knew', 'forgot'] : ['forgot', 'knew'];
   return (
     <View style={styles.box}>
+      {onSkip && (
+        <Text tone="pencil" centered>
+          {strings.pictures.cardLacksFile}
+        </Text>
+      )}
       <View style={styles.buttons}>
+        {onSkip && (
+          <Button
+            kind="secondary"
+            label={strings.pictures.skip}
+            onPress={onSkip}
+            style={styles.button}
+          />
+        )}
         {revealed ? (
-          results.map(result => (
-            <Button
-              key={result}
-              kind={result === (fitting ?? 'knew') ? 'primary' : 'secondary'}
-              label={strings.quiz[result]}
-              onPress={() => onAnswer(result)}
-              style={styles.button}
-            />
-          ))
+          results
+            .filter(result => result === 'knew' || !onSkip)
+            .map(result => (
+              <Button
+                key={result}
+                kind={result === (fitting ?? 'knew') ? 'primary' : 'secondary'}
+                label={strings.quiz[result]}
+                onPress={() => onAnswer(result)}
+                style={styles.button}
+              />
+            ))
         ) : (
           <Button label={strings.quiz.showAnswer} onPress={onReveal} style={styles.button} />
         )}

@@ -9,7 +9,6 @@ import type { Category } from '../../../models/category';
 import type { AnswerResult } from '../../../models/quiz';
 import type { Notion } from '../../../models/records';
 import { strings } from '../../../shared/strings';
-import { Remaining } from '../Remaining';
 import { Answers } from './Answers';
 import { CardTools } from './CardTools';
 import { CardVoice } from './CardVoice';
@@ -56,9 +55,10 @@ export function Question({
   if (attempt.key !== key) setAttempt(untouched(key));
   const { typed, revealed } = attempt;
   const reveal = (): void => setAttempt(now => ({ ...now, revealed: true }));
-  const answer = (result: AnswerResult): void => void (revealed && onAnswer(result));
 
   const { files, ahead, lacksFile } = useCardFiles(sides, followingFiles);
+  const answer = (result: AnswerResult): void =>
+    void (revealed && (result === 'forgot' && lacksFile ? onSkip() : onAnswer(result)));
   const { plays, hasSounds, replay } = useCardSounds(key, sides, revealed);
   const hasVoice = hasSounds || Boolean(category?.language);
 
@@ -111,13 +111,6 @@ export function Question({
         />
       )}
       {comparison && <Differences {...comparison} />}
-      {lacksFile && (
-        <Remaining
-          text={strings.pictures.cardLacksFile}
-          label={strings.pictures.skip}
-          onPress={onSkip}
-        />
-      )}
       {children}
       <Answers
         revealed={revealed}
@@ -125,6 +118,7 @@ export function Question({
         keys={isTyping ? strings.cards.keysToType : keys}
         onReveal={reveal}
         onAnswer={answer}
+        onSkip={lacksFile ? onSkip : undefined}
       />
     </>
   );

@@ -83,7 +83,7 @@ test('the page has the pictures of a card’s back and of the next card before t
   expect(page.received.filter(({ type }) => type === 'file')).toHaveLength(2);
 });
 
-test('a card whose picture is not here can be skipped, and stays due', async () => {
+test('a card whose picture is not here can be skipped but not forgotten, and stays due', async () => {
   await review([], [`<p>${picture(HEART, 4, 3)}</p>`, '<p>Plain</p>']);
   await tap('Skip');
   await see('Card 1');
@@ -91,6 +91,9 @@ test('a card whose picture is not here can be skipped, and stays due', async () 
   await tap('Undo');
   await see('Card 0');
 
+  await tap('Show answer');
+  await see('Knew it');
+  expect(screen.queryByText('Forgot')).toBeNull();
   await tap('Skip');
   await see('Card 1');
   await knewIt();
