@@ -33,7 +33,7 @@ export interface Rule {
   style: Style;
 }
 
-export const NO_STYLE: Style = new Map();
+const NO_STYLE: Style = new Map();
 
 function parseStyle(text: string): Map<string, string> {
   const declarations = text.toLowerCase().split(';');
