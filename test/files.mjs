@@ -31,6 +31,15 @@ export function png(width, height, colorAt = () => [200, 60, 40, 255], stated = 
   ]);
 }
 
+/** The frame of one that is 40 wide and 30 high, after a thumbnail with an end mark of its own. */
+export const JPEG = Buffer.from(
+  'ffd8 ffe2 0006 ffd8ffd9 ffc0 000b 08 001e 0028 01011100 ffda 0002 0102030405 ffd9'.replaceAll(
+    ' ',
+    '',
+  ),
+  'hex',
+);
+
 export const PLACE = 'Taken at home';
 
 /** Gives a JPEG what a camera adds: how it was held, and where, under the name PLACE. */

@@ -1,14 +1,10 @@
-import { png, wav, withExif } from '../../../test/files.mjs';
+import { JPEG, png, wav, withExif } from '../../../test/files.mjs';
 import { identify } from './identify';
 import { isCutOff } from './isCutOff';
 
 const bytesOf = text => Uint8Array.from(Buffer.from(text, 'latin1'));
 const hex = text => Buffer.from(text.replaceAll(' ', ''), 'hex');
 
-/** The frame of one that is 40 wide and 30 high, after a thumbnail with an end mark of its own. */
-const JPEG = hex(
-  'ffd8 ffe2 0006 ffd8ffd9 ffc0 000b 08 001e 0028 01011100 ffda 0002 0102030405 ffd9',
-);
 const GIF = hex('474946383961 0200 0300 000000 2c 00000000 02000300 00 02 02 4401 00 3b');
 const WEBP = hex('52494646 1a000000 57454250 5650384c 0d000000 2f 01800000 0000000000000000 00');
 

@@ -1,4 +1,5 @@
 import { strings } from '../../../shared/strings';
+import { withoutMetadata } from '../../files/withoutMetadata';
 import { compare } from '../../text/characters';
 import { createFileList, type FileList } from '../fileList';
 import type { Entry, LeftOut, Source, SourceFile } from '../source';
@@ -32,6 +33,11 @@ export const startReading = (vault: Vault): Reading => ({
   repeats: new Map(),
 });
 
+const asOwnPhoto = (file: SourceFile): SourceFile => ({
+  ...file,
+  read: () => file.read().then(withoutMetadata),
+});
+
 export function sourceOf({
   vault,
   fileList,
@@ -41,13 +47,15 @@ export function sourceOf({
   counts,
 }: Reading): Source {
   const others = [...otherFiles].map(({ path }) => ({ where: path, cause: words.otherFile }));
+  const isExport = counts.exported > vault.notes.length / 2;
   return {
     entries: [...entries.values()].sort((a, b) => compare(a.createdAt ?? '', b.createdAt ?? '')),
     leftOut: [...leftOut, ...fileList.leftOut, ...others],
     remarks: (Object.keys(words.remarks) as Remark[])
       .filter(name => counts[name] > 0)
       .map(name => words.remarks[name](counts[name])),
-    files: fileList.files,
-    quizzesUnmarked: counts.exported > vault.notes.length / 2,
+    // An export's files keep their hashes, by which its notions are the same again.
+    files: isExport ? fileList.files : fileList.files.map(asOwnPhoto),
+    quizzesUnmarked: isExport,
   };
 }

@@ -1,6 +1,8 @@
+import { JPEG, PLACE, png, withExif } from '../../../../../test/files.mjs';
 import { notesFrom } from '../../../../../test/notes';
 import { blockMath, inlineMath } from '../../../../../test/records.mjs';
 import { bodyText } from '../../../../models/body/bodyText';
+import { identify } from '../../../../models/files/identify';
 import { bodyProblem, titleProblem } from '../../../../models/limits';
 
 const entryOf = async (text, path = 'Note.md') => (await notesFrom({ [path]: text })).entries[0];
@@ -275,4 +277,19 @@ describe('a vault', () => {
     expect(entries).toMatchObject([{ title: 'good' }]);
     expect(leftOut).toEqual([{ where: 'bad.md', cause: expect.stringMatching(cause) }]);
   });
+});
+
+test('a vault’s photo comes in upright, and without its location', async () => {
+  const { files } = await notesFrom({
+    'Note.md': '![[turned.jpg]] ![[level.jpg]] ![[drawn.png]]',
+    'turned.jpg': withExif(JPEG, 6),
+    'level.jpg': withExif(JPEG, 1),
+    'drawn.png': png(4, 3),
+  });
+  const [turned, level, drawn] = await Promise.all(
+    files.map(file => file.read().then(Buffer.from)),
+  );
+  expect(turned.includes(PLACE)).toBe(false);
+  expect(identify(turned)).toMatchObject({ width: 30, height: 40 });
+  expect([level, drawn]).toEqual([JPEG, png(4, 3)]);
 });
