@@ -13,6 +13,7 @@ import type { Owner } from '../../journal/device';
 import type { FileRemote } from '../files/remote';
 import type { Remote } from '../sync/remote';
 import { refresh } from './auth';
+import { bytesBody } from './bytesBody';
 import { ForeignReply, request, type Call } from './request';
 import type { Tokens, TokenStore } from './tokens';
 
@@ -91,7 +92,7 @@ export function createClient(owner: Owner, store: TokenStore): Client {
         method: 'POST',
         path: FILE_ROUTES.upload,
         query: { seen },
-        body: pack(files),
+        body: bytesBody(pack(files)),
         reply: uploadReply,
       }),
     async download(hashes) {

@@ -44,7 +44,7 @@ export interface Call<T> {
   path: string;
   query?: object;
   /** JSON, or a pack of files. */
-  body?: string | Uint8Array;
+  body?: string | Uint8Array | Blob;
   /** The request is made ready meanwhile, and is not sent if this fails. */
   after?: Promise<unknown>;
   /** Without it, the reply must be a 204. */
