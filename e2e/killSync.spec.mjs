@@ -1,11 +1,17 @@
+import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { png } from '../test/files.mjs';
 import { category, notion, quizOn, TODAY } from '../test/records.mjs';
 import { startServer } from '../test/server.mjs';
-import { contentsOf, poise, testWithKills } from './killing.mjs';
+import { hashOf, showing } from '../test/storedFiles.mjs';
+import { contentsOf, picturesOf, poise, testWithKills } from './killing.mjs';
+import { seedWithFiles } from './pictures.mjs';
 import { expect } from './test.mjs';
 
 /** The journal fills this many pages of a push or a pull. */
 const PAGES = 3;
+/** At 200 KB each, they fill as many packs. */
+const PICTURES = 20 * PAGES;
 const PAGE_MS = 150;
 const SMALL_PUSH_MS = 20;
 const RECOVERY = { timeout: 60_000 };
@@ -27,7 +33,8 @@ async function untilSynced({ app }) {
   expect(await app.syncStatus.textContent(), 'the session outlives the kill').not.toMatch(/^Sign/);
 }
 
-async function killDuringSyncs(server, victim, { launch, random, note }) {
+/** The ways to kill the victim, for the devices of one new account. */
+async function killerOf(server, victim, { random, note }) {
   const { email } = (await server.register()).user;
 
   async function strike(device, during) {
@@ -53,7 +60,10 @@ async function killDuringSyncs(server, victim, { launch, random, note }) {
     await strike(device, `${route}, page ${page}`);
     await untilSynced(device);
   }
+  return { strike, firstSync };
+}
 
+async function killDuringSyncs(server, { launch, random, strike, firstSync }) {
   const first = await launch(server.origin);
   await first.app.seed(journal());
   const original = await contentsOf(first.app);
@@ -83,13 +93,35 @@ async function killDuringSyncs(server, victim, { launch, random, note }) {
   expect(others(edited, id)).toEqual(others(original, id));
 }
 
+async function killDuringTransfers(server, { launch, firstSync }) {
+  const files = Array.from({ length: PICTURES }, () => Buffer.concat([png(8, 8), randomBytes(200_000)]));
+  const hashes = files.map(hashOf).sort();
+  const first = await launch(server.origin);
+  await seedWithFiles(first.app, { notions: hashes.map(hash => notion('Slide', showing({ hash }))) }, files);
+  await firstSync(first, '/sync/files/upload');
+  // The second device can now have them only from the server.
+  await first.context.close();
+
+  const second = await launch(server.origin);
+  await firstSync(second, '/sync/files/download');
+  await expect(second.app.text(/not on this device/)).toBeHidden(RECOVERY);
+  expect(await picturesOf(second.app)).toEqual(hashes);
+}
+
+const STORIES = [
+  ['sync loses nothing and doubles nothing', killDuringSyncs, { kills: 3, share: 0.12 }],
+  ['an upload and a download loses no picture', killDuringTransfers, { kills: 2, share: 0.06 }],
+];
+
 for (const victim of ['the app', 'the server']) {
-  testWithKills(
-    `killing ${victim} during sync loses nothing and doubles nothing`,
-    { kills: 3, share: 0.18 },
-    async tools => {
+  for (const [title, story, counts] of STORIES) {
+    testWithKills(`killing ${victim} during ${title}`, counts, async tools => {
       const server = await startServer();
-      await killDuringSyncs(server, victim, tools).finally(() => server.dispose());
-    },
-  );
+      try {
+        await story(server, { ...tools, ...(await killerOf(server, victim, tools)) });
+      } finally {
+        await server.dispose();
+      }
+    });
+  }
 }

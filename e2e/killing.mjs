@@ -1,9 +1,11 @@
 // What the kill tests share. For a long run: KILLS=200 SEED=7 npx playwright test kill
-import { cp, rm } from 'node:fs/promises';
+import { cp, readFile, rm } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
+import { unzipSync } from 'fflate';
 import { launchOptions, PHONE } from '../scripts/chromium.mjs';
 import { seededRandom } from '../test/random.mjs';
 import { NOW } from '../test/records.mjs';
+import { hashOf } from '../test/storedFiles.mjs';
 import { App } from './app.mjs';
 import { setClock } from './clock.mjs';
 import { expect, test as base } from './test.mjs';
@@ -111,4 +113,16 @@ export async function contentsOf(app) {
     .filter(([, value]) => Array.isArray(value))
     .map(([kind, records]) => [kind, records.sort((a, b) => a.id.localeCompare(b.id))]);
   return { ...Object.fromEntries(lists), ...(await figuresOf(app)) };
+}
+
+/** The pictures that the notions show. A backup must have the bytes of each, whole. */
+export async function picturesOf(app) {
+  await app.open('/settings');
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.press('Back up')]);
+  const bytes = await readFile(await download.path());
+  const isZip = download.suggestedFilename().endsWith('.zip');
+  const { 'backup.json': json, ...files } = isZip ? unzipSync(bytes) : { 'backup.json': bytes };
+  const shown = String(Buffer.from(json)).match(/(?<=data-file=\\")\w+/g) ?? [];
+  expect(Object.values(files).map(hashOf).sort()).toEqual(shown.sort());
+  return shown;
 }
