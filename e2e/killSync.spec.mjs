@@ -60,10 +60,10 @@ async function killerOf(server, victim, { random, note }) {
     await strike(device, `${route}, page ${page}`);
     await untilSynced(device);
   }
-  return { strike, firstSync };
+  return { victim, strike, firstSync };
 }
 
-async function killDuringSyncs(server, { launch, random, strike, firstSync }) {
+async function killDuringSyncs(server, { launch, random, victim, strike, firstSync }) {
   const first = await launch(server.origin);
   await first.app.seed(journal());
   const original = await contentsOf(first.app);
@@ -94,10 +94,16 @@ async function killDuringSyncs(server, { launch, random, strike, firstSync }) {
 }
 
 async function killDuringTransfers(server, { launch, firstSync }) {
-  const files = Array.from({ length: PICTURES }, () => Buffer.concat([png(8, 8), randomBytes(200_000)]));
+  const files = Array.from({ length: PICTURES }, () =>
+    Buffer.concat([png(8, 8), randomBytes(200_000)]),
+  );
   const hashes = files.map(hashOf).sort();
   const first = await launch(server.origin);
-  await seedWithFiles(first.app, { notions: hashes.map(hash => notion('Slide', showing({ hash }))) }, files);
+  await seedWithFiles(
+    first.app,
+    { notions: hashes.map(hash => notion('Slide', showing({ hash }))) },
+    files,
+  );
   await firstSync(first, '/sync/files/upload');
   // The second device can now have them only from the server.
   await first.context.close();

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { notion } from '../../test/records.mjs';
 import { newEmail, PASSWORD } from '../../test/server.mjs';
+import { newFile, showing } from '../../test/storedFiles.mjs';
 
 export async function account(app, stop, server) {
   const [first, second] = [newEmail(), newEmail()];
@@ -26,7 +27,7 @@ export async function account(app, stop, server) {
   await app.page.keyboard.press('Enter');
   await stop('account-ready', app.button('Sign in'));
 
-  await app.seed({ notions: [notion('Nephron')] });
+  await app.seed({ notions: [notion('Nephron', showing(newFile()))] });
   await app.tab('Settings');
   await app.press('Sign in');
   await stop('adoption', app.text('will be added'));

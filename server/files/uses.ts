@@ -42,7 +42,8 @@ export async function countFileUses(
 ): Promise<void> {
   const notions = records.filter(({ kind }) => kind === 'notions');
   const gains = await replaceLists(db, notions, account.fileCount > 0);
-  const hashes = [...gains.keys()].filter(hash => gains.get(hash) !== 0);
+  // In order, they fill the index page by page.
+  const hashes = [...gains.keys()].filter(hash => gains.get(hash) !== 0).sort();
   if (hashes.length === 0) return;
 
   const known = await findFiles(db, account.id, hashes);

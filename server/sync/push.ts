@@ -1,6 +1,7 @@
 import { PAGE_BYTES, type PushRequest } from '../../src/models/protocol/sync';
 import { withAccountLocked } from '../accounts/accounts';
 import type { Context } from '../context';
+import { splitAtFileBudget } from '../files/budget';
 import { batchesOf, withJson } from './batches';
 import { commit } from './commit';
 import { keysOf, withHeld, type Held, type Write } from './held';
@@ -35,7 +36,11 @@ export async function push(
     async (db, account) => {
       await checkSeen(db, account, seen);
       const compared = await withHeld(db, incoming);
-      const writes = compared.filter(write => !isStale(write));
+      const [writes, pastBudget] = await splitAtFileBudget(
+        db,
+        account,
+        compared.filter(write => !isStale(write)),
+      );
       const [stale, deferred] = splitAtPage(
         compared.filter(isStale).map(({ replaced }) => replaced!),
       );
@@ -49,7 +54,7 @@ export async function push(
       return {
         revision: toWire(revision),
         previous: toWire(account.revision),
-        deferred: keysOf(deferred).map(partsOf),
+        deferred: keysOf([...deferred, ...pastBudget.map(({ record }) => record)]).map(partsOf),
         // The device that pushed does not pull its own commit.
         batches: await batchesOf(db, keysOf([...stale, ...revivals.map(({ record }) => record)])),
       };

@@ -167,6 +167,29 @@ onBothDatabases(test => {
     await change(tombstoneOf);
   });
 
+  test('a push that names or drops very many files is taken a part at a time', async ({
+    server,
+  }) => {
+    const ada = await newDevice(server);
+    const crowded = Array.from({ length: 14 }, () =>
+      notion('Crowded', showing(...Array.from({ length: 800 }, () => newFile(20)))),
+    );
+    const last = [{ kind: 'notions', id: crowded[13].id }];
+    const first = await bodyOf(ada.push([...crowded, notion('Plain')]));
+    assert.deepEqual([first.deferred, (await ada.allRecords()).length], [last, 14]);
+
+    const second = await bodyOf(ada.push(crowded.slice(13)));
+    const changes = [
+      [first, crowded.slice(0, 13)],
+      [second, crowded.slice(13)],
+    ].map(([{ revision: base }, records]) => ({
+      kind: 'notions',
+      base,
+      records: records.map(tombstoneOf),
+    }));
+    assert.deepEqual((await bodyOf(ada.send('POST', '/sync/push', { changes }))).deferred, last);
+  });
+
   test('a full disk refuses files, and still serves them', async ({ start }) => {
     const server = await start();
     const ada = await newDevice(server);

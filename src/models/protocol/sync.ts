@@ -47,7 +47,7 @@ export const pushReply = v.object({
   previous: v.nullable(revision),
   /** The server's own records, where the base was not theirs. */
   stale: v.array(batch),
-  /** Records that were not stored and can be sent again at once, as `stale` was full. */
+  /** Records that were not stored and can be sent again at once: `stale` was full, or they change too many files. */
   deferred: v.array(v.object({ kind, id })),
   refused: v.array(v.object({ kind, id: v.nullable(id), reason: v.string() })),
 });

@@ -11,7 +11,7 @@ const hashOf = async (bytes: Uint8Array): Promise<string> =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
 
-/** A view would be stored with the whole buffer behind it. */
+/** A view would be stored with the whole buffer behind it. Chromium is slow to erase a removed Blob. */
 const alone = (bytes: Uint8Array): ArrayBufferLike =>
   bytes.length === bytes.buffer.byteLength ? bytes.buffer : bytes.slice().buffer;
 
