@@ -13,8 +13,8 @@ export interface Copy {
   seal(): Promise<void>;
 }
 
-/** Opens a working copy of a database, apart from the journal. It is gone once `use` is over. */
-export async function withCopy<T>(produce: Produce, use: (copy: Copy) => Promise<T>): Promise<T> {
+/** Opens a working copy of a database, apart from the journal. It is gone once `work` is over. */
+export async function withCopy<T>(produce: Produce, work: (copy: Copy) => Promise<T>): Promise<T> {
   const location = await newFolder();
   let db: DB | undefined;
 
@@ -27,7 +27,7 @@ export async function withCopy<T>(produce: Produce, use: (copy: Copy) => Promise
   try {
     await produce(await newFile(`${location}/${NAME}`));
     db = await openAsync({ name: NAME, location });
-    return await use({
+    return await work({
       execute: async (statement, params) => (await db!.execute(statement, params)).rows,
       async seal() {
         await close();
