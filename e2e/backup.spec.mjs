@@ -1,7 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 import { unzipSync, zipSync } from 'fflate';
 import { backupOf, category, notion, quizOn, TODAY } from '../test/records.mjs';
+import { hashOf } from '../test/storedFiles.mjs';
 import { expect, test } from './test.mjs';
 
 const medicine = category('Médecine', { color: '#abc', icon: 'unknown', position: 0 });
@@ -145,7 +146,6 @@ test('screens keep up while the browser’s question and the server go unanswere
 test('files that the browser gathers on disk go through Restore and Back up, whole', async ({
   newDevice,
 }, testInfo) => {
-  const hashOf = bytes => createHash('sha256').update(bytes).digest('hex');
   const contents = Array.from({ length: 4 }, () => randomBytes(9_000_000));
   const notions = contents.map(bytes =>
     notion('Sound', { bodyHtml: `<span data-type="sound" data-file="${hashOf(bytes)}"></span>` }),

@@ -16,7 +16,7 @@ import { Screen } from '../../components/layout/Screen';
 import { NotionList } from '../../components/notion/NotionList';
 import { notionsIn, stillLive } from '../../models/category';
 import { strings } from '../../shared/strings';
-import { space } from '../../shared/theme';
+import { space, TOUCH_TARGET } from '../../shared/theme';
 import { OnceArrived } from '../OnceArrived';
 import { QuizThese } from '../QuizThese';
 import type { TabProps } from '../routes';
@@ -55,6 +55,7 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   const notions = useNotionsInfiniteQuery(filter);
   const isSearching = useSearchBacklog(search, notions);
   const selection = useSelection(filter, subject);
+  const isSelecting = selection.ids !== undefined;
   const isNarrowed = search.trim() !== '' || categoryId !== undefined || conflictsOnly;
   const hasRows = Boolean(notions.data?.pages[0]?.notions.length);
   const open = useCallback(
@@ -63,7 +64,11 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   );
 
   const found = (
-    <QuizThese of={{ filter }} navigation={navigation}>
+    <QuizThese
+      of={isSelecting ? undefined : { filter }}
+      navigation={navigation}
+      style={styles.found}
+    >
       <ResultCount filter={filter} subject={subject} rows={notions} isSearching={isSearching} />
     </QuizThese>
   );
@@ -79,7 +84,6 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
   );
 
   const noMatch = isSearching ? NO_MATCH_YET : NO_MATCH;
-  const isSelecting = selection.ids !== undefined;
 
   return (
     <Screen
@@ -150,6 +154,8 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // As high without its button, so that no row moves when selecting begins.
+  found: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   line: { marginHorizontal: space.l },
   filter: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
 });

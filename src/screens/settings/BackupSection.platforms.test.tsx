@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { png } from '../../../test/files.mjs';
 import { seed } from '../../../test/journal';
 import { launch, see, tap } from '../../../test/phone';
 import { backupOf, category, notion } from '../../../test/records.mjs';
 import { device } from '../../../test/standIns/files';
+import { hashOf } from '../../../test/storedFiles.mjs';
 import { zipOf } from '../../../test/zips';
 
 test('a restore names the categories that it united', async () => {
@@ -19,7 +19,7 @@ test('a restore names the categories that it united', async () => {
 
 test('pictures go through Restore and Back up, and each says what is missing', async () => {
   const picture = png(3, 2);
-  const [here, lost] = [createHash('sha256').update(picture).digest('hex'), 'a'.repeat(64)];
+  const [here, lost] = [hashOf(picture), 'a'.repeat(64)];
   const notions = [here, lost].map(hash => notion('A', { bodyHtml: `<img data-file="${hash}">` }));
   const bytes = await zipOf([
     ['backup.json', JSON.stringify(backupOf({ notions }))],

@@ -27,7 +27,6 @@ export const backup = {
     if (confirmed) return `Backed up ${held}${lack && `. ${lack}`}`;
     return `A backup of ${held} went to the browser. Check that it is in your downloads. ${lack}`.trim();
   },
-  filesLeftOut,
   restored({
     notions,
     conflicts,

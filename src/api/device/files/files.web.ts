@@ -1,18 +1,16 @@
 import type { PickedFile } from '../../../shared/fileContents';
-import { createSpool } from './spool.web';
+import { clearSpool, createSpool } from './spool.web';
 import type { Files } from './types';
 
 const DOWNLOAD_GRACE_MS = 60_000;
-
-// The browser reads and writes the files itself, so the app never has a copy on disk.
-const nothingToRemove = (): Promise<void> => Promise.resolve();
 
 const asPicked = (file: File): PickedFile => ({
   name: file.name,
   size: file.size,
   read: async (offset, length) =>
     new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-  release: nothingToRemove,
+  // The browser reads the file itself, so the app has no copy of it.
+  release: () => Promise.resolve(),
 });
 
 const ask = (multiple: boolean): Promise<PickedFile[]> =>
@@ -42,5 +40,5 @@ export const files: Files = {
     return { size: file.size, confirmed: false };
   },
 
-  discardCopies: nothingToRemove,
+  discardCopies: clearSpool,
 };

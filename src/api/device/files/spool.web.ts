@@ -1,6 +1,7 @@
 // A browser keeps the Blobs that a page makes in memory, and those from IndexedDB on disk. One whose
-// record is deleted lasts for as long as the page or a download holds it, so none is left behind.
+// record is deleted lasts for as long as the page or a download holds it.
 
+const DATABASE = 'spool';
 const STORE = 'parts';
 const PART_BYTES = 16 << 20;
 
@@ -11,7 +12,7 @@ const resultOf = <T>(request: IDBRequest<T>): Promise<T> =>
   });
 
 function openDatabase(): Promise<IDBDatabase> {
-  const request = indexedDB.open('spool');
+  const request = indexedDB.open(DATABASE);
   request.onupgradeneeded = () => request.result.createObjectStore(STORE);
   return resultOf(request);
 }
@@ -25,18 +26,25 @@ function change<T>(database: IDBDatabase, work: (store: IDBObjectStore) => T): P
   });
 }
 
-async function movedToDisk(part: Blob): Promise<Blob> {
+async function using<T>(work: (database: IDBDatabase) => Promise<T>): Promise<T> {
   const database = await openDatabase();
-  try {
+  return work(database).finally(() => database.close());
+}
+
+const movedToDisk = (part: Blob): Promise<Blob> =>
+  using(async database => {
     await change(database, store => store.put(part, 0));
     const [stored] = await change(database, store => [store.get(0), store.clear()] as const);
     const moved: Blob = stored.result;
     // Fails in a browser that has removed it with its record.
     await moved.slice(-1).arrayBuffer();
     return moved;
-  } finally {
-    database.close();
-  }
+  });
+
+/** Removes the one part that a kill may have left. */
+export async function clearSpool(): Promise<void> {
+  if (!(await indexedDB.databases()).some(({ name }) => name === DATABASE)) return;
+  await using(database => change(database, store => store.clear()));
 }
 
 export interface Spool {

@@ -1,9 +1,10 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { unzipSync, zipSync } from 'fflate';
 import { png, wav } from '../../../../test/files.mjs';
 import { newDevice } from '../../../../test/journal';
 import { backupOf, notion, NOW } from '../../../../test/records.mjs';
 import { device } from '../../../../test/standIns/files';
+import { hashOf } from '../../../../test/storedFiles.mjs';
 import { pickedFile, zipOf } from '../../../../test/zips';
 import { pictureHtml, soundHtml } from '../../../models/body/files';
 import { deleteNotions } from '../../journal/actions/notions';
@@ -11,7 +12,6 @@ import { holdingFiles } from '../../journal/files/files';
 import { restoreFile } from './restoreFile';
 import { AS_JSON, AS_ZIP } from './writeFile';
 
-const hashOf = bytes => createHash('sha256').update(bytes).digest('hex');
 const [heart, beat] = [png(30, 20), wav(0.1)];
 const showing = bytes =>
   pictureHtml({ file: hashOf(bytes), width: 30, height: 20, description: '', boxes: [] });

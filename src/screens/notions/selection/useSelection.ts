@@ -54,7 +54,7 @@ export function useSelection(filter: NotionFilter, subject: string): Selection {
     const finding: Chosen = { ...chosen, all: 'finding' };
     setChosen(finding);
     const { data } = await findAll(filter);
-    const found: Chosen = data ? { subject, ids: new Set(data), all: 'found' } : chosen;
+    const found: Chosen = data?.length ? { subject, ids: new Set(data), all: 'found' } : chosen;
     setChosen(now => (now === finding ? found : now));
   }
 
