@@ -99,15 +99,21 @@ export function tallyOf(
   comparison: Comparison,
   { takesHistory }: Choices,
 ): Tally {
-  const tally = { cards: 0, stopped: 0, waiting: 0 };
+  const tally = {
+    cards: 0,
+    stopped: 0,
+    waiting: 0,
+    answers: countNewAnswers([], source, comparison),
+  };
   for (const entry of chosen) {
-    const answers = takesHistory ? answersTo(entry, source) : [];
+    const answers = answersTo(entry, source);
+    tally.answers += answers.length;
     for (const part of partsOf(entry)) {
       tally.cards++;
       if (entry.stopped?.includes(part)) tally.stopped++;
-      else if (answers.every(answer => answer.part !== part)) tally.waiting++;
+      else if (!takesHistory || answers.every(answer => answer.part !== part)) tally.waiting++;
     }
   }
   const files = new Set(chosen.flatMap(({ bodyHtml }) => placesIn(bodyHtml))).size;
-  return { ...tally, files, answers: countNewAnswers(chosen, source, comparison) };
+  return { ...tally, files };
 }
