@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import Database from 'better-sqlite3';
+import Database from '../test/sqlite/index.mjs';
 import { replaceJournal } from './journalFile.mjs';
 import { contentsOf, testWithKills } from './killing.mjs';
 import { expect } from './test.mjs';

@@ -1,5 +1,5 @@
 // Anki packages of all three versions, made in code.
-import Database from 'better-sqlite3';
+import Database from './sqlite/index.mjs';
 import { zipSync } from 'fflate';
 import { PbfWriter } from 'pbf';
 

@@ -3,7 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import Sqlite from 'better-sqlite3';
+import Sqlite from '../../test/sqlite/index.mjs';
 import { startPostgres } from '../../scripts/postgres.mjs';
 import { certificateIn } from '../../test/certificate.mjs';
 import { notion, NOW } from '../../test/records.mjs';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
+import Sqlite from '../../test/sqlite/index.mjs';
 import pg from 'pg';
 import { DAY, launch, outcomeOf } from '../../test/server.mjs';
 import { newFile, showing } from '../../test/storedFiles.mjs';

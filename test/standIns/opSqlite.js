@@ -2,7 +2,7 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
+import Database from '../sqlite/index.mjs';
 import { device } from './files';
 
 // better-sqlite3 and sqlite-wasm have optional functions that op-sqlite's build leaves out, as it

@@ -1,4 +1,4 @@
-import Database from 'better-sqlite3';
+import Database from '../../../test/sqlite/index.mjs';
 import { device } from '../../../test/standIns/files';
 import { withCopy } from './copy';
 import { readForeign, UnreadableDatabase } from './foreign';

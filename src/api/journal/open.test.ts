@@ -1,5 +1,5 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
-import Database from 'better-sqlite3';
+import Database from '../../../test/sqlite/index.mjs';
 import {
   cardsOf,
   change,

@@ -1,5 +1,5 @@
 import { copyFileSync } from 'node:fs';
-import Database from 'better-sqlite3';
+import Database from '../../../../test/sqlite/index.mjs';
 import { filesOn, hashesOf, saveShowing, withFiles } from '../../../../test/deviceFiles';
 import { newDevice, reopen } from '../../../../test/journal';
 import { notion, NOW } from '../../../../test/records.mjs';
