@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { png } from '../test/files.mjs';
 import { notion } from '../test/records.mjs';
 import { hashOf, showing } from '../test/storedFiles.mjs';
@@ -13,10 +15,17 @@ const countStored = ({ page }) =>
     return resultOf(database.transaction('files').objectStore('files').count());
   });
 
+/** The files under a folder that have the end of any of these in them. */
+const holding = (folder, contents) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => join(entry.parentPath, entry.name))
+    .filter(path => contents.some(bytes => readFileSync(path).includes(bytes.subarray(-32))));
+
 test('pictures reach a second device, and a deleted account leaves none on either', async ({
   newDevice,
   server,
-}) => {
+}, testInfo) => {
   // A browser stores small values and large ones in different ways.
   const files = [2000, 200_000].map(size => Buffer.concat([png(8, 8), randomBytes(size)]));
   const { email } = (await server.register()).user;
@@ -43,4 +52,8 @@ test('pictures reach a second device, and a deleted account leaves none on eithe
   await first.press('Delete everything');
   await expect(second.text('Your account was deleted')).toBeVisible();
   await expect.poll(() => Promise.all(devices.map(countStored))).toEqual([0, 0]);
+  for (const { page } of devices) await page.reload();
+  await expect(() => expect(holding(testInfo.outputPath(), files)).toEqual([])).toPass({
+    timeout: 45_000,
+  });
 });

@@ -11,9 +11,15 @@ const hashOf = async (bytes: Uint8Array): Promise<string> =>
     byte.toString(16).padStart(2, '0'),
   ).join('');
 
-/** A view would be stored with the whole buffer behind it. Chromium is slow to erase a removed Blob. */
-const alone = (bytes: Uint8Array): ArrayBufferLike =>
-  bytes.length === bytes.buffer.byteLength ? bytes.buffer : bytes.slice().buffer;
+/** Chromium writes a buffer of up to 64 KB into a log, where it stays long after its removal. */
+const LOGGED_BYTES = 70_000;
+
+/** A Blob is a file of its own, but is erased only once the page has let go of it. */
+function asValue(bytes: Uint8Array): Blob | ArrayBufferLike {
+  if (bytes.length < LOGGED_BYTES) return new Blob([bytes as Twin.Bytes]);
+  // A view would be stored with the whole buffer behind it.
+  return bytes.length === bytes.buffer.byteLength ? bytes.buffer : bytes.slice().buffer;
+}
 
 const openDatabase = (name: string): Promise<IDBDatabase> =>
   new Promise((resolve, reject) => {
@@ -50,13 +56,14 @@ export const openFolder: typeof Twin.openFolder = name => {
     async write(files) {
       const hashes = await Promise.all(files.map(hashOf));
       await using('readwrite', store =>
-        files.map((bytes, at) => store.put(alone(bytes), hashes[at])),
+        files.map((bytes, at) => store.put(asValue(bytes), hashes[at])),
       );
       return hashes;
     },
     async read(hash) {
       const { result } = await using('readonly', store => store.get(hash));
-      return result ? new Uint8Array(result as ArrayBuffer) : null;
+      if (!result) return null;
+      return new Uint8Array(result instanceof Blob ? await result.arrayBuffer() : result);
     },
     list: async () => (await using('readonly', store => store.getAllKeys())).result as string[],
     async freeBytes() {
