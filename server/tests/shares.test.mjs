@@ -62,6 +62,7 @@ onBothDatabases(test => {
   test('a large push rests while another account is pushing', async ({ server }) => {
     const [ada, bob] = [await newDevice(server), await newDevice(server)];
     const start = performance.now();
+    await bodyOf(bob.push([notion('First')]));
     let took;
     const large = bodyOf(ada.push(largeNotions(40))).finally(
       () => (took = performance.now() - start),

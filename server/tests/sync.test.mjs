@@ -35,6 +35,7 @@ onBothDatabases(test => {
       remaining: 0,
       reminderTime: null,
       email: ada.email,
+      filesRevision: null,
     });
   });
 

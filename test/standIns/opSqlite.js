@@ -67,20 +67,24 @@ export async function openAsync({ name, location, readOnly = false }) {
   // The library's SQLite leaves these off, and better-sqlite3 turns them on.
   db.pragma('foreign_keys = OFF');
   db.unsafeMode();
+  async function execute(query, params = []) {
+    if (disk.failing?.test(query)) throw new Error('database or disk is full');
+    const [, missing] = MISSING_FUNCTION.exec(query) ?? [];
+    if (missing) throw new Error(`no such function: ${missing}`);
+    const statement = db.prepare(query);
+    // The library binds only what fits 32 bits as an integer.
+    const bound = params.map(value => (value === (value | 0) ? BigInt(value) : value));
+    if (statement.reader)
+      return { rows: statement.all(bound).map(path ? foreignRow : row => ({ ...row })) };
+    statement.run(bound);
+    if (path && !statement.readonly) device.files.set(path, db.serialize());
+    return { rows: [] };
+  }
+
   return {
-    async execute(query, params = []) {
-      if (disk.failing?.test(query)) throw new Error('database or disk is full');
-      const [, missing] = MISSING_FUNCTION.exec(query) ?? [];
-      if (missing) throw new Error(`no such function: ${missing}`);
-      const statement = db.prepare(query);
-      // The library binds only what fits 32 bits as an integer.
-      const bound = params.map(value => (value === (value | 0) ? BigInt(value) : value));
-      if (statement.reader)
-        return { rows: statement.all(bound).map(path ? foreignRow : row => ({ ...row })) };
-      statement.run(bound);
-      if (path && !statement.readonly) device.files.set(path, db.serialize());
-      return { rows: [] };
-    },
+    // The library's errors are plain. better-sqlite3's belong to the first test file that loaded it.
+    execute: (...request) =>
+      execute(...request).catch(({ message }) => Promise.reject(new Error(message))),
     closeAsync: async () => db.close(),
   };
 }
