@@ -36,6 +36,21 @@ export function fieldsOfText(kind: string, record: AnyRecord): Fields {
   );
 }
 
+/**
+ * No change takes a stamp away. Where one is missing, a version that does not know the field has
+ * dropped it with a delete that lost, so the field stays as it was.
+ */
+export function withDroppedFields(kind: string, next: AnyRecord, base: AnyRecord): AnyRecord {
+  const missing = Object.entries(base).filter(([name]) => !(name in next));
+  if (missing.length === 0 || isTombstone(next)) return next;
+  const stampOf = stampsAmong(kind, new Set(missing.map(([name]) => name)));
+  const dropped = missing.filter(([name]) => {
+    const stamp = stampOf(name);
+    return stamp !== undefined && !(stamp in next);
+  });
+  return { ...next, ...Object.fromEntries(dropped) };
+}
+
 /** Leaves out what is undefined, as stored JSON does. */
 export const defined = <T extends object>(record: T): T =>
   Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined)) as T;

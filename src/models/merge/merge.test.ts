@@ -382,3 +382,18 @@ test('a category’s settings come back after 0.2.0 has dropped them with a dele
   for (const name of ['language', 'languageAt']) delete fromOldApp[name];
   expect(merge('categories', renamed, fromOldApp, renamed).record).toEqual(renamed);
 });
+
+test('any stamped field stays where its stamp was dropped too, and a tombstone takes none', () => {
+  const stamp = at(1000).now;
+  const base = {
+    ...BASES.notions,
+    directionStoppedOn: TODAY,
+    directionStoppedOnAt: stamp,
+    pin: 1,
+    pinAt: stamp,
+  };
+  const merged = incoming => merge('notions', base, incoming, base).record;
+  expect(merged(BASES.notions)).toEqual(base);
+  expect(merged({ ...BASES.notions, pinAt: at(2000).now })).not.toHaveProperty('pin');
+  expect(merged(tombstoneOf('notions', base, at(2000)))).not.toHaveProperty('pin');
+});

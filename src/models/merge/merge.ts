@@ -2,9 +2,7 @@ import { dequal } from 'dequal/lite';
 import { statusRank } from '../quiz';
 import {
   FIELDS,
-  isField,
   isKind,
-  isTombstone,
   type AnyRecord,
   type Kind,
   type Notion,
@@ -13,7 +11,7 @@ import {
 } from '../records';
 import { isImportedAnswer } from '../records/imported';
 import { mergeCategories } from './categories';
-import { mergeFields } from './fields';
+import { mergeFields, withDroppedFields } from './fields';
 import { mergeNotions } from './notions';
 import { later, type Rank } from './order';
 
@@ -55,12 +53,6 @@ const ruleOf = (kind: string): Rule<AnyRecord> =>
     ? (RULES[kind] as unknown as Rule<AnyRecord>)
     : byRank(kind, ({ updatedAt, deletedAt }) => [updatedAt, deletedAt]);
 
-/** 0.2.0 drops a category's settings with its delete, and does not put them back if that loses. */
-const hasLostSettings = (kind: string, local: AnyRecord, incoming: AnyRecord): boolean =>
-  kind === 'categories' &&
-  !isTombstone(incoming) &&
-  Object.keys(local).some(name => isField(kind, `${name}At`) && !(name in incoming));
-
 /**
  * The one result of two versions of a record, whichever is local. `base` is the version that both
  * were made from, where that is known. docs/data.md has the rules.
@@ -72,7 +64,7 @@ export function merge(
   base?: AnyRecord,
 ): Merged {
   if (local === undefined) return { record: incoming };
-  if (dequal(local, base) && !hasLostSettings(kind, local, incoming)) return { record: incoming };
+  if (dequal(local, base)) return { record: withDroppedFields(kind, incoming, local) };
   if (dequal(incoming, base) || dequal(incoming, local)) return { record: local };
   return ruleOf(kind)(local, incoming, base);
 }
