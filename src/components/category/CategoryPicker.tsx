@@ -14,8 +14,7 @@ import { Touchable } from '../controls/Touchable';
 interface Props {
   categories: Category[];
   value: string;
-  /** With it, the picker can also make a new category. */
-  create?: CreateCategory;
+  create: CreateCategory;
   onChange(id: string): void;
 }
 

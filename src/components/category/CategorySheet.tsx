@@ -11,13 +11,12 @@ interface Props {
   title: string;
   categories: Category[];
   chosenId?: string;
-  /** With it, the sheet can also make a new category. */
-  create?: CreateCategory;
+  create: CreateCategory;
   onChoose(id: string): void;
   onClose(): void;
 }
 
-/** Asks for one category. */
+/** Asks for one category, which may be a new one. */
 export function CategorySheet({
   title,
   categories,
@@ -34,24 +33,23 @@ export function CategorySheet({
       holdsInput={isCreating}
       onClose={onClose}
     >
-      {!isCreating && (
-        <CategoryChoices
-          categories={categories}
-          chosenIds={chosenId ? [chosenId] : []}
-          onChoose={onChoose}
-        />
-      )}
-      {create &&
-        (isCreating ? (
-          <NewCategoryForm categories={categories} create={create} onCreated={onChoose} />
-        ) : (
+      {isCreating ? (
+        <NewCategoryForm categories={categories} create={create} onCreated={onChoose} />
+      ) : (
+        <>
+          <CategoryChoices
+            categories={categories}
+            chosenIds={chosenId ? [chosenId] : []}
+            onChoose={onChoose}
+          />
           <Button
             kind="secondary"
             label={strings.categories.create}
             glyph={Plus}
             onPress={() => setCreating(true)}
           />
-        ))}
+        </>
+      )}
     </Sheet>
   );
 }

@@ -25,15 +25,24 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
   );
 }
 
+interface FieldProps extends InputProps {
+  error?: string;
+  /** Lies over the box. */
+  children?: ReactNode;
+}
+
 /** A text box with its label above and its error below. */
-export function Field({ error, ...props }: InputProps & { error?: string }): ReactNode {
+export function Field({ error, children, ...props }: FieldProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <Text variant="small" tone="pencil">
         {props.label}
       </Text>
-      <Input {...props} />
+      <View>
+        <Input {...props} />
+        {children}
+      </View>
       <Notice message={error} />
     </View>
   );

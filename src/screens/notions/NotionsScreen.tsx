@@ -3,23 +3,23 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCategoriesQuery, useNotionsInfiniteQuery } from '../../api/hooks/journal';
 import { useSearchBacklog } from '../../api/hooks/useSearchBacklog';
-import { CategoryFilter } from '../../components/category/CategoryFilter';
 import { AddButton } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
 import { Switch } from '../../components/controls/Switch';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { NotionList } from '../../components/notion/NotionList';
-import { notionsIn, stillLive } from '../../models/category';
+import { notionsIn } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 import { OnceArrived } from '../OnceArrived';
 import { QuizThese } from '../QuizThese';
 import type { TabProps } from '../routes';
+import { CategoryFilter } from './CategoryFilter';
 import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
 import { SelectButton } from './selection/SelectButton';
@@ -41,10 +41,10 @@ const NO_MATCH_YET = (
 
 export function NotionsScreen({ navigation }: TabProps): ReactNode {
   const [search, setSearch] = useState('');
-  const [choice, setChoice] = useState<string[]>([]);
+  const [choice, setChoice] = useState<string>();
   const { data: categories } = useCategoriesQuery();
-  const chosenIds = useMemo(() => stillLive(choice, categories ?? []), [choice, categories]);
-  const [categoryId] = chosenIds;
+  // It may have been deleted since it was chosen.
+  const categoryId = categories?.find(({ id }) => id === choice)?.id;
 
   const conflicts = useNotionCount(CONFLICTS)?.count;
   const [conflictsOnly, setConflictsOnly] = useState(false);
@@ -115,16 +115,7 @@ export function NotionsScreen({ navigation }: TabProps): ReactNode {
     >
       <SearchField value={search} onChange={setSearch} />
       {categories && categories.length > 1 && (
-        <View role="radiogroup" aria-label={strings.categories.one}>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.filter}
-          >
-            <CategoryFilter categories={categories} chosenIds={chosenIds} onChange={setChoice} />
-          </ScrollView>
-        </View>
+        <CategoryFilter categories={categories} chosenId={categoryId} onChange={setChoice} />
       )}
       {conflicts !== undefined && conflicts > 0 && (
         <Switch
@@ -157,5 +148,4 @@ const styles = StyleSheet.create({
   // As high without its button, so that no row moves when selecting begins.
   found: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   line: { marginHorizontal: space.l },
-  filter: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
 });

@@ -1,14 +1,13 @@
 import Library from 'lucide-react-native/icons/library';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useId, useState, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { CategoryChoices, CHOICES_SHOWN } from '../../../components/category/CategoryChoices';
+import { CHOICES_SHOWN } from '../../../components/category/CategoryChoices';
 import { categoryGlyph } from '../../../components/category/categoryIcons';
-import { Button } from '../../../components/controls/Button';
+import { FindCategory } from '../../../components/category/FindCategory';
 import { Row } from '../../../components/controls/Row';
 import { Icon } from '../../../components/Icon';
-import { Sheet } from '../../../components/layout/Sheet';
 import { Text } from '../../../components/Text';
 import type { Category } from '../../../models/category';
 import { cardsIn, type CardCounts } from '../../../models/quiz';
@@ -53,16 +52,13 @@ interface Props {
 
 /** The categories to tick, each with its due cards. Past the first ones, they are found by name. */
 export function DueByCategory({ categories, due, chosenIds, onChange }: Props): ReactNode {
-  const [finding, setFinding] = useState(false);
   const toggle = (id: string): void =>
     onChange(chosenIds.includes(id) ? chosenIds.filter(other => other !== id) : [...chosenIds, id]);
   const found = categories.slice(CHOICES_SHOWN).filter(({ id }) => chosenIds.includes(id));
 
   return (
     <>
-      {categories.length > CHOICES_SHOWN && (
-        <Button kind="quiet" label={strings.categories.more} onPress={() => setFinding(true)} />
-      )}
+      <FindCategory multiple categories={categories} chosenIds={chosenIds} onChoose={toggle} />
       <View role="group" aria-label={strings.categories.title}>
         <Choice due={cardsIn(due)} chosen={chosenIds.length === 0} onPress={() => onChange([])} />
         {[...found, ...categories.slice(0, CHOICES_SHOWN)].map(category => (
@@ -75,19 +71,6 @@ export function DueByCategory({ categories, due, chosenIds, onChange }: Props): 
           />
         ))}
       </View>
-      {finding && (
-        <Sheet closesAtTop title={strings.categories.title} onClose={() => setFinding(false)}>
-          <CategoryChoices
-            multiple
-            categories={categories}
-            chosenIds={chosenIds}
-            onChoose={id => {
-              setFinding(false);
-              toggle(id);
-            }}
-          />
-        </Sheet>
-      )}
     </>
   );
 }

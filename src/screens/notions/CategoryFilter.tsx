@@ -1,47 +1,46 @@
 import { memo, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ColorDot } from '../../components/category/CategoryChip';
+import { CHOICES_SHOWN } from '../../components/category/CategoryChoices';
+import { FindCategory } from '../../components/category/FindCategory';
+import { Touchable } from '../../components/controls/Touchable';
+import { Text } from '../../components/Text';
+import { themedStyles } from '../../components/theme';
 import type { Category } from '../../models/category';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
-import { ColorDot } from './CategoryChip';
-import { CategoryChoices, CHOICES_SHOWN } from './CategoryChoices';
-import { Text } from '../Text';
-import { themedStyles } from '../theme';
-import { Button } from '../controls/Button';
-import { Sheet } from '../layout/Sheet';
-import { Touchable } from '../controls/Touchable';
 
 interface Props {
   categories: Category[];
-  /** Empty means all. */
-  chosenIds: string[];
-  onChange(ids: string[]): void;
+  /** Undefined means all. */
+  chosenId: string | undefined;
+  onChange(id: string | undefined): void;
 }
 
-/** "All" and a pill for each of the first categories, which the parent lays out. */
+/** "All" and a pill for each of the first categories. */
 export const CategoryFilter = memo(function CategoryFilter({
   categories,
-  chosenIds,
+  chosenId,
   onChange,
 }: Props): ReactNode {
   const styles = useStyles();
-  const [finding, setFinding] = useState(false);
   const [foundId, setFoundId] = useState<string>();
 
   // One that was found by name leads, where it is in view. So does a chosen one that has no pill.
   const leading = categories.filter(
-    ({ id }, at) => id === foundId || (at >= CHOICES_SHOWN && chosenIds.includes(id)),
+    ({ id }, at) => id === foundId || (at >= CHOICES_SHOWN && id === chosenId),
   );
   const shown = new Set([...leading, ...categories.slice(0, CHOICES_SHOWN)]);
 
   const pills = [undefined, ...shown].map(category => {
-    const chosen = category ? chosenIds.includes(category.id) : chosenIds.length === 0;
+    const chosen = category?.id === chosenId;
     const name = category?.name ?? strings.all;
     return (
       <Touchable
         key={category?.id ?? ''}
         label={name}
         choice={{ role: 'radio', chosen }}
-        onPress={() => onChange(category ? [category.id] : [])}
+        onPress={() => onChange(category?.id)}
         style={[styles.pill, chosen && styles.chosen]}
       >
         {category && <ColorDot color={category.color} />}
@@ -53,29 +52,29 @@ export const CategoryFilter = memo(function CategoryFilter({
   });
 
   return (
-    <>
-      {categories.length > CHOICES_SHOWN && (
-        <Button kind="quiet" label={strings.categories.more} onPress={() => setFinding(true)} />
-      )}
-      {pills}
-      {finding && (
-        <Sheet closesAtTop title={strings.categories.title} onClose={() => setFinding(false)}>
-          <CategoryChoices
-            categories={categories}
-            chosenIds={chosenIds}
-            onChoose={id => {
-              setFinding(false);
-              setFoundId(id);
-              onChange([id]);
-            }}
-          />
-        </Sheet>
-      )}
-    </>
+    <View role="radiogroup" aria-label={strings.categories.one}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.pills}
+      >
+        <FindCategory
+          categories={categories}
+          chosenIds={chosenId ? [chosenId] : []}
+          onChoose={id => {
+            setFoundId(id);
+            onChange(id);
+          }}
+        />
+        {pills}
+      </ScrollView>
+    </View>
   );
 });
 
 const useStyles = themedStyles(colors => ({
+  pills: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
