@@ -30,6 +30,10 @@ export interface QuizSetup {
   size: number | 'allDue';
 }
 
+/** The most cards that a quiz of this set-up holds. */
+export const deckSize = ({ size }: Pick<QuizSetup, 'size'>): number =>
+  size === 'allDue' ? MAX_DECK : Math.min(size, MAX_DECK);
+
 /** What Quiz setup offers. */
 export interface ChosenSetup extends QuizSetup {
   source: QuizMode;

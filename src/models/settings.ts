@@ -3,9 +3,11 @@ import type { Setting } from './records';
 
 export const SCHEDULE_SETTING = 'schedule';
 
-/** Leitner, also where a later version has chosen a schedule that this one lacks. */
+export const DEFAULT_SCHEDULE: Schedule = 'leitner';
+
+/** The default also stands for a later version's schedule that this one lacks. */
 export const scheduleOf = (setting: Setting | undefined): Schedule =>
-  SCHEDULES.find(schedule => schedule === setting?.value) ?? 'leitner';
+  SCHEDULES.find(schedule => schedule === setting?.value) ?? DEFAULT_SCHEDULE;
 
 /** How many cards Review asks in a day, and how many of them may be waiting ones. Infinity is no limit. */
 export interface DailyLimits {

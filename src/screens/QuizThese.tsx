@@ -26,7 +26,7 @@ export function QuizThese({ of, navigation, style, children }: Props): ReactNode
         {of && (
           <Button
             kind="quiet"
-            label={strings.memory.quizThese}
+            label={strings.quiz.these}
             onPress={() => start(of)}
             style={styles.button}
           />

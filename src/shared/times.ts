@@ -9,7 +9,7 @@ interface Clock {
   time(instant: Date): Time;
 }
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const OFFSET_NAME = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
 
 function namedClock(timeZone: string): Clock {

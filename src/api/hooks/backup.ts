@@ -9,11 +9,8 @@ import { eraseJournal } from '../journal/erase';
 import { listUsedFiles } from '../journal/files/references';
 import { restoreFile, type RestoredFile } from '../transfer/backup/restoreFile';
 import { AS_JSON, AS_ZIP, type Written } from '../transfer/backup/writeFile';
-import { fetchMissingFiles } from './files';
+import { fetchFilesFirst } from './files';
 import { journalApi, using, type Services } from './store';
-
-/** Of the progress bar. */
-const FETCHING_SHARE = 0.1;
 
 interface BackedUp extends Written {
   /** False in a browser, which cannot know that the download arrived. */
@@ -29,15 +26,14 @@ async function backUp(services: Services, onProgress: OnProgress): Promise<Backe
   const { journal } = services;
   onProgress(0);
   const hasFiles = (await journal.read(listUsedFiles)).length > 0;
-  const begun = hasFiles ? FETCHING_SHARE : 0;
-  if (hasFiles) await fetchMissingFiles(services, done => onProgress(done * begun));
+  const onWritten = hasFiles ? await fetchFilesFirst(services, onProgress) : onProgress;
 
   const { extension, mimeType, write } = hasFiles ? AS_ZIP : AS_JSON;
   const now = new Date();
   const name = `notes-quiz-backup-${localDay(now)}.${extension}`;
   let written!: Written;
   const saved = await files.save(name, mimeType, async append => {
-    written = await write(journal, append, now, done => onProgress(begun + done * (1 - begun)));
+    written = await write(journal, append, now, onWritten);
   });
   if (saved && (written.recordBytes ?? saved.size) > MAX_BACKUP_BYTES) {
     throw new UserError(strings.backup.savedTooLarge(MAX_BACKUP_MEGABYTES));

@@ -2,11 +2,8 @@ import { localDay } from '../../shared/localDay';
 import type { OnProgress } from '../../shared/progress';
 import { files } from '../device/files/files';
 import { writeExport, type Written } from '../transfer/export/writeExport';
-import { fetchMissingFiles } from './files';
+import { fetchFilesFirst } from './files';
 import { journalApi, using, type Services } from './store';
-
-/** Of the progress bar. */
-const FETCHING_SHARE = 0.1;
 
 interface Exported extends Written {
   /** False in a browser, which cannot know that the download arrived. */
@@ -18,8 +15,7 @@ async function exportNotions(services: Services, onProgress: OnProgress): Promis
   const name = `notes-quiz-export-${localDay(new Date())}.zip`;
   const { journal } = services;
   onProgress(0);
-  await fetchMissingFiles(services, done => onProgress(done * FETCHING_SHARE));
-  const onWritten: OnProgress = done => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE));
+  const onWritten = await fetchFilesFirst(services, onProgress);
   let written!: Written;
   const saved = await files.save(name, 'application/zip', async append => {
     written = await journal.read(sql => writeExport(sql, journal.files, append, onWritten));

@@ -60,6 +60,18 @@ export async function fetchMissingFiles(
   return (await listMissingFiles(journal)).length;
 }
 
+/** Of the progress bar. */
+const FETCHING_SHARE = 0.1;
+
+/** Begins a job that needs every file. Gives the function that reports the rest of its progress. */
+export async function fetchFilesFirst(
+  services: Services,
+  onProgress: OnProgress,
+): Promise<OnProgress> {
+  await fetchMissingFiles(services, done => onProgress(done * FETCHING_SHARE));
+  return done => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE));
+}
+
 /** How many files that notions refer to are not on this device. It follows notions and downloads. */
 export function useMissingFileCount(): number {
   const { journal } = useServices();

@@ -1,10 +1,9 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { DEFAULT_REMINDER_TIME } from '../../models/reminder';
 import type { Time } from '../../shared/times';
 import { notifier } from '../device/reminder/notifier';
 import type { Permission } from '../device/reminder/types';
-import { earlierReminderTime, owner, reminderChoice } from '../journal/device';
-import type { Transaction } from '../journal/transaction';
+import { chooseReminder, type ReminderWish } from '../journal/actions/reminder';
+import { reminderChoice } from '../journal/device';
 import { journalApi, using, writing, type Services } from './store';
 
 export { allowReminders } from '../device/reminder/refresh';
@@ -20,21 +19,6 @@ const getSetting = async ({ journal }: Services): Promise<ReminderSetting> => ({
   permission: await notifier.permission(),
 });
 
-interface Wish {
-  isOn: boolean;
-  /** Without it, the reminder has the time that it had before. */
-  at?: Time;
-}
-
-async function chooseReminder(tx: Transaction, { isOn, at }: Wish): Promise<void> {
-  const time = isOn
-    ? (at ?? (await earlierReminderTime.get(tx.sql)) ?? DEFAULT_REMINDER_TIME)
-    : null;
-  // Turned off before a first sign-in, it must not turn off the reminder that the account has.
-  const isUnsent = isOn || (await owner.get(tx.sql)) !== null;
-  reminderChoice.set(tx, { time, isUnsent });
-}
-
 /** The action that has the permission read again. */
 export const recheckPermission = (): UnknownAction => journalApi.util.invalidateTags(['reminder']);
 
@@ -44,6 +28,6 @@ export const { useReminderQuery, useChooseReminderMutation } = journalApi.inject
       queryFn: using(getSetting),
       providesTags: ['reminder'],
     }),
-    chooseReminder: build.mutation<void, Wish>({ queryFn: writing(chooseReminder) }),
+    chooseReminder: build.mutation<void, ReminderWish>({ queryFn: writing(chooseReminder) }),
   }),
 });

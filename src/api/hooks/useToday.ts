@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Day } from '../../shared/days';
 import { localDay } from '../../shared/localDay';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../shared/times';
 
 /** Today's date. It is checked on each minute, which covers midnight and changes to the clock. */
 export function useToday(): Day {

@@ -1,9 +1,8 @@
 import { Parser } from 'htmlparser2';
 import { fileOf } from './files';
-import { MATH_TYPES, UNREAD_ELEMENTS } from './html';
+import { MATH_TYPES, NOT_IN_TEXT } from './html';
 import { lowered, raised } from '../text/raisedAndLowered';
 
-const UNREAD = new Set([...UNREAD_ELEMENTS, 'rp']);
 const FORMULAS = new Set<string | undefined>(Object.values(MATH_TYPES));
 const LINE_BREAKERS =
   /^(p|div|h[1-6r]|br|li|[uod]l|d[dt]|blockquote|pre|table|caption|tr|section|article|header|footer|figure|figcaption)$/;
@@ -64,7 +63,7 @@ export function bodyText(
     },
     onclosetag(tag) {
       const { start = pieces.length, shift } = open.pop() ?? {};
-      if (UNREAD.has(tag)) pieces.length = start;
+      if (NOT_IN_TEXT.has(tag)) pieces.length = start;
       else if (tag === 'rt') readings += pieces.splice(start).join('');
       else if (shift) pieces.push(shift(pieces.splice(start).join('')));
       separate(tag, -1);

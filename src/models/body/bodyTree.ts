@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { SOUND_TYPE } from './files';
-import { HIDDEN_ATTRIBUTE, MATH_TYPES, UNREAD_ELEMENTS } from './html';
+import { HIDDEN_ATTRIBUTE, MATH_TYPES, NOT_IN_TEXT } from './html';
 import { linkAddress } from './links';
 
 export interface BodyElement {
@@ -23,7 +23,6 @@ const ALIASES = new Map(
 );
 const PARAGRAPH_LIKE =
   /^(d[dt]|caption|center|section|article|header|footer|figure|figcaption|details|summary)$/;
-const UNREAD = new Set([...UNREAD_ELEMENTS, 'rp']);
 
 export const isElement = (node: BodyNode | undefined): node is BodyElement =>
   typeof node === 'object';
@@ -101,7 +100,7 @@ export function bodyTree(html: string, onEndless?: () => never): BodyNode[] {
         children = added.children;
         depth++;
       }
-      open.push({ children: UNREAD.has(name) ? [] : children, depth, attributes });
+      open.push({ children: NOT_IN_TEXT.has(name) ? [] : children, depth, attributes });
     },
     ontext: addText,
     onclosetag: () => void open.pop(),

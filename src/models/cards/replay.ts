@@ -1,6 +1,7 @@
 import { daysBetween, shiftDay, type Day } from '../../shared/days';
+import { hasLaterFormat } from '../body/format';
 import { isCounted, type CountedAnswer } from '../quiz';
-import { BODY_FORMAT, type Notion, type QuizAnswer } from '../records';
+import type { Notion, QuizAnswer } from '../records';
 import { compare } from '../text/characters';
 import { dueDateOf } from './due';
 import type { Lane } from './lanes';
@@ -50,8 +51,7 @@ export interface Card {
 export const isImported = ({ firstDue }: Notion): boolean => firstDue !== null;
 
 export const planOf = (notion: Notion): CardPlan => ({
-  // A body of a later format might be asked with its answer showing.
-  parts: notion.bodyFormat > BODY_FORMAT ? [] : partsOf(notion),
+  parts: hasLaterFormat(notion) ? [] : partsOf(notion),
   stopped: notion.stopped,
   directionStoppedOn: notion.directionStoppedOn,
   writtenOn: notion.localDate,

@@ -8,7 +8,7 @@ import { DATED_LANES, isWaiting } from './lanes';
 import { cardKey } from './parts';
 
 /** How many cards "Keep going" asks. */
-export const EXTRA_CARDS = 20;
+const EXTRA_CARDS = 20;
 
 /** The cards that were answered on a day, and how many of them were waiting until then. */
 export type DaySpent = Record<keyof DailyLimits, number>;
@@ -40,6 +40,10 @@ export const leftOf = (limits: DailyLimits, spent: DaySpent): DailyLimits => ({
   cards: Math.max(0, limits.cards - spent.cards),
   newCards: Math.max(0, limits.newCards - spent.newCards),
 });
+
+/** A day with nothing due and no answer is only empty. */
+export const isDayDone = ({ due, done }: { due: number; done: number }): boolean =>
+  due === 0 && done > 0;
 
 /** The most cards that Review takes: what is left of the day or, after that, some more. */
 export const reviewSize = (left: DailyLimits): number =>

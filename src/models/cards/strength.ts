@@ -35,6 +35,8 @@ export interface Strength {
   daysToReview: number | null;
 }
 
+export const isQuizzed = ({ standing }: Strength): boolean => standing !== 'stopped';
+
 /** Stands for the `fadesOn` of a card that has had no answer. */
 export const NEVER_ANSWERED = '';
 

@@ -22,7 +22,7 @@ function restoredNotion(notion: Notion, local: Notion | undefined, moment: Momen
   };
 }
 
-export const restoredCategory = (
+const restoredCategory = (
   category: Category,
   local: Category | undefined,
   moment: Moment,

@@ -6,7 +6,7 @@ const MAX_STORED_MEGABYTES = 10;
 const MAX_MEGAPIXELS = 100;
 
 /** Of a picture that a learner adds, before it is made smaller. */
-export const MAX_INPUT_BYTES = MAX_INPUT_MEGABYTES * MEGABYTE;
+const MAX_INPUT_BYTES = MAX_INPUT_MEGABYTES * MEGABYTE;
 /** Of any file that a journal or a server keeps. */
 export const MAX_STORED_BYTES = MAX_STORED_MEGABYTES * MEGABYTE;
 /** The long side, in pixels, of a picture that a learner adds. */

@@ -92,7 +92,7 @@ export const DayCell = memo(function DayCell({
         centered
         style={styles.percent}
       >
-        {words.percent(retention.percent)}
+        {strings.percent(retention.percent)}
       </Text>
     </View>
   );

@@ -7,6 +7,7 @@ import { ADD_BUTTON_CLEARANCE } from '../../components/controls/AddButton';
 import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { isDayDone } from '../../models/cards/review';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
 
@@ -26,7 +27,7 @@ export function Review({ due, done, canKeepGoing, isCrowded, onReview }: Props):
     <View style={[style, styles.row, styles.wrapping]}>
       <View style={[styles.row, styles.done]}>
         <Icon glyph={CircleCheck} tone="accent" />
-        <Text style={styles.text}>{done > 0 ? allReviewed : nothingDue}</Text>
+        <Text style={styles.text}>{isDayDone({ due, done }) ? allReviewed : nothingDue}</Text>
       </View>
       {canKeepGoing && (
         <Button kind="secondary" label={strings.quiz.keepGoing} onPress={onReview} />

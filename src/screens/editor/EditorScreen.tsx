@@ -4,7 +4,7 @@ import { useEditorStartQuery } from '../../api/hooks/notions';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Missing } from '../../components/feedback/Missing';
 import { Screen } from '../../components/layout/Screen';
-import { BODY_FORMAT } from '../../models/records';
+import { hasLaterFormat } from '../../models/body/format';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
 import { NewerNotion } from './NewerNotion';
@@ -23,7 +23,7 @@ export function EditorScreen({
   const start = query.currentData;
   const categories = useCategoriesQuery();
   const awaitsCategories = categoryId !== undefined && categories.isLoading;
-  const newer = start?.base && start.base.bodyFormat > BODY_FORMAT ? start.base : undefined;
+  const newer = start?.base && hasLaterFormat(start.base) ? start.base : undefined;
 
   if (start && (id === undefined || start.saved) && !newer) {
     // A link may name a category that is gone.

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
 import { useKeys } from '../../components/controls/keys';
+import { AS_TYPED } from '../../components/controls/typing';
 import { KEYS, type Command, type OpenFormula } from '../../components/RichText/protocol';
 import { Segmented } from '../../components/controls/Segmented';
 import { Touchable } from '../../components/controls/Touchable';
@@ -84,8 +85,7 @@ export function FormulaBar({ formula, onChange, send }: Props): ReactNode {
           error={tooLong ? strings.editor.formulaTooLong(MAX_FORMULA_LENGTH) : undefined}
           multiline
           autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...AS_TYPED}
           spellCheck={false}
           // On iOS this keyboard types a plain ' where the others curl it.
           keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}

@@ -2,9 +2,10 @@ import { dequal } from 'dequal';
 import { useEffect, useEffectEvent, useId, type RefObject } from 'react';
 import { useEditedNotionQuery } from '../../api/hooks/notions';
 import type { RichTextEditorHandle } from '../../components/RichText/RichTextEditor';
+import { hasLaterFormat } from '../../models/body/format';
 import { changesFrom } from '../../models/changes/changesFrom';
 import { sameContent, type NotionContent } from '../../models/notion';
-import { BODY_FORMAT, type Notion } from '../../models/records';
+import type { Notion } from '../../models/records';
 import type { Content } from './useContent';
 
 /** What an edit is made from. A new notion has no base. */
@@ -41,7 +42,7 @@ export function useFollowing({
   }
 
   const follow = useEffectEvent(async (changed: Origin | null) => {
-    const isLost = !changed?.base || changed.base.bodyFormat > BODY_FORMAT;
+    const isLost = !changed?.base || hasLaterFormat(changed.base);
     const next = isLost ? origin : changed;
     rebase(origin, next);
     const { bodyHtml } = origin.saved;

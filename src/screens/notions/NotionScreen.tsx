@@ -15,7 +15,7 @@ import { Sheet } from '../../components/layout/Sheet';
 import { NotionBody } from '../../components/notion/NotionBody';
 import { RichTextView } from '../../components/RichText/RichTextView';
 import { useAfterPaint } from '../../components/useAfterPaint';
-import { BODY_FORMAT } from '../../models/records';
+import { hasLaterFormat } from '../../models/body/format';
 import { termsBeyond } from '../../models/text/search';
 import { strings } from '../../shared/strings';
 import type { StackProps } from '../routes';
@@ -73,7 +73,7 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
                 <Details notion={notion} today={today} />
                 <Remarks notion={notion} onOpen={open} onEdit={edit} />
               </BodyHeader>
-              {notion.bodyFormat > BODY_FORMAT ? (
+              {hasLaterFormat(notion) ? (
                 <RichTextView html={notion.bodyHtml} {...page} />
               ) : (
                 <>

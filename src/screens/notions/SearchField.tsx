@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/Button';
 import { Input } from '../../components/controls/Field';
+import { AS_TYPED } from '../../components/controls/typing';
 import { Icon } from '../../components/Icon';
 import { strings } from '../../shared/strings';
 import { space, TOUCH_TARGET } from '../../shared/theme';
@@ -21,8 +22,7 @@ export const SearchField = ({ value, onChange }: Props): ReactNode => (
       value={value}
       onChangeText={onChange}
       enterKeyHint="search"
-      autoCapitalize="none"
-      autoCorrect={false}
+      {...AS_TYPED}
       style={styles.input}
     />
     <View style={styles.glass}>

@@ -17,7 +17,8 @@ import { Notice } from '../../components/feedback/Notice';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { useToast } from '../../components/feedback/Toast';
 import { Screen } from '../../components/layout/Screen';
-import { isDirection, partsOf } from '../../models/cards/parts';
+import { isDirection } from '../../models/cards/parts';
+import { stopsOf } from '../../models/notion';
 import { answeredIn, type AnswerResult } from '../../models/quiz';
 import type { Notion } from '../../models/records';
 import { strings } from '../../shared/strings';
@@ -28,8 +29,8 @@ import { UndoButton } from './UndoButton';
 import { useQuizEnd } from './useQuizEnd';
 
 function stoppedMessage(notion: Notion, part: string): string {
-  const isLeft = (other: string): boolean => other !== part && !notion.stopped.includes(other);
-  return isDirection(part) && partsOf(notion).some(isLeft)
+  const stops = stopsOf({ ...notion, stopped: [...notion.stopped, part] });
+  return isDirection(part) && stops === 'some'
     ? strings.quiz.directionStopped(strings.memory.directions[part])
     : strings.quiz.stopped;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DayReview } from '../../api/hooks/calendar';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
 import { Text } from '../../components/Text';
+import { isDayDone } from '../../models/cards/review';
 import { answeredIn, type Quiz } from '../../models/quiz';
 import { strings } from '../../shared/strings';
 import { space } from '../../shared/theme';
@@ -20,9 +21,7 @@ export function Score({ quiz, review }: { quiz: Quiz; review: DayReview }): Reac
   return (
     <View style={styles.score}>
       <Text variant="title" level={2}>
-        {review.due === 0 && review.done > 0
-          ? strings.quiz.dayDone
-          : strings.quiz.reviewed(answered)}
+        {isDayDone(review) ? strings.quiz.dayDone : strings.quiz.reviewed(answered)}
       </Text>
       <Text variant="display" tone="accent">
         {strings.quiz.score(knew, answered)}

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { MOST_A_DAY, readLimit, type DailyLimits } from '../../models/settings';
 import { strings } from '../../shared/strings';
 
-const words = strings.memory.limits;
+const words = strings.settings.limits;
 
 const limitIn = (text: string): number | undefined =>
   text.trim() === '' ? Infinity : readLimit(text.trim());

@@ -6,12 +6,13 @@ import { ProgressSheet } from '../../components/feedback/ProgressSheet';
 import { Section } from '../../components/layout/Section';
 import { Text } from '../../components/Text';
 import { SCHEDULES, type Schedule } from '../../models/cards/replay';
+import { DEFAULT_SCHEDULE } from '../../models/settings';
 import { strings } from '../../shared/strings';
 
-const words = strings.memory.schedule;
+const words = strings.settings.schedule;
 
 export function ScheduleSection(): ReactNode {
-  const { data: schedule = 'leitner', error } = useScheduleQuery();
+  const { data: schedule = DEFAULT_SCHEDULE, error } = useScheduleQuery();
   const [choose, choosing] = useChooseScheduleMutation();
   const [progress, setProgress] = useState<number>();
 

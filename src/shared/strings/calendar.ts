@@ -27,7 +27,6 @@ export const calendar = {
       ? 'An estimate for this day’s notions, from your answers.'
       : `An estimate for the ${number(quizzed)} of this day’s ${number(cards)} cards that you have answered.`,
   notQuizzed: 'Not quizzed yet',
-  percent: (percent: number): string => `${percent}%`,
   map: {
     title: 'Remembered',
     month: (percent: number, month: string): string => `You remember about ${percent}% of ${month}`,

@@ -1,4 +1,4 @@
-import { notionCount, number } from './counting';
+import { dayCount, notionCount, number } from './counting';
 
 export const categories = {
   title: 'Categories',
@@ -29,4 +29,13 @@ export const categories = {
   moveNotions: 'Move notions to Uncategorized',
   deleteNotions: 'Delete notions too',
   deleteEmpty: 'Delete category',
+
+  exam: {
+    date: 'Exam date',
+    choose: 'Choose a date',
+    remove: 'Remove date',
+    about: (days: number): string =>
+      `For ${dayCount(days)} before it, Review also asks the cards that would be weakest on the day.`,
+    past: 'This day is past, so it has no effect.',
+  },
 } as const;

@@ -20,6 +20,10 @@ export const notions = {
   noBody: 'This notion has no body.',
   hasCopy: 'This notion was changed in two places, and a copy keeps the other text.',
   openCopy: 'Open the copy',
+  draftWaiting: 'Unsaved changes are waiting.',
+  openDraft: 'Open draft',
+  conflictCopy: 'This notion was changed in two places, and this copy keeps the other text.',
+  openOriginal: 'Open the original',
   newerBody:
     'This notion was written with a newer version of the app. Update the app to edit it and to be quizzed on it.',
   missing: 'This notion no longer exists.',

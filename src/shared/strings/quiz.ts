@@ -15,6 +15,7 @@ export const quiz = {
   },
   willHave: (count: number): string => `This quiz will have ${cardCount(count)}.`,
   start: 'Start',
+  these: 'Quiz these',
   resume: 'Resume quiz',
   left: (count: number): string => `${cardCount(count)} left`,
   empty: 'Add notions to build a quiz.',

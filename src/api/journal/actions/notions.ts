@@ -1,3 +1,4 @@
+import { hasLaterFormat } from '../../../models/body/format';
 import type { CardId } from '../../../models/cards/parts';
 import { UNCATEGORIZED } from '../../../models/category';
 import { changesFrom } from '../../../models/changes/changesFrom';
@@ -9,7 +10,7 @@ import {
   withCardStopped,
 } from '../../../models/changes/notions';
 import { contentOf, type NotionEdit } from '../../../models/notion';
-import { BODY_FORMAT, isLive, type Notion } from '../../../models/records';
+import { isLive, type Notion } from '../../../models/records';
 import { UserError } from '../../../shared/errors';
 import type { OnProgress } from '../../../shared/progress';
 import { strings } from '../../../shared/strings';
@@ -34,7 +35,7 @@ export async function saveNotion(tx: Transaction, { base, content }: NotionEdit)
   // Its category may have been deleted or united since the editor opened, which is no move.
   const shown = { ...content, categoryId: shownId(content.categoryId) };
   const changes = changesFrom(contentOf(base, shownId), shown);
-  if (base.bodyFormat > BODY_FORMAT && (changes.title ?? changes.bodyHtml) !== undefined) {
+  if (hasLaterFormat(base) && (changes.title ?? changes.bodyHtml) !== undefined) {
     throw new UserError(strings.failure.newerBody, { kind: 'newer' });
   }
   await apply(tx, 'notions', [base], (_, stored) => {

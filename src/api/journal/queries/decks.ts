@@ -9,11 +9,12 @@ import {
   type Candidate,
 } from '../../../models/cards/choice';
 import { dueRanges } from '../../../models/cards/due';
+import { BOXES } from '../../../models/cards/leitner';
 import type { CardId } from '../../../models/cards/parts';
 import { withTiesShuffled } from '../../../models/cards/review';
 import { standingRanges } from '../../../models/cards/strength';
 import { chosenCategories } from '../../../models/category';
-import { MAX_DECK, type CardCounts, type QuizSetup } from '../../../models/quiz';
+import { deckSize, MAX_DECK, type CardCounts, type QuizSetup } from '../../../models/quiz';
 import type { Day } from '../../../shared/days';
 import { IN_LIST, joined, within, type Clause, type Sql } from '../../database/sql';
 import {
@@ -89,7 +90,7 @@ async function dueThenWeakest(sql: Sql, choice: Choice): Promise<Candidate[]> {
   if (due.length >= size) return due;
   const ahead = firstCards({
     index: 'cardsByBox',
-    where: [IS_DATED, ['box IN (1, 2, 3, 4, 5)'], within(dueRanges(today).ahead), isChosen],
+    where: [IS_DATED, [`box IN (${BOXES})`], within(dueRanges(today).ahead), isChosen],
     order: WEAKEST_FIRST,
     limit: size,
   });
@@ -158,7 +159,7 @@ export async function buildDeck(
   const all = await sql.all<{ id: string }>('SELECT categoryId AS id FROM categoryCounts');
   const ids = chosenCategories(all, setup.categoryIds).map(({ id }) => id);
   const isChosen: Clause = [`categoryId ${IN_LIST}`, JSON.stringify(ids)];
-  const size = setup.size === 'allDue' ? MAX_DECK : Math.min(setup.size, MAX_DECK);
+  const size = deckSize(setup);
   const source = setup.size === 'allDue' ? allDue : SOURCES[setup.source];
   return deckFrom(await source(sql, { isChosen, size, today, random }), size, today);
 }

@@ -38,7 +38,7 @@ export function DatePicker({ label, value, today, onChange }: DatePickerProps): 
       />
     );
   }
-  const shown = value === null ? strings.memory.exam.choose : dayLabels.date(value);
+  const shown = value === null ? strings.categories.exam.choose : dayLabels.date(value);
   return (
     <Button
       kind="secondary"

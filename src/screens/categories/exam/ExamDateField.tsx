@@ -8,7 +8,7 @@ import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
 import { DatePicker, type DatePickerProps } from './DatePicker';
 
-const words = strings.memory.exam;
+const words = strings.categories.exam;
 
 export function ExamDateField(props: Pick<DatePickerProps, 'value' | 'onChange'>): ReactNode {
   const today = useToday();

@@ -10,11 +10,11 @@ import { boxNumbers } from '../../../models/cards/boxNumbers';
 import { hiddenTexts } from '../../../models/cards/hiddenTexts';
 import { REVERSE } from '../../../models/cards/parts';
 import { picturesIn } from '../../../models/cards/pictures';
-import type { Strength } from '../../../models/cards/strength';
+import { isQuizzed, type Strength } from '../../../models/cards/strength';
 import { WHOLE } from '../../../models/records';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
-import { isQuizzed, strengthWords } from './strengthWords';
+import { strengthWords } from './strengthWords';
 
 const words = strings.memory;
 

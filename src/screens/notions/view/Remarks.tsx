@@ -4,7 +4,7 @@ import type { StoredNotion } from '../../../api/hooks/journal';
 import { Button } from '../../../components/controls/Button';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../components/theme';
-import { BODY_FORMAT } from '../../../models/records';
+import { hasLaterFormat } from '../../../models/body/format';
 import { strings } from '../../../shared/strings';
 import { RADIUS, space } from '../../../shared/theme';
 
@@ -33,21 +33,24 @@ interface Props {
 
 /** What there is to know about a notion, and where each thing leads. */
 export function Remarks({ notion, onOpen, onEdit }: Props): ReactNode {
-  const { memory, notions } = strings;
+  const { notions } = strings;
   const leadTo = (id: string | null, label: string): RemarkProps['action'] =>
     id ? { label, onPress: () => onOpen(id) } : undefined;
   return (
     <>
       {notion.syncState === 'conflict' && (
-        <Remark text={memory.conflictCopy} action={leadTo(notion.copyOf, memory.openOriginal)} />
+        <Remark text={notions.conflictCopy} action={leadTo(notion.copyOf, notions.openOriginal)} />
       )}
       {notion.copyId && (
         <Remark text={notions.hasCopy} action={leadTo(notion.copyId, notions.openCopy)} />
       )}
       {notion.hasDraft && (
-        <Remark text={memory.draftWaiting} action={{ label: memory.openDraft, onPress: onEdit }} />
+        <Remark
+          text={notions.draftWaiting}
+          action={{ label: notions.openDraft, onPress: onEdit }}
+        />
       )}
-      {notion.bodyFormat > BODY_FORMAT && <Remark text={notions.newerBody} />}
+      {hasLaterFormat(notion) && <Remark text={notions.newerBody} />}
     </>
   );
 }

@@ -11,14 +11,14 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../components/theme';
 import { useAfterPaint } from '../../../components/useAfterPaint';
-import { strengthOf } from '../../../models/cards/strength';
+import { isQuizzed, strengthOf } from '../../../models/cards/strength';
 import type { Day } from '../../../shared/days';
 import { strings } from '../../../shared/strings';
 import { space } from '../../../shared/theme';
 import { QuizThese } from '../../QuizThese';
 import type { TabProps } from '../../routes';
 import { CardsSheet } from './CardsSheet';
-import { isQuizzed, strengthWords } from './strengthWords';
+import { strengthWords } from './strengthWords';
 
 /** It holds a line's height. */
 const BLANK = '\u00A0';

@@ -1,4 +1,4 @@
-import { STANDINGS, type Strength } from '../../../models/cards/strength';
+import { isQuizzed, STANDINGS, type Strength } from '../../../models/cards/strength';
 import { strings } from '../../../shared/strings';
 
 const words = strings.memory;
@@ -18,8 +18,6 @@ function countsOf(cards: Strength[]): string {
   });
   return words.estimated(counts);
 }
-
-export const isQuizzed = ({ standing }: Strength): boolean => standing !== 'stopped';
 
 /** Two lines on one card or on all of a notion's: how strong, and when next. */
 export function strengthWords(cards: Strength[]): [strength: string, review: string] {

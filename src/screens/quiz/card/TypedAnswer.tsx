@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../../components/accessibility';
 import { Input } from '../../../components/controls/Field';
+import { AS_TYPED } from '../../../components/controls/typing';
 import { Text, type Tone } from '../../../components/Text';
 import type { Comparison, Letters } from '../../../models/cards/typedAnswer';
 import { strings } from '../../../shared/strings';
@@ -21,8 +22,7 @@ export const AnswerField = (props: {
     label={words.yourAnswer}
     placeholder={words.yourAnswer}
     autoFocus
-    autoCapitalize="none"
-    autoCorrect={false}
+    {...AS_TYPED}
     spellCheck={false}
     importantForAutofill="no"
     enterKeyHint="done"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Segmented } from '../../../components/controls/Segmented';
 import { Section } from '../../../components/layout/Section';
 import { Text } from '../../../components/Text';
-import { MAX_DECK, QUIZ_MODES, QUIZ_SIZES, type ChosenSetup } from '../../../models/quiz';
+import { deckSize, QUIZ_MODES, QUIZ_SIZES, type ChosenSetup } from '../../../models/quiz';
 import { strings } from '../../../shared/strings';
 
 interface Props {
@@ -14,7 +14,8 @@ interface Props {
 
 /** How many cards, and which. */
 export function DeckOptions({ setup: { size, source }, available, onChange }: Props): ReactNode {
-  const isCapped = size === 'allDue' ? available > MAX_DECK : available > 0 && available < size;
+  const cards = Math.min(available, deckSize({ size }));
+  const isFewerThanAsked = cards > 0 && cards < (size === 'allDue' ? available : size);
   return (
     <>
       <Section title={strings.quiz.size}>
@@ -25,9 +26,9 @@ export function DeckOptions({ setup: { size, source }, available, onChange }: Pr
           nameOf={option => (option === 'allDue' ? strings.quiz.allDue : String(option))}
           onChange={option => onChange({ size: option })}
         />
-        {isCapped && (
+        {isFewerThanAsked && (
           <Text variant="small" tone="pencil">
-            {strings.quiz.willHave(Math.min(available, MAX_DECK))}
+            {strings.quiz.willHave(cards)}
           </Text>
         )}
       </Section>
