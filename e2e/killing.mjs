@@ -79,7 +79,7 @@ export function testWithKills(title, { kills, share }, body) {
   const runs = Math.ceil((Number(process.env.KILLS ?? 1) * share) / kills);
   for (let run = 0; run < runs; run++) {
     test(`${title}, seed ${SEED + run}`, async ({ launch, origin }) => {
-      test.setTimeout(kills * TIME_PER_KILL_MS);
+      test.setTimeout(test.info().timeout + kills * TIME_PER_KILL_MS);
       const random = seededRandom(SEED + run);
       // Neighbouring seeds begin alike.
       for (let skipped = 0; skipped < 3; skipped++) random();
@@ -106,23 +106,28 @@ export async function figuresOf(app) {
   return { total, due: await count(app.text(/^[\d,]+ cards? due$/)) };
 }
 
-/** The whole journal, in an order that does not depend on the device. */
-export async function contentsOf(app) {
-  const backup = await app.downloadBackup();
-  const lists = Object.entries(backup)
-    .filter(([, value]) => Array.isArray(value))
-    .map(([kind, records]) => [kind, records.sort((a, b) => a.id.localeCompare(b.id))]);
-  return { ...Object.fromEntries(lists), ...(await figuresOf(app)) };
-}
-
-/** The pictures that the notions show. A backup must have the bytes of each, whole. */
-export async function picturesOf(app) {
-  await app.open('/settings');
+/** The records of a backup. It must have the bytes of each picture that they show, whole. */
+async function backUp(app) {
+  await ((await app.page.getByRole('tablist').isVisible())
+    ? app.tab('Settings')
+    : app.open('/settings'));
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.press('Back up')]);
   const bytes = await readFile(await download.path());
   const isZip = download.suggestedFilename().endsWith('.zip');
   const { 'backup.json': json, ...files } = isZip ? unzipSync(bytes) : { 'backup.json': bytes };
-  const shown = String(Buffer.from(json)).match(/(?<=data-file=\\")\w+/g) ?? [];
-  expect(Object.values(files).map(hashOf).sort()).toEqual(shown.sort());
-  return shown;
+  const text = String(Buffer.from(json));
+  const pictures = (text.match(/(?<=data-file=\\")\w+/g) ?? []).sort();
+  expect(Object.values(files).map(hashOf).sort()).toEqual(pictures);
+  return { ...JSON.parse(text), pictures };
 }
+
+/** The whole journal, in an order that does not depend on the device. */
+export async function contentsOf(app) {
+  const { pictures, ...backup } = await backUp(app);
+  const lists = Object.entries(backup)
+    .filter(([, value]) => Array.isArray(value))
+    .map(([kind, records]) => [kind, records.sort((a, b) => a.id.localeCompare(b.id))]);
+  return { ...Object.fromEntries(lists), pictures, ...(await figuresOf(app)) };
+}
+
+export const picturesOf = async app => (await backUp(app)).pictures;
