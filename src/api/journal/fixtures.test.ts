@@ -1,66 +1,106 @@
-import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { unzipSync } from 'fflate';
+import { filesOn } from '../../../test/deviceFiles';
 import { signedIn } from '../../../test/devices';
-import { exportFile, query, restoreFile, rows, titles } from '../../../test/journal';
+import { exportFile, query, rows, theJournal, titles } from '../../../test/journal';
 import { PASSWORD, startServer } from '../../../test/server.mjs';
+import { Dirs, FileSystem } from '../../../test/standIns/files';
 import { disk } from '../../../test/standIns/opSqlite';
+import { hashOf } from '../../../test/storedFiles.mjs';
+import { pickedFile } from '../../../test/zips';
+import { filesIn } from '../../models/body/files';
 import { KINDS } from '../../models/records';
 import { countWaiting } from '../remote/sync/state';
+import { restoreFile } from '../transfer/backup/restoreFile';
 import { owner } from './device';
-import { listDrafts } from './queries/drafts';
+import { cleanUpFiles } from './files/cleanUp';
+import { listUnsentFiles } from './files/outbox';
+import { getEditorStart, listDrafts } from './queries/drafts';
 
-// What 0.2.0 wrote. open.test.ts has the files of 0.1.0.
-const FIXTURES = 'test/fixtures/0.2.0';
-const fixture = name => JSON.parse(readFileSync(`${FIXTURES}/${name}`, 'utf8'));
+// What each release wrote. open.test.ts has the files of 0.1.0.
+const RELEASES = [
+  { release: '0.2.0', backup: 'backup.json', hasFiles: false },
+  { release: '0.3.0', backup: 'backup.zip', hasFiles: true, session: 'session.json' },
+];
+const EMAIL = 'learner@example.com';
 const UNSENT = 'Not yet sent';
 
-async function expectWhole(device, lacks = []) {
-  const comparable = file =>
-    KINDS.map(kind =>
-      file[kind]
-        .filter(({ title }) => !lacks.includes(title))
-        .map(record => ({ ...record, restoredAt: null }))
-        .sort((a, b) => a.id.localeCompare(b.id)),
-    );
-  const [file, then] = [await device.exportFile(), fixture('backup.json')];
-  expect(comparable(file)).toMatchObject(comparable(then));
-  const lacking = then.notions.filter(({ title }) => lacks.includes(title)).map(({ id }) => id);
-  expect(
-    await device.rows(
-      `SELECT id, part, box, dueDate, cards.timesReviewed
-       FROM notions JOIN cards ON notionKey = key ORDER BY id, part`,
-    ),
-  ).toEqual(fixture('cards.json').filter(({ id }) => !lacking.includes(id)));
-  expect(await device.titles({ search: 'MENIERE 内耳 vertigo' })).toEqual(['Ménière disease']);
-}
+const theDevice = () => ({ exportFile, rows, titles, journal: theJournal() });
+const shownBy = notions => notions.flatMap(({ bodyHtml }) => filesIn(bodyHtml)).sort();
 
-test('the journal of 0.2.0 opens whole, with its owner, its draft and what waits', async () => {
-  copyFileSync(`${FIXTURES}/journal.db`, disk.file);
-  await expectWhole({ exportFile, rows, titles });
-  expect(await query(owner.get)).toMatchObject({ email: 'learner@example.com' });
-  expect(await query(listDrafts)).toEqual([{ notionId: null, title: 'Nephron' }]);
-  expect(await query(countWaiting)).toBe(1);
-});
+describe.each(RELEASES)('what $release wrote', ({ release, backup, hasFiles, session }) => {
+  const pathOf = name => join('test/fixtures', release, name);
+  const read = name => readFileSync(pathOf(name));
+  const then = JSON.parse(
+    hasFiles ? Buffer.from(unzipSync(read(backup))['backup.json']) : read(backup),
+  );
+  const unsent = then.notions.filter(({ title }) => title === UNSENT);
 
-test('the backup of 0.2.0 restores whole', async () => {
-  await restoreFile(fixture('backup.json'));
-  await expectWhole({ exportFile, rows, titles });
-});
+  async function expectWhole(device, lacking = []) {
+    const isThere = ({ id }) => !lacking.some(each => each.id === id);
+    const comparable = file =>
+      KINDS.map(kind =>
+        file[kind]
+          .filter(isThere)
+          .map(record => ({ ...record, restoredAt: null }))
+          .sort((a, b) => a.id.localeCompare(b.id)),
+      );
+    expect(comparable(await device.exportFile())).toMatchObject(comparable(then));
+    expect(
+      await device.rows(
+        `SELECT id, part, box, dueDate, cards.timesReviewed
+         FROM notions JOIN cards ON notionKey = key ORDER BY id, part`,
+      ),
+    ).toEqual(JSON.parse(read('cards.json')).filter(isThere));
+    expect(await device.titles({ search: 'MENIERE 内耳 vertigo' })).toEqual(['Ménière disease']);
 
-test('the server database of 0.2.0 signs its learner in, and gives a device all that it had', async () => {
-  const [server, snapshot] = [await startServer(), join(disk.folder, 'snapshot')];
-  try {
-    mkdirSync(snapshot);
-    copyFileSync(`${FIXTURES}/server.db`, join(snapshot, 'server.db'));
-    await server.restore(snapshot);
-    const body = { email: 'learner@example.com', password: PASSWORD };
-    const device = await signedIn(
-      server,
-      (await server.request('POST', '/auth/login', { body })).body,
-    );
-    await device.pull();
-    await expectWhole(device, [UNSENT]);
-  } finally {
-    await server.dispose();
+    const shown = shownBy(then.notions.filter(isThere));
+    const files = await Promise.all(shown.map(hash => device.journal.files.get(hash)));
+    expect(files.map(hashOf)).toEqual(shown);
+    expect(files.length > 0).toBe(hasFiles);
   }
+
+  async function copyFiles(name) {
+    await FileSystem.mkdir(`${Dirs.LibraryDir}/${name}`);
+    for (const hash of readdirSync(pathOf(name))) {
+      await FileSystem.writeFile(`${Dirs.LibraryDir}/${name}/${hash}`, read(join(name, hash)));
+    }
+  }
+
+  test('the journal opens whole, with its owner, its draft and what waits', async () => {
+    copyFileSync(pathOf('journal.db'), disk.file);
+    if (hasFiles) await copyFiles('journal.db.files');
+    await cleanUpFiles(theJournal());
+    await expectWhole(theDevice());
+    expect(await query(owner.get)).toMatchObject({ email: EMAIL });
+    expect(await query(listDrafts)).toEqual([{ notionId: null, title: 'Nephron' }]);
+    const { draft } = await query(getEditorStart);
+    expect(await filesOn(theJournal())).toEqual(shownBy([...then.notions, draft]));
+    expect(await query(countWaiting)).toBe(1);
+    expect(await query(listUnsentFiles)).toEqual(shownBy(unsent));
+  });
+
+  test('the backup restores whole', async () => {
+    await restoreFile(theJournal(), pickedFile(read(backup)), () => {});
+    await expectWhole(theDevice());
+  });
+
+  test('the server’s database signs its learner in, and gives a device all that it had', async () => {
+    const dataDir = join(disk.folder, 'server');
+    mkdirSync(dataDir);
+    copyFileSync(pathOf('server.db'), join(dataDir, 'server.db'));
+    const server = await startServer({ dataDir, startTime: Date.parse(then.exportedAt) });
+    try {
+      const fresh = await server.signIn(EMAIL, PASSWORD);
+      const renewed =
+        session && (await server.request('POST', '/auth/refresh', { body: read(session) }));
+      const device = await signedIn(server, renewed?.body ?? fresh);
+      await device.pull();
+      await device.fetchFiles();
+      await expectWhole(device, unsent);
+    } finally {
+      await server.dispose();
+    }
+  });
 });
