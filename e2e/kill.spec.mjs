@@ -171,10 +171,12 @@ testWithKills(
 
     /** Gives how many the editor has, once it shows every one. */
     async function shownInEditor() {
-      const count = await pictures().count();
-      const countDrawn = all => all.filter(each => each.querySelector('img')?.naturalWidth).length;
-      await expect.poll(() => pictures().evaluateAll(countDrawn)).toBe(count);
-      return count;
+      const areDrawn = all => all.map(each => each.querySelector('img')?.naturalWidth > 0);
+      let drawn;
+      await expect
+        .poll(async () => (drawn = await pictures().evaluateAll(areDrawn)))
+        .not.toContain(false);
+      return drawn.length;
     }
     async function killAfter(ms) {
       await sleep(random() * ms);
