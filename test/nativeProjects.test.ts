@@ -34,3 +34,14 @@ test('Android declares no camera, as the system’s own could then be used only 
   const names = permissions.map(({ attribs }) => attribs['android:name']);
   expect(names).not.toContain('android.permission.CAMERA');
 });
+
+test('Android compiles the speech library as Kotlin 2.1, for as long as it needs that', () => {
+  const source = readFileSync(
+    'node_modules/@mhpdev/react-native-speech/android/src/main/java/com/speech/RNSpeechModule.kt',
+    'utf8',
+  );
+  const build = readFileSync('android/build.gradle', 'utf8');
+  expect(/:mhpdev_react-native-speech[^}]*KOTLIN_2_1/.test(build)).toBe(
+    /[^.]currentActivity/.test(source),
+  );
+});
