@@ -14,11 +14,12 @@ export function stopSpeaking(): Promise<void> {
 export async function speak(text: string, language: string): Promise<boolean> {
   const stopping = stopSpeaking();
   const request = latest;
+  const isWanted = (): boolean => request === latest;
   try {
     // Asked for a language that they lack, systems use another voice, or fail without a word.
     const [voices] = await Promise.all([synthesizer.localVoices(), stopping]);
     const voice = voiceFor(language, voices);
-    if (request === latest) await voice?.say(text);
+    if (isWanted()) await voice?.say(text, isWanted);
     return voice !== undefined;
   } catch {
     // Android refuses every call if no speech engine is installed.

@@ -1,7 +1,8 @@
 export interface Voice {
   /** A BCP 47 tag. */
   language: string;
-  say(text: string): Promise<unknown>;
+  /** It may have to wait its turn, and says nothing if the text is no longer wanted by then. */
+  say(text: string, isWanted: () => boolean): Promise<unknown>;
 }
 
 export interface Synthesizer {
