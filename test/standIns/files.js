@@ -1,5 +1,6 @@
 // The document picker and the file library, over files in memory, with their native code's quirks.
 import { createHash } from 'node:crypto';
+import { posix } from 'node:path';
 import { Platform } from 'react-native';
 
 const fresh = () => ({
@@ -22,7 +23,12 @@ const PIPE_BYTES = 65_536;
 
 const onIos = () => Platform.OS === 'ios';
 const isContent = path => path.startsWith('content://');
-const toPath = uri => (uri.startsWith('file://') ? decodeURIComponent(new URL(uri).pathname) : uri);
+
+function toPath(uri) {
+  if (uri.startsWith('file://')) return decodeURIComponent(new URL(uri).pathname);
+  return isContent(uri) ? uri : posix.normalize(uri);
+}
+
 const within = (path, all) => [...all.keys()].filter(each => `${each}/`.startsWith(`${path}/`));
 const exists = path => device.files.has(path) || device.folders.has(path);
 
@@ -93,7 +99,8 @@ export const FileSystem = {
     return path;
   },
 
-  async unlink(path) {
+  async unlink(uri) {
+    const path = toPath(uri);
     if (!exists(path)) throw new Error(`Failed to unlink '${path}'.`);
     if (device.files.delete(path)) return;
     for (const all of [device.files, device.folders]) {
@@ -102,8 +109,8 @@ export const FileSystem = {
   },
 
   df: async () => ({ internal_free: freeBytes() }),
-  exists: async path => exists(path),
-  ls: async path => within(path, device.files).map(file => file.slice(path.length + 1)),
+  exists: async uri => exists(toPath(uri)),
+  ls: async uri => within(toPath(uri), device.files).map(file => posix.relative(toPath(uri), file)),
   hash: async path => createHash('sha256').update(bytesOf(path)).digest('hex'),
   readFile: async (path, encoding) => bytesOf(path).toString(encoding),
   stat: async path => ({ size: bytesOf(path).length }),

@@ -7,34 +7,32 @@ import type { ChosenPhoto, Photos, PhotoSource } from './types';
 
 // The page's own file input would open only for a tap inside the page.
 
-/** Android's camera writes its original under this name, and each chosen photo is copied twice. */
-const ANDROID_COPY = 'rn_image_picker_lib_temp_';
+/** Where the library leaves its copies. Android makes two of a chosen photo, and reports one. */
+const COPIES =
+  Platform.OS === 'ios'
+    ? { folder: `${Dirs.LibraryDir}/../tmp`, name: /^[\dA-F-]{36}\.(jpg|png|gif)$/ }
+    : { folder: Dirs.CacheDir, name: /^rn_image_picker_lib_temp_/ };
 
 // No size is asked for, as the library would decode a picture of any size to make it smaller.
 // `compatible` turns HEIC into JPEG on both systems.
 const OPTIONS = { mediaType: 'photo', assetRepresentationMode: 'compatible' } as const;
 
 async function discardCopies(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  for (const name of await FileSystem.ls(Dirs.CacheDir)) {
-    if (name.startsWith(ANDROID_COPY)) await FileSystem.unlink(`${Dirs.CacheDir}/${name}`);
+  for (const name of await FileSystem.ls(COPIES.folder)) {
+    if (COPIES.name.test(name)) await FileSystem.unlink(`${COPIES.folder}/${name}`);
   }
 }
 
 function asChosen({ uri = '', fileSize = 0 }: Asset): ChosenPhoto {
-  const path = decodeURIComponent(uri.replace('file://', ''));
   return {
     name: '',
     size: fileSize,
-    // iOS gives the place of a copy even if there was no room for it.
+    // iOS gives the place of a copy even if iCloud was out of reach, or there was no room for it.
     read: () =>
-      FileSystem.readFile(path, 'base64').catch((cause: unknown) => {
-        throw new UserError(strings.failure.storage, { cause });
+      FileSystem.readFile(uri, 'base64').catch((cause: unknown) => {
+        throw new UserError(strings.pictures.notHandedOver, { cause });
       }),
-    async release() {
-      await discardCopies();
-      if (await FileSystem.exists(path)) await FileSystem.unlink(path);
-    },
+    release: discardCopies,
   };
 }
 

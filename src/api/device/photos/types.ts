@@ -7,7 +7,7 @@ export interface ChosenPhoto {
   size: number;
   /** In base64, as the editor page takes it. */
   read(): Promise<string>;
-  /** Removes the app's copies of it, which still say where it was taken. */
+  /** Removes the app's copies, which still say where it was taken. Those chosen with it go too. */
   release(): Promise<void>;
 }
 
