@@ -13,6 +13,7 @@
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
+    <!-- The heap is large, as a photo on its way into the WebView is copied several times as text. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -21,6 +22,7 @@
       android:allowBackup="true"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:fullBackupContent="@xml/backup_rules"
+      android:largeHeap="true"
       android:theme="@style/AppTheme"
       android:networkSecurityConfig="@xml/network_security_config"
       android:supportsRtl="true">
