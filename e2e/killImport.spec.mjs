@@ -3,7 +3,7 @@ import { ankiPackage } from '../test/ankiPackage.mjs';
 import { hashOf, png } from '../test/files.mjs';
 import { notion, NOW } from '../test/records.mjs';
 import { DAY } from '../test/server.mjs';
-import { contentsOf, poise, testWithKills } from './killing.mjs';
+import { contentsOf, testWithKills } from './killing.mjs';
 import { chooseFiles } from './sources.mjs';
 import { expect } from './test.mjs';
 
@@ -16,7 +16,8 @@ const LOG = [
   [7, 3],
   [1, 1],
 ];
-const IMPORT_MS = 1500;
+const STEP_MS = 200;
+const IMPORT = /^Import [\d,]+ notions/;
 
 const noteAt = at => ({
   deck: 'Slides',
@@ -30,6 +31,13 @@ async function choosePackage(app) {
   await app.tab('Settings');
   await app.press('Import');
   await chooseFiles(app, { 'Slides.apkg': ankiPackage({ notes, media }) });
+}
+
+/** Runs in the page. Gives nothing until the import has come this far. */
+function stageAt(percent) {
+  if (/Imported [\d,]+ notions/.test(document.body.textContent)) return 'confirmed';
+  const bar = document.querySelector('[role="progressbar"]');
+  return bar && bar.ariaValueNow >= percent && 'running';
 }
 
 function tally({ notions, quizAnswers, categories, settings, ...rest }) {
@@ -67,18 +75,11 @@ testWithKills(
     const device = await launch(origin);
     await device.app.seed({ notions: [notion('Own')] });
     await choosePackage(device.app);
-    const start = await poise(device.app, device.app.button(/^Import [\d,]+ notions/));
-    let confirmed = false;
-    const confirmation = device.app
-      .text(/^Imported/)
-      .waitFor()
-      .then(
-        () => (confirmed = true),
-        () => {},
-      );
-    start().catch(() => {});
-    // From an eighth of the usual time to twice it.
-    await Promise.race([confirmation, sleep((IMPORT_MS / 8) * 16 ** random())]);
+    await device.app.press(IMPORT);
+    // Past 100, the kill follows the confirmation.
+    const reached = await device.app.page.waitForFunction(stageAt, random() * 120);
+    const confirmed = (await reached.jsonValue()) === 'confirmed';
+    await sleep(random() * STEP_MS);
     await device.kill();
 
     await device.launch();
@@ -89,8 +90,8 @@ testWithKills(
     note(`the app, importing a package: ${isDone ? 'done' : 'undone'}`);
 
     await choosePackage(app);
-    if (!isDone) await app.press(/^Import [\d,]+ notions/);
-    await expect(app.text(isDone ? 'Nothing new to import.' : /^Imported/)).toBeVisible();
+    if (!isDone) await app.press(IMPORT);
+    await expect(app.text(isDone ? 'Nothing new to import.' : /^Imported \d/)).toBeVisible();
     const contents = await contentsOf(app);
     expect(tally(contents)).toEqual(WHOLE);
     expect(contents.due).toBe(WHOLE.total);
