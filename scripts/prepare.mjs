@@ -13,7 +13,8 @@ if (process.env.npm_config_global && process.env._PACOTE_NO_PREPARE_) {
   if (existsSync(target) && realpathSync(target) === process.cwd()) {
     unlinkSync(target);
     mkdirSync(target);
-    install('--omit=dev');
+    // npm hands down its own --include=dev, which would overrule the omission.
+    install('--omit=dev --include=optional');
     cpSync('node_modules', join(target, 'node_modules'), { recursive: true });
   }
   install('--include=dev');
