@@ -7,6 +7,9 @@ import type { Write } from './held';
 import { nextRevision } from './revisions';
 import { book, checkRoom } from './usage';
 
+/** SQLite copies every index page that a statement touches, so a few large ones copy less. */
+const ROWS_PER_INSERT = 2048;
+
 const storeRecords = compiledOnce((db, records: StoredRecord[]) =>
   db
     .insertInto('records')
@@ -52,7 +55,7 @@ export async function commit(
   checkRoom(context, account, turnover);
 
   await countFileUses(context, db, account, added);
-  for (const chunk of chunks(added)) await storeRecords(db, chunk);
+  for (const chunk of chunks(added, ROWS_PER_INSERT)) await storeRecords(db, chunk);
   await book(db, { ...account, revision, writes: account.writes + writes.length }, turnover);
   return revision;
 }

@@ -2,5 +2,4 @@
  * The body of a request that is sent with `Content-Encoding: gzip`. React Native compresses such a
  * body itself, off the JavaScript thread.
  */
-export const gzipBody: (text: string) => Promise<string | ArrayBuffer> = text =>
-  Promise.resolve(text);
+export const gzipBody: (text: string) => Promise<string | Blob> = text => Promise.resolve(text);

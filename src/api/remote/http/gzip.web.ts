@@ -1,7 +1,7 @@
 import { callsTo } from '../../../shared/workerCalls.web';
 import type * as Twin from './gzip';
 
-let gzip: ((text: string) => Promise<ArrayBuffer>) | undefined;
+let gzip: ((text: string) => Promise<Blob>) | undefined;
 
 // In a worker, as a page of a first sync would hold up typing for a tenth of a second.
 export const gzipBody: typeof Twin.gzipBody = text => {

@@ -38,7 +38,7 @@ async function takeReply(tx: Transaction, page: Page, reply: PushReply, to: Curs
 
 /**
  * One pass over the outbox, which says whether any record has to go again. While a page travels,
- * the reply to the one before is stored and the next is read and packed.
+ * the reply to the one before is stored and the next two are read and packed.
  */
 async function pushRound(
   journal: OwnedJournal,
@@ -53,15 +53,19 @@ async function pushRound(
     const body = `{"seen":${JSON.stringify(from.seen)},"changes":${page.changes}}`;
     return { page, replying: awaitedLater(remote.push(body, after)) };
   }
-  const sendAfter = async ({ page, replying }: Sending): Promise<Sending | null> =>
-    send(await journal.read(sql => nextPage(sql, page.lastKey, onlyDeletes)), replying);
+  async function sendAfter(before: Sending | null): Promise<Sending | null> {
+    if (!before) return null;
+    const { page, replying } = before;
+    return send(await journal.read(sql => nextPage(sql, page.lastKey, onlyDeletes)), replying);
+  }
 
   let storing: Promise<void> | undefined;
   let goesAgain = false;
   try {
-    for (let sending = send(first); sending;) {
+    let sending = send(first);
+    for (let next = awaitedLater(sendAfter(sending)); sending;) {
       const { page, replying } = sending;
-      const next = awaitedLater(sendAfter(sending));
+      const afterNext = awaitedLater(next.then(sendAfter));
       const reply = await replying;
       // It was packed before the last reply, whose revision it could not name. A pull can.
       if (page !== first && reply.previous !== from.seen) {
@@ -73,7 +77,7 @@ async function pushRound(
       storing = awaitedLater(journal.write(tx => takeReply(tx, page, reply, to)));
       goesAgain ||= reply.stale.length + reply.deferred.length > 0;
       onSent(page.sent.length);
-      sending = await next;
+      [sending, next] = [await next, afterNext];
     }
     return goesAgain;
   } finally {
