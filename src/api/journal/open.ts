@@ -10,6 +10,8 @@ import { inTransaction, sqlOver, type Sql } from '../database/sql';
 export const DATABASE_VERSION = 3;
 
 const SETTINGS = [
+  // For a new file. Bulk work then needs fewer calls to the disk.
+  'PRAGMA page_size = 16384',
   // Deleted text does not stay in the file's free pages.
   'PRAGMA secure_delete = ON',
   'PRAGMA synchronous = FULL',

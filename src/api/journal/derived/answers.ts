@@ -82,11 +82,7 @@ export async function deriveFromAnswers(
   const notionIds = new Set([...removed, ...added].map(({ notionId }) => notionId));
   const logs = await readLogs(
     writer.sql,
-    [
-      `SELECT notions.* FROM records CROSS JOIN notions ON recordKey = records.key
-       WHERE kind = 'notions' AND records.id ${IN_LIST} AND hasCards`,
-      JSON.stringify([...notionIds]),
-    ],
+    [`SELECT * FROM notions WHERE id ${IN_LIST} AND hasCards`, JSON.stringify([...notionIds])],
     changes.map(({ key }) => key),
   );
   if (logs.notions.length === 0) return;

@@ -11,6 +11,7 @@ export const version3: string[] = [
   'ALTER TABLE notions ADD COLUMN copyOf TEXT',
   'CREATE INDEX copiesByOriginal ON notions (copyOf) WHERE copyOf IS NOT NULL',
   'ALTER TABLE notions ADD COLUMN hasCards INTEGER NOT NULL DEFAULT 1',
+  'CREATE INDEX notionsWithCards ON notions (id) WHERE hasCards',
   'CREATE INDEX notionsWithoutCards ON notions (key) WHERE NOT hasCards',
   'ALTER TABLE studyDays ADD COLUMN cards INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE studyDays ADD COLUMN newCards INTEGER NOT NULL DEFAULT 0',

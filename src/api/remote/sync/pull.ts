@@ -12,7 +12,7 @@ import type { Remote } from './remote';
 import { cursor, type Cursor } from './state';
 
 /** Each commit rewrites much of the indexes, so a journal that nobody else wants commits seldom. */
-const STEPS_PER_COMMIT = 16;
+const STEPS_PER_COMMIT = 48;
 /** With one, and so a commit for each page, 10,000 notions arrive in 3.6 s and not 2.9. */
 const PAGES_AHEAD = 2;
 
