@@ -4,12 +4,13 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import { fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { toFailure, type Failure } from '../../shared/failure';
 import type { Sql } from '../database/sql';
 import type { Journal } from '../journal/journal';
 import { TOPICS, type Topic, type Transaction } from '../journal/transaction';
 import type { Session } from '../remote/account/session';
+import { createQuietApi } from './createQuietApi';
 
 /** What the app is given at its start, and every endpoint can use. */
 export interface Services {
@@ -24,7 +25,7 @@ type QueryFn<Arg, T> = (arg: Arg, api: BaseQueryApi) => Promise<Outcome<T>>;
  * A cache over the journal. A query names the topics that it reads, and is fetched again when a
  * commit reports one. Each area adds its endpoints, so its code loads with its screens.
  */
-export const journalApi = createApi({
+export const journalApi = createQuietApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: TOPICS,
   keepUnusedDataFor: 10,
