@@ -1,7 +1,9 @@
 import axe from 'axe-core';
+import { category, notion } from '../test/records.mjs';
 import { newEmail, PASSWORD } from '../test/server.mjs';
 import { expect, test } from './test.mjs';
 import { AREAS, tour } from './tour/index.mjs';
+import { addVoices } from './voices.mjs';
 
 async function violations(page) {
   // The page inside is checked with its host, so each frame reports its part.
@@ -78,6 +80,7 @@ const userOf =
       expect(tabs, 'the target is reached by Tab').toBeLessThan(80);
       await keyboard.press('Tab');
     }
+    await expect(target, 'its focus shows').toHaveCSS('outline-style', 'solid');
     await keyboard.press(key);
   };
 
@@ -112,7 +115,7 @@ test('the daily loop works by keyboard alone', async ({ app, page }) => {
   await expect(app.streak).toHaveText('1 day streak');
 });
 
-test('an account is created and left by keyboard alone', async ({ app, page }) => {
+test('an account is created, changed and left by keyboard alone', async ({ app, page }) => {
   const use = userOf(page.keyboard);
   await app.goTo('/');
   await use(app.button('New here?'));
@@ -122,6 +125,15 @@ test('an account is created and left by keyboard alone', async ({ app, page }) =
   await page.keyboard.type(`${PASSWORD}\n`);
   await use(page.getByRole('tab', { name: 'Settings' }));
   await expect(app.syncStatus).toHaveText(/^Synced/);
+  await use(app.button('Change password'));
+  await expect(app.field('Current password')).toBeFocused();
+  await page.keyboard.type(`${PASSWORD}\nshort`);
+  await use(app.button('Save password'));
+  await expect(app.field('New password')).toBeFocused();
+  await page.keyboard.type(' no longer\n');
+  await expect(app.button('Change password')).toBeFocused();
+  await use(app.button('Devices'));
+  await use(app.button('Done'));
   await use(app.button('Sign out'));
   await expect(app.text('You are signed out')).toBeVisible();
 });
@@ -139,4 +151,36 @@ test('rows are imported by keyboard alone', async ({ app, page }) => {
   await use(app.button('Import 2 notions'));
   await use(app.button('Done'));
   await expect(app.rows).toHaveText([/^dog/, /^cat/]);
+});
+
+test('an exam is set, and its card typed and heard, by keyboard alone', async ({ app, page }) => {
+  const use = userOf(page.keyboard);
+  const french = category('French');
+  await addVoices(page, [['fr-FR', true]]);
+  await app.seed({
+    categories: [french],
+    notions: [notion('café', { categoryId: french.id, bodyHtml: '<p>coffee</p>' })],
+  });
+  await app.open('/categories');
+  await use(app.button(/^French/));
+  await use(page.getByLabel('Exam date'), 'Home');
+  await page.keyboard.type('03222027');
+  await use(app.button('Language None'));
+  await use(page.getByRole('radio', { name: 'French' }), 'Space');
+  await expect(app.button('Language French')).toBeFocused();
+  await use(page.getByRole('switch', { name: 'Type the answer' }), 'Space');
+  await use(app.button('Save'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await use(app.button('Back'));
+
+  await expect(app.text('French in 12 days')).toBeVisible();
+  await use(page.getByRole('switch', { name: 'Remembered' }), 'Space');
+  await use(app.button('Review 1 due'));
+  await expect(app.field('Your answer')).toBeFocused();
+  await expect.poll(() => page.evaluate(() => window.said.length)).toBe(1);
+  await page.keyboard.type('coffee\n');
+  await use(app.button('Listen'));
+  await expect.poll(() => page.evaluate(() => window.said.length)).toBeGreaterThan(1);
+  await use(app.button('Knew it'));
+  await expect(app.text('Today’s review is done')).toBeVisible();
 });

@@ -33,7 +33,8 @@ export async function account(app, stop, server) {
   await stop('adoption', app.text('will be added'));
   await app.signIn(first, { isNew: true });
   await app.tab('Settings');
-  await stop('settings-synced', app.text(/^Synced/));
+  await expect(app.syncStatus).toHaveText(/^Synced/);
+  await stop('settings-synced', app.text('1 file not on this device yet'));
   await app.page.context().setOffline(true);
   await stop('settings-offline', app.text(/^Offline/));
   await app.press('Sign out');

@@ -31,6 +31,9 @@ export async function importing(app, stop) {
   await stop('import-package', app.article.locator('.picture > img'));
   await app.press(/^Import \d notions/);
   await stop('import-history', app.text(/^Their history/));
+  await app.open('/import');
+  await chooseFiles(app, PACKAGE);
+  await stop('import-nothing-new', app.text(/^Nothing new/));
 }
 
 export async function settings(app, stop) {

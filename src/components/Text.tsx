@@ -24,7 +24,7 @@ export const typography = StyleSheet.create({
   label: { ...size(16, 22), fontWeight: '600' },
   small: size(14, 20),
   caption: size(12, 16),
-  /** For a card's tools. It grows little, so that the card keeps its room. */
+  /** For what stands around a card or a body. It grows little, so that those keep their room. */
   aside: size(14, 20, MAX_SCALES.aside),
   /** For labels in columns that cannot widen, such as tabs. It ignores the system's text size. */
   fixed: { fontSize: 12, lineHeight: 16 },

@@ -28,7 +28,7 @@ export function NotionBody({ bodyHtml, ...props }: Props): ReactNode {
   return (
     <View style={styles.body}>
       {caption && (
-        <Text variant="small" tone="pencil" centered={isCard} style={styles.caption}>
+        <Text variant="aside" tone="pencil" centered={isCard} style={styles.caption}>
           {caption}
         </Text>
       )}

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   line: { minHeight: TOUCH_TARGET + space.s },
   besideAdd: { marginEnd: ADD_BUTTON_CLEARANCE - space.l - space.s },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', paddingVertical: space.xs },
   done: { flexGrow: 1, flexShrink: 1 },
   text: { flexShrink: 1 },
 });

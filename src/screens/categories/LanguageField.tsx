@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { View, type Pressable } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -24,16 +24,20 @@ interface Props {
 export function LanguageField({ value, onChange }: Props): ReactNode {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
+  const row = useRef<ComponentRef<typeof Pressable>>(null);
 
   function choose(tag: string | null): void {
     onChange(tag);
     setOpen(false);
+    // The choice that had the focus is gone, and the row may have scrolled away.
+    row.current?.focus();
   }
 
   return (
     <View style={styles.field}>
       <View>
         <Touchable
+          ref={row}
           label={null}
           aria-expanded={isOpen}
           onPress={() => setOpen(!isOpen)}
@@ -42,10 +46,12 @@ export function LanguageField({ value, onChange }: Props): ReactNode {
           <Text variant="label" style={styles.words}>
             {words.language}
           </Text>
-          <Text variant="label" tone="accent" style={styles.value}>
-            {nameOf(value)}
-          </Text>
-          <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={16} tone="pencil" />
+          <View style={styles.choiceMade}>
+            <Text variant="label" tone="accent" style={styles.value}>
+              {nameOf(value)}
+            </Text>
+            <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={16} tone="pencil" />
+          </View>
         </Touchable>
         <Text variant="small" tone="pencil">
           {words.languageHint}
@@ -80,6 +86,7 @@ const useStyles = themedStyles(colors => ({
     columnGap: space.s,
   },
   words: { flexGrow: 1 },
+  choiceMade: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.s },
   value: { flexShrink: 1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {

@@ -36,7 +36,10 @@ function Cards({ content, onChange }: Pick<Props, 'content' | 'onChange'>): Reac
 
   return (
     <View style={styles.cards}>
-      <View aria-live="polite" style={styles.count}>
+      <View
+        aria-live="polite"
+        style={[styles.count, Boolean(count) && isPlain && styles.beforeSwitch]}
+      >
         {!isPlain && <Icon glyph={Layers} size={18} tone="accent" />}
         {count && (
           <Text variant={isPlain ? 'small' : 'label'} tone="accent">
@@ -103,6 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
-  cards: { flexDirection: 'row', flexShrink: 1, gap: space.s, minHeight: TOUCH_TARGET },
+  cards: { flexDirection: 'row', flexShrink: 1, minHeight: TOUCH_TARGET },
+  beforeSwitch: { marginEnd: space.s },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.s },
 });

@@ -51,7 +51,7 @@ const useStyles = themedStyles(colors => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.xs,
+    paddingEnd: space.xs,
     borderTopWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.surface,
@@ -63,6 +63,9 @@ const useStyles = themedStyles(colors => ({
     top: space.s,
     bottom: space.s,
     end: 0,
+    // Narrower than its icon's box, so that it clears the last tool on a phone of 390 points.
+    width: 11,
+    alignItems: 'center',
     justifyContent: 'center',
     borderEndWidth: 1,
     borderColor: colors.rule,

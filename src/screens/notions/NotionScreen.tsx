@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFiles } from '../../api/hooks/files';
 import { useListedNotion, useNotionQuery } from '../../api/hooks/journal';
 import { useDeleteNotionMutation } from '../../api/hooks/notions';
@@ -69,17 +70,20 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
         {notion =>
           notion ? (
             <>
-              <BodyHeader>
-                <Details notion={notion} today={today} />
-                <Remarks notion={notion} onOpen={open} onEdit={edit} />
-              </BodyHeader>
-              {hasLaterFormat(notion) ? (
-                <RichTextView html={notion.bodyHtml} {...page} />
-              ) : (
-                <>
+              {/* The header's share is of what the bar leaves, or large text would leave no body. */}
+              <View style={styles.text}>
+                <BodyHeader>
+                  <Details notion={notion} today={today} />
+                  <Remarks notion={notion} onOpen={open} onEdit={edit} />
+                </BodyHeader>
+                {hasLaterFormat(notion) ? (
+                  <RichTextView html={notion.bodyHtml} {...page} />
+                ) : (
                   <NotionBody bodyHtml={notion.bodyHtml} {...page} />
-                  <StrengthBar notion={notion} today={today} navigation={navigation} />
-                </>
+                )}
+              </View>
+              {!hasLaterFormat(notion) && (
+                <StrengthBar notion={notion} today={today} navigation={navigation} />
               )}
             </>
           ) : (
@@ -105,3 +109,5 @@ export function NotionScreen({ navigation, route }: StackProps<'Notion'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1 } });

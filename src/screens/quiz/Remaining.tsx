@@ -13,7 +13,7 @@ export interface NextStep {
 /** How things stand, and the way on. */
 export const Remaining = ({ text, ...button }: NextStep & { disabled?: boolean }): ReactNode => (
   <View style={styles.remaining}>
-    <Text tone="pencil" style={styles.text}>
+    <Text variant="aside" tone="pencil" style={styles.text}>
       {text}
     </Text>
     <Button kind="quiet" accessibilityHint={text} style={styles.button} {...button} />

@@ -53,10 +53,10 @@ export function StrengthBar({
             onPress={() => setOpen(true)}
             style={[styles.row, styles.fill]}
           >
-            <Text variant="small" numberOfLines={2} style={styles.fill}>
+            <Text variant="aside" numberOfLines={2} style={styles.fill}>
               {strength}
               {'\n'}
-              <Text variant="small" tone="pencil">
+              <Text variant="aside" tone="pencil">
                 {review}
               </Text>
             </Text>

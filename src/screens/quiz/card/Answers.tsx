@@ -24,7 +24,7 @@ export function Answers({ revealed, fitting, keys, onReveal, onAnswer, onSkip }:
   return (
     <View style={styles.box}>
       {onSkip && (
-        <Text tone="pencil" centered>
+        <Text variant="aside" tone="pencil" centered>
           {strings.pictures.cardLacksFile}
         </Text>
       )}

@@ -13,19 +13,25 @@ import { space } from '../../../shared/theme';
 interface ToolProps {
   label: string;
   glyph: Glyph;
-  /** Leaves the label to screen readers, where there is no room for it. */
-  isBare?: boolean;
+  shows: 'both' | 'glyph' | 'label';
   onPress(): void;
 }
 
-function Tool({ glyph, isBare, ...props }: ToolProps): ReactNode {
+function Tool({ glyph, shows, ...props }: ToolProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable once {...props} {...keepsFocus} style={styles.tool}>
-      <View>
-        <Icon glyph={glyph} size={16} tone="pencil" />
-      </View>
-      {!isBare && (
+    <Touchable
+      once
+      {...props}
+      {...keepsFocus}
+      style={[styles.tool, shows === 'label' && styles.tight]}
+    >
+      {shows !== 'label' && (
+        <View>
+          <Icon glyph={glyph} size={16} tone="pencil" />
+        </View>
+      )}
+      {shows !== 'glyph' && (
         <Text variant="aside" tone="pencil" style={styles.text}>
           {props.label}
         </Text>
@@ -39,15 +45,28 @@ interface Props extends PropsWithChildren {
   onStop(): void;
 }
 
-/** At the head of the card, far from the answers, so that no slip of the thumb reaches them. */
+/**
+ * At the head of the card, far from the answers, so that no slip of the thumb reaches them. Beside
+ * the voice's buttons there is little room, and a sign for pause would seem to be one of those.
+ */
 export function CardTools({ onEdit, onStop, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.tools}>
-      <Tool label={strings.edit} glyph={Pencil} isBare={Boolean(children)} onPress={onEdit} />
+      <Tool
+        label={strings.edit}
+        glyph={Pencil}
+        shows={children ? 'glyph' : 'both'}
+        onPress={onEdit}
+      />
       {children}
       <View style={styles.text}>
-        <Tool label={strings.quiz.stop} glyph={CirclePause} onPress={onStop} />
+        <Tool
+          label={strings.quiz.stop}
+          glyph={CirclePause}
+          shows={children ? 'label' : 'both'}
+          onPress={onStop}
+        />
       </View>
     </View>
   );
@@ -64,5 +83,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.rule,
   },
   tool: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.s },
+  tight: { paddingStart: 0 },
   text: { flexShrink: 1 },
 }));

@@ -49,7 +49,7 @@ export function Differences({ verdict, typed, expected }: Comparison): ReactNode
   useAnnouncement(label);
   return (
     <ScrollView tabIndex={0} role="status" aria-label={label} style={styles.box}>
-      <Text variant="small" tone={verdict === 'wrong' ? 'danger' : 'accent'} centered>
+      <Text variant="aside" tone={verdict === 'wrong' ? 'danger' : 'accent'} centered>
         {words.verdicts[verdict]}
       </Text>
       <Text variant="heading" centered>

@@ -1,5 +1,12 @@
 import { useFormik } from 'formik';
-import { useRef, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import type { TextInput } from 'react-native';
 import type { Change } from '../../../api/hooks/account';
 import { Button } from '../../../components/controls/Button';
@@ -40,6 +47,7 @@ interface Props {
 export function ChangeSheet(props: Props): ReactNode {
   const { title, message, saveLabel, doneMessage, problemOf, save, children, onClose } = props;
   const toast = useToast();
+  const first = useRef<ComponentRef<typeof TextInput>>(null);
   const next = useRef<ComponentRef<typeof TextInput>>(null);
   const form = useFormik<Change>({
     initialValues: { password: '', to: '' },
@@ -57,6 +65,15 @@ export function ChangeSheet(props: Props): ReactNode {
   });
   const problems: Problems = form.status ?? (form.submitCount > 0 ? form.errors : {});
   const submit = (): void => void (form.isSubmitting || form.submitForm());
+
+  // Save loses the focus while it is disabled, so a refusal hands it to the field at fault.
+  const goToProblem = useEffectEvent(() =>
+    (problems.password ? first : problems.to ? next : undefined)?.current?.focus(),
+  );
+  useEffect(() => {
+    if (!form.isSubmitting) goToProblem();
+  }, [form.isSubmitting, form.submitCount]);
+
   const bind = (name: keyof Change): Parameters<typeof children>[0] => ({
     ...KEEPS_KEYBOARD,
     value: form.values[name],
@@ -76,6 +93,7 @@ export function ChangeSheet(props: Props): ReactNode {
     >
       <PasswordField
         {...bind('password')}
+        ref={first}
         autoFocus
         isNew={false}
         label={words.currentPassword}
