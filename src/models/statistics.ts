@@ -10,6 +10,7 @@ import {
   type DayRange,
   type Weekday,
 } from '../shared/days';
+import { sum } from '../shared/sum';
 import { bestStreak, currentStreak, type Activity } from './activity';
 import type { Category } from './category';
 
@@ -65,8 +66,6 @@ export interface Statistics extends Pick<Tallies, 'answers' | 'daysStudied' | 'h
   bars: Bar[];
   slices: Slice[];
 }
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 const PERIOD_RULES = {
   week: { around: weekOf, back: (day: Day, weeks: number) => shiftDay(day, -7 * weeks) },

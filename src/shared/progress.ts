@@ -1,3 +1,5 @@
+import { sum } from './sum';
+
 /** Called with the share of the work that is done, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 
@@ -12,7 +14,6 @@ export function inStages<Works extends number[]>(
   checkpoint: Checkpoint,
   ...works: Works
 ): { [Stage in keyof Works]: Checkpoint } {
-  const sum = (some: number[]): number => some.reduce((total, work) => total + work, 0);
   const whole = sum(works) || 1;
   return works.map((work, at) => {
     const before = sum(works.slice(0, at));

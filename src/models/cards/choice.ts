@@ -1,4 +1,5 @@
 import type { Day } from '../../shared/days';
+import { sum } from '../../shared/sum';
 import { compare } from '../text/characters';
 import { cardKey, isDirection, type CardId } from './parts';
 import type { Card } from './replay';
@@ -57,8 +58,6 @@ function locate(sizes: number[], place: number): [group: number, place: number] 
   const group = sizes.findIndex(size => (place -= size) < 0);
   return [group, place + sizes[group]!];
 }
-
-const sum = (sizes: number[]): number => sizes.reduce((total, size) => total + size, 0);
 
 /** A uniform draw without repeats, made from the sizes of sets of groups so that no card is loaded. */
 export function drawAtRandom(

@@ -37,7 +37,7 @@ export function Strip({ label, start, end, children }: Props): ReactNode {
           {children}
         </ScrollView>
         {contentWidth - width - offset > space.xs && (
-          <View testID="more-tools" style={styles.more}>
+          <View style={styles.more}>
             <Icon glyph={ChevronRight} size={14} tone="pencil" />
           </View>
         )}
