@@ -97,3 +97,28 @@ test('Markdown notes come in with their picture, after a wrong file was refused'
   await app.openNotion('Heart');
   await expectPicture(app);
 });
+
+test('a disk with no room for its files fails an import, which can be tried again', async ({
+  newDevice,
+  origin,
+}) => {
+  // Quotas apply only to a profile on disk.
+  const app = await newDevice();
+  const cdp = await app.page.context().newCDPSession(app.page);
+  const limit = quotaSize => cdp.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
+  await app.seed({ notions: [notion('Kept')] });
+  await limit(1);
+  await app.tab('Settings');
+  await app.press('Import');
+  await chooseFiles(app, PACKAGE);
+  await expect(app.text(/^The device’s storage is full/)).toBeVisible();
+  await app.press('Import 4 notions');
+  await expect(app.text(/^Nothing was imported.*storage is full/)).toBeVisible();
+
+  await limit(undefined);
+  await app.press('Import 4 notions');
+  await expect(app.text('Imported 4 notions.')).toBeVisible();
+  await app.press('Done');
+  await app.openNotion('Which valve is this?');
+  await expectPicture(app);
+});

@@ -1,10 +1,10 @@
 import { filesIn } from '../../../models/body/files';
-import { awaitedLater } from '../../../shared/awaitedLater';
 import type { PickedFile } from '../../../shared/fileContents';
 import type { OnProgress } from '../../../shared/progress';
-import { FILE_STEP, holdingFiles, type FileHold } from '../../journal/files/files';
+import { holdingFiles } from '../../journal/files/files';
 import { listUsedFiles } from '../../journal/files/references';
 import type { Journal } from '../../journal/journal';
+import { putInSteps } from '../putInSteps';
 import { openBackup, type BackedUpFile } from './openBackup';
 import { restoreBackup, type Restored } from './restoreBackup';
 
@@ -18,31 +18,6 @@ export interface RestoredFile extends Restored {
 }
 
 const sizeOf = (files: BackedUpFile[]): number => files.reduce((sum, { size }) => sum + size, 0);
-
-/** A damaged file is stored under another hash than its name, and so is left to clean-up. */
-async function storeFiles(
-  files: BackedUpFile[],
-  hold: FileHold,
-  onProgress: OnProgress,
-): Promise<Set<string>> {
-  const stored: string[] = [];
-  let storing: Promise<unknown> | undefined;
-  let [step, stepBytes]: [Uint8Array[], number] = [[], 0];
-  for (const [place, file] of files.entries()) {
-    const bytes = await file.read();
-    if (bytes) step.push(bytes);
-    stepBytes += file.size;
-    const isFull = step.length >= FILE_STEP.files || stepBytes >= FILE_STEP.bytes;
-    if (!isFull && place < files.length - 1) continue;
-    // One step is read while the one before it is stored.
-    await storing;
-    storing = awaitedLater(hold.put(step).then(hashes => stored.push(...hashes)));
-    [step, stepBytes] = [[], 0];
-    onProgress(place / files.length);
-  }
-  await storing;
-  return new Set(stored);
-}
 
 /** Restores a backup of either form. Its files are on disk before its records commit. */
 export async function restoreFile(
@@ -70,11 +45,14 @@ export async function restoreFile(
       hold.keep(used);
       const here = await journal.files.here();
       const lacking = new Set(used.filter(hash => !here.has(hash)));
-      const stored = await storeFiles(
+      const hashes = await putInSteps(
         files.filter(({ hash }) => lacking.has(hash)),
-        hold,
+        ({ read }) => read(),
+        hold.put,
         done => onProgress(share + done * (1 - share)),
       );
+      // A damaged file is stored under another hash than its name, and so is left to clean-up.
+      const stored = new Set(hashes.values());
       const found = [...lacking].filter(hash => stored.has(hash)).length;
       return { ...restored, files: found, missingFiles: lacking.size - found };
     }),

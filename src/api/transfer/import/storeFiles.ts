@@ -5,7 +5,8 @@ import type { Entry, SourceFile } from '../../../models/import/source';
 import type { StoredFile } from '../../../models/import/storedFiles';
 import { isFailure } from '../../../shared/errors';
 import type { Checkpoint } from '../../../shared/progress';
-import { FILE_STEP, type FileHold } from '../../journal/files/files';
+import type { FileHold } from '../../journal/files/files';
+import { putInSteps } from '../putInSteps';
 
 type Placed = [place: number, SourceFile];
 
@@ -16,44 +17,31 @@ export const filesOf = (entries: Pick<Entry, 'bodyHtml'>[], all: SourceFile[] = 
     .flatMap<Placed>(place => (all[place] ? [[place, all[place]]] : []));
 
 /** One that is refused gives no bytes. */
-async function readFile(file: SourceFile): Promise<[Identity, Uint8Array?]> {
+async function readFile(file: SourceFile): Promise<[Identity, Uint8Array | null]> {
   try {
     const bytes = await file.read();
     const problem = storedProblem(bytes.length);
     const identity: Identity = problem ? { kind: 'refused', problem } : identify(bytes);
-    return identity.kind === 'refused' ? [identity] : [identity, bytes];
+    return [identity, identity.kind === 'refused' ? null : bytes];
   } catch (error) {
     if (!isFailure(error, 'refused')) throw error;
-    return [{ kind: 'refused', problem: (error as Error).message }];
+    return [{ kind: 'refused', problem: (error as Error).message }, null];
   }
 }
 
-/** Reads files and stores the good ones. No more than one step of them is ever in memory. */
+/** Reads files and stores the good ones. */
 export async function storeFiles(
   files: Placed[],
   put: FileHold['put'],
   checkpoint: Checkpoint,
 ): Promise<Map<number, StoredFile>> {
   const stored = new Map<number, StoredFile>();
-  const step = new Map<StoredFile, Uint8Array>();
-  let stepBytes = 0;
-
-  async function flush(): Promise<void> {
-    const hashes = await put([...step.values()]);
-    [...step.keys()].forEach((file, at) => (file.hash = hashes[at]));
-    step.clear();
-    stepBytes = 0;
-  }
-
-  for (const [place, file] of files) {
+  async function read([place, file]: Placed): Promise<Uint8Array | null> {
     const [identity, bytes] = await readFile(file);
-    const read = { name: file.path.split('/').at(-1)!, identity };
-    stored.set(place, read);
-    if (bytes) step.set(read, bytes);
-    stepBytes += bytes?.length ?? 0;
-    if (step.size >= FILE_STEP.files || stepBytes >= FILE_STEP.bytes) await flush();
-    await checkpoint(stored.size / files.length);
+    stored.set(place, { name: file.path.split('/').at(-1)!, identity });
+    return bytes;
   }
-  await flush();
+  const hashes = await putInSteps(files, read, put, checkpoint);
+  for (const [[place], hash] of hashes) stored.get(place)!.hash = hash;
   return stored;
 }
