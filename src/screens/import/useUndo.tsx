@@ -20,14 +20,17 @@ interface Undo {
   problem?: string;
 }
 
-const outlookOf = ({ removed, importedAnswers, ownAnswers, kept }: Undone): string =>
-  [
+function outlookOf(undone: Undone): string {
+  const { removed, importedAnswers, ownAnswers, kept, restoresSettings } = undone;
+  return [
     words.willRemove(removed, importedAnswers),
     ownAnswers > 0 && words.ownAnswersGo(ownAnswers),
     kept > 0 && words.willKeep(kept),
+    restoresSettings && words.settingsGoBack,
   ]
     .filter(Boolean)
     .join(' ');
+}
 
 export function useUndo({ alwaysAsks, onUndone }: Options): Undo {
   const importer = useImporter();

@@ -86,6 +86,8 @@ export const importing = {
   media: (count: number): string =>
     `A list holds no pictures or sounds, so they are missing from ${notionCount(count)}. An Anki package brings them.`,
   tags: 'Anki’s tags are left out.',
+  mayBeHeading: (line: number): string =>
+    `Line ${line} may be a heading. “First row is a header” leaves it out.`,
   otherColumns: (count: number): string =>
     `${counted('other column is', 'other columns are')(count)} left out.`,
   staysDeleted: (count: number): string =>
@@ -126,6 +128,7 @@ export const importing = {
   ownAnswersGo: (count: number): string =>
     `${answerCount(count)} that you gave here will go with them.`,
   willKeep: (count: number): string => `${notionCount(count)} that you have changed will stay.`,
+  settingsGoBack: 'The settings that the import changed will be as before.',
   undo: 'Undo',
   undoing: 'Undoing the import…',
   undone: (removed: number, answers: number, kept: number): string =>

@@ -10,7 +10,7 @@ import type { OnProgress } from '../../../shared/progress';
 import { applyEdits } from '../apply';
 import type { Transaction } from '../transaction';
 
-async function set(
+export async function setSetting(
   tx: Transaction,
   id: string,
   value: string,
@@ -28,9 +28,9 @@ async function set(
 export const chooseSchedule = (
   tx: Transaction,
   { schedule, onProgress }: { schedule: Schedule; onProgress?: OnProgress },
-): Promise<void> => set(tx, SCHEDULE_SETTING, schedule, onProgress);
+): Promise<void> => setSetting(tx, SCHEDULE_SETTING, schedule, onProgress);
 
 export const chooseLimit = (
   tx: Transaction,
   { name, limit }: { name: keyof DailyLimits; limit: number },
-): Promise<void> => set(tx, LIMIT_SETTINGS[name], limitValue(limit));
+): Promise<void> => setSetting(tx, LIMIT_SETTINGS[name], limitValue(limit));

@@ -11,10 +11,12 @@ import { UserError } from '../../../shared/errors';
 import { keepDraft } from '../../journal/actions/drafts';
 import { deleteNotions, moveNotion } from '../../journal/actions/notions';
 import { answerCard, startReview } from '../../journal/actions/quizzes';
+import { chooseLimit } from '../../journal/actions/schedule';
 import { listUsedFiles } from '../../journal/files/references';
 import { listCategories } from '../../journal/queries/categories';
 import { getEditorStart } from '../../journal/queries/drafts';
 import { getDayReview } from '../../journal/queries/review';
+import { getLimits, getSchedule } from '../../journal/queries/settings';
 import { lastImport } from './lastImport';
 import { planUndo } from './undoImport';
 
@@ -318,11 +320,34 @@ describe('Undo', () => {
     const cards = await device.cardsOf(notionId);
 
     const { outcome } = await device.query(planUndo, goOn);
-    expect(outcome).toEqual({ removed: 1, kept: 0, importedAnswers: 1, ownAnswers: 1 });
+    expect(outcome).toEqual({
+      removed: 1,
+      kept: 0,
+      importedAnswers: 1,
+      ownAnswers: 1,
+      restoresSettings: true,
+    });
     await undo(device);
     expect(await device.rows('SELECT * FROM studyDays WHERE answers > 0')).toEqual([]);
     await bringIn(device, deck);
     expect(await device.cardsOf(notionId)).toEqual(cards);
+  });
+
+  test('puts the schedule and the pace back, unless the learner has chosen anew', async () => {
+    const deck = deckOf([{ title: 'a', answers: [[ago(3)]] }]);
+    const settings = async () => [
+      await device.query(getSchedule),
+      (await device.query(getLimits)).newCards,
+    ];
+    await bringIn(device, deck, { pace: Infinity });
+    expect(await settings()).toEqual(['adaptive', Infinity]);
+    await undo(device);
+    expect(await settings()).toEqual(['leitner', 20]);
+
+    await bringIn(device, deck, { pace: 50 });
+    await device.change(chooseLimit, { name: 'newCards', limit: 7 });
+    await undo(device);
+    expect(await settings()).toEqual(['leitner', 7]);
   });
 
   test('takes back an import that 0.2.0 made', async () => {

@@ -5,13 +5,14 @@ import { isLive, type Notion } from '../../../models/records';
 import { isImportedAnswer } from '../../../models/records/imported';
 import { inStages, type Checkpoint } from '../../../shared/progress';
 import type { Sql } from '../../database/sql';
+import { setSetting } from '../../journal/actions/schedule';
 import { applyEdits } from '../../journal/apply';
 import { unqueueFilesOf } from '../../journal/files/outbox';
 import { listCategories, unitedCategories } from '../../journal/queries/categories';
 import { listDrafts } from '../../journal/queries/drafts';
-import { answersWith, STEP, storedRecords } from '../../journal/records';
+import { allRecords, answersWith, STEP, storedRecords } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
-import { lastImport } from './lastImport';
+import { lastImport, type ChangedSetting } from './lastImport';
 import { inSteps } from './steps';
 
 export interface Undone {
@@ -21,6 +22,7 @@ export interface Undone {
   importedAnswers: number;
   /** Those that the learner gave here to the removed notions. They come back if those do. */
   ownAnswers: number;
+  restoresSettings: boolean;
 }
 
 interface Undoing {
@@ -28,6 +30,8 @@ interface Undoing {
   notionIds: string[];
   answerIds: string[];
   categoryIds: string[];
+  /** Those that still are as the import left them. */
+  settings: ChangedSetting[];
 }
 
 /** The import's answers to notions that it did not create, as a newer export has. */
@@ -41,7 +45,11 @@ const answersToOthers = (sql: Sql, importId: string, notionIds: string[]): Promi
 
 /** What undoing the last import would do now. */
 export async function planUndo(sql: Sql, checkpoint: Checkpoint): Promise<Undoing> {
-  const [last, drafts] = await Promise.all([lastImport.get(sql), listDrafts(sql)]);
+  const [last, drafts, present] = await Promise.all([
+    lastImport.get(sql),
+    listDrafts(sql),
+    allRecords(sql, 'settings'),
+  ]);
   const { notionIds: created = [], categoryIds = [], importId } = last ?? {};
   const drafted = new Set(drafts.map(({ notionId }) => notionId));
   const goes = (notion: Notion): boolean =>
@@ -61,13 +69,17 @@ export async function planUndo(sql: Sql, checkpoint: Checkpoint): Promise<Undoin
       else ownAnswers++;
     }
   });
+  const settings = (last?.settings ?? []).filter(({ id, after }) =>
+    present.some(setting => setting.id === id && setting.value === after),
+  );
   const outcome = {
     removed: notionIds.length,
     kept,
     importedAnswers: answerIds.length,
     ownAnswers,
+    restoresSettings: settings.length > 0,
   };
-  return { outcome, notionIds, answerIds, categoryIds };
+  return { outcome, notionIds, answerIds, categoryIds, settings };
 }
 
 async function deleteIfEmpty(tx: Transaction, categoryIds: string[]): Promise<void> {
@@ -84,7 +96,7 @@ async function deleteIfEmpty(tx: Transaction, categoryIds: string[]): Promise<vo
 /** Deletes what the last import created, as changes that sync spreads. Its files are then unused. */
 export async function undoImport(tx: Transaction, checkpoint: Checkpoint): Promise<Undone> {
   const [ofPlan, ofChanges] = inStages(checkpoint, 1, 5);
-  const { outcome, notionIds, answerIds, categoryIds } = await planUndo(tx.sql, ofPlan);
+  const { outcome, notionIds, answerIds, categoryIds, settings } = await planUndo(tx.sql, ofPlan);
   const [ofNotions, ofAnswers] = inStages(ofChanges, notionIds.length, answerIds.length / 2);
   // Notions go first, so that no card is replayed for its lost answers.
   await inSteps(notionIds, ofNotions, ids =>
@@ -95,6 +107,7 @@ export async function undoImport(tx: Transaction, checkpoint: Checkpoint): Promi
     applyEdits(tx, 'quizAnswers', ids, answer => tombstoneOf('quizAnswers', answer!, tx));
   await inSteps(answerIds, ofAnswers, deleteAnswers, STEP.records);
   await deleteIfEmpty(tx, categoryIds);
+  for (const { id, before } of settings) await setSetting(tx, id, before);
   lastImport.set(tx, null);
   return outcome;
 }

@@ -12,11 +12,12 @@ import type { Entry, History, Source } from '../../../models/import/source';
 import { cardsIn } from '../../../models/quiz';
 import { isLive, type Kind, type Notion, type RecordOf } from '../../../models/records';
 import { newImportId } from '../../../models/records/imported';
+import { LIMIT_SETTINGS, limitValue, SCHEDULE_SETTING } from '../../../models/settings';
 import { compare } from '../../../models/text/characters';
 import { localDays } from '../../../shared/localDay';
 import { inStages, type Checkpoint } from '../../../shared/progress';
 import { IN_LIST, type Sql } from '../../database/sql';
-import { chooseLimit, chooseSchedule } from '../../journal/actions/schedule';
+import { setSetting } from '../../journal/actions/schedule';
 import { apply, checked } from '../../journal/apply';
 import { inBulk } from '../../journal/bulk';
 import { unitedCategories } from '../../journal/queries/categories';
@@ -24,7 +25,7 @@ import { countDue } from '../../journal/queries/decks';
 import { getLimits, getSchedule } from '../../journal/queries/settings';
 import { allRecords, STEP } from '../../journal/records';
 import type { Transaction } from '../../journal/transaction';
-import { lastImport } from './lastImport';
+import { lastImport, type ChangedSetting } from './lastImport';
 import { inSteps } from './steps';
 
 /** These take about as long to import as one notion does. */
@@ -70,19 +71,24 @@ async function addMissing<K extends Kind>(
   return changes.map(({ after }) => after.id);
 }
 
-/** Saves the settings that the preview showed, and gives the pace. */
+/** Saves the settings that the preview showed. */
 async function chooseSettings(
   tx: Transaction,
   choices: Choices,
   hasHistory: boolean,
-): Promise<number> {
+): Promise<{ pace: number; settings: ChangedSetting[] }> {
   const [{ newCards }, schedule] = await Promise.all([getLimits(tx.sql), getSchedule(tx.sql)]);
   const { pace = newCards, isAdaptive } = choices;
-  if (pace !== newCards) await chooseLimit(tx, { name: 'newCards', limit: pace });
-  if (hasHistory && isAdaptive && schedule !== 'adaptive') {
-    await chooseSchedule(tx, { schedule: 'adaptive' });
-  }
-  return pace;
+  const settings = [
+    { id: LIMIT_SETTINGS.newCards, before: limitValue(newCards), after: limitValue(pace) },
+    {
+      id: SCHEDULE_SETTING,
+      before: schedule,
+      after: hasHistory && isAdaptive ? 'adaptive' : schedule,
+    },
+  ].filter(({ before, after }) => before !== after);
+  for (const { id, after } of settings) await setSetting(tx, id, after);
+  return { pace, settings };
 }
 
 function firstAnswersTo(entries: Entry[], history: History | undefined): Map<string, number> {
@@ -126,7 +132,7 @@ export async function writeRecords(
 ): Promise<Written> {
   const history = choices.takesHistory ? source.history : undefined;
   const hasHistory = history !== undefined && countNewAnswers(entries, source, comparison) > 0;
-  const pace = await chooseSettings(tx, choices, hasHistory);
+  const { pace, settings } = await chooseSettings(tx, choices, hasHistory);
   const due = async (): Promise<number> => cardsIn(await countDue(tx.sql, tx.today));
   const [{ shown }, records, { lastDay }, dueBefore] = await Promise.all([
     unitedCategories(tx.sql),
@@ -160,6 +166,7 @@ export async function writeRecords(
   });
 
   const { notionIds, answers } = added;
-  if (notionIds.length + answers > 0) lastImport.set(tx, { day: tx.today, importId, ...added });
+  if (notionIds.length + answers > 0)
+    lastImport.set(tx, { day: tx.today, importId, settings, ...added });
   return { notions: notionIds.length, answers, dueToday: Math.max(0, (await due()) - dueBefore) };
 }
