@@ -153,6 +153,22 @@ test('an SVG is stored as its pixels', async ({ editor }) => {
   expect(colors.map(color => color[3])).toEqual([0, 255, 255]);
 });
 
+test('an animation is stored as its first frame, with a message', async ({ editor }) => {
+  const gif = (...frames) =>
+    Buffer.from(`47494638396101000100800000ff00000000ff${frames.join('')}3b`, 'hex');
+  const [red, blue] = ['44', '4c'].map(pixel => `2c0000000001000100000202${pixel}0100`);
+  await add(editor, gif(blue));
+  expect(await problems(editor)).toEqual([]);
+  expect(await count(editor, 'notice')).toBe(0);
+
+  await add(editor, gif(red, blue));
+  await expect.poll(() => count(editor, 'added')).toBe(2);
+  expect(await editor.messages('notice')).toMatchObject([
+    { message: 'Only the first frame of an animation is kept.' },
+  ]);
+  expect(await colorsAt(editor, [0, 0])).toEqual([[255, 0, 0, 255]]);
+});
+
 test('a file that is no whole picture is refused with its cause, and nothing changes', async ({
   editor,
 }) => {

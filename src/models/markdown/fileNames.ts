@@ -61,3 +61,7 @@ export const ATTACHMENTS = 'Attachments';
 export const attachmentName = (hash: string, identity?: Identity): string =>
   hash.slice(0, HASH_DIGITS) +
   (identity && identity.kind !== 'refused' ? `.${identity.extension}` : '');
+
+const ATTACHMENT_NAME = new RegExp(`(^|/)[\\da-f]{${HASH_DIGITS}}(\\.\\w+)?$`);
+
+export const isAttachment = (path: string): boolean => ATTACHMENT_NAME.test(path);

@@ -19,6 +19,8 @@ export const pictures = {
   unknownFormat: 'It is not a picture or a sound in a format that the app knows.',
   damaged: 'It is cut off or damaged.',
   isSound: 'It is a sound, and sounds come only with an import.',
+  isTiff: 'It is a TIFF, which may hold a location. Save it as PNG or JPEG.',
+  firstFrame: 'Only the first frame of an animation is kept.',
   notRead: 'It could not be read.',
   notDecoded: (format: string): string =>
     `It is damaged, or this device cannot read it as ${format.toUpperCase()}.`,

@@ -1,5 +1,6 @@
 import { strings } from '../../../shared/strings';
-import { withoutMetadata } from '../../files/withoutMetadata';
+import { withoutMetadata } from '../../files/metadata/withoutMetadata';
+import { isAttachment } from '../../markdown/fileNames';
 import { compare } from '../../text/characters';
 import { createFileList, type FileList } from '../fileList';
 import type { Entry, LeftOut, Source, SourceFile } from '../source';
@@ -47,7 +48,6 @@ export function sourceOf({
   counts,
 }: Reading): Source {
   const others = [...otherFiles].map(({ path }) => ({ where: path, cause: words.otherFile }));
-  const isExport = counts.exported > vault.notes.length / 2;
   return {
     entries: [...entries.values()].sort((a, b) => compare(a.createdAt ?? '', b.createdAt ?? '')),
     leftOut: [...leftOut, ...fileList.leftOut, ...others],
@@ -55,7 +55,9 @@ export function sourceOf({
       .filter(name => counts[name] > 0)
       .map(name => words.remarks[name](counts[name])),
     // An export's files keep their hashes, by which its notions are the same again.
-    files: isExport ? fileList.files : fileList.files.map(asOwnPhoto),
-    quizzesUnmarked: isExport,
+    files: fileList.files.map(file =>
+      counts.exported > 0 && isAttachment(file.path) ? file : asOwnPhoto(file),
+    ),
+    quizzesUnmarked: counts.exported > vault.notes.length / 2,
   };
 }

@@ -293,3 +293,19 @@ test('a vault’s photo comes in upright, and without its location', async () =>
   expect(identify(turned)).toMatchObject({ width: 30, height: 40 });
   expect([level, drawn]).toEqual([JPEG, png(4, 3)]);
 });
+
+test('among an export’s notes, only its own files stay as they are', async () => {
+  const photo = withExif(JPEG, 1);
+  const head =
+    '---\ntitle: "A"\ncategory: "B"\ndate: 2027-03-10\ncreated: 2027-03-10T08:00:00.000Z\nupdated: 2027-03-10T08:00:00.000Z\n---\n';
+  const { files, quizzesUnmarked } = await notesFrom({
+    'B/A.md': `${head}![](../Attachments/9f86d081884c7d65.jpg) ![](../Attachments/added.jpg)`,
+    'Attachments/9f86d081884c7d65.jpg': photo,
+    'Attachments/added.jpg': photo,
+  });
+  expect(quizzesUnmarked).toBe(true);
+  expect(await Promise.all(files.map(file => file.read().then(Buffer.from)))).toEqual([
+    photo,
+    JPEG,
+  ]);
+});

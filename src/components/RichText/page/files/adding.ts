@@ -38,7 +38,7 @@ export const receiveStored = (stored: Stored): void => queue.onStored?.(stored);
 
 async function storeIn(own: Queue, file: Blob | Promise<Blob>): ReturnType<Store> {
   try {
-    const { blob, ...size } = await preparePicture(await file);
+    const { blob, wasAnimated, ...size } = await preparePicture(await file);
     const base64 = fromByteArray(new Uint8Array(await blob.arrayBuffer()));
     // An abandoned addition gets no answer, and so ends here.
     const stored = await new Promise<Stored>(resolve => {
@@ -47,6 +47,7 @@ async function storeIn(own: Queue, file: Blob | Promise<Blob>): ReturnType<Store
     });
     if ('problem' in stored) return stored.problem;
     takeFile(stored.file, blob);
+    if (wasAnimated) notify(strings.pictures.firstFrame);
     return { file: stored.file, ...size, description: '', boxes: [] };
   } catch (error) {
     return error instanceof Refusal ? error.message : strings.pictures.notRead;

@@ -1,3 +1,4 @@
+import { imageMeta } from 'image-meta';
 import { identify, type PictureFile } from '../../../../models/files/identify';
 import { isCutOff } from '../../../../models/files/isCutOff';
 import {
@@ -72,16 +73,24 @@ async function encoded(canvas: OffscreenCanvas, { extension }: PictureFile): Pro
   return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
+interface Prepared extends Size {
+  blob: Blob;
+  /** Only its first frame is left. */
+  wasAnimated: boolean;
+}
+
 /** The picture as it is stored. Throws a `Refusal`, if it can before anything is decoded. */
-export async function preparePicture(file: Blob): Promise<Size & { blob: Blob }> {
+export async function preparePicture(file: Blob): Promise<Prepared> {
   refuseFor(inputProblem(file.size));
-  const picture = checked(new Uint8Array(await file.arrayBuffer()));
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  const picture = checked(bytes);
+  const wasAnimated = imageMeta(bytes).animated === true;
   try {
     // Its own label may be wrong.
     const canvas = await redrawn(file.slice(0, file.size, picture.type), picture);
     const blob = await encoded(canvas, picture);
     refuseFor(storedProblem(blob.size));
-    return { blob, width: canvas.width, height: canvas.height };
+    return { blob, width: canvas.width, height: canvas.height, wasAnimated };
   } catch (error) {
     throw error instanceof Refusal
       ? error
