@@ -79,6 +79,7 @@ test('deep nesting and great size are refused', () => {
   const deep = JSON.parse('['.repeat(100_000) + ']'.repeat(100_000));
   expect(problemOf({ extra: deep })).toContain('nested');
   expect(problemOf({ extra: 'a'.repeat(1_000_000) })).toContain('too large');
+  expect(problemOf({ title: `a${'\u0301\u0316'.repeat(500_000)}` })).toContain('at most 200');
 });
 
 describe('a category name', () => {

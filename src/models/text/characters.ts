@@ -1,5 +1,16 @@
+const ENDLESS_ACCENTS = /(\p{M}{100})/u;
+
+/** In NFC. Ordering a run of accents takes the square of its length, so one that no word has is cut. */
+export const composed = (text: string): string =>
+  text.length < 1000
+    ? text.normalize('NFC')
+    : text
+        .split(ENDLESS_ACCENTS)
+        .map(piece => piece.normalize('NFC'))
+        .join('');
+
 export const isLongerThan = (text: string, limit: number): boolean =>
-  text.length > limit && [...text.normalize('NFC').trim()].length > limit;
+  text.length > limit && [...composed(text).trim()].length > limit;
 
 // U+2800, the blank Braille pattern, is a symbol that draws nothing.
 export const hasVisibleCharacter = (text: string): boolean =>

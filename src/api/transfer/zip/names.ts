@@ -1,3 +1,4 @@
+import { composed } from '../../../models/text/characters';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 
@@ -7,7 +8,7 @@ const CP437 =
   '└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00a0';
 
 /** A folder, or what macOS and Windows put into one by themselves. */
-const NO_FILE = /(^|\/)(__MACOSX\/.*|\._[^/]*|\.DS_Store|Thumbs\.db|desktop\.ini|\.?)$/;
+const NO_FILE = /(^|\/)(__MACOSX\/.*|\._[^/]*|\.DS_Store|Thumbs\.db|desktop\.ini|\.?)$/s;
 const PARENT = /(^|\/)\.\.(\/|$)/;
 const ROOT = /^([a-z]:)?\//i;
 
@@ -24,8 +25,7 @@ function decoded(name: Uint8Array): string {
 
 /** A stored name as a path, or null if it is not one of the learner's files. */
 export function pathOf(name: Uint8Array): string | null {
-  const path = decoded(name)
-    .normalize('NFC')
+  const path = composed(decoded(name))
     .replace(/[\\/]+/g, '/')
     .replace(/(^|\/)(\.\/)+/g, '$1');
   if (PARENT.test(path)) throw new UserError(strings.zip.climbs(path));
