@@ -137,6 +137,8 @@ describe('the answer line', () => {
   test.each([
     ['Paris is big', '<p>{a:Paris} (a city) is big</p>--', 'a', null],
     ['Which valve has…', '<p>Which valve<br>has two cusps?</p>--<p>A</p>', 'whole', null],
+    ['Paris is big', '<p>Fill in:</p><p>{a:Paris} is [picture at a.org] big</p>--', 'a', null],
+    ['Paris (a ci…', '<p>{a:Paris} (a city) is big</p>--', 'a', null],
     ['Heart', '<p>Heart valves?</p>--<p>A</p>', 'whole', 'Heart'],
     ['Q', '<p>Q</p>--', 'whole', 'Q'],
   ])('lets the back say %s once, and speak it', (title, body, part, shown) => {

@@ -6,8 +6,8 @@ export const anki = {
   /** The title of a notion whose note has no words. */
   untitled: 'Card without words',
   onWeb: {
-    picture: (host: string): string => `Picture at ${host}`,
-    sound: (host: string): string => `Sound at ${host}`,
+    picture: (host: string): string => `[picture at ${host}]`,
+    sound: (host: string): string => `[sound at ${host}]`,
   },
   refused: {
     noCollection: 'The package holds no collection of notes. Export it from Anki again.',

@@ -14,7 +14,7 @@ import type { Replacement, TemplateNode } from './template';
 const causes = strings.anki.leftOut;
 
 /** What the cards of one notion show. */
-export interface Faces extends Pick<Side, 'parts' | 'ownParts'> {
+export interface Faces extends Pick<Side, 'parts' | 'outerParts'> {
   hasClozes: boolean;
   question: Line[];
   /** The back, less what it repeats of the front. */
@@ -32,9 +32,10 @@ interface Reader {
 }
 
 function readerOf(filling: Filling, media: Media): Reader {
-  const { ord } = filling.cards[0]!;
+  const { note, cards, spend } = filling;
+  const { ord } = cards[0]!;
   const read = (html: string, isBack: boolean, boxesOn?: Cover['boxesOn']): Side =>
-    readSide(html, { isBack, ord, rules: filling.note.type.rulesFor(html), media, boxesOn });
+    readSide(html, { isBack, ord, rules: note.type.rulesFor(html), media, spend, boxesOn });
   return {
     front: (nodes, cover) =>
       read(sideHtml(nodes, filling, false) + (cover?.captions ?? ''), false, cover?.boxesOn),
@@ -111,5 +112,5 @@ export function facesOf(filling: Filling, media: Media): Faces {
     frontHides: asDrawn.hides,
   });
   if (!hasClozes && !asks && answer.length === 0) throw new UserError(causes.onlyAnswer);
-  return { hasClozes, question, answer, parts: front.parts, ownParts: front.ownParts };
+  return { hasClozes, question, answer, parts: front.parts, outerParts: front.outerParts };
 }

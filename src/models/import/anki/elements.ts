@@ -28,6 +28,7 @@ export interface Element extends Named {
   endsInControl: boolean;
 }
 
+const MAX_CLASSES = 30;
 const CONTROL = /^(button|select|textarea|label)$/;
 const BLOCK =
   /^(p|div|h[1-6]|d[ldt]|section|article|aside|main|nav|header|footer|center|details|summary|figure|figcaption|fieldset|legend|form|button|option)$/;
@@ -71,7 +72,7 @@ export const cardElement = (ord: number): Element => ({
 function namesOf({ id, class: classes }: Attributes): string[] {
   const names = classes
     ? withoutMarks(classes)
-        .split(/\s+/)
+        .split(/\s+/, MAX_CLASSES)
         .map(name => `.${name}`)
     : [];
   return id ? [`#${withoutMarks(id)}`, ...names] : names;

@@ -49,17 +49,26 @@ export const variesByCloze = ({ front, back }: CardTemplate): boolean =>
 const isFrontSide = ({ name }: Replacement): boolean => name === 'FrontSide';
 
 /** About the most HTML that a card of this note can come to. */
-export function lengthOf(note: Note, { front, back }: CardTemplate): number {
+export function lengthOf(
+  note: Note,
+  { name: cardName, front, back }: CardTemplate,
+  card: Card,
+): number {
+  const labels = [note.tags, note.type.name, cardName, ...card.deck].join('').length;
   const sideLength = ({ length, replacements }: Template): number =>
-    replacements.reduce((sum, { name }) => sum + (fieldOf(note, name) || note.tags).length, length);
+    replacements.reduce((sum, { name }) => sum + (fieldOf(note, name).length || labels), length);
   return sideLength(front) * (1 + back.replacements.filter(isFrontSide).length) + sideLength(back);
 }
+
+/** Counts work on a note, in about the time that a character takes. Throws if it is too much. */
+export type Spend = (work: number) => void;
 
 export interface Filling {
   note: Note;
   template: CardTemplate;
   /** Those that share the notion. */
   cards: Card[];
+  spend: Spend;
 }
 
 /** A side's HTML, with marks for where each bit came from, and for the clozes of its cards. */

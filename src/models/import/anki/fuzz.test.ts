@@ -5,7 +5,6 @@ import { ANSWER_LINE } from '../../body/answerLine';
 import { editorBody } from '../../body/editorBody/editorBody';
 import { isBlank } from '../../body/isBlank';
 import { partsOf } from '../../cards/parts';
-import { hiddenIn } from '../../cards/pieces';
 import { sidesOf } from '../../cards/sides';
 import { bodyProblem, titleProblem } from '../../limits';
 import { storable } from '../../text/characters';
@@ -78,12 +77,9 @@ const HANDLES = [
   '/Back',
 ];
 
-const isNested = html =>
-  hiddenIn(html).pieces.some(({ start }, at, all) => start < all[at - 1]?.end);
-
 /** Each card is asked with something on its front, or its note has a cause. */
-function expectResultOrCause(type, fields) {
-  const { notions, causes } = noteOf(type, fields);
+function expectResultOrCause(type, fields, options) {
+  const { notions, causes } = noteOf(type, fields, options);
   expect(notions.length + causes.length).toBeGreaterThan(0);
   for (const notion of notions) {
     const { title, bodyHtml, cards } = notion;
@@ -91,7 +87,7 @@ function expectResultOrCause(type, fields) {
     expect(storable(title + bodyHtml)).toBe(title + bodyHtml);
     expect(title + bodyHtml).not.toMatch(/[\ufdd0\ufdd1]/);
     expect(bodyHtml.split(ANSWER_LINE).length).toBeLessThanOrEqual(2);
-    if (!isNested(bodyHtml)) expect(editorBody(bodyHtml)).toBe(bodyHtml);
+    expect(editorBody(bodyHtml)).toBe(bodyHtml);
     expect(partsOf(notion).sort()).toEqual(cards.map(({ part }) => part).sort());
     for (const { part } of cards) {
       const { front } = sidesOf(notion, part);
@@ -130,6 +126,42 @@ test('any clozes give cards or a cause', () => {
   );
 });
 
+// Each would take minutes, or all memory, if its work were not bounded.
+const many = (text, length = 400_000) => text.repeat(length / text.length);
+const typeOf = (front, css = '') => ({ ...BASIC, templates: [[front, '{{Back}}']], css });
+
+test.each([
+  ['an address', BASIC, `q<img src="//${many('a')} b">`],
+  ['accents', BASIC, `q${many('\u0301\u0316', 1e6)}`],
+  ['a link around lines', BASIC, `<a href="http://a/${many('a')}">${many('a<br>', 50_000)}`],
+  [
+    'classes',
+    typeOf('{{Front}}', '.z b{display:none}'),
+    `<i class="${many('a ')}">${many('<b>a</b>', 8000)}`,
+  ],
+  ['a deck’s name', typeOf(`{{Front}}${many('{{Deck}}')}`), 'q', { deck: [many('d')] }],
+])('a note with no end of %s gives a card or a cause', (_, type, front, options = {}) =>
+  expectResultOrCause(type, [front, 'a'], { ords: [0], ...options }),
+);
+
+test('any piece that is repeated thousands of times gives cards or a cause', () => {
+  const piece = fc.array(fc.constantFrom(...MARKUP, ...CLOZES, '{{#Back}}', '{{Front}}'), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  const text = fc
+    .tuple(piece, piece, fc.nat(5000))
+    .map(([first, second, count]) => first.join('').repeat(count) + second.join('').repeat(count));
+  fc.assert(
+    fc.property(text, fc.boolean(), (long, isTemplate) =>
+      isTemplate
+        ? expectResultOrCause(typeOf(`{{Front}}${long}`), ['q', 'a'], { ords: [0] })
+        : expectResultOrCause(CLOZE, [long, '']),
+    ),
+    { numRuns: Math.ceil(RUNS.numRuns / 30) },
+  );
+});
+
 test('no front has its cloze’s words, whatever is around and within it', () => {
   const { text } = fc.letrec(tie => ({
     text: fc.array(tie('piece'), { minLength: 1, maxLength: 3 }),
@@ -155,6 +187,7 @@ test('no front has its cloze’s words, whatever is around and within it', () =>
       const { notions, causes } = noteOf(CLOZE, [write(pieces, ''), '']);
       expect(causes).toEqual([]);
       for (const notion of notions) {
+        expect(editorBody(notion.bodyHtml)).toBe(notion.bodyHtml);
         for (const part of partsOf(notion).filter(each => each !== 'whole')) {
           const { front, answer } = sidesOf(notion, part);
           words.forEach((within, at) => {

@@ -3,7 +3,7 @@ import { editorBody } from '../../body/editorBody/editorBody';
 import { HIDDEN_ATTRIBUTE } from '../../body/html';
 import { hasVisibleCharacter, storable } from '../../text/characters';
 import type { Element } from './elements';
-import { hasMark, mark, SIGN, tokensOf } from './marks';
+import type { Spend } from './filling';
 
 export const RULE = '<hr>';
 const BREAK = '<br>';
@@ -72,17 +72,13 @@ const newLine = (tag: string, continues: boolean): Line => ({
   isPlain: true,
 });
 
-/** The editor knows one part for each word, so the inner ones pass through it as marks. */
-function within(html: string, { element, parts: [outer, ...inner] }: Setting): string {
-  if (!outer) return element.opening + html + element.closing;
-  const nested = inner.reduceRight(
-    (content, part) => mark(SIGN.cloze, part) + content + mark(SIGN.clozeEnd),
-    html,
-  );
-  return `<span ${HIDDEN_ATTRIBUTE}="${outer}">${element.opening}${nested}${element.closing}</span>`;
+/** A word is in one part only. A note whose clozes overlap is read again, with those apart. */
+function within(html: string, { element, parts: [part] }: Setting): string {
+  const formatted = element.opening + html + element.closing;
+  return part ? `<span ${HIDDEN_ATTRIBUTE}="${part}">${formatted}</span>` : formatted;
 }
 
-export function createLineWriter(): LineWriter {
+export function createLineWriter(spend: Spend): LineWriter {
   const lines: Line[] = [];
   let line = newLine('p', false);
   let formats: string | undefined;
@@ -111,6 +107,8 @@ export function createLineWriter(): LineWriter {
 
   function add({ html, words = '', key = words }: Thing, setting: Setting): void {
     const { source, element, isAside } = setting;
+    // Each piece repeats the link around it, however long that is.
+    spend(html.length + (gap?.length ?? 0));
     line.html += (gap ?? '') + html;
     // An aside alone makes a line too, and the front of a cloze may have one that its back has not.
     line.key += isAside ? (line.key ? '' : '?') : key;
@@ -193,13 +191,6 @@ export function createLineWriter(): LineWriter {
   };
 }
 
-const withInnerParts = (html: string): string =>
-  tokensOf(html)
-    .map(({ sign, value }) =>
-      sign === SIGN.cloze ? `<span ${HIDDEN_ATTRIBUTE}="${value}">` : sign ? '</span>' : value,
-    )
-    .join('');
-
 /** Paragraphs with formats that do not meet are as the editor would write them, and most fields are. */
 const SIMPLE_MARKUP = /<\/?p>|<br>|<(strong|em|u|span)\b[^<>]*>[^<]+<\/\1>(?!<\1)/g;
 
@@ -212,6 +203,5 @@ export function bodyOf(all: Line[]): string {
     tag ? `${joins(at) ? BREAK : `<${tag}>`}${html}${joins(at + 1) ? '' : `</${tag}>`}` : html,
   );
   const joined = storable(html.join('').replaceAll('<pre></pre>', ''));
-  const body = joined.replace(SIMPLE_MARKUP, '').includes('<') ? editorBody(joined) : joined;
-  return hasMark(body, SIGN.cloze) ? withInnerParts(body) : body;
+  return joined.replace(SIMPLE_MARKUP, '').includes('<') ? editorBody(joined) : joined;
 }

@@ -5,7 +5,7 @@ import { createFileList, type FileList } from '../fileList';
 import type { SourceFile } from '../source';
 import type { Thing } from './lines';
 
-const WEB_ADDRESS = /^(https?:)?\/\/([^/?#\s]+)\S*$/i;
+const WEB_ADDRESS = /^(https?:)?\/\/([^/?#\s]+)([/?#]\S*)?$/i;
 const WHOLE_PICTURE = { left: 0, top: 0, width: 1, height: 1 };
 const MAX_NAME_LENGTH = 200;
 

@@ -2,6 +2,7 @@ import { cardsOf, noteOf } from '../../../../test/ankiNotes';
 import { BASIC, CLOZE, OCCLUSION, REVERSED } from '../../../../test/ankiPackage.mjs';
 import { ANSWER_LINE } from '../../body/answerLine';
 import { picturesIn } from '../../cards/pictures';
+import { sidesOf } from '../../cards/sides';
 
 /** A note of a type with one template, from its fields by name. */
 const read = (front, back, fields, { css, isCloze, ...options } = {}) =>
@@ -238,13 +239,18 @@ describe('a note’s cards', () => {
       /^<pre><code>a<\/code><\/pre><p><img[^>]*><\/p>$/,
     ));
 
+  test('from the web do not make a cloze’s back say its sentence twice', () => {
+    const [notion] = noteOf(CLOZE, ['A {{c1::b}} <img src="https://a.org/b.png"> c', '']).notions;
+    expect(sidesOf(notion, 'c0000001').back).toMatchObject({ title: null, titleInBody: 'A b c' });
+  });
+
   test('link to a picture on the web, and mark one that is missing', () => {
     const { notions, media } = noteOf(BASIC, [
       'q',
       '<img src="https://a.org/b.png"> <img src="lost.png">',
     ]);
     expect(notions[0].bodyHtml).toBe(
-      '<p><a href="https://a.org/b.png">Picture at a.org</a> [missing: lost.png]</p>',
+      '<p><a href="https://a.org/b.png">[picture at a.org]</a> [missing: lost.png]</p>',
     );
     expect(media.list).toMatchObject({ files: [], leftOut: [{ where: 'lost.png' }] });
   });

@@ -16,6 +16,7 @@ import {
   variesByCloze,
   type Card,
   type Note,
+  type Spend,
 } from './filling';
 import { bodyOf, type Line } from './lines';
 import type { Media } from './media';
@@ -26,8 +27,8 @@ import { plainTitle, titleFrom } from './titles';
 const causes = strings.anki.leftOut;
 
 const MAX_CARDS = 500;
-/** The HTML of all of a note's cards, so that no note holds up the screen for long. */
-const MAX_READ = 2 * MAX_NOTE_LENGTH;
+/** For all of a note's cards, so that no note holds up the screen for long. */
+const MAX_WORK = 2 * MAX_NOTE_LENGTH;
 
 export interface NoteNotion {
   /** Tells it from its note's other notions, in every export. The first has 0. */
@@ -54,14 +55,15 @@ function textOf({ question, answer, hasClozes }: Faces): Pick<NoteNotion, 'title
 }
 
 /** The cards that can share a notion: those of a cloze note whose fronts show the same fields. */
-function groupsOf(note: Note): Card[][] {
+function groupsOf(note: Note, spend: Spend): Card[][] {
   if (note.cards.length > MAX_CARDS) throw new UserError(causes.tooManyCards(MAX_CARDS));
   if (!note.type.isCloze || note.cards.length < 2) return note.cards.map(card => [card]);
   const template = note.type.templateOf(0);
-  if (lengthOf(note, template) > MAX_READ) throw tooLarge();
-  const fields = template.front.replacements
-    .filter(isCloze)
-    .map(field => new Set(clozesOf(note, field).flatMap(({ numbers }) => numbers)));
+  const clozeFields = template.front.replacements.filter(isCloze);
+  spend(lengthOf(note, template, note.cards[0]!) + clozeFields.length * note.cards.length);
+  const fields = clozeFields.map(
+    field => new Set(clozesOf(note, field).flatMap(({ numbers }) => numbers)),
+  );
   const groups = new Map<string, Card[]>();
   for (const card of note.cards) {
     const key = variesByCloze(template)
@@ -98,7 +100,10 @@ export function readNote(note: Note, media: Media): NoteReading {
   const drafts: Draft[] = [];
   const notions: NoteNotion[] = [];
   const leftOut = new Set<string>();
-  let read = 0;
+  let spent = 0;
+  const spend: Spend = work => {
+    if ((spent += work) > MAX_WORK) throw tooLarge();
+  };
 
   function noting(work: () => void): void {
     try {
@@ -117,24 +122,24 @@ export function readNote(note: Note, media: Media): NoteReading {
 
   function readCards(cards: Card[]): void {
     const template = note.type.templateOf(cards[0]!.ord);
-    if ((read += lengthOf(note, template)) > MAX_READ) throw tooLarge();
-    const faces = facesOf({ note, template, cards }, media);
+    spend(lengthOf(note, template, cards[0]!));
+    const faces = facesOf({ note, template, cards, spend }, media);
     // Anki shows an error for a cloze note with no cloze. Its words still make a plain card.
     if (!faces.hasClozes) return add(faces, [{ card: cards[0]!, part: WHOLE }]);
 
     const asked = cards.filter(card => faces.parts.has(partOf(card)));
     for (const { ord } of cards.filter(card => !asked.includes(card)))
       leftOut.add(causes.emptyCloze(ord + 1));
-    const together = asked.filter(card => faces.ownParts.has(partOf(card)));
+    // The editor keeps one part for each word, so clozes around others need a notion of their own.
+    const inner = asked.filter(card => !faces.outerParts.has(partOf(card)));
+    const together = inner.length > 0 ? inner : asked.slice(0, 1);
     const withParts = together.map(card => ({ card, part: partOf(card) }));
     if (together.length === cards.length) return add(faces, withParts);
-    if (together.length === 0) return;
-    readCards(together);
-    // The editor keeps one part for each word, so a cloze with no word of its own needs a notion.
-    for (const card of asked) if (!together.includes(card)) readCards([card]);
+    for (const some of [together, asked.filter(card => !together.includes(card))])
+      if (some.length > 0) readCards(some);
   }
 
-  noting(() => groupsOf(note).forEach(cards => noting(() => readCards(cards))));
+  noting(() => groupsOf(note, spend).forEach(cards => noting(() => readCards(cards))));
 
   const mirrors = pairMirrors(drafts, ({ faces }) =>
     faces.hasClozes ? undefined : [keyOf(faces.question), keyOf(faces.answer)],

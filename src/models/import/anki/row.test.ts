@@ -129,12 +129,15 @@ describe('a cloze', () => {
       expect(sidesOf(notion, part).back.bodyHtml).toContain(`${ANSWER_LINE}<p>Extra</p>`);
   });
 
-  test('in another is one notion, whose outer card hides both', () => {
-    const text = '{{c1::Canberra was {{c2::founded::verb}}}} in 1913';
-    expect(row(text).others).toEqual([]);
+  test('around another has a notion of its own, which an edit leaves as it is', () => {
+    const text = '{{c1::Canberra was {{c2::founded::verb}}}} in {{c3::1913}}';
+    const { bodyHtml, others } = row(text);
+    expect(others).toHaveLength(1);
+    for (const body of [bodyHtml, others[0].bodyHtml]) expect(editorBody(body)).toBe(body);
     expect(cards(text)).toEqual([
-      ['? in 1913', 'Canberra was founded (verb)'],
       ['Canberra was ? (verb) in 1913', 'founded'],
+      ['Canberra was founded (verb) in ?', '1913'],
+      ['? in 1913', 'Canberra was founded'],
     ]);
   });
 
@@ -142,8 +145,8 @@ describe('a cloze', () => {
     [
       '{{c1,2::a}} {{c1::b}} {{c2::c}}',
       [
-        ['? ? c', 'a\nb'],
         ['? b ?', 'a\nc'],
+        ['? ? c', 'a\nb'],
       ],
     ],
     [

@@ -8,12 +8,12 @@ import { hasVisibleCharacter } from '../../text/characters';
 import { readableFormula } from '../../text/readableFormula';
 import { partFor } from './clozes';
 import { cardElement, elementOf, type Attributes } from './elements';
-import { tooLarge } from './filling';
+import { tooLarge, type Spend } from './filling';
 import { withFormulaMarks } from './formulas';
 import { createLineWriter, RULE, type Line, type Setting, type Thing } from './lines';
 import { hasMark, mark, SIGN, tokensOf, withoutMarks, type Token } from './marks';
 import { fileThing, type Media } from './media';
-import type { Rule } from './styles';
+import { workOfMatching, type Rule } from './styles';
 
 /** Years of editing leave a field some hundreds deep. */
 const MAX_DEPTH = 1000;
@@ -32,8 +32,8 @@ export interface Side {
   lines: Line[];
   /** The hidden parts that have something in them. */
   parts: Set<string>;
-  /** Those with something that lies in no other part within them. */
-  ownParts: Set<string>;
+  /** Those that have another part within them. */
+  outerParts: Set<string>;
   /** It has something of the note's, besides the marks of missing files. */
   showsNote: boolean;
   lacksFile: boolean;
@@ -48,6 +48,7 @@ export interface SideOptions {
   ord: number;
   rules: Rule[];
   media: Media;
+  spend: Spend;
   /** Those of Image Occlusion, for the first picture. */
   boxesOn?: (name: string) => Box[];
 }
@@ -79,12 +80,13 @@ const withAllMarks = (html: string): string =>
 
 /** Reads a filled-in template as a browser would show it, without running anything. */
 export function readSide(html: string, options: SideOptions): Side {
-  const { isBack, rules, media } = options;
-  const writer = createLineWriter();
+  const { isBack, rules, media, spend } = options;
+  const writer = createLineWriter(spend);
+  const matching = workOfMatching(rules);
   const side: Side = {
     lines: [],
     parts: new Set(),
-    ownParts: new Set(),
+    outerParts: new Set(),
     showsNote: false,
     lacksFile: false,
     isOverlaid: false,
@@ -113,7 +115,7 @@ export function readSide(html: string, options: SideOptions): Side {
   function count({ source, parts }: Setting): void {
     side.showsNote ||= typeof source === 'number';
     for (const part of parts) side.parts.add(part);
-    if (parts.length > 0) side.ownParts.add(parts.at(-1)!);
+    for (const part of parts.slice(0, -1)) side.outerParts.add(part);
   }
 
   function addText(text: string, at: Setting): void {
@@ -157,8 +159,7 @@ export function readSide(html: string, options: SideOptions): Side {
 
   function addFormula({ sign, value }: Token, at: Setting): void {
     if (!hasVisibleCharacter(value)) return;
-    // A formula on a line of its own can be in one part only.
-    const isBlock = sign === SIGN.blockFormula && at.parts.length <= 1;
+    const isBlock = sign === SIGN.blockFormula;
     const thing = formulaThing(value, isBlock);
     if (sign === SIGN.plainFormula) return writer.thing({ ...thing, html: '' }, at);
     writer[isBlock ? 'block' : 'thing'](thing, at);
@@ -205,6 +206,7 @@ export function readSide(html: string, options: SideOptions): Side {
     ontext: text => void (pending += text),
     onopentag(tag, attributes) {
       flush();
+      spend(matching(open.length));
       const element = elementOf(tag, attributes, { open, rules, isBack });
       if (open.push(element) > MAX_DEPTH) throw new UserError(strings.anki.leftOut.deepMarkup);
       if (++elements > MAX_ELEMENTS) throw tooLarge();

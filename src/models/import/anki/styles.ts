@@ -30,6 +30,8 @@ export interface Rule {
   /** The element, then those that it must lie in, from the inside out. */
   path: Named[];
   weight: number;
+  /** How many tags and names it has. */
+  size: number;
   style: Style;
 }
 
@@ -58,7 +60,12 @@ function ruleOf(selector: string, style: Style): Rule {
     tag ? 1 : 0,
     ...names.map(name => (name.startsWith('#') ? 1e6 : 1e3)),
   ]);
-  return { path, style, weight: weights.reduce((sum, weight) => sum + weight) };
+  return {
+    path,
+    style,
+    size: weights.length,
+    weight: weights.reduce((sum, weight) => sum + weight),
+  };
 }
 
 export function parseRules(css: string): Rule[] {
@@ -90,6 +97,12 @@ function applies({ path }: Rule, element: Named, around: Named[]): boolean {
   if (!fits(path[0], element)) return false;
   const found = around.reduceRight((count, outer) => count + Number(fits(path[count], outer)), 1);
   return found === path.length;
+}
+
+/** The most work that an element's style can be at a depth. A character is as much as 20 names. */
+export function workOfMatching(rules: Rule[]): (depth: number) => number {
+  const size = rules.reduce((sum, rule) => sum + rule.size, 0);
+  return depth => (depth > MAX_DEPTH ? 0 : (depth * size) / 20);
 }
 
 /** An element's style, by the rules and its own attribute. `around` starts with the outermost. */

@@ -1,13 +1,18 @@
 import { strings } from '../../../shared/strings';
 import { MAX_TITLE_LENGTH } from '../../limits';
-import { cutTo, hasVisibleCharacter, isLongerThan, storable } from '../../text/characters';
+import {
+  composed,
+  cutTo,
+  hasVisibleCharacter,
+  isLongerThan,
+  storable,
+} from '../../text/characters';
 import type { Line } from './lines';
 
 export const oneLine = (text: string): string =>
-  storable(text)
+  composed(storable(text))
     .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim()
-    .normalize('NFC');
+    .trim();
 
 /** The front itself, if it is one short line that loses nothing as plain text. */
 export function plainTitle(front: Line[]): string | undefined {
