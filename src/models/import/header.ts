@@ -61,19 +61,36 @@ export function sidesByNames(columns: number[], names: string[]): Sides {
   return { titleColumn, bodyColumns: body.length > 0 ? body : others(columns).slice(0, 1) };
 }
 
+/** Whether a blank row stands above a row. */
+const isApart = (rows: Row[], at: number): boolean =>
+  (rows[at]?.line ?? 0) > (rows[at - 1]?.lastLine ?? 0) + 1;
+
+/** Whether each of the first rows has fewer cells filled than any of the many below them. */
+function areNarrower(rows: Row[], count: number): boolean {
+  const widest = Math.max(...rows.slice(0, count).map(filledCells));
+  return rows.length > 2 * count && rows.slice(count).every(row => filledCells(row) > widest);
+}
+
+/** Whether the first row is unlike the rest, though it could well be a notion. */
+export const mayBeHeading = (rows: Row[]): boolean =>
+  areNarrower(rows, 1) ||
+  (rows.length > 2 && rows.findLastIndex((_, at) => isApart(rows, at)) === 1);
+
 /** How many rows stand above the table: a title, or the details of an export. */
 export function preambleLength(rows: Row[]): number {
   const top = rows.slice(0, MAX_PREAMBLE);
-  const isApart = (at: number): boolean =>
-    (rows[at]?.line ?? 0) > (rows[at - 1]?.lastLine ?? 0) + 1;
   const isBelowTitles = (at: number): boolean =>
     top.slice(0, at).every(row => filledCells(row) < filledCells(rows[at] ?? row));
 
-  const header = top.findIndex((row, at) => isHeader(row) && (isApart(at) || isBelowTitles(at)));
+  const gap = top.findIndex((_, at) => at > 0 && isApart(rows, at) && areNarrower(rows, at));
+  const header = top.findIndex(
+    (row, at) => at >= gap && isHeader(row) && (isApart(rows, at) || isBelowTitles(at)),
+  );
   if (header >= 0) return header;
+  if (gap >= 0) return gap;
   const usual = commonest(rows.map(filledCells).reverse());
   const first = usual > 1 ? top.findIndex(row => filledCells(row) > 1) : 0;
   // A row that only lacks its body has its separator, and no gap below it.
-  const isTitle = (row: Row): boolean => row.cells.length === 1 || isApart(first);
+  const isTitle = (row: Row): boolean => row.cells.length === 1 || isApart(rows, first);
   return top.slice(0, Math.max(0, first)).findLastIndex(isTitle) + 1;
 }

@@ -1,5 +1,6 @@
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
+import { composed } from '../text/characters';
 import { CLOZE } from './anki/clozes';
 import { readDirectives, type Directives } from './directives';
 import { isHeader, preambleLength } from './header';
@@ -21,6 +22,9 @@ const MAX_LIST_MEGABYTES = 10;
 export const MAX_LIST_BYTES = MAX_LIST_MEGABYTES * 1024 * 1024;
 export const MAX_ROWS = 50_000;
 const MAX_COLUMNS = 100;
+
+/** A web page may set a list's dashes between no-break spaces. */
+const SPACED_SIGN = /[ \u00a0\u202f]([-–—=])[ \u00a0\u202f]/g;
 
 const causes = strings.importing.refused;
 
@@ -65,17 +69,18 @@ function withoutFence(text: string): string {
 /** Reads a list as a table, with the given separators or else the likeliest. */
 export function readList(source: string, chosen?: Separators): List {
   checkListSize(source.length);
-  const plain = source
+  const plain = composed(source)
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n')
-    .normalize('NFC');
+    .replace(SPACED_SIGN, ' $1 ');
   const [directives, text] = readDirectives(withoutFence(plain));
   const hasComments = directives.isAnki;
   const declared = directives.separator ? [directives.separator] : [];
   // A spreadsheet that saves such a file keeps the declaration, and writes another sign.
+  const hasColumns = Object.keys(directives.special).length > 0;
   const likely = declared.some(sign => text.includes(sign))
     ? declared
-    : [...declared, ...likelySeparators(text, hasComments)];
+    : [...(hasColumns ? [] : declared), ...likelySeparators(text, hasComments)];
   const signs = directives.separator || directives.isAnki ? undefined : likelySigns(text);
   const separators = chosen ?? signs ?? { cells: likely[0] ?? NO_SEPARATOR, rows: LINE_BREAK };
   const separator = separators.cells;

@@ -11,6 +11,7 @@ import {
 } from '../limits';
 import { hasVisibleCharacter, storable } from '../text/characters';
 import { mirrorsAmong } from './anki/mirror';
+import { mayBeHeading } from './header';
 import { derivedId } from './ids';
 import type { Layout } from './layout';
 import type { List } from './list';
@@ -122,6 +123,10 @@ export async function listSource(
   const used = [layout.titleColumn, ...layout.bodyColumns];
   const otherColumns = list.columns.filter(column => !used.includes(column)).length;
   const remarks = [
+    !layout.hasHeader &&
+      !list.directives.isAnki &&
+      mayBeHeading(rows) &&
+      words.mayBeHeading(rows[0]!.line),
     otherColumns > 0 && words.otherColumns(otherColumns),
     withMedia > 0 && words.media(withMedia),
     list.directives.special.tags !== undefined && words.tags,
