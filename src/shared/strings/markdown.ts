@@ -7,6 +7,7 @@ export const markdown = {
   picture: 'picture',
   piece: (place: number, count: number): string => ` (${place}/${count})`,
   otherFile: 'it is neither a picture nor a sound.',
+  otherSource: 'it is a list or a package. Choose it by itself to import it.',
   /** Why a note is left out. */
   causes: {
     tooLarge: (megabytes: number): string => `it is larger than ${megabytes} MB.`,

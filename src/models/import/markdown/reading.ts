@@ -48,9 +48,12 @@ export function sourceOf({
   counts,
 }: Reading): Source {
   const others = [...otherFiles].map(({ path }) => ({ where: path, cause: words.otherFile }));
+  const sources = vault.otherSources
+    .filter(file => !otherFiles.has(file))
+    .map(({ path }) => ({ where: path, cause: words.otherSource }));
   return {
     entries: [...entries.values()].sort((a, b) => compare(a.createdAt ?? '', b.createdAt ?? '')),
-    leftOut: [...leftOut, ...fileList.leftOut, ...others],
+    leftOut: [...sources, ...leftOut, ...fileList.leftOut, ...others],
     remarks: (Object.keys(words.remarks) as Remark[])
       .filter(name => counts[name] > 0)
       .map(name => words.remarks[name](counts[name])),

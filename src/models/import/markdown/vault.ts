@@ -3,6 +3,7 @@ import { categoryNameOf } from '../rowContent';
 import type { SourceFile } from '../source';
 
 const NOTE = /\.(md|markdown)$/i;
+const OTHER_SOURCE = /\.(csv|tsv|apkg|colpkg)$/i;
 /** Such as `.obsidian` and `.trash`, and what macOS adds to a zip. */
 const PASSED_OVER = /(^|\/)(\.|__MACOSX\/)/i;
 /** Only so many folders of a path are searched, as a hostile one has thousands. */
@@ -12,6 +13,8 @@ const MAX_FOLDERS = 20;
 export interface Vault {
   /** In the order of their paths, with "2" before "10". */
   notes: SourceFile[];
+  /** Lists and packages, which may be what the learner meant to import. */
+  otherSources: SourceFile[];
   categoryOf(note: SourceFile): string | undefined;
   /** The file that a note links to. */
   find(link: string, note: SourceFile): SourceFile | undefined;
@@ -96,6 +99,7 @@ export function openVault(chosen: SourceFile[]): Vault {
 
   return {
     notes,
+    otherSources: files.filter(({ path }) => !isAlone && OTHER_SOURCE.test(path)),
     categoryOf: ({ path }) => categoryNameOf(foldersOf(path).slice(ownFolders).join('::')),
     find: (link, note) =>
       [link, unescaped(link), unescaped(link.replace(/[?#].*/, ''))]

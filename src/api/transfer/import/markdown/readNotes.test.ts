@@ -309,3 +309,8 @@ test('among an export’s notes, only its own files stay as they are', async () 
     JPEG,
   ]);
 });
+
+test('a list that lies beside a note is not passed over in silence', async () => {
+  const { leftOut } = await notesFrom({ 'README.md': 'About', 'words.csv': 'a,b', 'a.js': '' });
+  expect(leftOut).toEqual([{ where: 'words.csv', cause: expect.stringMatching(/by itself/) }]);
+});
