@@ -91,7 +91,8 @@ export function bodyTree(html: string, onEndless?: () => never): BodyNode[] {
       const tag = knownTag(name, attributes);
       for (const wrapper of [HIDDEN_ATTRIBUTE in attributes && tag !== 'mark' && 'mark', tag]) {
         if (!wrapper) continue;
-        if (depth >= MAX_DEPTH && !/math|embed/.test(wrapper)) {
+        // A hidden part is a card, so it has a level to spare.
+        if (depth >= MAX_DEPTH + Number(wrapper === 'mark') && !/math|embed/.test(wrapper)) {
           addText(' ');
           continue;
         }

@@ -41,7 +41,7 @@ const unhidden = (html: string): string =>
 /** A picture's description has a gap wherever a title would. */
 const describedWithout = (asked: Asked[], front: string): string =>
   withPictures(front, ({ description }) => ({
-    description: coveredTitle(description, asked)
+    description: coveredTitle(description, description ? asked : [])
       .map(piece => piece ?? '…')
       .join(''),
   }));

@@ -144,6 +144,11 @@ test.each([
   expectResultOrCause(type, [front, 'a'], { ords: [0], ...options }),
 );
 
+test.each(['{{c1::a}} \\(b > c\\)', `${'<table>'.repeat(64)}{{c1::a}}`])(
+  'the cloze %# is stored as the editor would write it',
+  field => expectResultOrCause(CLOZE, [field, '']),
+);
+
 test('any piece that is repeated thousands of times gives cards or a cause', () => {
   const piece = fc.array(fc.constantFrom(...MARKUP, ...CLOZES, '{{#Back}}', '{{Front}}'), {
     minLength: 1,

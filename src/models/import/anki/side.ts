@@ -1,7 +1,8 @@
-import { escapeAttribute, escapeText } from 'entities/escape';
+import { escapeText } from 'entities/escape';
 import { Parser } from 'htmlparser2';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
+import { attribute } from '../../body/editorBody/line';
 import type { Box } from '../../body/files';
 import { MATH_TYPES } from '../../body/html';
 import { hasVisibleCharacter } from '../../text/characters';
@@ -55,7 +56,7 @@ export interface SideOptions {
 
 function formulaThing(source: string, isBlock: boolean): Thing {
   const [tag, type] = isBlock ? ['div', MATH_TYPES.block] : ['span', MATH_TYPES.inline];
-  const html = `<${tag} data-type="${type}" data-latex="${escapeAttribute(source)}"></${tag}>`;
+  const html = `<${tag} data-type="${type}"${attribute('data-latex', source)}></${tag}>`;
   return { html, words: readableFormula(source), key: source };
 }
 
