@@ -2,6 +2,7 @@ import { escapeText } from 'entities';
 import { bodyText } from '../body/bodyText';
 import { filesIn } from '../body/files';
 import { HIDDEN_ATTRIBUTE } from '../body/html';
+import { normalized } from '../text/characters';
 
 /** The hidden part that stands for the title, where a body repeats it. */
 export const TITLE_PART = 'thetitle';
@@ -17,7 +18,7 @@ const SPACE = '(?:\\s|&nbsp;|<br>)';
 const TAG_OR_TEXT = new RegExp(`${TAG}|([^<]+)`, 'gi');
 
 /** A title has ₂ where a body has a lowered 2. */
-const unshifted = (text: string): string => text.normalize('NFKC');
+const unshifted = (text: string): string => normalized(text, 'NFKC');
 
 const literal = (text: string): string => escapeText(text).replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
 

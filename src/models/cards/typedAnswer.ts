@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
 import type { AnswerResult } from '../quiz';
-import { foldCase } from '../text/characters';
+import { foldCase, normalized } from '../text/characters';
 import { fold } from '../text/search';
 import { alternativesIn } from './rightAnswers';
 
@@ -27,16 +27,14 @@ const EDGE_PUNCTUATION = /^[\s¿¡]+|[\s.,;:!?…。．！？、؟।]+$/g;
 const trimmed = (text: string): string => text.replace(EDGE_PUNCTUATION, '') || text.trim();
 
 /** One form for what a keyboard may type in several: ’ and ', ｃ and c, H₂O and h2o. */
-const spelling = (text: string): string =>
-  foldCase(
-    text
-      .replace(/[‘’ʼ]/g, "'")
-      .replace(/[“”]/g, '"')
-      .replace(/[‐-–−]/g, '-')
-      .normalize('NFKC'),
-  )
-    .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '')
-    .normalize('NFC');
+function spelling(text: string): string {
+  const plain = text
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[‐-–−]/g, '-');
+  const letters = foldCase(normalized(plain, 'NFKC'));
+  return normalized(letters.replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, ''));
+}
 
 function verdictOn(typed: string, answers: string[]): Verdict {
   const mine = spelling(trimmed(typed));

@@ -1,6 +1,6 @@
 import { UserError } from '../../shared/errors';
 import { strings } from '../../shared/strings';
-import { composed } from '../text/characters';
+import { normalized } from '../text/characters';
 import { CLOZE } from './anki/clozes';
 import { readDirectives, type Directives } from './directives';
 import { isHeader, preambleLength } from './header';
@@ -69,7 +69,7 @@ function withoutFence(text: string): string {
 /** Reads a list as a table, with the given separators or else the likeliest. */
 export function readList(source: string, chosen?: Separators): List {
   checkListSize(source.length);
-  const plain = composed(source)
+  const plain = normalized(source)
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n')
     .replace(SPACED_SIGN, ' $1 ');

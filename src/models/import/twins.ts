@@ -5,7 +5,7 @@ import { FILE_ATTRIBUTE } from '../body/files';
 import { HIDDEN_ATTRIBUTE } from '../body/html';
 import { hiddenTexts } from '../cards/hiddenTexts';
 import type { Notion } from '../records';
-import { composed } from '../text/characters';
+import { normalized } from '../text/characters';
 import { readableFormula } from '../text/readableFormula';
 import type { Entry, Words } from './source';
 
@@ -28,7 +28,7 @@ const isFormerImport = ({ id, firstDue }: Namesake): boolean =>
   firstDue !== null && id.includes('-');
 
 /** Formats and spacing do not count, and case does. */
-const plain = (text: string): string => composed(text).replace(/\s+/g, ' ');
+const plain = (text: string): string => normalized(text).replace(/\s+/g, ' ');
 
 const textOf = ({ title, bodyHtml }: Words): string => plain(`${title}\0${bodyText(bodyHtml)}`);
 

@@ -3,7 +3,7 @@ import { fileOf } from '../body/files';
 import { HIDDEN_ATTRIBUTE } from '../body/html';
 import { derivedId } from '../import/ids';
 import type { Notion } from '../records';
-import { composed } from '../text/characters';
+import { normalized } from '../text/characters';
 import { PROPERTIES, type Property } from './frontMatter';
 import { writeMarkdown } from './writeMarkdown';
 
@@ -24,7 +24,7 @@ const listOf = (texts: string[]): string =>
 
 /** Tells whether a file still says what its notion did. White space does not count. */
 export const checksumOf = (title: string, markdown: string): string =>
-  derivedId(composed(`${title}\n${markdown}`).replace(/\s+/g, '')).slice(0, 8);
+  derivedId(normalized(`${title}\n${markdown}`).replace(/\s+/g, '')).slice(0, 8);
 
 /**
  * A notion as a Markdown file. Its front matter has what neither a file's name nor Markdown can

@@ -1,16 +1,16 @@
-const ENDLESS_ACCENTS = /(\p{M}{100})/u;
+const ENDLESS_ACCENTS = /([\p{M}\uff9e\uff9f]{100})/u;
 
-/** In NFC. Ordering a run of accents takes the square of its length, so one that no word has is cut. */
-export const composed = (text: string): string =>
+/** Ordering a run of accents takes the square of its length, so one that no word has is cut. */
+export const normalized = (text: string, form: 'NFC' | 'NFKC' | 'NFKD' = 'NFC'): string =>
   text.length < 1000
-    ? text.normalize('NFC')
+    ? text.normalize(form)
     : text
         .split(ENDLESS_ACCENTS)
-        .map(piece => piece.normalize('NFC'))
+        .map(piece => piece.normalize(form))
         .join('');
 
 export const isLongerThan = (text: string, limit: number): boolean =>
-  text.length > limit && [...composed(text).trim()].length > limit;
+  text.length > limit && [...normalized(text).trim()].length > limit;
 
 // U+2800, the blank Braille pattern, is a symbol that draws nothing.
 export const hasVisibleCharacter = (text: string): boolean =>

@@ -96,3 +96,7 @@ test('marks cover whole letters, and overlapping ones are joined', () => {
   expect(marked('banana bread', 'nan ban')).toEqual(['banan']);
   expect(marked('banana', '')).toEqual([]);
 });
+
+test('a word under endless accents is found', () => {
+  expect(finds('cafe noir', `café${'\u0301\u0316'.repeat(500_000)} noir`)).toBe(true);
+});

@@ -1,4 +1,4 @@
-import { foldCase, storable } from './characters';
+import { foldCase, normalized, storable } from './characters';
 import { RAISED_RUN } from './raisedAndLowered';
 import { withoutVariants } from './variants';
 
@@ -35,11 +35,8 @@ const PIECE =
 
 function foldLetters(text: string): string {
   if (ASCII.test(text)) return text.toLowerCase().replace(/`/g, "'").replace(/"/g, "''");
-  const decomposed = storable(text)
-    .replace(APOSTROPHES, "'")
-    .replace(RAISED_RUN, '^$&')
-    .normalize('NFKD');
-  return withoutVariants(foldCase(decomposed.replace(IGNORED, ''))).normalize('NFC');
+  const plain = storable(text).replace(APOSTROPHES, "'").replace(RAISED_RUN, '^$&');
+  return normalized(withoutVariants(foldCase(normalized(plain, 'NFKD').replace(IGNORED, ''))));
 }
 
 // It comes last, since the spaces around a letter are not optional.

@@ -7,6 +7,7 @@ import {
 } from '../../../models/import/fileKinds';
 import { checkListSize, decodeList } from '../../../models/import/list';
 import type { Source, SourceFile } from '../../../models/import/source';
+import { normalized } from '../../../models/text/characters';
 import { UserError } from '../../../shared/errors';
 import type { PickedFile } from '../../../shared/fileContents';
 import type { Checkpoint } from '../../../shared/progress';
@@ -30,7 +31,7 @@ export type Opened = { name: string } & (
 );
 
 const asSourceFile = ({ name, size, read }: PickedFile): SourceFile => ({
-  path: name.normalize('NFC'),
+  path: normalized(name),
   size,
   read: () => read(0, size),
 });

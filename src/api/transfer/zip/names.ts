@@ -1,4 +1,4 @@
-import { composed } from '../../../models/text/characters';
+import { normalized } from '../../../models/text/characters';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 
@@ -25,7 +25,7 @@ function decoded(name: Uint8Array): string {
 
 /** A stored name as a path, or null if it is not one of the learner's files. */
 export function pathOf(name: Uint8Array): string | null {
-  const path = composed(decoded(name))
+  const path = normalized(decoded(name))
     .replace(/[\\/]+/g, '/')
     .replace(/(^|\/)(\.\/)+/g, '$1');
   if (PARENT.test(path)) throw new UserError(strings.zip.climbs(path));

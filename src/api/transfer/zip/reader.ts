@@ -1,3 +1,4 @@
+import { normalized } from '../../../models/text/characters';
 import { UserError } from '../../../shared/errors';
 import { strings } from '../../../shared/strings';
 import { BadEntry, bytesOf, chunksOf, type NextChunk } from './contents';
@@ -49,7 +50,7 @@ export async function openZip(picked: Bytes, maxBytes: number): Promise<Archive>
   return {
     entries,
     enclosingFolder,
-    find: path => byPath.get(path.normalize('NFC')),
+    find: path => byPath.get(normalized(path)),
     bytes: (entry, most) => bytesOf(file, entry, most).catch(failed),
     chunks(entry) {
       const next = chunksOf(file, entry);

@@ -3,11 +3,11 @@ import { bodyText } from '../../body/bodyText';
 import { filesIn } from '../../body/files';
 import { hiddenParts } from '../../body/hiddenParts';
 import type { Notion } from '../../records';
-import { composed } from '../../text/characters';
+import { normalized } from '../../text/characters';
 
 type Text = Pick<Notion, 'title' | 'bodyHtml'>;
 
-const plain = (text: string): string => composed(text.replace(/\s+/g, ''));
+const plain = (text: string): string => normalized(text.replace(/\s+/g, ''));
 
 const meaningOf = (html: string): string => plain(bodyText(html)) + filesIn(html).join();
 

@@ -1,16 +1,16 @@
 import { strings } from '../../../shared/strings';
 import { MAX_TITLE_LENGTH } from '../../limits';
 import {
-  composed,
   cutTo,
   hasVisibleCharacter,
   isLongerThan,
+  normalized,
   storable,
 } from '../../text/characters';
 import type { Line } from './lines';
 
 export const oneLine = (text: string): string =>
-  composed(storable(text))
+  normalized(storable(text))
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 

@@ -4,7 +4,7 @@ import { element, type BodyNode } from '../../body/bodyTree';
 import { hiddenParts } from '../../body/hiddenParts';
 import { MAX_TITLE_LENGTH, titleProblem } from '../../limits';
 import { withPlainLines } from '../../markdown/frontMatter';
-import { composed, cutTo } from '../../text/characters';
+import { cutTo, normalized } from '../../text/characters';
 import { derivedId } from '../ids';
 import type { SourceFile } from '../source';
 import { embedded } from './embeds';
@@ -38,7 +38,7 @@ function contentOf({ frontMatter, properties, markdown }: NoteParts, head: NoteH
 /** An export's own, or else one from the text. Two files that are alike are still two notions. */
 function idOf({ title, exported }: NoteHead, text: string, { entries, repeats }: Reading): string {
   if (exported?.id && !entries.has(exported.id)) return exported.id;
-  const key = derivedId(composed(`${title}\n${text}`).replace(/\s+/g, ' ').trim());
+  const key = derivedId(normalized(`${title}\n${text}`).replace(/\s+/g, ' ').trim());
   const earlier = repeats.get(key) ?? 0;
   repeats.set(key, earlier + 1);
   return derivedId('markdown', key, earlier);

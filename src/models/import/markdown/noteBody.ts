@@ -16,7 +16,7 @@ import { HIDDEN_ATTRIBUTE, PART_ID, PART_ID_LENGTH } from '../../body/html';
 import { MAX_BODY_BYTES, MAX_BODY_KILOBYTES } from '../../limits';
 import { markdownToHtml } from '../../markdown/markdownToHtml';
 import type { Origin } from '../../markdown/syntax';
-import { composed } from '../../text/characters';
+import { normalized } from '../../text/characters';
 
 const causes = strings.markdown.causes;
 
@@ -61,7 +61,7 @@ export function withoutTitle(nodes: BodyNode[], title: string): BodyNode[] {
     isElement(first) &&
     first.tag === 'h1' &&
     first.children.every(node => !isElement(node)) &&
-    composed(textOf(first)).trim() === composed(title);
+    normalized(textOf(first)).trim() === normalized(title);
   return isTitle ? nodes.filter(node => node !== first) : nodes;
 }
 

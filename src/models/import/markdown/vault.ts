@@ -1,4 +1,4 @@
-import { compare, composed, foldCase } from '../../text/characters';
+import { compare, foldCase, normalized } from '../../text/characters';
 import { categoryNameOf } from '../rowContent';
 import type { SourceFile } from '../source';
 
@@ -20,7 +20,7 @@ export interface Vault {
   find(link: string, note: SourceFile): SourceFile | undefined;
 }
 
-const keyOf = (path: string): string => composed(foldCase(path));
+const keyOf = (path: string): string => normalized(foldCase(path));
 const foldersOf = (path: string): string[] => path.split('/').slice(0, -1);
 export const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { derivedId } from '../../../../models/import/ids';
 import type { SourceFile } from '../../../../models/import/source';
-import { composed } from '../../../../models/text/characters';
+import { normalized } from '../../../../models/text/characters';
 import { UserError } from '../../../../shared/errors';
 import { strings } from '../../../../shared/strings';
 import { unpackWhole } from './unpacking';
@@ -49,7 +49,7 @@ export async function packageFiles(
   const files = new Map<string, SourceFile>();
   let total = 0;
   for (const listed of await listOf(entries.get('media'), version)) {
-    const [path, entry] = [composed(listed.name), entries.get(listed.entry)];
+    const [path, entry] = [normalized(listed.name), entries.get(listed.entry)];
     if (CLIMBING.test(path)) throw new UserError(strings.zip.climbs(path));
     if (!entry) continue;
     const size = listed.size || entry.size;
@@ -63,5 +63,5 @@ export async function packageFiles(
   }
   if (total > MAX_UNPACKED_BYTES) throw new UserError(strings.zip.unpacksPast(MAX_UNPACKED_BYTES));
   return name =>
-    files.get(composed(name)) ?? files.get(composed(unescaped(name))) ?? pastedFile(name);
+    files.get(normalized(name)) ?? files.get(normalized(unescaped(name))) ?? pastedFile(name);
 }
