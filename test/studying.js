@@ -1,6 +1,6 @@
 // A learner who follows the day's plan, on a device of test/journal.js.
 import { answerCard, startReview } from '../src/api/journal/actions/quizzes';
-import { chooseLimit } from '../src/api/journal/actions/schedule';
+import { chooseLimit } from '../src/api/journal/actions/settings';
 import { getDayReview } from '../src/api/journal/queries/review';
 import { getRecord } from '../src/api/journal/records';
 import { deckOf } from '../src/models/quiz';

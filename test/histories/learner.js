@@ -11,7 +11,7 @@ import {
   stopCard,
 } from '../../src/api/journal/actions/notions';
 import { answerCard, undoAnswer } from '../../src/api/journal/actions/quizzes';
-import { chooseSchedule } from '../../src/api/journal/actions/schedule';
+import { chooseSchedule } from '../../src/api/journal/actions/settings';
 import { applyEdits } from '../../src/api/journal/apply';
 import { listCategories } from '../../src/api/journal/queries/categories';
 import { getEditorStart } from '../../src/api/journal/queries/drafts';

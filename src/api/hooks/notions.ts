@@ -1,9 +1,12 @@
 import type { CardId } from '../../models/cards/parts';
+import type { Card, Schedule } from '../../models/cards/replay';
 import type { NotionEdit } from '../../models/notion';
 import { discardDrafts, keepDraft } from '../journal/actions/drafts';
 import { deleteNotions, moveNotion, saveNotion, stopCard } from '../journal/actions/notions';
+import { getCards } from '../journal/queries/cards';
 import { getEditorStart, type EditorStart } from '../journal/queries/drafts';
 import { getEditedNotion, type EditedNotion } from '../journal/queries/editedNotion';
+import { getSchedule } from '../journal/queries/settings';
 import { journalApi, reading, writing } from './store';
 
 export type { EditorStart };
@@ -11,6 +14,7 @@ export type { EditorStart };
 export const {
   useEditorStartQuery,
   useEditedNotionQuery,
+  useNotionCardsQuery,
   useSaveNotionMutation,
   useMoveNotionMutation,
   useDeleteNotionMutation,
@@ -29,6 +33,13 @@ export const {
       keepUnusedDataFor: 0,
       queryFn: reading((sql, { id }) => getEditedNotion(sql, id)),
       providesTags: ['notions', 'categories'],
+    }),
+    notionCards: build.query<{ cards: Card[]; schedule: Schedule }, string>({
+      queryFn: reading(async (sql, id) => ({
+        cards: await getCards(sql, id),
+        schedule: await getSchedule(sql),
+      })),
+      providesTags: ['cards'],
     }),
     saveNotion: build.mutation<string, NotionEdit>({ queryFn: writing(saveNotion) }),
     moveNotion: build.mutation<void, { id: string; to: string }>({ queryFn: writing(moveNotion) }),

@@ -20,6 +20,9 @@ export interface Box {
   height: number;
 }
 
+/** The place of a box that hides all of its picture. */
+export const WHOLE_PICTURE = { left: 0, top: 0, width: 1, height: 1 };
+
 export interface Picture {
   file: string;
   /** In pixels, upright. */

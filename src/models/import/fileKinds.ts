@@ -17,7 +17,7 @@ export type FileKind = 'package' | 'notes' | 'list' | WrongFile;
 /** As much of a file as tells what it is. */
 export const HEAD_BYTES = 4096;
 
-const NOTE = /\.(md|markdown)$/i;
+export const NOTE_NAME = /\.(md|markdown)$/i;
 const LIST = /\.(csv|tsv|txt)$/i;
 
 /** The first that any path matches decides. */
@@ -26,7 +26,7 @@ const ZIP_KINDS: [RegExp, FileKind][] = [
   [/^backup\.json$/, 'backup'],
   [/^xl\/workbook\.|^Index\/.*\.iwa$|^mimetype$/, 'workbook'],
   [/^\[Content_Types\]\.xml$/, 'document'],
-  [NOTE, 'notes'],
+  [NOTE_NAME, 'notes'],
 ];
 
 /** A zip that holds one list is taken for that list. */
@@ -36,7 +36,7 @@ export function kindOfZip(paths: string[]): FileKind {
 }
 
 export const kindOfSeveral = (names: string[]): FileKind =>
-  names.some(name => NOTE.test(name)) ? 'notes' : 'severalFiles';
+  names.some(name => NOTE_NAME.test(name)) ? 'notes' : 'severalFiles';
 
 /** Each byte stands as one character. */
 /* eslint-disable no-control-regex -- signatures have such bytes */
@@ -59,5 +59,5 @@ export function kindOfFile(name: string, head: Uint8Array): FileKind {
   const text = String.fromCharCode(...head);
   const [, kind] = SIGNATURES.find(([pattern]) => pattern.test(text)) ?? [];
   const isTable = text.split('\n').every(line => TABLE_LINE.test(line));
-  return kind ?? (NOTE.test(name) && !isTable ? 'notes' : 'list');
+  return kind ?? (NOTE_NAME.test(name) && !isTable ? 'notes' : 'list');
 }

@@ -1,7 +1,7 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChooseLimitMutation } from '../../api/hooks/memory';
+import { useChooseLimitMutation } from '../../api/hooks/settings';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Icon } from '../../components/Icon';

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSaveCategoryMutation } from '../../api/hooks/categories';
 import { useCategoriesQuery } from '../../api/hooks/journal';
-import { useScheduleQuery } from '../../api/hooks/memory';
+import { useScheduleQuery } from '../../api/hooks/settings';
 import { CategoryPicker } from '../../components/category/CategoryPicker';
 import { Switch } from '../../components/controls/Switch';
 import { Text } from '../../components/Text';

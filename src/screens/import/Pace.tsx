@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWaitingLineQuery } from '../../api/hooks/import';
-import { useLimitsQuery } from '../../api/hooks/memory';
+import { useLimitsQuery } from '../../api/hooks/settings';
 import { useToday } from '../../api/hooks/useToday';
 import { Segmented } from '../../components/controls/Segmented';
 import { Text } from '../../components/Text';

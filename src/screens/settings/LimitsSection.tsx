@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useChooseLimitMutation, useLimitsQuery } from '../../api/hooks/memory';
+import { useChooseLimitMutation, useLimitsQuery } from '../../api/hooks/settings';
 import { Field } from '../../components/controls/Field';
 import { Loaded } from '../../components/feedback/Loaded';
 import { Section } from '../../components/layout/Section';

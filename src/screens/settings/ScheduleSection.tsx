@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useChooseScheduleMutation, useScheduleQuery } from '../../api/hooks/memory';
+import { useChooseScheduleMutation, useScheduleQuery } from '../../api/hooks/settings';
 import { Segmented } from '../../components/controls/Segmented';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressSheet } from '../../components/feedback/ProgressSheet';

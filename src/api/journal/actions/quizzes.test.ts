@@ -26,7 +26,7 @@ import {
   stopCardInQuiz,
   undoLastCard,
 } from './quizzes';
-import { chooseSchedule } from './schedule';
+import { chooseSchedule } from './settings';
 
 const start = (setup, at) =>
   change(startQuiz, { categoryIds: [], source: 'due', size: 5, ...setup }, at);

@@ -11,7 +11,7 @@ import { KINDS } from '../../../models/records';
 import { deleteCategory } from '../actions/categories';
 import { deleteNotions, moveNotion, stopCard } from '../actions/notions';
 import { answerCard, undoAnswer } from '../actions/quizzes';
-import { chooseSchedule } from '../actions/schedule';
+import { chooseSchedule } from '../actions/settings';
 import { applyOwn } from '../apply';
 import { makePutOffCards, puttingOffCards } from '../bulk';
 import { getActivity } from '../queries/activity';

@@ -13,7 +13,7 @@ import {
   stopCardInQuiz,
   undoLastCard,
 } from '../actions/quizzes';
-import { chooseSchedule } from '../actions/schedule';
+import { chooseSchedule } from '../actions/settings';
 import { countDue } from './decks';
 
 const { home, limit, offered, quiz, review } = learnerOn({ change, query });

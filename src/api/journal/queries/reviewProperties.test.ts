@@ -7,7 +7,7 @@ import { learnerOn, noonOf } from '../../../../test/studying';
 import { shuffled } from '../../../models/cards/choice';
 import { cardKey, partsOf } from '../../../models/cards/parts';
 import { undoLastCard } from '../actions/quizzes';
-import { chooseSchedule } from '../actions/schedule';
+import { chooseSchedule } from '../actions/settings';
 import { getPlan } from './review';
 
 const SHAPES = [

@@ -13,7 +13,7 @@ import { deleteCategory, saveCategory } from '../../journal/actions/categories';
 import { keepDraft } from '../../journal/actions/drafts';
 import { deleteNotions, moveNotion, saveNotion, stopCard } from '../../journal/actions/notions';
 import { answerCard, startQuiz, undoAnswer } from '../../journal/actions/quizzes';
-import { chooseSchedule } from '../../journal/actions/schedule';
+import { chooseSchedule } from '../../journal/actions/settings';
 import { applyEdits } from '../../journal/apply';
 import { reminderChoice } from '../../journal/device';
 import { eraseJournal } from '../../journal/erase';

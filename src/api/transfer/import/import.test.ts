@@ -11,7 +11,7 @@ import { UserError } from '../../../shared/errors';
 import { keepDraft } from '../../journal/actions/drafts';
 import { deleteNotions, moveNotion } from '../../journal/actions/notions';
 import { answerCard, startReview } from '../../journal/actions/quizzes';
-import { chooseLimit } from '../../journal/actions/schedule';
+import { chooseLimit } from '../../journal/actions/settings';
 import { listUsedFiles } from '../../journal/files/references';
 import { listCategories } from '../../journal/queries/categories';
 import { getEditorStart } from '../../journal/queries/drafts';

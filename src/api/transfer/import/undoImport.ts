@@ -5,7 +5,7 @@ import { isLive, type Notion } from '../../../models/records';
 import { isImportedAnswer } from '../../../models/records/imported';
 import { inStages, type Checkpoint } from '../../../shared/progress';
 import type { Sql } from '../../database/sql';
-import { setSetting } from '../../journal/actions/schedule';
+import { setSetting } from '../../journal/actions/settings';
 import { applyEdits } from '../../journal/apply';
 import { unqueueFilesOf } from '../../journal/files/outbox';
 import { listCategories, unitedCategories } from '../../journal/queries/categories';

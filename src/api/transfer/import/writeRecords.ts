@@ -17,7 +17,7 @@ import { compare } from '../../../models/text/characters';
 import { localDays } from '../../../shared/localDay';
 import { inStages, type Checkpoint } from '../../../shared/progress';
 import { IN_LIST, type Sql } from '../../database/sql';
-import { setSetting } from '../../journal/actions/schedule';
+import { setSetting } from '../../journal/actions/settings';
 import { apply, checked } from '../../journal/apply';
 import { inBulk } from '../../journal/bulk';
 import { unitedCategories } from '../../journal/queries/categories';

@@ -1,4 +1,3 @@
 export { BadEntry, type NextChunk } from './contents';
-export type { ZipEntry } from './directory';
 export { isZip, openZip, type Archive } from './reader';
-export { createZip, type Zip } from './writer';
+export { createZip } from './writer';

@@ -1,7 +1,7 @@
 import { escapeAttribute, escapeText } from 'entities/escape';
 import { MAX_FORMULA_LENGTH } from '../../limits';
 import { elementsIn, hasTag, isElement, textOf, type BodyElement } from '../bodyTree';
-import { fileOf, pictureHtml, pictureOf, SOUND_TYPE, soundHtml } from '../files';
+import { fileOf, pictureHtml, pictureOf, SOUND_TYPE, soundHtml, WHOLE_PICTURE } from '../files';
 import { HIDDEN_ATTRIBUTE, MATH_TYPES, PART_ID } from '../html';
 import { linkAddress } from '../links';
 
@@ -20,7 +20,6 @@ export interface Piece {
 
 export const EMPTY_PARAGRAPH = '<p></p>';
 export const LINE_BREAK = '<br>';
-const WHOLE_PICTURE = { left: 0, top: 0, width: 1, height: 1 };
 
 export const attribute = (name: string, value: string | number | undefined | false): string =>
   value === undefined || value === false

@@ -1,5 +1,5 @@
 import { escapeAttribute } from 'entities/escape';
-import { UNREAD_ELEMENTS } from '../../body/html';
+import { NOT_IN_TEXT } from '../../body/html';
 import { linkAddress } from '../../body/links';
 import { lowered, raised } from '../../text/raisedAndLowered';
 import { withoutMarks } from './marks';
@@ -32,7 +32,6 @@ const MAX_CLASSES = 30;
 const CONTROL = /^(button|select|textarea|label)$/;
 const BLOCK =
   /^(p|div|h[1-6]|d[ldt]|section|article|aside|main|nav|header|footer|center|details|summary|figure|figcaption|fieldset|legend|form|button|option)$/;
-const UNREAD = new Set([...UNREAD_ELEMENTS, 'rp']);
 
 const FORMAT_OF_TAG = new Map(
   Object.entries({
@@ -122,7 +121,7 @@ export function elementOf(
   function shows(): Shows {
     // What a learner would open for a hint waits for the back.
     if (tag === 'summary' && !isBack) return open.at(-2)?.shows === 'none' ? 'none' : 'note';
-    if (parent.shows === 'none' || UNREAD.has(tag)) return 'none';
+    if (parent.shows === 'none' || NOT_IN_TEXT.has(tag)) return 'none';
     if (tag === 'details' && !isBack && attributes.open === undefined) return 'none';
     if (isHidden(style) || attributes.hidden !== undefined)
       return isBack && parent.endsInControl ? 'note' : 'none';

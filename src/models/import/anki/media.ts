@@ -1,12 +1,11 @@
 import { escapeAttribute, escapeText } from 'entities/escape';
 import { strings } from '../../../shared/strings';
-import type { Box } from '../../body/files';
+import { WHOLE_PICTURE, type Box } from '../../body/files';
 import { createFileList, type FileList } from '../fileList';
 import type { SourceFile } from '../source';
 import type { Thing } from './lines';
 
 const WEB_ADDRESS = /^(https?:)?\/\/([^/?#\s]+)([/?#]\S*)?$/i;
-const WHOLE_PICTURE = { left: 0, top: 0, width: 1, height: 1 };
 const MAX_NAME_LENGTH = 200;
 
 /** The files that notes can refer to. */

@@ -1,8 +1,8 @@
 import { compare, foldCase, normalized } from '../../text/characters';
+import { NOTE_NAME } from '../fileKinds';
 import { categoryNameOf } from '../rowContent';
 import type { SourceFile } from '../source';
 
-const NOTE = /\.(md|markdown)$/i;
 const OTHER_SOURCE = /\.(csv|tsv|apkg|colpkg)$/i;
 /** Such as `.obsidian` and `.trash`, and what macOS adds to a zip. */
 const PASSED_OVER = /(^|\/)(\.|__MACOSX\/)/i;
@@ -74,7 +74,7 @@ export function openVault(chosen: SourceFile[]): Vault {
   // A file that was chosen alone is here for its content, whatever its name.
   const isAlone = chosen.length === 1;
   const files = inOrder(chosen.filter(({ path }) => isAlone || !PASSED_OVER.test(path)));
-  const notes = files.filter(({ path }) => isAlone || NOTE.test(path));
+  const notes = files.filter(({ path }) => isAlone || NOTE_NAME.test(path));
   const ownFolders = countOwnFolders(notes);
 
   const byPath = new Map(files.map(file => [keyOf(file.path), file]));

@@ -1,7 +1,6 @@
-import type { Card, Schedule } from '../../models/cards/replay';
+import type { Schedule } from '../../models/cards/replay';
 import type { DailyLimits } from '../../models/settings';
-import { chooseLimit, chooseSchedule } from '../journal/actions/schedule';
-import { getCards } from '../journal/queries/cards';
+import { chooseLimit, chooseSchedule } from '../journal/actions/settings';
 import { getLimits, getSchedule } from '../journal/queries/settings';
 import { journalApi, reading, writing } from './store';
 
@@ -10,7 +9,6 @@ export const {
   useChooseScheduleMutation,
   useLimitsQuery,
   useChooseLimitMutation,
-  useNotionCardsQuery,
 } = journalApi.injectEndpoints({
   endpoints: build => ({
     schedule: build.query<Schedule, void>({
@@ -26,13 +24,6 @@ export const {
     }),
     chooseLimit: build.mutation<void, Parameters<typeof chooseLimit>[1]>({
       queryFn: writing(chooseLimit),
-    }),
-    notionCards: build.query<{ cards: Card[]; schedule: Schedule }, string>({
-      queryFn: reading(async (sql, id) => ({
-        cards: await getCards(sql, id),
-        schedule: await getSchedule(sql),
-      })),
-      providesTags: ['cards'],
     }),
   }),
 });
