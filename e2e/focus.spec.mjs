@@ -36,3 +36,14 @@ test('typing goes on at the cursor after a sheet', async ({ app, page }) => {
   await page.keyboard.type(' two');
   await expect(app.body).toHaveText('one two');
 });
+
+test('Enter, pressed twice, deletes nothing', async ({ app, page }) => {
+  await app.startNotion('Kept');
+  await app.save();
+  await app.openNotion('Kept');
+  await app.button('Delete').press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveText('This cannot be undone.');
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(app.button('Delete notion')).toBeFocused();
+});

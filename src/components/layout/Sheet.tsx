@@ -63,7 +63,12 @@ export function Sheet({
                 <IconButton label={closeLabel} glyph={X} onPress={close} />
               )}
             </View>
-            {message && <Text tone="pencil">{message}</Text>}
+            {message && (
+              // A browser gives it the first focus, so that a second Enter confirms nothing.
+              <View tabIndex={0}>
+                <Text tone="pencil">{message}</Text>
+              </View>
+            )}
             {children}
             {onClose && !closesAtTop && <Button kind="quiet" label={closeLabel} onPress={close} />}
           </ScrollView>
