@@ -104,11 +104,13 @@ export function CardPreview({ name, summary, entries, source }: Props): ReactNod
           </Text>
           <Text variant="small">{summary}</Text>
         </View>
-        <IconButton label={words.previous} glyph={ChevronLeft} onPress={() => step(-1)} />
-        <Text variant="small" tone="pencil" aria-live="polite">
-          {words.cardOf(place + 1, entries.length)}
-        </Text>
-        <IconButton label={words.next} glyph={ChevronRight} onPress={() => step(1)} />
+        <View style={styles.steps}>
+          <IconButton label={words.previous} glyph={ChevronLeft} onPress={() => step(-1)} />
+          <Text variant="small" tone="pencil" aria-live="polite">
+            {words.cardOf(place + 1, entries.length)}
+          </Text>
+          <IconButton label={words.next} glyph={ChevronRight} onPress={() => step(1)} />
+        </View>
       </View>
       {parts.length > 1 && (
         <Button
@@ -141,5 +143,6 @@ const useStyles = themedStyles(colors => ({
     gap: space.xs,
     paddingTop: space.xs,
   },
+  steps: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 }));

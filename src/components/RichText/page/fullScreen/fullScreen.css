@@ -136,7 +136,15 @@ html:has(.full-screen) {
 }
 
 .viewport:focus-visible {
-  outline: none;
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+/* It takes the focus from the text, and would show a ring to one who only tapped. */
+@media (pointer: coarse) {
+  .viewport:focus-visible {
+    outline: none;
+  }
 }
 
 .stage {
