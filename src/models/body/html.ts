@@ -19,6 +19,9 @@ export const UNREAD_ELEMENTS: readonly string[] = [
 /** Text leaves out a reading's brackets too, which only stand in where ruby cannot be drawn. */
 export const NOT_IN_TEXT: ReadonlySet<string> = new Set([...UNREAD_ELEMENTS, 'rp']);
 
+/** Cells that span more, and more than their table has rows, would only make its layout slow. */
+export const MAX_SPAN = 50;
+
 export const MATH_TYPES = { inline: 'inline-math', block: 'block-math' } as const;
 
 /** Marks a hidden part, whose id it holds: on each span of its text, or on a formula. */

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { FILE_ATTRIBUTE } from '../body/files';
-import { HIDDEN_ATTRIBUTE, PART_ID } from '../body/html';
+import { HIDDEN_ATTRIBUTE, MAX_SPAN, PART_ID } from '../body/html';
 
 /** One element of a hidden part. A part has several if it spans lines or formats. */
 export interface Piece {
@@ -51,7 +51,6 @@ interface Open {
 
 const INLINE = /^(a|b|strong|i|em|u|s|su[bp]|code|span|mark)$/;
 const AFTER_PARAGRAPH = /(?<=<\/p>)/;
-const MAX_SPAN = 50;
 
 const spanOf = (value?: string): number => Math.min(parseInt(value ?? '', 10) || 1, MAX_SPAN);
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
+import { AS_TYPED } from '../../components/controls/typing';
 import { Text } from '../../components/Text';
 import type { List } from '../../models/import/list';
 import { LINE_BREAK, TAB, type Separators } from '../../models/import/rows';
@@ -16,7 +17,7 @@ const meant = (typed: string): string => typed.replaceAll('\\t', TAB).replaceAll
 
 const nameOf = (separator: string): string => spelled(words.separatorName(separator));
 
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, maxLength: 20 } as const;
+const SEPARATOR = { ...AS_TYPED, maxLength: 20 };
 
 interface Props {
   list: List;
@@ -30,8 +31,8 @@ function OwnSeparators({ list: { separators }, onChange }: Props): ReactNode {
   return (
     <>
       <Text variant="small">{words.ownSeparators}</Text>
-      <Field {...AS_TYPED} label={words.betweenCells} value={cells} onChangeText={setCells} />
-      <Field {...AS_TYPED} label={words.betweenRows} value={rows} onChangeText={setRows} />
+      <Field {...SEPARATOR} label={words.betweenCells} value={cells} onChangeText={setCells} />
+      <Field {...SEPARATOR} label={words.betweenRows} value={rows} onChangeText={setRows} />
       <Button kind="secondary" label={words.useSeparators} onPress={use} />
     </>
   );

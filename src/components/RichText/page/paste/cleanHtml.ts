@@ -1,8 +1,5 @@
-import { HIDDEN_ATTRIBUTE, UNREAD_ELEMENTS } from '../../../../models/body/html';
+import { HIDDEN_ATTRIBUTE, MAX_SPAN, UNREAD_ELEMENTS } from '../../../../models/body/html';
 import { annotatedLatex, create, formulaElement, spellShift } from './dom';
-
-/** Cells that span more, and more than their table has rows, would only make its layout slow. */
-const MAX_SPAN = 50;
 
 /** Spreadsheets may copy rows without their table, and the parser would run the cells together. */
 const BARE_CELLS = /^\s*(<meta[^>]*>\s*)*<(t[rdh]|tbody|thead|col|colgroup)[\s>]/i;
