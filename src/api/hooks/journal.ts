@@ -12,7 +12,7 @@ import {
   type NotionPage,
 } from '../journal/queries/notionLists';
 import { getNotion, type StoredNotion } from '../journal/queries/notions';
-import { journalApi, reading, using } from './store';
+import { journalApi, reading, readLast, using } from './store';
 
 export type { StoredNotion };
 
@@ -39,7 +39,7 @@ const sharedApi = journalApi.injectEndpoints({
       queryFn: using(({ journal }, { queryArg, pageParam }) =>
         listNotions(journal, queryArg, pageParam),
       ),
-      providesTags: ['notions', 'synced', 'owner'],
+      providesTags: readLast(['notions', 'synced', 'owner']),
     }),
   }),
 });

@@ -4,7 +4,7 @@ import {
   type CountStep,
   type NotionFilter,
 } from '../journal/queries/notionLists';
-import { journalApi, using } from './store';
+import { journalApi, readLast, using } from './store';
 
 export type { NotionFilter };
 
@@ -15,7 +15,7 @@ export const { useNotionCountInfiniteQuery } = journalApi.injectEndpoints({
       queryFn: using(({ journal }, { queryArg, pageParam }) =>
         countNotions(journal, queryArg, pageParam),
       ),
-      providesTags: ['notions'],
+      providesTags: readLast(['notions']),
     }),
   }),
 });

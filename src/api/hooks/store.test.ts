@@ -1,4 +1,4 @@
-import { createStore, journalApi, refresh, using } from './store';
+import { createStore, journalApi, readLast, refresh, using } from './store';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -28,4 +28,22 @@ test('a commit refreshes a query that was under way, while a long job is still r
   finishRead();
   await jest.advanceTimersByTimeAsync(0);
   expect(endpoints.slow.select()(store.getState()).data).toBe('new');
+});
+
+test('after a commit, a slow query is read after those that began later', async () => {
+  const reads = [];
+  const queryFn = using(async (_, name) => reads.push(name));
+  const { endpoints } = journalApi.injectEndpoints({
+    endpoints: build => ({
+      list: build.query({ providesTags: readLast(['notions']), queryFn }),
+      quick: build.query({ providesTags: ['notions'], queryFn }),
+    }),
+  });
+  const store = createStore({});
+  await store.dispatch(endpoints.list.initiate('search'));
+  await store.dispatch(endpoints.quick.initiate('notion'));
+
+  await refresh(store, new Set(['notions']));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(reads).toEqual(['search', 'notion', 'notion', 'search']);
 });

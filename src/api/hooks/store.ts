@@ -22,12 +22,19 @@ type Outcome<T> = { data: T } | { error: Failure };
 type QueryFn<Arg, T> = (arg: Arg, api: BaseQueryApi) => Promise<Outcome<T>>;
 
 /**
+ * Topics for a query that can be slow. After a commit it is read last, so that a search in a hidden
+ * tab does not hold up the screen in view.
+ */
+export const readLast = (topics: readonly Topic[]): `${Topic}, last`[] =>
+  topics.map(topic => `${topic}, last` as const);
+
+/**
  * A cache over the journal. A query names the topics that it reads, and is fetched again when a
  * commit reports one. Each area adds its endpoints, so its code loads with its screens.
  */
 export const journalApi = createQuietApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: TOPICS,
+  tagTypes: [...TOPICS, ...readLast(TOPICS)],
   keepUnusedDataFor: 10,
   // By default every screen would wait for any long job, such as a sync or an open file dialog.
   invalidationBehavior: 'immediately',
@@ -70,5 +77,5 @@ export const createStore = (services: Services): Store =>
 export async function refresh(store: Store, changed: ReadonlySet<Topic>): Promise<void> {
   const dispatch = store.dispatch as ThunkDispatch<never, Services, UnknownAction>;
   await Promise.all(dispatch(journalApi.util.getRunningQueriesThunk()));
-  dispatch(journalApi.util.invalidateTags([...changed]));
+  dispatch(journalApi.util.invalidateTags([...changed, ...readLast([...changed])]));
 }
