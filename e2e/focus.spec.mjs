@@ -28,6 +28,19 @@ test('the text has the focus whenever its frame does, in whichever order they he
   await expect(app.body).toHaveText('one two');
 });
 
+test('a key that still comes to the app after the text has the focus is typed', async ({
+  app,
+  page,
+}) => {
+  await app.startNotion('Word');
+  await app.field('Title').press('Enter');
+  await expect(app.body).toBeFocused();
+  await page.locator('iframe').dispatchEvent('keypress', { key: 'M' });
+  await expect(app.body).toHaveText('M');
+  await page.keyboard.type('ot');
+  await expect(app.body).toHaveText('Mot');
+});
+
 test('typing goes on at the cursor after a sheet', async ({ app, page }) => {
   await app.startNotion('Sheets');
   await page.keyboard.type('one');

@@ -150,6 +150,8 @@ export type ToPage =
   /** Plays sounds in order, in place of any that are playing. */
   | { type: 'play'; files: string[] }
   | { type: 'leaveFullScreen' }
+  /** A key that was meant for the page, and came to the app. */
+  | { type: 'strayKey'; text: string }
   | { type: 'ping' };
 
 export type FromPage =

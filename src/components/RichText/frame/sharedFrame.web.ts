@@ -67,6 +67,10 @@ function startIn(parent: HTMLElement): HTMLIFrameElement {
   iframe.allow = 'autoplay *';
   iframe.style.cssText = 'position: absolute; width: 100%; height: 100%; padding: 0; border: 0';
   iframe.srcdoc = pageHtml;
+  // For a moment after the frame has taken the focus, a busy Chromium still sends keys here.
+  iframe.addEventListener('keypress', ({ key }) => {
+    if (key.length === 1) post({ type: 'strayKey', text: key });
+  });
   missedPings = null;
   sharedFrame.attach({ post });
   return parent.appendChild(iframe);

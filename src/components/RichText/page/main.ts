@@ -131,6 +131,9 @@ listen(message => {
       return play(message.files);
     case 'leaveFullScreen':
       return closeFullScreen();
+    case 'strayKey':
+      // As if typed, so that the rules of typing hold.
+      return void document.execCommand('insertText', false, message.text);
     case 'ping':
       return send({ type: 'pong' });
     default:
