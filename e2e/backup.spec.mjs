@@ -59,8 +59,13 @@ test('the message about a file comes into view from below the screen’s foot', 
 
 async function storageHolds(page, text) {
   return page.evaluate(async wanted => {
+    // A browser refuses to read a file that has changed since it was asked for.
+    const read = async entry =>
+      (await entry.getFile())
+        .text()
+        .catch(error => (error.name === 'NotReadableError' ? read(entry) : Promise.reject(error)));
     async function holds(entry) {
-      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      if (entry.kind === 'file') return (await read(entry)).includes(wanted);
       for await (const child of entry.values()) if (await holds(child)) return true;
       return false;
     }
