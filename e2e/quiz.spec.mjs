@@ -236,6 +236,21 @@ test('keys turn, answer and undo, from inside the card too, but not in the edito
   await expect(app.text('Card 2 of 2')).toBeVisible();
 });
 
+test('Space turns the first card from the moment it is there', async ({ app, page }) => {
+  await app.seed({ notions: cards('A') });
+  // Before the browser's next frame, while the button that began the quiz still has the focus.
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      if (!document.body.textContent.includes('Show answer')) return;
+      observer.disconnect();
+      const space = { key: ' ', code: 'Space', bubbles: true, cancelable: true };
+      document.activeElement.dispatchEvent(new KeyboardEvent('keydown', space));
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await app.press('Review 1 due');
+  await expect(app.article).toHaveText('Back of A');
+});
+
 test('a double tap on Stop or on Undo moves one card, and no answer makes no score', async ({
   app,
 }) => {
