@@ -5,19 +5,20 @@ import { expect, test } from './test.mjs';
 import { AREAS, tour } from './tour/index.mjs';
 import { addVoices } from './voices.mjs';
 
+async function checkFrame(frame, context) {
+  if (await frame.evaluate(() => !window.axe)) await frame.evaluate(axe.source);
+  return frame.evaluate(scope => window.axe.runPartial(scope ?? document), context);
+}
+
 async function violations(page) {
   // The page inside is checked with its host, so each frame reports its part.
-  const frames = page.frames();
-  for (const frame of frames) {
-    if (await frame.evaluate(() => !window.axe)) await frame.evaluate(axe.source);
-  }
-  const partials = [await page.evaluate(() => window.axe.runPartial(document))];
+  const partials = [await checkFrame(page)];
   for (const { frameContext } of await page.evaluate(() =>
     window.axe.utils.getFrameContexts(document),
   )) {
-    partials.push(
-      await frames.at(-1).evaluate(context => window.axe.runPartial(context), frameContext),
-    );
+    // A frame that is still loading would take the check with it.
+    await page.frameLocator('iframe').locator('.ProseMirror').waitFor({ state: 'attached' });
+    partials.push(await checkFrame(page.frames().at(-1), frameContext));
   }
   const results = await page.evaluate(parts => window.axe.finishRun(parts), partials);
   return results.violations.map(
