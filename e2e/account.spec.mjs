@@ -43,7 +43,7 @@ test('acceptance 9: notions written offline outlive a reload and reach a second 
   const first = await enter(await newDevice(), email, { isNew: true });
   const second = await enter(await newDevice(), email);
   await second.tab('Notions');
-  await first.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await first.installed();
 
   await first.page.context().setOffline(true);
   await add(first, 'Mitosis');
@@ -236,7 +236,7 @@ test('a sign-out while offline offers a backup, and ends the session at the next
 }) => {
   await enter(app, newEmail(), { isNew: true });
   await expectSynced(app);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await app.installed();
   await context.setOffline(true);
   await app.tab('Calendar');
   await add(app, 'Unsent');

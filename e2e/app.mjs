@@ -38,6 +38,9 @@ export class App {
     return response;
   }
 
+  /** Waits until the app would start offline. */
+  installed = () => this.page.waitForFunction(() => navigator.serviceWorker.controller);
+
   /** From the Sign-in screen. */
   async signIn(email, { isNew = false, password = PASSWORD } = {}) {
     if (isNew) await this.press('New here?');

@@ -56,9 +56,9 @@ test('markup characters in math survive three saves', async ({ app, page }) => {
   }
 });
 
-test('chemistry renders offline', async ({ app, page, context }) => {
+test('chemistry renders offline', async ({ app, context }) => {
   await app.open('/');
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await app.installed();
   await app.startNotion('Buffer');
   await context.setOffline(true);
   await app.insertFormula('\\ce{CO2 + H2O <=> H2CO3}');

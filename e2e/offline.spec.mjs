@@ -47,7 +47,7 @@ const test = base.extend({
   async app({ app: { page }, site }, provide) {
     const app = new App(page, site.origin);
     await app.open('/');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await app.installed();
     await provide(app);
   },
 });
@@ -117,7 +117,7 @@ base('Chromium finds it installable', async ({ origin }, testInfo) => {
   );
   const [page] = context.pages();
   await page.goto(origin);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await new App(page, origin).installed();
   const cdp = await context.newCDPSession(page);
   expect((await cdp.send('Page.getAppManifest')).data).toContain('maskable');
   expect(await cdp.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
